@@ -1,0 +1,26 @@
+import * as z from 'zod';
+import { fieldError } from '../api/errors.ts';
+import { isValidTimezone } from '../rules/time.ts';
+
+export const LANGUAGES = ['en', 'fr'] as const;
+export const languageSchema = z.enum(LANGUAGES);
+export type Language = z.infer<typeof languageSchema>;
+
+/** Lower case, because ids are also compared as strings and used in bus subjects. */
+export const idSchema = z.uuid().toLowerCase();
+export const timestampSchema = z.iso.datetime();
+export const localDateSchema = z.iso.date();
+export const localTimeSchema = z.iso.time({ precision: z.TimePrecision.Minute });
+export const weekdaySchema = z.int().min(1).max(7);
+
+export const timezoneSchema = z
+  .string()
+  .max(64)
+  .refine(isValidTimezone, fieldError('invalid-timezone'));
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254, fieldError('invalid-email'))
+  .regex(z.regexes.email, fieldError('invalid-email'));

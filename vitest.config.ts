@@ -1,0 +1,16 @@
+import { availableParallelism } from 'node:os';
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{packages,apps}/*/src/**/*.test.ts', '{dev,bench,test}/**/*.test.ts'],
+    exclude: ['test/cluster/**', '**/node_modules/**'],
+    setupFiles: ['test/support/vitest-setup.ts'],
+    // More workers would exceed PostgreSQL's default of 100 connections.
+    maxWorkers: Math.min(3, availableParallelism()),
+    // These only end a hung test. No test depends on how long something takes.
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    expect: { poll: { timeout: 30_000, interval: 10 } },
+  },
+});
