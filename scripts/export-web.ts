@@ -1,0 +1,89 @@
+import { execFile } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { promisify } from 'node:util';
+
+const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
+const PROJECT_DIRECTORY = path.join(ROOT_DIRECTORY, 'apps/web');
+export const WEB_OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dist');
+const INPUT_HASH_FILE = path.join(WEB_OUTPUT_DIRECTORY, '.input-hash');
+
+const INPUT_PATHS = [
+  'apps/mobile/assets',
+  'apps/mobile/src',
+  'apps/web/app.json',
+  'apps/web/index.ts',
+  'apps/web/public',
+  'apps/web/src',
+  'packages/core/src',
+  'package-lock.json',
+  'scripts/export-web.ts',
+];
+
+async function listSourceFiles(inputPath: string): Promise<string[]> {
+  if ((await stat(inputPath)).isFile()) return [inputPath];
+  const entries = await readdir(inputPath, { recursive: true, withFileTypes: true });
+  return entries
+    .filter((entry) => entry.isFile() && !entry.name.includes('.test.'))
+    .map((entry) => path.join(entry.parentPath, entry.name))
+    .sort();
+}
+
+async function hashInputs(): Promise<string> {
+  const hash = createHash('sha256');
+  for (const inputPath of INPUT_PATHS) {
+    for (const file of await listSourceFiles(path.join(ROOT_DIRECTORY, inputPath))) {
+      hash.update(path.relative(ROOT_DIRECTORY, file)).update(await readFile(file));
+    }
+  }
+  return hash.digest('hex');
+}
+
+async function runExpoExport(): Promise<void> {
+  const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
+  await promisify(execFile)(process.execPath, [expoCli, 'export', '--platform', 'web'], {
+    cwd: PROJECT_DIRECTORY,
+    env: {
+      ...process.env,
+      NODE_ENV: 'production',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      // The exported app calls the origin that serves it.
+      EXPO_PUBLIC_SERVER_URL: undefined,
+    },
+  });
+}
+
+/** Precaches the app, so that a browser can reload it without a network. */
+async function writeServiceWorker(): Promise<void> {
+  // Imported on demand: it takes over a second to load, and most calls skip the export.
+  const { generateSW } = await import('workbox-build');
+  await generateSW({
+    globDirectory: WEB_OUTPUT_DIRECTORY,
+    globPatterns: ['**/*.{html,js,css,png,ico}'],
+    maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
+    swDest: path.join(WEB_OUTPUT_DIRECTORY, 'service-worker.js'),
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/(api|healthz|readyz|metrics)\b/],
+    inlineWorkboxRuntime: true,
+    clientsClaim: true,
+    skipWaiting: true,
+    sourcemap: false,
+  });
+}
+
+/** Exports the web app unless its inputs are unchanged. Returns the output directory. */
+export async function exportWeb(): Promise<string> {
+  const inputHash = await hashInputs();
+  const isUpToDate =
+    existsSync(INPUT_HASH_FILE) && (await readFile(INPUT_HASH_FILE, 'utf8')) === inputHash;
+  if (!isUpToDate) {
+    await runExpoExport();
+    await writeServiceWorker();
+    await writeFile(INPUT_HASH_FILE, inputHash);
+  }
+  return WEB_OUTPUT_DIRECTORY;
+}
