@@ -1,0 +1,47 @@
+import { explainPlacement } from './explain-placement.ts';
+import { placeCycle } from './place-cycle.ts';
+import { placeInterruptible } from './place-interruptible.ts';
+import { ENERGY_EPSILON_WH, getRemainingWh, hasCycleStarted, toDurationMs } from './quantities.ts';
+import { buildSlotModels, getNettedPowerW, type Placement, type SlotModel } from './slot-model.ts';
+import type { LoadNeed, LoadSchedule, Plan, PlanRequest } from './types.ts';
+
+/** The least flexible need comes first: started cycles, other cycles, then by spare time. */
+function compareFlexibility(first: LoadNeed, second: LoadNeed, nowMs: number): number {
+  const getSlackMs = (need: LoadNeed) =>
+    need.window.endMs -
+    Math.max(nowMs, need.window.startMs) -
+    toDurationMs(getRemainingWh(need), need.powerW);
+  return (
+    Number(hasCycleStarted(second)) - Number(hasCycleStarted(first)) ||
+    Number(first.interruptible) - Number(second.interruptible) ||
+    getSlackMs(first) - getSlackMs(second)
+  );
+}
+
+function placeNeed(models: readonly SlotModel[], need: LoadNeed, nowMs: number): Placement {
+  if (getRemainingWh(need) <= ENERGY_EPSILON_WH) {
+    return { energyWhBySlot: new Map(), marginalPrice: 0, shortfallWh: 0 };
+  }
+  return need.interruptible ? placeInterruptible(models, need) : placeCycle(models, need, nowMs);
+}
+
+/** Places every need where its expected cost is lowest. `buildHubPlan` converts the result. */
+export function planLoads(request: PlanRequest): Plan {
+  const { nowMs, needs, supplyLimitW = null } = request;
+  const models = buildSlotModels(request);
+  const sortedNeeds = [...needs.entries()].sort(([, first], [, second]) =>
+    compareFlexibility(first, second, nowMs),
+  );
+
+  const schedules: LoadSchedule[] = [];
+  for (const [needIndex, need] of sortedNeeds) {
+    const placement = placeNeed(models, need, nowMs);
+    const { energyWhBySlot, marginalPrice, shortfallWh } = placement;
+    const entries = explainPlacement(models, need, placement);
+    schedules[needIndex] = { need, entries, marginalPrice, shortfallWh };
+    for (const [model, energyWh] of energyWhBySlot) {
+      model.placedW += getNettedPowerW(model, need.powerW, energyWh);
+    }
+  }
+  return { createdAtMs: nowMs, supplyLimitW, slots: models.map(({ slot }) => slot), schedules };
+}
