@@ -1,0 +1,17 @@
+import type { Clock } from '@home-energy/core/clock';
+
+export type RunExclusive = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** Runs tasks one at a time, in the order of the calls. */
+export function createMutex(): RunExclusive {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = lastTask.then(task);
+    lastTask = result.catch(() => undefined);
+    return result;
+  };
+}
+
+export function waitForDelay(clock: Clock, delayMs: number): Promise<void> {
+  return new Promise((resolve) => clock.setTimer(delayMs, resolve));
+}
