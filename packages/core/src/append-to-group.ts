@@ -1,0 +1,6 @@
+/** Adds `value` to the array under `key`. Node 20 has no `Map.groupBy`. */
+export function appendToGroup<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: Value): void {
+  const group = groups.get(key);
+  if (group) group.push(value);
+  else groups.set(key, [value]);
+}

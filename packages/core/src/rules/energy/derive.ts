@@ -1,0 +1,107 @@
+import { appendToGroup } from '../../append-to-group.ts';
+import { DAY_MS } from '../../durations.ts';
+import type { MeterRole } from '../../model/device.ts';
+import { getLocalDayRange, getUtcOffsetMs, toTimestamp, type TimeRange } from '../time.ts';
+import { toHomeReadings, type HomeCells } from './home-readings.ts';
+import { mergeLayers, sumCells, toHourCells, type HourCells } from './hour-cells.ts';
+import type { DeviceDay, EnergyDay, MeterMeasurement, MeterSeries } from './readings.ts';
+
+export interface DerivedDay extends EnergyDay {
+  devices: DeviceDay[];
+}
+
+const ALL_TIME: TimeRange = { startMs: -Infinity, endMs: Infinity };
+
+const getInWh = ({ inWh }: MeterMeasurement) => inWh;
+const getOutWh = ({ outWh }: MeterMeasurement) => outWh;
+
+/** A solar meter can be wired either way round, so production is its larger direction. */
+function getProducedWh({ inWh, outWh }: MeterMeasurement): number | null {
+  return inWh === null ? outWh : Math.max(inWh, outWh ?? 0);
+}
+
+/** The hub's meters of one role add up. Each import is another view of the same energy. */
+function mergeQuantity(
+  series: readonly MeterSeries[],
+  role: MeterRole,
+  getEnergyWh: (measurement: MeterMeasurement) => number | null,
+  day: TimeRange,
+): HourCells {
+  const ofRole = series.filter((meter) => meter.role === role);
+  const layers = [
+    ofRole.filter(({ source }) => source !== 'import').flatMap((meter) => meter.measurements),
+    ...ofRole.filter(({ source }) => source === 'import').map((meter) => meter.measurements),
+  ];
+  return mergeLayers(layers.map((measurements) => toHourCells(measurements, getEnergyWh, day)));
+}
+
+function toHomeCells(series: readonly MeterSeries[], day: TimeRange): HomeCells {
+  const imported = mergeQuantity(series, 'grid', getInWh, day);
+  const load = mergeQuantity(series, 'load', getInWh, day);
+  const hasHomeMeter = imported.length > 0 || load.length > 0;
+  return {
+    imported,
+    exported: mergeQuantity(series, 'grid', getOutWh, day),
+    produced: mergeQuantity(series, 'solar', getProducedWh, day),
+    load: hasHomeMeter ? load : mergeQuantity(series, 'appliance', getInWh, day),
+    loadBasis: hasHomeMeter ? 'meter' : 'devices',
+  };
+}
+
+function toDeviceDay({ meterId, measurements }: MeterSeries, day: TimeRange): DeviceDay {
+  const cells = toHourCells(measurements, getInWh, day);
+  return {
+    deviceId: meterId,
+    consumedWh: sumCells(cells) ?? 0,
+    hourlyWh: Array.from(cells, (cell) => (cell && !cell.isSpread ? cell.energyWh : null)),
+  };
+}
+
+/** Keyed by local days since 1970. A measurement appears in each day that it overlaps. */
+function groupByLocalDay(series: readonly MeterSeries[], timezone: string, range: TimeRange) {
+  const getDayIndex = (instantMs: number) =>
+    Math.floor((instantMs + getUtcOffsetMs(instantMs, timezone)) / DAY_MS);
+  const seriesByDay = new Map<number, MeterSeries[]>();
+
+  for (const meter of series) {
+    const measurementsByDay = new Map<number, MeterMeasurement[]>();
+    for (const measurement of meter.measurements) {
+      const firstDayIndex = getDayIndex(Math.max(measurement.startMs, range.startMs));
+      const lastDayIndex = getDayIndex(Math.min(measurement.endMs, range.endMs) - 1);
+      for (let dayIndex = firstDayIndex; dayIndex <= lastDayIndex; dayIndex++) {
+        appendToGroup(measurementsByDay, dayIndex, measurement);
+      }
+    }
+    for (const [dayIndex, measurements] of measurementsByDay) {
+      appendToGroup(seriesByDay, dayIndex, { ...meter, measurements });
+    }
+  }
+  return seriesByDay;
+}
+
+/**
+ * Derives the readings of each local day that has measurements, oldest first. A correction takes
+ * precedence over the hub, the hub over imports, and an import over those after it in `series`.
+ * Days are independent of each other, so `range` can be any whole local days.
+ */
+export function deriveDays(
+  series: readonly MeterSeries[],
+  timezone: string,
+  range: TimeRange = ALL_TIME,
+): DerivedDay[] {
+  const days = [...groupByLocalDay(series, timezone, range)].sort(([a], [b]) => a - b);
+  return days.map(([dayIndex, daySeries]) => {
+    const date = toTimestamp(dayIndex * DAY_MS).slice(0, 10);
+    const day = getLocalDayRange(date, timezone);
+    const corrected = daySeries.filter(({ source }) => source === 'correction');
+    const metered = daySeries.filter(({ source }) => source !== 'correction');
+    const corrections: HomeCells = { ...toHomeCells(corrected, day), loadBasis: 'correction' };
+    return {
+      date,
+      readings: toHomeReadings(toHomeCells(metered, day), corrections, day),
+      devices: metered
+        .filter(({ role }) => role === 'appliance')
+        .map((meter) => toDeviceDay(meter, day)),
+    };
+  });
+}
