@@ -1,0 +1,4 @@
+import type { GatewayType } from './driver.ts';
+
+/** Every kind of gateway, by its `type` in the settings file. A new driver is registered here. */
+export const GATEWAY_TYPES: Record<string, GatewayType<unknown>> = {};

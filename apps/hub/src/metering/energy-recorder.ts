@@ -1,0 +1,102 @@
+import { randomInt } from 'node:crypto';
+import type { CancelTimer, Clock } from '@home-energy/core/clock';
+import { QUARTER_HOUR_MS, SECOND_MS } from '@home-energy/core/durations';
+import type { HubDevice, Measurement } from '@home-energy/core/hub-protocol/from-hub';
+import { toAddressKey, type DeviceAddress } from '@home-energy/core/model/device';
+import type { Logger } from 'pino';
+import type { MeterSample } from '../drivers/driver.ts';
+import { getQuarterStartMs, type ClosedPeriod } from './energy-period.ts';
+import type { MeasurementStore } from './measurement-store.ts';
+import { createMeter, flushMeter, interruptMeter, recordMeterSample, type Meter } from './meter.ts';
+
+/** For a device with no known rating: a three-phase 63 A supply, and a 32 A circuit. */
+const DEFAULT_MAX_POWER_W = { meter: 43_500, appliance: 7360 };
+/** After each quarter-hour: late enough for meters to report, and spread over all hubs. */
+const COMMIT_DELAY_MS = { min: 15 * SECOND_MS, max: 60 * SECOND_MS };
+/** Bounds memory while the disk refuses writes. */
+const MAX_UNCOMMITTED_COUNT = 50_000;
+
+interface EnergyRecorderDependencies {
+  store: MeasurementStore;
+  clock: Clock;
+  log: Logger;
+  onCommit(): void;
+}
+
+function getMaxPowerW({ kind, traits }: HubDevice): number {
+  return traits.maxPowerW ?? DEFAULT_MAX_POWER_W[kind === 'meter' ? 'meter' : 'appliance'];
+}
+
+/**
+ * Turns meter samples into measurements. To spare an SD card it writes once a quarter-hour: after
+ * a crash, the counters still hold what was not written.
+ */
+export function createEnergyRecorder({ store, clock, log, onCommit }: EnergyRecorderDependencies) {
+  const commitDelayMs = randomInt(COMMIT_DELAY_MS.min, COMMIT_DELAY_MS.max);
+  const metersByKey = new Map<string, Meter>();
+  let uncommitted: Measurement[] = [];
+  // False until the first welcome, before which the hub knows neither the time nor its owner.
+  let isRecording = false;
+  let cancelCommit: CancelTimer | undefined;
+
+  function collectPeriods(meter: Meter, periods: ClosedPeriod[]) {
+    for (const period of periods) uncommitted.push({ ...meter.device, ...period });
+  }
+
+  function commitMeters(advanceMeter: (meter: Meter, nowMs: number) => ClosedPeriod[]) {
+    if (!isRecording || metersByKey.size === 0) return;
+    const meters = [...metersByKey.values()];
+    for (const meter of meters) collectPeriods(meter, advanceMeter(meter, clock.nowMs()));
+    try {
+      store.commit(meters, uncommitted);
+      uncommitted = [];
+    } catch (error) {
+      log.error({ err: error }, 'Could not write measurements');
+      uncommitted = uncommitted.slice(-MAX_UNCOMMITTED_COUNT);
+    }
+  }
+
+  function scheduleCommit() {
+    const shiftedNowMs = clock.nowMs() - commitDelayMs;
+    const delayMs = getQuarterStartMs(shiftedNowMs) + QUARTER_HOUR_MS - shiftedNowMs;
+    cancelCommit?.();
+    cancelCommit = clock.setTimer(delayMs, () => {
+      scheduleCommit();
+      commitMeters(flushMeter);
+      onCommit();
+    });
+  }
+
+  return {
+    loadMeters() {
+      for (const meter of store.open()) metersByKey.set(toAddressKey(meter.device), meter);
+    },
+    /** A new epoch drops every baseline and measurement, which belong to the home as it was. */
+    setEpoch(epoch: number, isClaimed: boolean) {
+      if (epoch !== store.getEpoch()) {
+        metersByKey.clear();
+        uncommitted = [];
+        store.startEpoch(epoch);
+      }
+      isRecording = isClaimed;
+      scheduleCommit();
+    },
+    recordSample(sample: MeterSample, device: HubDevice) {
+      if (!isRecording) return;
+      const nowMs = clock.nowMs();
+      const key = toAddressKey(sample);
+      const meter = metersByKey.get(key) ?? createMeter(sample, nowMs);
+      metersByKey.set(key, meter);
+      collectPeriods(meter, recordMeterSample(meter, sample, nowMs, getMaxPowerW(device)));
+    },
+    recordMeterLoss(address: DeviceAddress) {
+      const meter = metersByKey.get(toAddressKey(address));
+      if (meter) collectPeriods(meter, interruptMeter(meter, clock.nowMs()));
+    },
+    stop() {
+      cancelCommit?.();
+      commitMeters(interruptMeter);
+      isRecording = false;
+    },
+  };
+}
