@@ -28,20 +28,30 @@ function mergeQuantity(
   day: TimeRange,
 ): HourCells {
   const ofRole = series.filter((meter) => meter.role === role);
-  const layers = [
-    ofRole.filter(({ source }) => source !== 'import').flatMap((meter) => meter.measurements),
-    ...ofRole.filter(({ source }) => source === 'import').map((meter) => meter.measurements),
-  ];
-  return mergeLayers(layers.map((measurements) => toHourCells(measurements, getEnergyWh, day)));
+  const files = ofRole.filter(({ source }) => source === 'import');
+  const meters = ofRole.filter(({ source }) => source !== 'import');
+  const meterMeasurements = meters.flatMap((meter) => meter.measurements);
+  return mergeLayers([
+    toHourCells(meterMeasurements, getEnergyWh, day),
+    ...files.map((file) => toHourCells(file.measurements, getEnergyWh, day, { isFromFile: true })),
+  ]);
 }
 
 function toHomeCells(series: readonly MeterSeries[], day: TimeRange): HomeCells {
   const imported = mergeQuantity(series, 'grid', getInWh, day);
   const load = mergeQuantity(series, 'load', getInWh, day);
   const hasHomeMeter = imported.length > 0 || load.length > 0;
+
+  // Grid figures decide an hour's load, so a file's must give way where the hub measured the load.
+  const keepHubLoad = (gridCells: HourCells) =>
+    gridCells.map((cell, index) => {
+      const loadCell = load[index];
+      const hasHubLoad = loadCell && !loadCell.isFromFile && !loadCell.isSpread;
+      return cell?.isFromFile && hasHubLoad ? undefined : cell;
+    });
   return {
-    imported,
-    exported: mergeQuantity(series, 'grid', getOutWh, day),
+    imported: keepHubLoad(imported),
+    exported: keepHubLoad(mergeQuantity(series, 'grid', getOutWh, day)),
     produced: mergeQuantity(series, 'solar', getProducedWh, day),
     load: hasHomeMeter ? load : mergeQuantity(series, 'appliance', getInWh, day),
     loadBasis: hasHomeMeter ? 'meter' : 'devices',

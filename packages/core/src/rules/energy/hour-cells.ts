@@ -8,6 +8,7 @@ export interface HourCell {
   coveredMs: number;
   /** `energyWh` includes an even share of a longer measurement, so only its sums are meaningful. */
   isSpread: boolean;
+  isFromFile: boolean;
 }
 
 /** By hour since local midnight. Undefined where nothing was measured. */
@@ -18,6 +19,7 @@ export function toHourCells(
   measurements: readonly MeterMeasurement[],
   getEnergyWh: (measurement: MeterMeasurement) => number | null,
   day: TimeRange,
+  { isFromFile = false } = {},
 ): HourCells {
   const cells: HourCells = [];
   for (const measurement of measurements) {
@@ -29,7 +31,7 @@ export function toHourCells(
 
     for (let index = Math.floor(fromMs / HOUR_MS); index * HOUR_MS < toMs; index++) {
       const overlapMs = Math.min(toMs, (index + 1) * HOUR_MS) - Math.max(fromMs, index * HOUR_MS);
-      const cell = (cells[index] ??= { energyWh: 0, coveredMs: 0, isSpread: false });
+      const cell = (cells[index] ??= { energyWh: 0, coveredMs: 0, isSpread: false, isFromFile });
       cell.energyWh += (energyWh * overlapMs) / durationMs;
       cell.coveredMs = Math.min(HOUR_MS, cell.coveredMs + overlapMs);
       // A counter that did not move is known to be zero in each of its hours.
@@ -51,19 +53,18 @@ function mergeMeasuredHours(merged: HourCells, layer: HourCells): void {
 /** Shares what the layer's spans hold beyond `merged` among the hours that `merged` lacks. */
 function mergeSpreadHours(merged: HourCells, layer: HourCells): void {
   let remainderWh = 0;
-  const incompleteHours: { index: number; coveredMs: number }[] = [];
+  const incompleteHours: { index: number; cell: HourCell }[] = [];
   layer.forEach((cell, index) => {
     if (!cell?.isSpread) return;
     remainderWh += cell.energyWh - (merged[index]?.energyWh ?? 0);
     if (cell.coveredMs > (merged[index]?.coveredMs ?? 0)) {
-      incompleteHours.push({ index, coveredMs: cell.coveredMs });
+      incompleteHours.push({ index, cell });
     }
   });
 
-  for (const { index, coveredMs } of incompleteHours) {
+  for (const { index, cell } of incompleteHours) {
     const shareWh = Math.max(0, remainderWh) / incompleteHours.length;
-    const energyWh = (merged[index]?.energyWh ?? 0) + shareWh;
-    merged[index] = { energyWh, coveredMs, isSpread: true };
+    merged[index] = { ...cell, energyWh: (merged[index]?.energyWh ?? 0) + shareWh };
   }
 }
 
