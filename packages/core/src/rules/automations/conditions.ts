@@ -1,0 +1,44 @@
+import type { Action } from '../../model/action.ts';
+import type { Condition } from '../../model/automation.ts';
+import { isAway, type CalendarContext } from '../schedules/away.ts';
+import type { HomeLocation } from '../schedules/occurrences.ts';
+import { isSunUp } from '../schedules/sun.ts';
+import { isInTimeWindow, toLocalDateTime } from '../time.ts';
+import { observeReadings, type HomeReadings } from './readings.ts';
+
+export interface ConditionContext extends HomeLocation, CalendarContext, HomeReadings {
+  nowMs: number;
+  /** Null if the home has no tariff, or the band is unknown. */
+  tariffBand: string | null;
+}
+
+function isConditionMet(
+  condition: Condition,
+  actions: readonly Action[],
+  context: ConditionContext,
+): boolean {
+  const { nowMs, timezone, coordinates } = context;
+  switch (condition.type) {
+    case 'time-window':
+      return isInTimeWindow(condition, toLocalDateTime(nowMs, timezone));
+    case 'weekday':
+      return condition.days.includes(toLocalDateTime(nowMs, timezone).weekday);
+    case 'sun':
+      return coordinates !== null && isSunUp(nowMs, coordinates) === condition.isUp;
+    case 'device':
+    case 'power':
+      return observeReadings(condition, actions, context) === 'match';
+    case 'tariff-band':
+      return context.tariffBand === condition.band;
+    case 'away':
+      return isAway(context, nowMs) === condition.isAway;
+  }
+}
+
+/** Returns the first condition that is false or unknown, or null if all of them hold. */
+export function findUnmetCondition(
+  { conditions, actions }: { conditions: readonly Condition[]; actions: readonly Action[] },
+  context: ConditionContext,
+): Condition | null {
+  return conditions.find((condition) => !isConditionMet(condition, actions, context)) ?? null;
+}

@@ -1,0 +1,41 @@
+import type { Device } from '../../api/devices.ts';
+import type { DeviceCommand } from '../../model/command.ts';
+import type { HoldReason } from '../../model/run.ts';
+
+export type GuardedDevice = Pick<
+  Device,
+  'protocol' | 'state' | 'reachable' | 'keepOn' | 'doorContactId' | 'favouritePosition'
+>;
+
+export function isSwitchOff({ command, value }: DeviceCommand): boolean {
+  return command === 'off' || (command === 'set-level' && value === 0);
+}
+
+export function isSwitchOn({ command, value }: DeviceCommand): boolean {
+  return command === 'on' || (command === 'set-level' && value > 0);
+}
+
+function canLowerCover({ command, value }: DeviceCommand, cover: GuardedDevice): boolean {
+  // A cover whose position is unknown or only estimated may be fully open.
+  const position = cover.state.estimated ? 100 : (cover.state.position ?? 100);
+  if (command === 'set-position') return value < position;
+  if (command === 'favourite') return (cover.favouritePosition ?? 0) < position;
+  return command === 'close';
+}
+
+/** Why nothing automatic may send `command` to `device` now, or null if it is safe. */
+export function findHoldReason(
+  command: DeviceCommand,
+  device: GuardedDevice,
+  devicesById: ReadonlyMap<string, GuardedDevice>,
+): HoldReason | null {
+  if (device.keepOn && isSwitchOff(command)) return 'keep-on';
+  // Stop sends an idle RTS motor to its favourite position.
+  const isIdleRtsCover = device.protocol === 'rts' && !device.state.motion;
+  if (command.command === 'stop' && isIdleRtsCover) return 'rts-idle';
+  if (!device.doorContactId || !canLowerCover(command, device)) return null;
+
+  const contact = devicesById.get(device.doorContactId);
+  if (!contact?.reachable || contact.state.open === undefined) return 'door-unknown';
+  return contact.state.open ? 'door-open' : null;
+}

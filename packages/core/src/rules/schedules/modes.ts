@@ -1,0 +1,67 @@
+import type { RoutineDraft } from '../../api/calendar.ts';
+import type { Device } from '../../api/devices.ts';
+import { DAY_MS } from '../../durations.ts';
+import type { Action } from '../../model/action.ts';
+import { SETPOINT_RANGE } from '../../model/command.ts';
+import type { ThermostatMode } from '../../model/schedule.ts';
+import { getAwayInstants, type CalendarContext } from './away.ts';
+import { iterateRoutineOccurrences, previewRoutine } from './routines.ts';
+
+/** A week, and a day to spare for a change of the clocks. */
+const LOOKBACK_MS = 8 * DAY_MS;
+
+export interface ModeCalendar extends CalendarContext {
+  routines: readonly RoutineDraft[];
+}
+
+function listThermostatRoutines(thermostatId: string, { routines }: ModeCalendar): RoutineDraft[] {
+  return routines.filter((routine) => routine.thermostatIds.includes(thermostatId));
+}
+
+/** The mode of the thermostat's latest slot, as if there were no Away. Null if it has none. */
+export function findScheduledMode(
+  thermostatId: string,
+  calendar: ModeCalendar,
+  instantMs: number,
+): ThermostatMode | null {
+  const context = { timezone: calendar.timezone, away: null };
+  let latestMs = instantMs - LOOKBACK_MS;
+  let latestMode: ThermostatMode | null = null;
+  for (const routine of listThermostatRoutines(thermostatId, calendar)) {
+    for (const { atMs, noRunReason } of iterateRoutineOccurrences(routine, context, latestMs)) {
+      if (atMs > instantMs) break;
+      if (noRunReason) continue;
+      latestMs = atMs;
+      latestMode = routine.mode;
+    }
+  }
+  return latestMode;
+}
+
+/** When a mode set at `startMs` gives way to another slot or to Away. Null if it never does. */
+export function findSlotEndMs(
+  thermostatId: string,
+  calendar: ModeCalendar,
+  startMs: number,
+): number | null {
+  const changesMs = listThermostatRoutines(thermostatId, calendar).flatMap((routine) => {
+    const { at } = previewRoutine(routine, calendar, startMs);
+    return at ? [Date.parse(at)] : [];
+  });
+  if (calendar.away) {
+    const away = getAwayInstants(calendar.away, calendar.timezone);
+    changesMs.push(...[away.startMs, away.resumeMs].filter((changeMs) => changeMs > startMs));
+  }
+  return changesMs.length > 0 ? Math.min(...changesMs) : null;
+}
+
+/** Sets the nearest temperature that the thermostat accepts, since a mode serves the whole home. */
+export function createSetpointAction(
+  thermostat: Pick<Device, 'id' | 'traits'>,
+  setpointC: number,
+): Action {
+  const range = thermostat.traits.setpointRange ?? SETPOINT_RANGE;
+  const stepC = Math.max(range.stepC, SETPOINT_RANGE.stepC);
+  const value = Math.min(range.maxC, Math.max(range.minC, Math.round(setpointC / stepC) * stepC));
+  return { deviceId: thermostat.id, command: 'set-setpoint', value, delaySec: 0 };
+}
