@@ -41,6 +41,17 @@ export const ERROR_STATUSES = {
   'unsupported-command': 400,
   'unsupported-setting': 400,
   'request-id-reused': 409,
+
+  // Scenarios, automations and the calendar
+  'no-actions': 400,
+  'too-many-actions': 400,
+  'delay-too-long': 400,
+  'end-before-start': 400,
+  'date-in-past': 400,
+  'unknown-device': 400,
+  'unknown-scenario': 400,
+  'unsuitable-device': 400,
+  'coordinates-required': 400,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { idSchema, timestampSchema } from '../model/fields.ts';
+import { runSchema } from '../model/run.ts';
 import type { Permission } from '../rules/permissions.ts';
 import { commandOutcomeSchema } from './commands.ts';
 import { deviceStatusSchema } from './devices.ts';
@@ -53,6 +54,7 @@ const homeMessageSchema = z.discriminatedUnion('type', [
     device: deviceStatusSchema.optional(),
   }),
   z.object({ type: z.literal('power'), power: livePowerSchema }),
+  z.object({ type: z.literal('run'), run: runSchema }),
 ]);
 export type HomeMessage = z.infer<typeof homeMessageSchema>;
 
@@ -61,6 +63,7 @@ export const HOME_MESSAGE_PERMISSIONS: Record<HomeMessage['type'], Permission> =
   device: 'home.view',
   command: 'home.view',
   power: 'energy.view',
+  run: 'scenarios.launch',
 };
 
 /** Messages for every socket of one user. */
