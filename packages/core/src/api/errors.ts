@@ -52,6 +52,26 @@ export const ERROR_STATUSES = {
   'unknown-scenario': 400,
   'unsuitable-device': 400,
   'coordinates-required': 400,
+
+  // Meter files
+  'file-too-large': 413,
+  'file-unreadable': 400,
+  'file-unknown-layout': 400,
+  'file-no-readings': 400,
+  'file-extra-cells': 400,
+  'file-invalid-time': 400,
+  'file-invalid-number': 400,
+  'file-unknown-row-type': 400,
+  'file-implausible-value': 400,
+  'file-conflicting-rows': 400,
+  'file-ambiguous-dates': 400,
+  'file-ambiguous-numbers': 400,
+  'file-unknown-step': 400,
+  'file-several-meters': 400,
+  'file-future-readings': 400,
+
+  // Diagnosis
+  'not-enough-readings': 409,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;
