@@ -1,5 +1,7 @@
-import type { LocalDate, TimeRange } from '../time.ts';
-import { computeRate, type PublishedPrices, type Rate } from './rates.ts';
+import { getLocalDayRange, toLocalDateTime, type LocalDate, type TimeRange } from '../time.ts';
+import { listClockRates } from './clock-rates.ts';
+import { listDynamicRates } from './dynamic-rates.ts';
+import { findRangeIndex, type PublishedPrices, type Rate } from './rates.ts';
 import type { Tariff } from './tariff.ts';
 
 export interface DatedTariff {
@@ -20,7 +22,7 @@ export interface MeanPrices {
 export interface Pricing {
   currency: string;
   getTariff(date: LocalDate): Tariff;
-  /** The prices and the band at an instant. */
+  /** The prices and the band at an instant. A rate ends by local midnight. */
   getRate(instantMs: number): Rate;
   getMeanPrices(range: TimeRange): MeanPrices;
 }
@@ -46,14 +48,22 @@ export function createPricing(
   if (!firstVersion) throw new RangeError('versions must not be empty');
   const getVersion = (date: LocalDate) => findVersion(versions, date) ?? firstVersion;
 
-  // Callers walk through time in order, and a rate often lasts for many hours.
-  let cachedRate: Rate | undefined;
+  // Callers walk through time in order, so one cached day serves most calls.
+  let dayRates: Rate[] = [];
+
+  function listDayRates(date: LocalDate): Rate[] {
+    const version = getVersion(date);
+    const { startMs, endMs } = getLocalDayRange(date, timezone);
+    return version.tariff.kind === 'dynamic'
+      ? listDynamicRates(version.tariff, version, { startMs, endMs })
+      : listClockRates(version.tariff, version, { startMs, endMs, date, timezone });
+  }
 
   function getRate(instantMs: number): Rate {
-    if (!cachedRate || instantMs < cachedRate.startMs || instantMs >= cachedRate.endMs) {
-      cachedRate = computeRate(getVersion, instantMs, timezone);
-    }
-    return cachedRate;
+    const rate = dayRates[findRangeIndex(dayRates, instantMs)];
+    if (rate && rate.startMs <= instantMs) return rate;
+    dayRates = listDayRates(toLocalDateTime(instantMs, timezone).date);
+    return getRate(instantMs);
   }
 
   function getMeanPrices({ startMs, endMs }: TimeRange): MeanPrices {

@@ -1,0 +1,58 @@
+import { computeBill } from '../tariff/bill.ts';
+import type { Pricing } from '../tariff/pricing.ts';
+import { toInstantMs, toLocalDateTime, type LocalDate } from '../time.ts';
+import { addUnits, type Period, type PeriodUnit } from './periods.ts';
+import type { EnergyDay } from './readings.ts';
+import { summarizePeriod } from './summary.ts';
+import { sumReadings } from './totals.ts';
+
+export const COMPARISON_KINDS = ['previous', 'last-year'] as const;
+export type ComparisonKind = (typeof COMPARISON_KINDS)[number];
+
+export interface ComparedPeriod extends Period {
+  kind: ComparisonKind;
+}
+
+function shiftDate(date: LocalDate, unit: PeriodUnit, kind: ComparisonKind): LocalDate {
+  return addUnits(date, kind === 'previous' ? unit : 'year', -1);
+}
+
+export function listComparedPeriods({ unit, startDate }: Period): ComparedPeriod[] {
+  const kinds = unit === 'year' ? (['previous'] as const) : COMPARISON_KINDS;
+  return kinds.map((kind) => ({ kind, unit, startDate: shiftDate(startDate, unit, kind) }));
+}
+
+function truncateDays(days: readonly EnergyDay[], endMs: number): EnergyDay[] {
+  return days
+    .map(({ date, readings }) => ({
+      date,
+      readings: readings.filter((reading) => reading.endMs <= endMs),
+    }))
+    .filter(({ readings }) => readings.length > 0);
+}
+
+interface ComparisonContext {
+  pricing: Pricing | null;
+  timezone: string;
+  /** Where the readings of a period that is still running end. Null once the period has ended. */
+  runningUntilMs: number | null;
+}
+
+/** Totals stop at the point that a running period has reached, so that like meets like. */
+export function summarizeComparedPeriod(
+  period: ComparedPeriod,
+  days: readonly EnergyDay[],
+  { pricing, timezone, runningUntilMs }: ComparisonContext,
+) {
+  const summary = summarizePeriod(period, days, pricing, timezone);
+  if (runningUntilMs === null) return summary;
+
+  const { date, minuteOfDay } = toLocalDateTime(runningUntilMs, timezone);
+  const endMs = toInstantMs(shiftDate(date, period.unit, period.kind), minuteOfDay, timezone);
+  const elapsedDays = truncateDays(days, endMs);
+  return {
+    buckets: summary.buckets,
+    totals: sumReadings(elapsedDays),
+    bill: pricing && computeBill(elapsedDays, pricing),
+  };
+}
