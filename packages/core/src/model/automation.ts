@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { fieldError } from '../api/errors.ts';
+import { TARIFF_BANDS } from '../rules/tariff/tariff.ts';
 import { idSchema, localTimeSchema } from './fields.ts';
 import { ALL_WEEKDAYS, sunScheduleSchema, timeScheduleSchema, weekdaysSchema } from './schedule.ts';
 
@@ -89,7 +90,7 @@ export const conditionSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('sun'), isUp: z.boolean() }),
   deviceConditionSchema,
   powerConditionSchema,
-  z.object({ type: z.literal('tariff-band'), band: z.enum(['peak', 'off-peak']) }),
+  z.object({ type: z.literal('tariff-band'), band: z.enum(TARIFF_BANDS) }),
   z.object({ type: z.literal('away'), isAway: z.boolean() }),
 ]);
 export type Condition = z.infer<typeof conditionSchema>;

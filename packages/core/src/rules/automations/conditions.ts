@@ -3,13 +3,14 @@ import type { Condition } from '../../model/automation.ts';
 import { isAway, type CalendarContext } from '../schedules/away.ts';
 import type { HomeLocation } from '../schedules/occurrences.ts';
 import { isSunUp } from '../schedules/sun.ts';
+import type { TariffBand } from '../tariff/tariff.ts';
 import { isInTimeWindow, toLocalDateTime } from '../time.ts';
 import { observeReadings, type HomeReadings } from './readings.ts';
 
 export interface ConditionContext extends HomeLocation, CalendarContext, HomeReadings {
   nowMs: number;
   /** Null if the home has no tariff, or the band is unknown. */
-  tariffBand: string | null;
+  tariffBand: TariffBand | null;
 }
 
 function isConditionMet(

@@ -9,7 +9,7 @@ import {
   type PowerCondition,
   type StateField,
 } from '../../model/automation.ts';
-import type { DeviceKind } from '../../model/device.ts';
+import type { DeviceKind, DeviceState } from '../../model/device.ts';
 
 /** What the hub last reported. A missing device or a null `power` is unknown. */
 export interface HomeReadings {
@@ -57,9 +57,14 @@ function compareToThreshold(
   return margin === 0 || excess < -margin ? 'clear' : 'margin';
 }
 
+// A sleeping valve will take its pending setpoint, so rules treat that one as set.
+function readField(state: DeviceState, field: StateField) {
+  return field === 'setpoint' ? (state.pendingSetpoint ?? state.setpoint) : state[field];
+}
+
 function observeDevice({ deviceId, state }: DeviceCondition, readings: HomeReadings): Observation {
   const device = readings.devicesById.get(deviceId);
-  const value = device?.reachable ? device.state[state.field] : null;
+  const value = device?.reachable ? readField(device.state, state.field) : null;
   if (value === undefined || value === null) return 'unknown';
   if ('equals' in state) return value === state.equals ? 'match' : 'clear';
   const margin = MARGINS_BY_FIELD[state.field] ?? 0;

@@ -9,6 +9,7 @@ import { iterateRoutineOccurrences, previewRoutine } from './routines.ts';
 
 /** A week, and a day to spare for a change of the clocks. */
 const LOOKBACK_MS = 8 * DAY_MS;
+const MAX_SLOT_MS = 366 * DAY_MS;
 
 export interface ModeCalendar extends CalendarContext {
   routines: readonly RoutineDraft[];
@@ -38,12 +39,12 @@ export function findScheduledMode(
   return latestMode;
 }
 
-/** When a mode set at `startMs` gives way to another slot or to Away. Null if it never does. */
+/** When a mode set at `startMs` gives way to another slot or to Away, within a year. */
 export function findSlotEndMs(
   thermostatId: string,
   calendar: ModeCalendar,
   startMs: number,
-): number | null {
+): number {
   const changesMs = listThermostatRoutines(thermostatId, calendar).flatMap((routine) => {
     const { at } = previewRoutine(routine, calendar, startMs);
     return at ? [Date.parse(at)] : [];
@@ -52,7 +53,7 @@ export function findSlotEndMs(
     const away = getAwayInstants(calendar.away, calendar.timezone);
     changesMs.push(...[away.startMs, away.resumeMs].filter((changeMs) => changeMs > startMs));
   }
-  return changesMs.length > 0 ? Math.min(...changesMs) : null;
+  return Math.min(startMs + MAX_SLOT_MS, ...changesMs);
 }
 
 /** Sets the nearest temperature that the thermostat accepts, since a mode serves the whole home. */

@@ -1,0 +1,114 @@
+import { describe, expect, it } from 'vitest';
+import { MINUTE_MS } from '../../durations.ts';
+import { toTimestamp } from '../time.ts';
+import { advanceSteps, cancelSteps, createCatchUpStep, createStep, getRunStatus } from './steps.ts';
+
+const HEATER_ON = { deviceId: 'heater', command: 'on', delaySec: 0 };
+const HEATER_OFF_LATER = { deviceId: 'heater', command: 'off', delaySec: 3600 };
+const OPEN_WINDOW = { deviceId: 'window', command: 'open', delaySec: 0 };
+const SET_ECO = { deviceId: 'radiator', command: 'set-setpoint', value: 17, delaySec: 0 };
+
+/** Advances a run that started at minute 0, once at each of `minutes`. */
+function advanceAt(steps, minutes, overrides = {}) {
+  const devicesById = new Map(['heater', 'window', 'radiator'].map((id) => [id, { state: {} }]));
+  const context = { isHubOnline: true, devicesById, ...overrides };
+  return minutes.reduce(
+    (current, minute) => advanceSteps(current, 0, { ...context, nowMs: minute * MINUTE_MS }),
+    steps,
+  );
+}
+
+function listOutcomes(steps) {
+  return steps.map(({ status, reason }) => reason ?? status);
+}
+
+describe('advanceSteps', () => {
+  const steps = [HEATER_ON, HEATER_OFF_LATER, OPEN_WINDOW].map(createStep);
+
+  it.each([
+    ['waits for a delay before its action', [0, 59], ['sent', 'waiting', 'waiting']],
+    ['sends steps without a delay together', [0, 60], ['sent', 'sent', 'sent']],
+    ['sends a step that is five minutes late', [0, 65], ['sent', 'sent', 'sent']],
+    ['sends only an owed "off" later than that', [0, 66], ['sent', 'sent', 'missed']],
+    ['owes no "off" whose "on" was missed', [80], ['missed', 'missed', 'missed']],
+  ])('%s', (_label, minutes, expected) => {
+    expect(listOutcomes(advanceAt(steps, minutes))).toEqual(expected);
+  });
+
+  it('keeps the length of a delay after a late start', () => {
+    expect(advanceAt(steps, [4])[1].dueAt).toBe(toTimestamp(64 * MINUTE_MS));
+  });
+
+  it('keeps later steps on time after a very late "off"', () => {
+    const actions = [HEATER_ON, HEATER_OFF_LATER, { ...OPEN_WINDOW, delaySec: 3600 }];
+
+    expect(advanceAt(actions.map(createStep), [0, 80])[2].dueAt).toBe(toTimestamp(120 * MINUTE_MS));
+  });
+
+  it('sends nothing while the hub is offline', () => {
+    const advancedSteps = advanceAt(steps, [0], { isHubOnline: false });
+
+    expect(listOutcomes(advancedSteps)).toEqual(['hub-offline', 'waiting', 'waiting']);
+  });
+
+  it('goes on after a deleted device', () => {
+    const actions = [{ ...HEATER_ON, deviceId: 'deleted' }, OPEN_WINDOW];
+
+    expect(listOutcomes(advanceAt(actions.map(createStep), [0]))).toEqual([
+      'device-deleted',
+      'sent',
+    ]);
+  });
+
+  it.each([
+    [119, 'sent'],
+    [120, 'missed'],
+  ])('at minute %i of a two-hour slot leaves its mode %s', (minute, expected) => {
+    const modeStep = { ...createStep(SET_ECO), slotEndMs: 120 * MINUTE_MS };
+
+    expect(listOutcomes(advanceAt([modeStep], [minute]))).toEqual([expected]);
+  });
+});
+
+describe('cancelSteps', () => {
+  it.each([
+    ['sends an "off" whose "on" went out', [HEATER_ON, HEATER_OFF_LATER], ['sent', 'sent-early']],
+    ['drops an "off" without an "on"', [OPEN_WINDOW, HEATER_OFF_LATER], ['sent', 'cancelled']],
+    [
+      'sends one "off" for several cycles',
+      [HEATER_ON, HEATER_OFF_LATER, HEATER_ON, HEATER_OFF_LATER],
+      ['sent', 'sent-early', 'cancelled', 'cancelled'],
+    ],
+  ])('%s', (_label, actions, expected) => {
+    const steps = advanceAt(actions.map(createStep), [0]);
+
+    expect(listOutcomes(cancelSteps(steps, MINUTE_MS))).toEqual(expected);
+  });
+});
+
+describe('createCatchUpStep', () => {
+  it('keeps only switch-offs and setpoints', () => {
+    const steps = [HEATER_ON, HEATER_OFF_LATER, OPEN_WINDOW, SET_ECO].map(createCatchUpStep);
+
+    expect(steps.map(({ status }) => status)).toEqual(['skipped', 'waiting', 'skipped', 'waiting']);
+  });
+});
+
+describe('getRunStatus', () => {
+  const ok = { status: 'ok', reason: null };
+  const failed = { status: 'failed', reason: 'timeout' };
+  const createSkipped = (reason) => ({ status: 'skipped', reason });
+
+  it.each([
+    ['running', [failed, { status: 'sent', reason: null }]],
+    ['ok', [ok, ok]],
+    ['ok', [createSkipped('changed-while-offline'), ok]],
+    ['partial', [ok, failed]],
+    ['partial', [ok, createSkipped('door-open')]],
+    ['failed', [failed, createSkipped('missed')]],
+    ['skipped', [createSkipped('missed')]],
+    ['cancelled', [ok, createSkipped('sent-early')]],
+  ])('is %s for %j', (expected, steps) => {
+    expect(getRunStatus(steps)).toBe(expected);
+  });
+});
