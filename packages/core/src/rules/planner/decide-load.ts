@@ -1,0 +1,103 @@
+import { HOUR_MS, MINUTE_MS } from '../../durations.ts';
+import type { Decision, LoadState } from './controller-state.ts';
+import type { Task, TaskSlot } from './hub-plan.ts';
+import { computeSum, isInRange, PRICE_EPSILON } from './quantities.ts';
+
+export const MANUAL_OVERRIDE_MS = 2 * HOUR_MS;
+const SURPLUS_START_DELAY_MS = 2 * MINUTE_MS;
+const SURPLUS_STOP_DELAY_MS = 3 * MINUTE_MS;
+/** A running load tolerates a surplus down to this share of the one that starts it. */
+const SURPLUS_STOP_RATIO = 5 / 6;
+/** Covers the sampling interval, a staggered start and a repeated command. */
+const DEADLINE_MARGIN_MS = 3 * MINUTE_MS;
+
+export interface LoadContext {
+  state: LoadState;
+  /** The task whose window is open. */
+  task: Task | undefined;
+  /** False once the plan has expired or no longer lists the load. */
+  isPlanned: boolean;
+}
+
+function findSlot(task: Task | undefined, nowMs: number): TaskSlot | undefined {
+  return task?.slots.find((slot) => isInRange(slot, nowMs));
+}
+
+/** `surplusW` has the load's own draw added back, and is null without a meter reading. */
+export function observeSurplus({ state, task }: LoadContext, surplusW: number | null, nowMs: number): LoadState {
+  const startSurplusW = findSlot(task, nowMs)?.startSurplusW ?? Infinity;
+  const thresholdW = startSurplusW * (state.decision.isOn ? SURPLUS_STOP_RATIO : 1);
+  const isSufficient = surplusW !== null && surplusW >= thresholdW;
+  if (isSufficient === state.surplus.isSufficient) return state;
+  return { ...state, surplus: { isSufficient, sinceMs: nowMs } };
+}
+
+function shouldRunOnSurplus({ surplus, decision }: LoadState, nowMs: number): boolean {
+  const stableMs = nowMs - surplus.sinceMs;
+  if (surplus.isSufficient) return decision.isOn || stableMs >= SURPLUS_START_DELAY_MS;
+  return decision.reason === 'surplus' && stableMs < SURPLUS_STOP_DELAY_MS;
+}
+
+/** The run time that can wait: what is still planned, and all of every cheaper slot. */
+function computeDeferrableMs(task: Task, currentSlot: TaskSlot, nowMs: number): number {
+  const laterRunsMs = task.slots
+    .filter((slot) => slot.startMs > nowMs)
+    .map(({ startMs, endMs, importPrice, plannedRunMs }) =>
+      importPrice < currentSlot.importPrice - PRICE_EPSILON ? endMs - startMs : plannedRunMs,
+    );
+  const awaitingSurplusMs = currentSlot.isUnconditional ? 0 : currentSlot.plannedRunMs;
+  return Math.min(awaitingSurplusMs, currentSlot.endMs - nowMs) + computeSum(laterRunsMs);
+}
+
+function isBehindSchedule(state: LoadState, task: Task, remainingMs: number, nowMs: number): boolean {
+  const { isOn } = state.decision;
+  const slackMs = task.endMs - nowMs - remainingMs;
+  // Once stopped, a load cannot start again for its minimum off time.
+  if (slackMs <= DEADLINE_MARGIN_MS + (isOn ? state.settings.minOffMs : 0)) return true;
+
+  const slot = findSlot(task, nowMs);
+  if (!slot) return false;
+  const deficitMs = remainingMs - computeDeferrableMs(task, slot, nowMs);
+  return deficitMs > (isOn ? 0 : DEADLINE_MARGIN_MS);
+}
+
+function followTask(state: LoadState, task: Task, nowMs: number): Decision {
+  const remainingMs = task.requiredRunMs - (state.progress?.runMs ?? 0);
+  if (remainingMs <= 0) return { isOn: false, reason: 'need-met' };
+  const slot = findSlot(task, nowMs);
+  if (slot?.isUnconditional && nowMs < slot.startMs + slot.plannedRunMs) {
+    return { isOn: true, reason: 'scheduled' };
+  }
+  if (shouldRunOnSurplus(state, nowMs)) return { isOn: true, reason: 'surplus' };
+  if (isBehindSchedule(state, task, remainingMs, nowMs)) return { isOn: true, reason: 'catch-up' };
+  return { isOn: false, reason: 'waiting' };
+}
+
+/** Of a manual switch and "Run now", the more recent one holds. */
+function findOverride({ manualSwitch, settings: { runNow } }: LoadState, nowMs: number): Decision | undefined {
+  if (manualSwitch && manualSwitch.atMs > (runNow?.startMs ?? 0)) {
+    const isActive = nowMs < manualSwitch.atMs + MANUAL_OVERRIDE_MS;
+    if (isActive) return { isOn: manualSwitch.isOn, reason: 'manual' };
+  } else if (runNow && isInRange(runNow, nowMs)) {
+    return { isOn: true, reason: 'run-now' };
+  }
+  return undefined;
+}
+
+/** What one load should do, before the supply limit and staggered starts are applied. */
+export function decideLoad({ state, task, isPlanned }: LoadContext, nowMs: number): Decision {
+  const { settings, decision: previous } = state;
+  const dwellMs = previous.isOn ? settings.minOnMs : settings.minOffMs;
+  const isDwelling = nowMs - state.switchedAtMs < dwellMs;
+  // Otherwise an override would switch the relay at each swing of an overload.
+  if (isDwelling && previous.reason === 'supply-limit') return previous;
+
+  const override = findOverride(state, nowMs);
+  if (override && isPlanned) return override;
+  if (state.cycleRemainingMs > 0) return { isOn: true, reason: 'cycle-in-progress' };
+
+  let decision: Decision = { isOn: false, reason: 'waiting' };
+  if (!isPlanned) decision = { isOn: settings.restingState === 'on', reason: 'resting' };
+  else if (task) decision = followTask(state, task, nowMs);
+  return isDwelling && decision.isOn !== previous.isOn ? previous : decision;
+}
