@@ -1,8 +1,16 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@home-energy/core/durations';
 import { stepController } from '@home-energy/core/rules/planner/controller';
-import { controllerStateSchema, INITIAL_CONTROLLER_STATE } from '@home-energy/core/rules/planner/controller-state';
+import {
+  controllerStateSchema,
+  INITIAL_CONTROLLER_STATE,
+} from '@home-energy/core/rules/planner/controller-state';
 import type { HubPlan, LoadSettings } from '@home-energy/core/rules/planner/hub-plan';
-import type { HourlyHistory, LoadNeed, PlanRequest, PriceSeries } from '@home-energy/core/rules/planner/types';
+import type {
+  HourlyHistory,
+  LoadNeed,
+  PlanRequest,
+  PriceSeries,
+} from '@home-energy/core/rules/planner/types';
 
 export const START_MS = Date.parse('2026-06-15T07:00:00Z');
 
@@ -15,18 +23,37 @@ export function buildWindow(startHour: number, endHour: number) {
 }
 
 export function buildPrices(importPrices: (number | null)[], exportPrice = 0.04): PriceSeries {
-  return { startMs: START_MS, slotMs: HOUR_MS, importPrices, exportPrices: importPrices.map(() => exportPrice) };
+  return {
+    startMs: START_MS,
+    slotMs: HOUR_MS,
+    importPrices,
+    exportPrices: importPrices.map(() => exportPrice),
+  };
 }
 
 /** Two weeks of identical days. Index 0 of each profile is the hour of `START_MS`. */
 export function buildHistory(profile: { baseWh?: number[]; producedWh?: number[] }): HourlyHistory {
-  const repeatDaily = (dayWh: number[] = []) => Array.from({ length: 14 * 24 }, (_, index) => dayWh[index % 24] ?? 0);
-  return { startMs: START_MS - 14 * DAY_MS, baseWh: repeatDaily(profile.baseWh), producedWh: repeatDaily(profile.producedWh) };
+  const repeatDaily = (dayWh: number[] = []) =>
+    Array.from({ length: 14 * 24 }, (_, index) => dayWh[index % 24] ?? 0);
+  return {
+    startMs: START_MS - 14 * DAY_MS,
+    baseWh: repeatDaily(profile.baseWh),
+    producedWh: repeatDaily(profile.producedWh),
+  };
 }
 
 /** By default, one hour of a 2 kW heater within four hours. */
 export function buildNeed(overrides: Partial<LoadNeed> = {}): LoadNeed {
-  return { loadId: 'heater', powerW: 2000, interruptible: true, window: buildWindow(0, 4), requiredWh: 2000, deliveredWh: 0, minOnMs: 0, ...overrides };
+  return {
+    loadId: 'heater',
+    powerW: 2000,
+    interruptible: true,
+    window: buildWindow(0, 4),
+    requiredWh: 2000,
+    deliveredWh: 0,
+    minOnMs: 0,
+    ...overrides,
+  };
 }
 
 export function buildRequest(overrides: Partial<PlanRequest> = {}): PlanRequest {
@@ -39,8 +66,23 @@ export function buildRequest(overrides: Partial<PlanRequest> = {}): PlanRequest 
   };
 }
 
-export function buildLoadSettings({ loadId, powerW, interruptible }: LoadNeed, overrides: Partial<LoadSettings> = {}): LoadSettings {
-  return { loadId, powerW, interruptible, protocol: 'zigbee', address: loadId, priority: 0, minOnMs: 10 * MINUTE_MS, minOffMs: 5 * MINUTE_MS, restingState: 'off', runNow: null, ...overrides };
+export function buildLoadSettings(
+  { loadId, powerW, interruptible }: LoadNeed,
+  overrides: Partial<LoadSettings> = {},
+): LoadSettings {
+  return {
+    loadId,
+    powerW,
+    interruptible,
+    protocol: 'zigbee',
+    address: loadId,
+    priority: 0,
+    minOnMs: 10 * MINUTE_MS,
+    minOffMs: 5 * MINUTE_MS,
+    restingState: 'off',
+    runNow: null,
+    ...overrides,
+  };
 }
 
 /** Relays and a grid meter that the controller samples once a minute, from `START_MS`. */
@@ -64,14 +106,18 @@ export function createSimulatedHome(initialPlan: HubPlan) {
   };
 
   function sumDrawW(): number {
-    return loads.filter(({ loadId }) => home.onLoadIds.has(loadId)).reduce((totalW, { powerW }) => totalW + powerW, 0);
+    return loads
+      .filter(({ loadId }) => home.onLoadIds.has(loadId))
+      .reduce((totalW, { powerW }) => totalW + powerW, 0);
   }
 
   function runMinute(netW: number | null): void {
     const step = stepController(home.plan, state, {
       nowMs: START_MS + home.minute * MINUTE_MS,
       gridW: netW === null ? null : netW + sumDrawW(),
-      relays: Object.fromEntries(loads.map(({ loadId }) => [loadId, { isOn: home.onLoadIds.has(loadId) }])),
+      relays: Object.fromEntries(
+        loads.map(({ loadId }) => [loadId, { isOn: home.onLoadIds.has(loadId) }]),
+      ),
     });
     state = step.state;
     for (const { load, isOn, reason } of step.commands) {

@@ -1,13 +1,23 @@
 import { DAY_MS } from '../../durations.ts';
 import type { HubPlan, LoadSettings, Task, TaskSlot } from './hub-plan.ts';
-import { ENERGY_EPSILON_WH, getOverlapMs, PRICE_EPSILON, toDurationMs, toEnergyWh } from './quantities.ts';
+import {
+  ENERGY_EPSILON_WH,
+  getOverlapMs,
+  PRICE_EPSILON,
+  toDurationMs,
+  toEnergyWh,
+} from './quantities.ts';
 import type { LoadNeed, LoadSchedule, Plan, PlanSlot, ScheduleEntry } from './types.ts';
 
 /** A surplus below this share of the load's power is not worth a relay cycle. */
 const MIN_SURPLUS_SHARE = 0.1;
 
 /** The surplus at which running, partly from the grid, costs `targetPrice` per kWh. */
-function computeBreakEvenSurplusW(slot: PlanSlot, powerW: number, targetPrice: number): number | null {
+function computeBreakEvenSurplusW(
+  slot: PlanSlot,
+  powerW: number,
+  targetPrice: number,
+): number | null {
   const { importPrice, exportPrice } = slot;
   if (exportPrice > targetPrice + PRICE_EPSILON || exportPrice >= importPrice) return null;
   // The grid alone meets the target, yet the plan left this slot out: only a full surplus beats it.
@@ -30,9 +40,14 @@ function buildTask({ need, entries, marginalPrice }: LoadSchedule): Task {
   const slots = windowEntries.map(({ slot, energyWh }, index): TaskSlot => {
     const isPlanned = energyWh > 0;
     // Unplanned energy replaces the most expensive planned energy.
-    const targetPrice = isPlanned ? getFallbackPrice(need, windowEntries.slice(index + 1)) : marginalPrice;
-    const startSurplusW = interruptible ? computeBreakEvenSurplusW(slot, powerW, targetPrice) : null;
-    const dependsOnSurplus = startSurplusW !== null && slot.importPrice > targetPrice + PRICE_EPSILON;
+    const targetPrice = isPlanned
+      ? getFallbackPrice(need, windowEntries.slice(index + 1))
+      : marginalPrice;
+    const startSurplusW = interruptible
+      ? computeBreakEvenSurplusW(slot, powerW, targetPrice)
+      : null;
+    const dependsOnSurplus =
+      startSurplusW !== null && slot.importPrice > targetPrice + PRICE_EPSILON;
     return {
       startMs: Math.max(slot.startMs, window.startMs),
       endMs: Math.min(slot.endMs, window.endMs),

@@ -1,6 +1,14 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { buildHistory, buildLoadSettings, buildNeed, buildPrices, buildWindow, createSimulatedHome, START_MS } from '../../../../../test/support/planner-fixtures.ts';
+import {
+  buildHistory,
+  buildLoadSettings,
+  buildNeed,
+  buildPrices,
+  buildWindow,
+  createSimulatedHome,
+  START_MS,
+} from '../../../../../test/support/planner-fixtures.ts';
 import { MINUTE_MS } from '../../durations.ts';
 import { buildHubPlan } from './build-hub-plan.ts';
 import { planLoads } from './plan-loads.ts';
@@ -14,8 +22,15 @@ const OFF_PEAK_START_HOUR = 15;
 const BASE_W = 300;
 const REQUIRED_MINUTES = 180;
 
-const prices = buildPrices(HOURS.map((hour) => (hour >= OFF_PEAK_START_HOUR && hour < 23 ? 0.1579 : 0.2065)));
-const need = buildNeed({ powerW: 2400, requiredWh: 7200, window: buildWindow(0, 24), minOnMs: 10 * MINUTE_MS });
+const prices = buildPrices(
+  HOURS.map((hour) => (hour >= OFF_PEAK_START_HOUR && hour < 23 ? 0.1579 : 0.2065)),
+);
+const need = buildNeed({
+  powerW: 2400,
+  requiredWh: 7200,
+  window: buildWindow(0, 24),
+  minOnMs: 10 * MINUTE_MS,
+});
 const settings = buildLoadSettings(need);
 
 function getClearSkyW(minute: number): number {
@@ -91,7 +106,6 @@ describe.each([
   });
 
   it('costs less than a night timer', () => {
-    console.log('DEBUG', bill, computeBill(MINUTES.map(getNightTimerGridW)), switches.join(' | '));
     expect(bill).toBeLessThan(computeBill(MINUTES.map(getNightTimerGridW)));
   });
 });

@@ -52,7 +52,11 @@ export const controllerStateSchema = z.object({
 });
 export type ControllerState = z.infer<typeof controllerStateSchema>;
 
-export const INITIAL_CONTROLLER_STATE: ControllerState = { version: 1, lastStartAtMs: 0, loads: [] };
+export const INITIAL_CONTROLLER_STATE: ControllerState = {
+  version: 1,
+  lastStartAtMs: 0,
+  loads: [],
+};
 
 export interface RelaySample {
   isOn: boolean;
@@ -75,12 +79,20 @@ export function createLoadState(settings: LoadSettings, relay: RelaySample | und
 }
 
 /** Counts the time switched on since the previous sample, and detects a switch by hand. */
-export function observeRelay(previous: LoadState, task: Task | undefined, relay: RelaySample | undefined, nowMs: number): LoadState {
+export function observeRelay(
+  previous: LoadState,
+  task: Task | undefined,
+  relay: RelaySample | undefined,
+  nowMs: number,
+): LoadState {
   const { observedAtMs, isObservedOn, decision, settings } = previous;
   const isContinuous = isObservedOn !== null && nowMs - observedAtMs <= MAX_SAMPLE_GAP_MS;
   // A relay that now matches the previous decision has done so since that decision.
   const wasOn = relay?.isOn === decision.isOn ? decision.isOn : isObservedOn;
-  const run = { startMs: isContinuous && wasOn ? Math.min(observedAtMs, nowMs) : nowMs, endMs: nowMs };
+  const run = {
+    startMs: isContinuous && wasOn ? Math.min(observedAtMs, nowMs) : nowMs,
+    endMs: nowMs,
+  };
   const state: LoadState = {
     ...previous,
     isObservedOn: relay?.isOn ?? null,

@@ -1,6 +1,16 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { buildHistory, buildLoadSettings, buildNeed, buildPrices, buildRequest, buildWindow, createSimulatedHome, START_MS } from '../../../../../test/support/planner-fixtures.ts';
+import {
+  buildHistory,
+  buildLoadSettings,
+  buildNeed,
+  buildPrices,
+  buildRequest,
+  buildWindow,
+  createSimulatedHome,
+  START_MS,
+} from '../../../../../test/support/planner-fixtures.ts';
+import { MINUTE_MS } from '../../durations.ts';
 import { buildHubPlan } from './build-hub-plan.ts';
 import { INITIAL_CONTROLLER_STATE } from './controller-state.ts';
 import { stepController } from './controller.ts';
@@ -11,7 +21,9 @@ import type { PlanRequest } from './types.ts';
 /** By default the heater is scheduled from minute 120 to 180. Earlier needs have higher priority. */
 function createPlan(overrides: Partial<PlanRequest> = {}, settings: Partial<LoadSettings> = {}) {
   const request = buildRequest(overrides);
-  const loads = request.needs.map((need, index) => buildLoadSettings(need, { priority: -index, ...settings }));
+  const loads = request.needs.map((need, index) =>
+    buildLoadSettings(need, { priority: -index, ...settings }),
+  );
   return hubPlanSchema.parse(buildHubPlan(planLoads(request), loads));
 }
 
@@ -22,9 +34,14 @@ const SCHEDULED_RUN = [
 
 describe('solar surplus', () => {
   it('stays on when its own draw uses up the surplus', () => {
-    const home = createSimulatedHome(createPlan({ needs: [buildNeed({ powerW: 2400, requiredWh: 2400 })] }));
+    const home = createSimulatedHome(
+      createPlan({ needs: [buildNeed({ powerW: 2400, requiredWh: 2400 })] }),
+    );
     home.runUntil(240, 300 - 2800);
-    expect(home.switches).toEqual([[2, 'heater', 'on', 'surplus'], [62, 'heater', 'off', 'need-met']]);
+    expect(home.switches).toEqual([
+      [2, 'heater', 'on', 'surplus'],
+      [62, 'heater', 'off', 'need-met'],
+    ]);
   });
 
   it('ignores a short burst of sun', () => {
@@ -43,21 +60,25 @@ describe('solar surplus', () => {
   });
 
   it('keeps the minimum on and off times', () => {
-    const home = createSimulatedHome(createPlan());
+    const home = createSimulatedHome(createPlan({}, { minOffMs: 20 * MINUTE_MS }));
     home.runUntil(3, -3000);
     home.runUntil(13);
-    home.runUntil(30, -3000);
-    expect(home.switches.map(([minute]) => minute)).toEqual([2, 12, 17]);
+    home.runUntil(40, -3000);
+    expect(home.switches.map(([minute]) => minute)).toEqual([2, 12, 32]);
   });
 
   it('exports a surplus that earns more than the scheduled energy costs', () => {
-    const home = createSimulatedHome(createPlan({ prices: buildPrices([0.3, 0.3, 0.1, 0.3], 0.15) }));
+    const home = createSimulatedHome(
+      createPlan({ prices: buildPrices([0.3, 0.3, 0.1, 0.3], 0.15) }),
+    );
     home.runUntil(240, -3000);
     expect(home.switches).toEqual(SCHEDULED_RUN);
   });
 
   it('gives a surplus for one load to the higher priority', () => {
-    const home = createSimulatedHome(createPlan({ needs: [buildNeed(), buildNeed({ loadId: 'car' })] }));
+    const home = createSimulatedHome(
+      createPlan({ needs: [buildNeed(), buildNeed({ loadId: 'car' })] }),
+    );
     home.runUntil(60, -2500);
     expect(home.switches).toEqual([[2, 'heater', 'on', 'surplus']]);
   });
@@ -69,11 +90,17 @@ describe('without the server', () => {
   it.each([0, null])('catches up in the cheapest slot when the meter reads %s', (netW) => {
     const home = createSimulatedHome(sunnyPlan);
     home.runUntil(240, netW);
-    expect(home.switches).toEqual([[120, 'heater', 'on', 'catch-up'], [180, 'heater', 'off', 'need-met']]);
+    expect(home.switches).toEqual([
+      [120, 'heater', 'on', 'catch-up'],
+      [180, 'heater', 'off', 'need-met'],
+    ]);
   });
 
   it('meets the need by the deadline in any weather', () => {
-    const weatherArbitrary = fc.array(fc.integer({ min: -4000, max: 1000 }), { minLength: 48, maxLength: 48 });
+    const weatherArbitrary = fc.array(fc.integer({ min: -4000, max: 1000 }), {
+      minLength: 48,
+      maxLength: 48,
+    });
     fc.assert(
       fc.property(weatherArbitrary, (netWByFiveMinutes) => {
         const home = createSimulatedHome(sunnyPlan);
@@ -93,7 +120,10 @@ describe('without the server', () => {
     home.onLoadIds.clear();
     home.restartAt(170);
     home.runUntil(240);
-    expect(home.switches.slice(1)).toEqual([[170, 'heater', 'on', 'scheduled'], [210, 'heater', 'off', 'need-met']]);
+    expect(home.switches.slice(1)).toEqual([
+      [170, 'heater', 'on', 'scheduled'],
+      [210, 'heater', 'off', 'need-met'],
+    ]);
   });
 
   it('puts a load to rest when the plan expires', () => {
@@ -132,7 +162,10 @@ describe('overrides', () => {
   it('runs now, and counts that time towards the need', () => {
     const home = createSimulatedHome(createPlan({}, { runNow: buildWindow(0, 1) }));
     home.runUntil(240);
-    expect(home.switches).toEqual([[0, 'heater', 'on', 'run-now'], [60, 'heater', 'off', 'need-met']]);
+    expect(home.switches).toEqual([
+      [0, 'heater', 'on', 'run-now'],
+      [60, 'heater', 'off', 'need-met'],
+    ]);
   });
 
   it('leaves a load on for two hours after it is switched on by hand', () => {
@@ -152,9 +185,14 @@ describe('overrides', () => {
   });
 
   it('does not cut an unplanned cycle that its meter shows', () => {
-    const plan = createPlan({ needs: [buildNeed({ interruptible: false, window: buildWindow(2, 4) })] });
+    const plan = createPlan({
+      needs: [buildNeed({ interruptible: false, window: buildWindow(2, 4) })],
+    });
     const relays = { heater: { isOn: true, powerW: 150 } };
-    expect(stepController(plan, INITIAL_CONTROLLER_STATE, { nowMs: START_MS, gridW: 150, relays }).commands).toEqual([]);
+    expect(
+      stepController(plan, INITIAL_CONTROLLER_STATE, { nowMs: START_MS, gridW: 150, relays })
+        .commands,
+    ).toEqual([]);
   });
 });
 
@@ -167,14 +205,20 @@ describe('supply limit', () => {
   }
 
   it('staggers starts by priority', () => {
-    expect(startTwoLoads().switches).toEqual([[120, 'heater', 'on', 'scheduled'], [121, 'car', 'on', 'scheduled']]);
+    expect(startTwoLoads().switches).toEqual([
+      [120, 'heater', 'on', 'scheduled'],
+      [121, 'car', 'on', 'scheduled'],
+    ]);
   });
 
   it('sheds the lowest priority on the first sample over the limit, then restores it', () => {
     const home = startTwoLoads();
     home.runUntil(140, 3000);
     home.runUntil(150);
-    expect(home.switches.slice(2)).toEqual([[125, 'car', 'off', 'supply-limit'], [140, 'car', 'on', 'scheduled']]);
+    expect(home.switches.slice(2)).toEqual([
+      [125, 'car', 'off', 'supply-limit'],
+      [140, 'car', 'on', 'scheduled'],
+    ]);
   });
 
   it('sheds several loads on one sample', () => {
@@ -193,11 +237,16 @@ describe('supply limit', () => {
     const needs = [buildNeed(), buildNeed({ loadId: 'car', requiredWh: 4000 })];
     const home = createSimulatedHome(createPlan({ needs, supplyLimitW: 6000 }));
     home.runUntil(130, 3000);
-    expect(home.switches.slice(1)).toEqual([[120, 'car', 'off', 'supply-limit'], [121, 'heater', 'on', 'scheduled']]);
+    expect(home.switches.slice(1)).toEqual([
+      [120, 'car', 'off', 'supply-limit'],
+      [121, 'heater', 'on', 'scheduled'],
+    ]);
   });
 
   it('keeps the minimum off time after shedding an override', () => {
-    const home = createSimulatedHome(createPlan({ supplyLimitW: 6000 }, { runNow: buildWindow(0, 1) }));
+    const home = createSimulatedHome(
+      createPlan({ supplyLimitW: 6000 }, { runNow: buildWindow(0, 1) }),
+    );
     home.runUntil(5);
     home.runUntil(6, 5000);
     home.runUntil(30);

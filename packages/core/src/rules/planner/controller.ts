@@ -1,5 +1,12 @@
 import { SECOND_MS } from '../../durations.ts';
-import { createLoadState, observeRelay, type ControllerState, type Decision, type LoadState, type RelaySample } from './controller-state.ts';
+import {
+  createLoadState,
+  observeRelay,
+  type ControllerState,
+  type Decision,
+  type LoadState,
+  type RelaySample,
+} from './controller-state.ts';
 import { decideLoad, observeSurplus, type LoadContext } from './decide-load.ts';
 import type { HubPlan, LoadSettings } from './hub-plan.ts';
 import { computeSum, isInRange } from './quantities.ts';
@@ -34,11 +41,16 @@ interface ControlledLoad extends LoadContext {
 }
 
 /** The plan's loads and those that have left it but do not rest yet, highest priority first. */
-function observeLoads(plan: HubPlan | null, previousStates: readonly LoadState[], { nowMs, relays }: ControllerSample): ControlledLoad[] {
+function observeLoads(
+  plan: HubPlan | null,
+  previousStates: readonly LoadState[],
+  { nowMs, relays }: ControllerSample,
+): ControlledLoad[] {
   const plannedLoads = plan && nowMs < plan.expiresAtMs ? plan.loads : [];
   const statesById = new Map(previousStates.map((state) => [state.settings.loadId, state]));
   for (const { settings } of plannedLoads) {
-    const state = statesById.get(settings.loadId) ?? createLoadState(settings, relays[settings.loadId]);
+    const state =
+      statesById.get(settings.loadId) ?? createLoadState(settings, relays[settings.loadId]);
     statesById.set(settings.loadId, { ...state, settings });
   }
 
@@ -62,7 +74,9 @@ function sumDrawW(loads: readonly ControlledLoad[]): number {
 /** A load's surplus includes its own draw and what lower priorities take from the surplus. */
 function decideLoads(loads: readonly ControlledLoad[], { nowMs, gridW }: ControllerSample): void {
   for (const [index, load] of loads.entries()) {
-    const yieldingLoads = loads.slice(index + 1).filter(({ decision }) => decision.reason === 'surplus');
+    const yieldingLoads = loads
+      .slice(index + 1)
+      .filter(({ decision }) => decision.reason === 'surplus');
     const surplusW = gridW === null ? null : load.drawW + sumDrawW(yieldingLoads) - gridW;
     load.state = observeSurplus(load, surplusW, nowMs);
     load.decision = decideLoad(load, nowMs);
@@ -85,7 +99,12 @@ function shedLoads(loads: readonly ControlledLoad[], excessW: number): void {
 }
 
 /** Lets through at most one start, and only one that fits. Returns the time of the last start. */
-function admitStarts(loads: readonly ControlledLoad[], { nowMs, gridW }: ControllerSample, supplyLimitW: number, previousStartAtMs: number): number {
+function admitStarts(
+  loads: readonly ControlledLoad[],
+  { nowMs, gridW }: ControllerSample,
+  supplyLimitW: number,
+  previousStartAtMs: number,
+): number {
   let lastStartAtMs = previousStartAtMs;
   for (const [index, load] of loads.entries()) {
     const { decision: previous, settings, isObservedOn } = load.state;
@@ -109,7 +128,11 @@ function admitStarts(loads: readonly ControlledLoad[], { nowMs, gridW }: Control
  * Carries out `plan` for one sample. Call it at each meter sample and at least once a minute, send
  * the commands, and pass the returned state to the next call.
  */
-export function stepController(plan: HubPlan | null, previous: ControllerState, sample: ControllerSample): ControllerStep {
+export function stepController(
+  plan: HubPlan | null,
+  previous: ControllerState,
+  sample: ControllerSample,
+): ControllerStep {
   const supplyLimitW = plan?.supplyLimitW ?? Infinity;
   const loads = observeLoads(plan, previous.loads, sample);
   decideLoads(loads, sample);
@@ -121,7 +144,10 @@ export function stepController(plan: HubPlan | null, previous: ControllerState, 
     .map(({ state, decision }) => ({ load: state.settings, ...decision }));
   // A load that has reached its resting state is the household's again.
   const loadStates = loads
-    .filter(({ state, decision }) => decision.reason !== 'resting' || state.isObservedOn !== decision.isOn)
+    .filter(
+      ({ state, decision }) =>
+        decision.reason !== 'resting' || state.isObservedOn !== decision.isOn,
+    )
     .map(({ state, decision }) => ({
       ...state,
       decision,

@@ -6,6 +6,8 @@ import { computeSum, isInRange, PRICE_EPSILON } from './quantities.ts';
 export const MANUAL_OVERRIDE_MS = 2 * HOUR_MS;
 const SURPLUS_START_DELAY_MS = 2 * MINUTE_MS;
 const SURPLUS_STOP_DELAY_MS = 3 * MINUTE_MS;
+/** After a stop. Broken cloud would otherwise cycle a relay as often as its minimum times allow. */
+const SURPLUS_RESTART_DELAY_MS = 20 * MINUTE_MS;
 /** A running load tolerates a surplus down to this share of the one that starts it. */
 const SURPLUS_STOP_RATIO = 5 / 6;
 /** Covers the sampling interval, a staggered start and a repeated command. */
@@ -24,7 +26,11 @@ function findSlot(task: Task | undefined, nowMs: number): TaskSlot | undefined {
 }
 
 /** `surplusW` has the load's own draw added back, and is null without a meter reading. */
-export function observeSurplus({ state, task }: LoadContext, surplusW: number | null, nowMs: number): LoadState {
+export function observeSurplus(
+  { state, task }: LoadContext,
+  surplusW: number | null,
+  nowMs: number,
+): LoadState {
   const startSurplusW = findSlot(task, nowMs)?.startSurplusW ?? Infinity;
   const thresholdW = startSurplusW * (state.decision.isOn ? SURPLUS_STOP_RATIO : 1);
   const isSufficient = surplusW !== null && surplusW >= thresholdW;
@@ -32,9 +38,14 @@ export function observeSurplus({ state, task }: LoadContext, surplusW: number | 
   return { ...state, surplus: { isSufficient, sinceMs: nowMs } };
 }
 
-function shouldRunOnSurplus({ surplus, decision }: LoadState, nowMs: number): boolean {
+function shouldRunOnSurplus(
+  { surplus, decision, switchedAtMs }: LoadState,
+  nowMs: number,
+): boolean {
   const stableMs = nowMs - surplus.sinceMs;
-  if (surplus.isSufficient) return decision.isOn || stableMs >= SURPLUS_START_DELAY_MS;
+  const mayStart =
+    stableMs >= SURPLUS_START_DELAY_MS && nowMs - switchedAtMs >= SURPLUS_RESTART_DELAY_MS;
+  if (surplus.isSufficient) return decision.isOn || mayStart;
   return decision.reason === 'surplus' && stableMs < SURPLUS_STOP_DELAY_MS;
 }
 
@@ -49,7 +60,12 @@ function computeDeferrableMs(task: Task, currentSlot: TaskSlot, nowMs: number): 
   return Math.min(awaitingSurplusMs, currentSlot.endMs - nowMs) + computeSum(laterRunsMs);
 }
 
-function isBehindSchedule(state: LoadState, task: Task, remainingMs: number, nowMs: number): boolean {
+function isBehindSchedule(
+  state: LoadState,
+  task: Task,
+  remainingMs: number,
+  nowMs: number,
+): boolean {
   const { isOn } = state.decision;
   const slackMs = task.endMs - nowMs - remainingMs;
   // Once stopped, a load cannot start again for its minimum off time.
@@ -74,7 +90,10 @@ function followTask(state: LoadState, task: Task, nowMs: number): Decision {
 }
 
 /** Of a manual switch and "Run now", the more recent one holds. */
-function findOverride({ manualSwitch, settings: { runNow } }: LoadState, nowMs: number): Decision | undefined {
+function findOverride(
+  { manualSwitch, settings: { runNow } }: LoadState,
+  nowMs: number,
+): Decision | undefined {
   if (manualSwitch && manualSwitch.atMs > (runNow?.startMs ?? 0)) {
     const isActive = nowMs < manualSwitch.atMs + MANUAL_OVERRIDE_MS;
     if (isActive) return { isOn: manualSwitch.isOn, reason: 'manual' };

@@ -7,7 +7,10 @@ const MAX_TASKS_PER_LOAD = 8;
 const MAX_SLOTS_PER_TASK = 300;
 
 const timeRangeSchema = z.object({ startMs: z.int(), endMs: z.int() });
-const dwellTimeSchema = z.int().min(MINUTE_MS).max(2 * HOUR_MS);
+const dwellTimeSchema = z
+  .int()
+  .min(MINUTE_MS)
+  .max(2 * HOUR_MS);
 
 export const loadSettingsSchema = deviceAddressSchema.extend({
   loadId: z.string().min(1).max(64),
@@ -50,7 +53,12 @@ export const hubPlanSchema = z.object({
   expiresAtMs: z.int(),
   supplyLimitW: z.number().positive().nullable(),
   loads: z
-    .array(z.object({ settings: loadSettingsSchema, tasks: z.array(taskSchema).max(MAX_TASKS_PER_LOAD) }))
+    .array(
+      z.object({
+        settings: loadSettingsSchema,
+        tasks: z.array(taskSchema).max(MAX_TASKS_PER_LOAD),
+      }),
+    )
     .max(MAX_FLEXIBLE_LOADS),
 });
 export type HubPlan = z.infer<typeof hubPlanSchema>;

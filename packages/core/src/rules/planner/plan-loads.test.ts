@@ -1,6 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { buildHistory, buildNeed, buildPrices, buildRequest, buildWindow, toHourMs } from '../../../../../test/support/planner-fixtures.ts';
+import {
+  buildHistory,
+  buildNeed,
+  buildPrices,
+  buildRequest,
+  buildWindow,
+  toHourMs,
+} from '../../../../../test/support/planner-fixtures.ts';
 import { MINUTE_MS } from '../../durations.ts';
 import { planLoads } from './plan-loads.ts';
 import { computeSum } from './quantities.ts';
@@ -35,7 +42,9 @@ describe('prices', () => {
 
   it('ranks unknown prices between the cheap and the expensive known ones', () => {
     const needs = [buildNeed({ requiredWh: 5000 })];
-    expect(planEnergyWh({ needs, prices: buildPrices([0.4, null, 0.1]) })).toEqual([0, 2000, 2000, 1000]);
+    expect(planEnergyWh({ needs, prices: buildPrices([0.4, null, 0.1]) })).toEqual([
+      0, 2000, 2000, 1000,
+    ]);
   });
 
   it('uses the sun when no price is known', () => {
@@ -87,7 +96,9 @@ describe('windows and run times', () => {
   });
 
   it('stops at a deadline inside a slot', () => {
-    expect(planEnergyWh({ needs: [buildNeed({ window: buildWindow(0, 2.25) })] })).toEqual([0, 1500, 500, 0]);
+    expect(planEnergyWh({ needs: [buildNeed({ window: buildWindow(0, 2.25) })] })).toEqual([
+      0, 1500, 500, 0,
+    ]);
   });
 
   it('reports the energy that does not fit', () => {
@@ -103,7 +114,9 @@ describe('windows and run times', () => {
 describe('loads that run once', () => {
   it('takes the cheapest unbroken run', () => {
     const needs = [buildNeed({ interruptible: false, requiredWh: 3000 })];
-    expect(planEnergyWh({ needs, prices: buildPrices([0.1, 0.9, 0.2, 0.1]) })).toEqual([0, 0, 2000, 1000]);
+    expect(planEnergyWh({ needs, prices: buildPrices([0.1, 0.9, 0.2, 0.1]) })).toEqual([
+      0, 0, 2000, 1000,
+    ]);
   });
 
   it('continues a started cycle through a high price and an overload', () => {
@@ -112,14 +125,21 @@ describe('loads that run once', () => {
   });
 
   it('keeps two cycles apart when the supply cannot carry both', () => {
-    const needs = ['washer', 'dishwasher'].map((loadId) => buildNeed({ loadId, interruptible: false }));
+    const needs = ['washer', 'dishwasher'].map((loadId) =>
+      buildNeed({ loadId, interruptible: false }),
+    );
     expect(planEnergyWh({ needs, supplyLimitW: 3000 }, 1)).toEqual([0, 2000, 0, 0]);
   });
 });
 
 describe('reasons', () => {
   it('explains the slots around a run', () => {
-    expect(planReasons({ needs: [buildNeed({ window: buildWindow(1, 4) })] })).toEqual(['outside-window', 'better-later', 'lowest-price', 'need-met']);
+    expect(planReasons({ needs: [buildNeed({ window: buildWindow(1, 4) })] })).toEqual([
+      'outside-window',
+      'better-later',
+      'lowest-price',
+      'need-met',
+    ]);
   });
 
   it.each([
@@ -128,14 +148,18 @@ describe('reasons', () => {
     ['estimated-price', { prices: buildPrices([]) }],
     ['deadline', { needs: [buildNeed({ requiredWh: 8000 })] }],
     ['cycle-in-progress', { needs: [buildNeed({ interruptible: false, deliveredWh: 1 })] }],
-    ['supply-limit', { live: { baseW: 5000, producedW: 0 }, history: buildHistory({}), supplyLimitW: 6000 }],
+    [
+      'supply-limit',
+      { live: { baseW: 5000, producedW: 0 }, history: buildHistory({}), supplyLimitW: 6000 },
+    ],
   ])('gives the first slot the reason %s', (expectedReason, overrides) => {
     expect(planReasons(overrides)[0]).toBe(expectedReason);
   });
 });
 
 describe('any request', () => {
-  const generateHourly = (min: number, max: number) => fc.array(fc.integer({ min, max }), { minLength: 4, maxLength: 4 });
+  const generateHourly = (min: number, max: number) =>
+    fc.array(fc.integer({ min, max }), { minLength: 4, maxLength: 4 });
   const requestArbitrary = fc
     .record({
       cents: generateHourly(-20, 60),
@@ -148,7 +172,10 @@ describe('any request', () => {
       buildRequest({
         netting,
         history: buildHistory(profile),
-        prices: buildPrices(cents.map((cent) => cent / 100), 0.15),
+        prices: buildPrices(
+          cents.map((cent) => cent / 100),
+          0.15,
+        ),
         needs: [buildNeed({ requiredWh }), buildNeed({ loadId: 'car' })],
       }),
     );

@@ -8,14 +8,22 @@ describe('listUpcomingWindows', () => {
   const saturdayNoonMs = Date.parse('2026-03-28T11:00Z');
 
   it('keeps local deadlines across a clock change', () => {
-    expect(listUpcomingWindows({ start: '07:00', end: '07:00' }, saturdayNoonMs, 'Europe/Paris')).toEqual([
+    expect(
+      listUpcomingWindows({ start: '07:00', end: '07:00' }, saturdayNoonMs, 'Europe/Paris'),
+    ).toEqual([
       { startMs: Date.parse('2026-03-28T06:00Z'), endMs: Date.parse('2026-03-29T05:00Z') },
       { startMs: Date.parse('2026-03-29T05:00Z'), endMs: Date.parse('2026-03-30T05:00Z') },
     ]);
   });
 
   it('skips the weekdays on which the window does not open', () => {
-    expect(listUpcomingWindows({ start: '18:00', end: '07:00', days: [1] }, saturdayNoonMs, 'Europe/Paris')).toEqual([]);
+    expect(
+      listUpcomingWindows(
+        { start: '18:00', end: '07:00', days: [1] },
+        saturdayNoonMs,
+        'Europe/Paris',
+      ),
+    ).toEqual([]);
   });
 });
 
@@ -28,6 +36,8 @@ describe('isPlanStale', () => {
     { minute: 2, producedW: 500, expected: false },
     { minute: 60, producedW: 2000, expected: true },
   ])('is $expected at minute $minute with $producedW W', ({ minute, producedW, expected }) => {
-    expect(isPlanStale(plan, START_MS + minute * MINUTE_MS, { baseW: 300, producedW })).toBe(expected);
+    expect(isPlanStale(plan, START_MS + minute * MINUTE_MS, { baseW: 300, producedW })).toBe(
+      expected,
+    );
   });
 });

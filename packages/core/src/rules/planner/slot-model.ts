@@ -1,7 +1,8 @@
 import { HOUR_MS } from '../../durations.ts';
+import type { NettingMode } from '../tariff/tariff.ts';
 import { createForecast } from './forecast.ts';
 import { computeMean, ENERGY_EPSILON_WH, toEnergyWh } from './quantities.ts';
-import type { Netting, PlanRequest, PlanSlot } from './types.ts';
+import type { PlanRequest, PlanSlot } from './types.ts';
 
 /** Energy over the supply limit is costed at this multiple of the highest price. */
 const OVERLOAD_PRICE_FACTOR = 10;
@@ -12,7 +13,7 @@ const FALLBACK_IMPORT_PRICE = 1;
 export interface SlotModel {
   slot: PlanSlot;
   netScenariosW: readonly number[];
-  netting: Netting;
+  netting: NettingMode;
   supplyLimitW: number;
   overloadPrice: number;
   /** The power of the loads placed so far, as the meter nets it. */

@@ -1,3 +1,4 @@
+import type { NettingMode } from '../tariff/tariff.ts';
 import type { TimeRange } from '../time.ts';
 
 /** Prices per kWh in slots of equal length. A null or missing entry is an unknown price. */
@@ -38,8 +39,6 @@ export interface LoadNeed {
   minOnMs: number;
 }
 
-export type Netting = 'instant' | 'hourly';
-
 export interface PlanRequest {
   nowMs: number;
   needs: readonly LoadNeed[];
@@ -49,7 +48,7 @@ export interface PlanRequest {
   /** Replaces the forecast in the first slot, so pass a mean over several minutes. */
   live?: LivePower;
   /** Defaults to `instant`. */
-  netting?: Netting;
+  netting?: NettingMode;
   supplyLimitW?: number;
 }
 
