@@ -21,6 +21,7 @@ function placeCycleAt(models: readonly SlotModel[], need: LoadNeed, startMs: num
   const energyWhBySlot = new Map<SlotModel, number>();
   let meanPrice = 0;
   for (const model of models) {
+    if (model.slot.startMs >= run.endMs) break;
     const energyWh = toEnergyWh(need.powerW, getOverlapMs(model.slot, run));
     if (energyWh <= ENERGY_EPSILON_WH) continue;
     const addedW = getNettedPowerW(model, need.powerW, energyWh);
@@ -38,9 +39,9 @@ export function placeCycle(models: readonly SlotModel[], need: LoadNeed, nowMs: 
   const earliestStartMs = Math.max(nowMs, need.window.startMs);
   const latestStartMs = need.window.endMs - toDurationMs(getRemainingWh(need), need.powerW);
   let cheapest = placeCycleAt(models, need, earliestStartMs);
-  for (const { slot } of models) {
+  for (const [index, { slot }] of models.entries()) {
     if (slot.startMs <= earliestStartMs || slot.startMs > latestStartMs) continue;
-    const candidate = placeCycleAt(models, need, slot.startMs);
+    const candidate = placeCycleAt(models.slice(index), need, slot.startMs);
     if (candidate.marginalPrice < cheapest.marginalPrice - PRICE_EPSILON) cheapest = candidate;
   }
   return cheapest;
