@@ -1,10 +1,11 @@
 import * as z from 'zod';
 import { idSchema, timestampSchema } from '../model/fields.ts';
 import { runSchema } from '../model/run.ts';
-import type { Permission } from '../rules/permissions.ts';
+import { hasPermission, type HomeAccess, type Permission } from '../rules/permissions.ts';
 import { commandOutcomeSchema } from './commands.ts';
 import { deviceStatusSchema } from './devices.ts';
-import { TOPICS } from './topics.ts';
+import { noticeSchema } from './notices.ts';
+import { TOPIC_PERMISSIONS, TOPICS } from './topics.ts';
 
 export const LIVE_SOCKET_PATH = '/api/live';
 
@@ -66,8 +67,19 @@ export const HOME_MESSAGE_PERMISSIONS: Record<HomeMessage['type'], Permission> =
   run: 'scenarios.launch',
 };
 
+/** The part of a message that a subscriber may receive, if any. */
+export function filterHomeMessage(message: HomeMessage, access: HomeAccess): HomeMessage | null {
+  if (!hasPermission(access, HOME_MESSAGE_PERMISSIONS[message.type])) return null;
+  if (message.type !== 'changed') return message;
+  const topics = message.topics.filter((topic) => hasPermission(access, TOPIC_PERMISSIONS[topic]));
+  return topics.length > 0 ? { type: 'changed', topics } : null;
+}
+
 /** Messages for every socket of one user. */
-const userMessageSchema = z.discriminatedUnion('type', [changedMessageSchema]);
+const userMessageSchema = z.discriminatedUnion('type', [
+  changedMessageSchema,
+  z.object({ type: z.literal('alert'), notice: noticeSchema }),
+]);
 export type UserMessage = z.infer<typeof userMessageSchema>;
 
 const connectionMessageSchema = z.discriminatedUnion('type', [

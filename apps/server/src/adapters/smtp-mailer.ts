@@ -1,0 +1,28 @@
+import { SECOND_MS } from '@home-energy/core/durations';
+import { isLoopbackHostname } from '@home-energy/core/loopback';
+import { createTransport } from 'nodemailer';
+import type { Mailer } from '../ports/mailer.ts';
+
+const SMTP_TIMEOUT_MS = 15 * SECOND_MS;
+
+export function createSmtpMailer({ smtpUrl, from }: { smtpUrl: string; from: string }): Mailer {
+  const url = new URL(smtpUrl);
+  const transport = createTransport({
+    host: url.hostname,
+    port: url.port ? Number(url.port) : undefined,
+    secure: url.protocol === 'smtps:',
+    requireTLS: !isLoopbackHostname(url.hostname),
+    auth: url.username
+      ? { user: decodeURIComponent(url.username), pass: decodeURIComponent(url.password) }
+      : undefined,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+
+  return {
+    async send(mail) {
+      await transport.sendMail({ from, ...mail });
+    },
+  };
+}

@@ -1,0 +1,52 @@
+import { createBatchedStatements } from './db/batched-statements.ts';
+import { createDatabase } from './db/database.ts';
+import { migrateDatabase } from './db/migrate.ts';
+import { createFeatures, type AlertSenderFactory } from './features.ts';
+import { createHttpServer } from './http/http-server.ts';
+import { registerRoutes } from './routes.ts';
+import { schedulePruning } from './runtime/pruning.ts';
+import type { Runtime } from './runtime/runtime.ts';
+import { createSupervisor } from './runtime/supervisor.ts';
+
+export interface AppOptions extends Pick<Runtime, 'settings' | 'clock' | 'log' | 'bus' | 'mailer'> {
+  createAlertSender: AlertSenderFactory;
+}
+
+/** Assembles the server from whatever it is handed. Nothing connects or runs before `start`. */
+export async function createApp({ createAlertSender, ...options }: AppOptions) {
+  const { settings, log } = options;
+  const { databaseUrl } = settings;
+  const db = createDatabase({ databaseUrl, maxConnections: settings.databasePoolSize }, log);
+  const batchedStatements = createBatchedStatements(databaseUrl, log);
+  const supervisor = createSupervisor(log);
+  const runtime: Runtime = { ...options, db, batchedStatements, supervisor };
+
+  schedulePruning(runtime, 'rateLimits', 'expiresAt');
+  const features = createFeatures(runtime, createAlertSender);
+  const http = await createHttpServer(runtime);
+  const endpoints = registerRoutes(http, runtime, features);
+
+  return {
+    runtime,
+    features,
+    http,
+    endpoints,
+
+    /** Migrates, starts the workers and listens. Resolves to the server's URL. */
+    async start(address: { host: string; port: number }): Promise<string> {
+      await migrateDatabase(db);
+      await supervisor.start();
+      return http.listen(address);
+    },
+
+    /** Finishes the requests and the background work in progress. */
+    async stop(): Promise<void> {
+      features.hubs.closeAllSockets();
+      await http.close();
+      await supervisor.stop();
+      await Promise.all([db.destroy(), batchedStatements.close()]);
+    },
+  };
+}
+
+export type App = Awaited<ReturnType<typeof createApp>>;

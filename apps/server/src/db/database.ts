@@ -1,0 +1,49 @@
+import { SECOND_MS } from '@home-energy/core/durations';
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Tables } from './tables.ts';
+
+/** The pool or a transaction. A function that takes one works with either. */
+export type Database = Kysely<Tables>;
+
+export interface PoolSettings {
+  databaseUrl: string;
+  maxConnections: number;
+  /** PostgreSQL run-time settings, as `-c name=value`. */
+  options?: string;
+}
+
+const { builtins } = pg.types;
+const parseTimestamp = pg.types.getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date;
+
+// Rows come back in the API's own types: numbers, ISO timestamps and `YYYY-MM-DD` dates.
+const types = new pg.TypeOverrides();
+types.setTypeParser(builtins.INT8, Number);
+types.setTypeParser(builtins.NUMERIC, Number);
+types.setTypeParser(builtins.DATE, String);
+types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+
+export function createPool(settings: PoolSettings, log: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: settings.databaseUrl,
+    max: settings.maxConnections,
+    // JIT compilation takes longer than any of our queries.
+    options: `-c jit=off ${settings.options ?? ''}`,
+    connectionTimeoutMillis: 30 * SECOND_MS,
+    keepAlive: true,
+    types,
+  });
+  // Without both listeners, a restart of PostgreSQL is an uncaught exception.
+  const logConnectionError = (err: Error) => log.warn(`Database connection lost: ${err.message}`);
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}
+
+export function createDatabase(settings: PoolSettings, log: Logger): Database {
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: createPool(settings, log) }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}

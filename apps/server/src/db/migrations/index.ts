@@ -1,0 +1,12 @@
+import accounts from './0001-accounts.ts';
+import homes from './0002-homes.ts';
+import devices from './0003-devices.ts';
+import backgroundWork from './0004-background-work.ts';
+
+/** SQL by name, applied in this order. Never edit a released migration: add the next one. */
+export const MIGRATIONS: Record<string, string> = {
+  '0001-accounts': accounts,
+  '0002-homes': homes,
+  '0003-devices': devices,
+  '0004-background-work': backgroundWork,
+};

@@ -1,0 +1,20 @@
+import type { AccountTables } from '../features/accounts/tables.ts';
+import type { CommandTables } from '../features/commands/tables.ts';
+import type { DeviceTables } from '../features/devices/tables.ts';
+import type { HomeTables } from '../features/homes/tables.ts';
+import type { HubTables } from '../features/hubs/tables.ts';
+import type { NoticeTables } from '../features/notices/tables.ts';
+import type { RoomTables } from '../features/rooms/tables.ts';
+import type { RuntimeTables } from '../runtime/tables.ts';
+
+/** Every table, in camel case. Each feature declares its own. */
+export interface Tables
+  extends
+    AccountTables,
+    CommandTables,
+    DeviceTables,
+    HomeTables,
+    HubTables,
+    NoticeTables,
+    RoomTables,
+    RuntimeTables {}

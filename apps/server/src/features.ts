@@ -1,0 +1,46 @@
+import type { Clock } from '@home-energy/core/clock';
+import { createAccessControl } from './features/access/access-control.ts';
+import { createAccounts } from './features/accounts/accounts.ts';
+import { createCommands } from './features/commands/commands.ts';
+import { createDevices } from './features/devices/devices.ts';
+import { createHomes } from './features/homes/homes.ts';
+import { createHubs } from './features/hubs/hubs.ts';
+import { createLive, type Live } from './features/live/live.ts';
+import { createNotices } from './features/notices/notices.ts';
+import { createPower } from './features/power/power.ts';
+import { handleReports } from './features/reports/reports.ts';
+import type { AlertSender } from './ports/alert-sender.ts';
+import type { Runtime } from './runtime/runtime.ts';
+
+export type AlertSenderFactory = (dependencies: { clock: Clock; live: Live }) => AlertSender;
+
+/** Each feature is given those that it depends on, which are all created before it. */
+export function createFeatures(runtime: Runtime, createAlertSender: AlertSenderFactory) {
+  const live = createLive(runtime);
+  const accounts = createAccounts(runtime, { live });
+  const access = createAccessControl(runtime, accounts.accessTokens);
+  const hubs = createHubs(runtime, { live });
+  const hubLink = hubs.link;
+  const homes = createHomes(runtime, { accounts, hubs });
+  const alertSender = createAlertSender({ clock: runtime.clock, live });
+  const notices = createNotices(runtime, { alertSender });
+
+  const devices = createDevices(runtime, { hubLink, live });
+  const commands = createCommands(runtime, { hubLink, live });
+  const power = createPower(runtime, { hubLink, live, devices });
+  handleReports(runtime, { hubLink, live, devices, commands });
+
+  return {
+    access,
+    accounts,
+    commands,
+    devices,
+    homes,
+    hubs,
+    live,
+    notices,
+    power,
+  };
+}
+
+export type Features = ReturnType<typeof createFeatures>;

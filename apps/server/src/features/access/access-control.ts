@@ -1,0 +1,72 @@
+import type { Endpoint } from '@home-energy/core/api/endpoint';
+import type { Home } from '@home-energy/core/api/homes';
+import { idSchema } from '@home-energy/core/model/fields';
+import { hasPermission } from '@home-energy/core/rules/permissions';
+import type { FastifyRequest } from 'fastify';
+import * as z from 'zod';
+import { ApiError, requireFound } from '../../http/api-error.ts';
+import type { Runtime } from '../../runtime/runtime.ts';
+import type { AccessTokens, Caller } from '../accounts/access-tokens.ts';
+import { selectHomesOfUser } from '../homes/queries.ts';
+
+export interface Authorization {
+  caller?: Caller;
+  home?: Home;
+}
+
+const homeParamsSchema = z.object({ homeId: idSchema });
+
+/** Sessions and memberships are read on every request, so that revoking one takes effect at once. */
+export function createAccessControl({ db }: Runtime, accessTokens: AccessTokens) {
+  async function identifyCaller(request: FastifyRequest): Promise<Caller> {
+    const token = request.headers.authorization?.replace(/^Bearer /i, '');
+    const caller = token && (await accessTokens.verifyToken(token));
+    if (!caller) throw new ApiError('unauthenticated', 'The access token is missing or invalid');
+    return caller;
+  }
+
+  /** Throws if the session has ended. Returns the home if the caller is an active member of it. */
+  async function findHomeOfCaller(caller: Caller, homeId?: string): Promise<Home | undefined> {
+    const session = db.selectFrom('sessions').select('id').where('id', '=', caller.sessionId);
+    if (homeId) {
+      const home = await selectHomesOfUser(db, caller.userId)
+        .where('homes.id', '=', homeId)
+        .where((eb) => eb.exists(session))
+        .executeTakeFirst();
+      if (home) return home;
+    }
+    if (await session.executeTakeFirst()) return undefined;
+    throw new ApiError('unauthenticated', 'The session has ended');
+  }
+
+  async function authorizeRequest(
+    request: FastifyRequest,
+    { access, method }: Endpoint,
+  ): Promise<Authorization> {
+    if (access === 'public') return {};
+    const caller = await identifyCaller(request);
+    if (access === 'signed-in') {
+      await findHomeOfCaller(caller);
+      return { caller };
+    }
+
+    const homeId = homeParamsSchema.safeParse(request.params).data?.homeId;
+    const home = requireFound(await findHomeOfCaller(caller, homeId), 'homeId');
+    if (!hasPermission(home, access)) {
+      throw new ApiError('forbidden', `Role "${home.role}" lacks permission "${access}"`);
+    }
+    if (method !== 'GET' && home.status === 'resetting') {
+      throw new ApiError('home-resetting', 'Writes are refused while the home is being reset');
+    }
+    return { caller, home };
+  }
+
+  return {
+    identifyCaller,
+    findHomeOfCaller,
+    authorizeRequest,
+    verifyToken: accessTokens.verifyToken,
+  };
+}
+
+export type AccessControl = ReturnType<typeof createAccessControl>;

@@ -1,0 +1,23 @@
+import { hasPermission, type HomeAccess } from '@home-energy/core/rules/permissions';
+import { sql } from 'kysely';
+import type { Database } from '../../db/database.ts';
+
+const isAutomatic = sql<boolean>`commands.cause->>'type' NOT IN ('user', 'group', 'scenario')`;
+
+/** The part of a home's command log that a user may see, newest first. */
+export function selectVisibleCommands(
+  db: Database,
+  home: HomeAccess & { id: string },
+  userId: string,
+) {
+  const query = db
+    .selectFrom('commands')
+    .where('commands.homeId', '=', home.id)
+    .orderBy('commands.ts', 'desc')
+    .orderBy('commands.sequence', 'desc');
+  if (hasPermission(home, 'activity.view-all')) return query;
+  if (hasPermission(home, 'activity.view-automatic')) {
+    return query.where((eb) => eb('commands.userId', '=', userId).or(isAutomatic));
+  }
+  return query.where('commands.userId', '=', userId);
+}

@@ -1,0 +1,116 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { HubDevice, HubMessageOf } from '@home-energy/core/hub-protocol/from-hub';
+import { toAddressKey } from '@home-energy/core/model/device';
+import { MAX_DEVICES_PER_HOME } from '@home-energy/core/model/gateway';
+import { createUniqueName, toNameKey } from '@home-energy/core/model/names';
+import { listSupportedCommands } from '@home-energy/core/rules/devices';
+import { sql } from 'kysely';
+import type { Database } from '../../db/database.ts';
+import type { HubConnection } from '../../ports/hub-link.ts';
+import type { DeviceRow } from './tables.ts';
+
+export interface StoredChange {
+  /** Undefined for a new device. */
+  previous: DeviceRow | undefined;
+  current: DeviceRow;
+}
+
+const REPORTED_COLUMNS = ['gatewayId', 'kind', 'traits', 'state', 'reachable'] as const;
+
+/** A device that is missing from the list is unreachable. One with no state yet keeps its last. */
+function completeList(listedDevices: HubDevice[], rowsByKey: Map<string, DeviceRow>): HubDevice[] {
+  const devicesByKey = new Map<string, HubDevice>();
+  for (const [key, row] of rowsByKey) {
+    devicesByKey.set(key, { ...row, reachable: false, linkQuality: undefined });
+  }
+  for (const device of listedDevices) {
+    const key = toAddressKey(device);
+    const hasState = Object.keys(device.state).length > 0;
+    const state = hasState ? device.state : (rowsByKey.get(key)?.state ?? {});
+    devicesByKey.set(key, { ...device, state });
+  }
+  return [...devicesByKey.values()].slice(0, MAX_DEVICES_PER_HOME);
+}
+
+function needsWrite(device: HubDevice, row: DeviceRow | undefined): boolean {
+  return !row || REPORTED_COLUMNS.some((column) => !isDeepStrictEqual(device[column], row[column]));
+}
+
+function buildRow(device: HubDevice, name: string, homeId: string, now: string) {
+  const { protocol, address, gatewayId, kind, traits, reachable } = device;
+  return {
+    homeId,
+    protocol,
+    address,
+    gatewayId,
+    kind,
+    traits: JSON.stringify(traits),
+    supportedCommands: listSupportedCommands(device),
+    state: JSON.stringify(device.state),
+    reachable,
+    lastSeen: reachable ? now : null,
+    linkQuality: device.linkQuality ?? null,
+    name,
+    nameKey: toNameKey(name),
+    meterRole: traits.defaultMeterRole ?? null,
+    coverType: kind === 'cover' ? (traits.defaultCoverType ?? 'shutter') : null,
+  };
+}
+
+/** For a known device, only what the hub reports is written: never a setting or `deleted_at`. */
+function upsertRows(transaction: Database, rows: ReturnType<typeof buildRow>[]) {
+  return transaction
+    .insertInto('devices')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict.columns(['homeId', 'protocol', 'address']).doUpdateSet({
+        gatewayId: sql`excluded.gateway_id`,
+        kind: sql`excluded.kind`,
+        traits: sql`excluded.traits`,
+        supportedCommands: sql`excluded.supported_commands`,
+        state: sql`excluded.state`,
+        reachable: sql`excluded.reachable`,
+        lastSeen: sql`coalesce(excluded.last_seen, devices.last_seen)`,
+        linkQuality: sql`coalesce(excluded.link_quality, devices.link_quality)`,
+        statusVersion: sql`devices.status_version + 1`,
+      }),
+    )
+    .returningAll()
+    .execute();
+}
+
+/** Stores the hub's list of gateways and devices, and returns the devices that it changed. */
+export async function storeDeviceList(
+  transaction: Database,
+  { homeId, serial, connectionNumber, epoch }: HubConnection,
+  message: HubMessageOf<'devices'>,
+  now: string,
+): Promise<StoredChange[]> {
+  const { numUpdatedRows } = await transaction
+    .updateTable('hubs')
+    .set('gateways', JSON.stringify(message.gateways))
+    .where((eb) => eb.and({ serial, connectionNumber, epoch }))
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows === 0n) return [];
+
+  const query = transaction.selectFrom('devices').selectAll().where('homeId', '=', homeId);
+  const storedRows = await query.execute();
+  const rowsByKey = new Map(storedRows.map((row) => [toAddressKey(row), row]));
+  const nameKeys = new Set(storedRows.filter((row) => !row.deletedAt).map((row) => row.nameKey));
+
+  const changedRows = [];
+  for (const device of completeList(message.devices, rowsByKey)) {
+    const storedRow = rowsByKey.get(toAddressKey(device));
+    if (!needsWrite(device, storedRow)) continue;
+    const name = storedRow?.name ?? createUniqueName(device.name, nameKeys);
+    if (!storedRow) nameKeys.add(toNameKey(name));
+    changedRows.push(buildRow(device, name, homeId, now));
+  }
+  if (changedRows.length === 0) return [];
+
+  const currentRows = await upsertRows(transaction, changedRows);
+  return currentRows.map((current) => ({
+    previous: rowsByKey.get(toAddressKey(current)),
+    current,
+  }));
+}

@@ -1,0 +1,57 @@
+import type { DeviceStatus } from '@home-energy/core/api/devices';
+import { toTimestamp } from '@home-energy/core/rules/time';
+import { runTransaction } from '../../db/transaction.ts';
+import type { HubLink } from '../../ports/hub-link.ts';
+import { createEvent } from '../../runtime/event.ts';
+import type { Runtime } from '../../runtime/runtime.ts';
+import type { Live } from '../live/live.ts';
+import { storeDeviceList } from './device-list.ts';
+import { toDeviceStatus } from './queries.ts';
+
+/** What the hub said about a device, which may or may not differ from before. */
+export interface StatusReport {
+  homeId: string;
+  previous: DeviceStatus;
+  current: DeviceStatus;
+  /** `list` restates everything, as after a reconnection, so its changes may be old. */
+  source: 'ack' | 'state' | 'list';
+  /** Of an ack. */
+  requestId?: string;
+}
+
+interface Dependencies {
+  hubLink: HubLink;
+  live: Live;
+  announceListChange(homeId: string): void;
+}
+
+export function createDeviceStatus(runtime: Runtime, dependencies: Dependencies) {
+  const { db, clock } = runtime;
+  const { hubLink, live, announceListChange } = dependencies;
+  const statusReported = createEvent<StatusReport>(runtime, 'device status reported');
+
+  hubLink.handleMessage('devices', 'exclusive', async (connection, message) => {
+    const { homeId } = connection;
+    const changes = await runTransaction(db, (transaction) =>
+      storeDeviceList(transaction, connection, message, toTimestamp(clock.nowMs())),
+    );
+    live.publishChange(homeId, changes.length > 0 ? ['hub', 'devices'] : ['hub']);
+    if (changes.length > 0) announceListChange(homeId);
+
+    for (const { previous, current } of changes) {
+      if (!previous || current.deletedAt) continue;
+      statusReported.emit({
+        homeId,
+        previous: toDeviceStatus(previous),
+        current: toDeviceStatus(current),
+        source: 'list',
+      });
+    }
+  });
+
+  return {
+    /** Fires in the process that owns the home. */
+    onStatusReported: statusReported.subscribe,
+    emitStatusReport: statusReported.emit,
+  };
+}

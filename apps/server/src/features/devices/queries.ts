@@ -1,0 +1,30 @@
+import type { Device, DeviceStatus } from '@home-energy/core/api/devices';
+import { mirrorCoverState } from '@home-energy/core/rules/devices';
+import type { Database } from '../../db/database.ts';
+import type { DeviceRow } from './tables.ts';
+
+export function toDeviceStatus(row: DeviceStatus & { reversed: boolean }): DeviceStatus {
+  const { id, reachable, lastSeen, linkQuality, statusVersion } = row;
+  const state = row.reversed ? mirrorCoverState(row.state) : row.state;
+  return { id, state, reachable, lastSeen, linkQuality, statusVersion };
+}
+
+export function toDevice({ nameKey, supportedCommands, deletedAt, ...row }: DeviceRow): Device {
+  return { ...row, ...toDeviceStatus(row) };
+}
+
+/** The devices of a home that are not deleted. */
+export function selectDevices(db: Database, homeId: string) {
+  return db.selectFrom('devices').where('homeId', '=', homeId).where('deletedAt', 'is', null);
+}
+
+export async function listDevices(db: Database, homeId: string): Promise<Device[]> {
+  const rows = await selectDevices(db, homeId).selectAll().orderBy('nameKey').execute();
+  return rows.map(toDevice);
+}
+
+export async function findDevice(db: Database, homeId: string, deviceId: string) {
+  const query = selectDevices(db, homeId).selectAll().where('id', '=', deviceId);
+  const row = await query.executeTakeFirst();
+  return row && toDevice(row);
+}

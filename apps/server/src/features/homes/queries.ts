@@ -1,0 +1,61 @@
+import { hasPermission, type Permission } from '@home-energy/core/rules/permissions';
+import type { Database } from '../../db/database.ts';
+import type { Tables } from '../../db/tables.ts';
+import { requireBelowLimit, requireFound } from '../../http/api-error.ts';
+import type { HomeRow } from './tables.ts';
+
+export type HomeTableName = {
+  [Name in keyof Tables]: Tables[Name] extends { homeId: string } ? Name : never;
+}[keyof Tables];
+
+/** Rows in the shape of the API's `Home`. */
+export function selectHomesOfUser(db: Database, userId: string) {
+  return db
+    .selectFrom('memberships')
+    .innerJoin('homes', 'homes.id', 'memberships.homeId')
+    .selectAll('homes')
+    .select(['memberships.role', 'memberships.energyAccess'])
+    .where('memberships.userId', '=', userId)
+    .where('memberships.state', '=', 'active');
+}
+
+export function findHome(db: Database, homeId: string): Promise<HomeRow | undefined> {
+  return db.selectFrom('homes').selectAll().where('id', '=', homeId).executeTakeFirst();
+}
+
+/** Serialises the transactions that call it for one home. Commands and reports are not held up. */
+export async function lockHome(transaction: Database, homeId: string): Promise<HomeRow> {
+  const query = transaction.selectFrom('homes').selectAll().where('id', '=', homeId);
+  return requireFound(await query.forNoKeyUpdate().executeTakeFirst(), 'homeId');
+}
+
+/** Locks the home, and throws `limit-reached` unless `table` has room for another of its rows. */
+export async function requireCapacity(
+  transaction: Database,
+  homeId: string,
+  table: HomeTableName,
+  limit: number,
+): Promise<void> {
+  await lockHome(transaction, homeId);
+  const { rowCount } = await transaction
+    .selectFrom(table)
+    .select((eb) => eb.fn.countAll<number>().as('rowCount'))
+    .where('homeId', '=', homeId)
+    .executeTakeFirstOrThrow();
+  requireBelowLimit(rowCount, limit, table);
+}
+
+export async function listUserIdsWithPermission(
+  db: Database,
+  homeId: string,
+  permission: Permission,
+): Promise<string[]> {
+  const members = await db
+    .selectFrom('memberships')
+    .select(['userId', 'role', 'energyAccess'])
+    .where('homeId', '=', homeId)
+    .where('state', '=', 'active')
+    .$narrowType<{ userId: string }>()
+    .execute();
+  return members.filter((member) => hasPermission(member, permission)).map(({ userId }) => userId);
+}

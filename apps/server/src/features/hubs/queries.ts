@@ -1,0 +1,63 @@
+import type { HubStatus } from '@home-energy/core/api/homes';
+import { toTimestamp } from '@home-energy/core/rules/time';
+import { sql } from 'kysely';
+import type { Database } from '../../db/database.ts';
+import { hashSecret } from '../../runtime/secrets.ts';
+
+const homeIdOfHub = sql<string | null>`(SELECT id FROM homes WHERE hub_serial = hubs.serial)`;
+
+export async function isHubSecretValid(db: Database, serial: string, secret: string) {
+  const hub = await db
+    .selectFrom('hubs')
+    .select('serial')
+    .where('serial', '=', serial)
+    .where('secretHash', '=', hashSecret(secret))
+    .executeTakeFirst();
+  return hub !== undefined;
+}
+
+export function getHubStatus(db: Database, homeId: string): Promise<HubStatus> {
+  return db
+    .selectFrom('homes')
+    .innerJoin('hubs', 'hubs.serial', 'homes.hubSerial')
+    .select(['offlineSince', 'gateways'])
+    .where('homes.id', '=', homeId)
+    .executeTakeFirstOrThrow();
+}
+
+export function markHubOnline(
+  db: Database,
+  serial: string,
+  { instanceId, startedAtMs }: { instanceId: number; startedAtMs: number },
+) {
+  return db
+    .updateTable('hubs')
+    .set((eb) => ({
+      connectionNumber: eb('connectionNumber', '+', 1),
+      instanceId,
+      startedAt: toTimestamp(startedAtMs),
+      offlineSince: null,
+    }))
+    .where('serial', '=', serial)
+    .returning(['serial', 'epoch', 'connectionNumber', homeIdOfHub.as('homeId')])
+    .executeTakeFirstOrThrow();
+}
+
+export type OnlineHub = Awaited<ReturnType<typeof markHubOnline>>;
+
+/** Add a `where` that names the hubs. */
+export function buildOfflineUpdate(db: Database, offlineSinceMs: number) {
+  return db
+    .updateTable('hubs')
+    .set({ instanceId: null, offlineSince: toTimestamp(offlineSinceMs) })
+    .where('instanceId', 'is not', null)
+    .returning(homeIdOfHub.as('homeId'));
+}
+
+export function listHubsOfInstance(db: Database, instanceId: number) {
+  return db
+    .selectFrom('hubs')
+    .select(['serial', 'epoch', 'connectionNumber'])
+    .where('instanceId', '=', instanceId)
+    .execute();
+}

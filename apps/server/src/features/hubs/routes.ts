@@ -1,0 +1,28 @@
+import { HUB_SOCKET_PATH } from '@home-energy/core/hub-protocol/connection';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { ApiError } from '../../http/api-error.ts';
+import type { Runtime } from '../../runtime/runtime.ts';
+import type { Hubs } from './hubs.ts';
+import { isHubSecretValid } from './queries.ts';
+
+function readCredentials(request: FastifyRequest) {
+  const encoded = request.headers.authorization?.replace(/^Basic /i, '') ?? '';
+  const decoded = Buffer.from(encoded, 'base64').toString();
+  const [, serial = '', secret = ''] = /^([\w-]+):(.+)$/.exec(decoded) ?? [];
+  return { serial, secret };
+}
+
+export function registerHubSocket(http: FastifyInstance, { db }: Runtime, hubs: Hubs) {
+  async function authenticateHub(request: FastifyRequest) {
+    const { serial, secret } = readCredentials(request);
+    if (!(await isHubSecretValid(db, serial, secret))) {
+      throw new ApiError('unauthenticated', 'The serial or the secret is wrong');
+    }
+  }
+
+  http.get(
+    HUB_SOCKET_PATH,
+    { websocket: true, config: { access: 'hub-secret' }, onRequest: authenticateHub },
+    (socket, request) => hubs.acceptSocket(readCredentials(request).serial, socket),
+  );
+}

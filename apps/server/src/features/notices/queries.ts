@@ -1,0 +1,51 @@
+import { MAX_LISTED_NOTICES, NOTICE_PERMISSIONS, type Notice } from '@home-energy/core/api/notices';
+import { hasPermission } from '@home-energy/core/rules/permissions';
+import { toTimestamp } from '@home-energy/core/rules/time';
+import { sql } from 'kysely';
+import type { Database } from '../../db/database.ts';
+import type { Alert } from '../../ports/alert-sender.ts';
+
+const NOTICE_COLUMNS = [
+  'notices.id',
+  'notices.homeId',
+  'notices.content',
+  'notices.isRead',
+  'notices.createdAt',
+  sql<string>`(SELECT name FROM homes WHERE id = notices.home_id)`.as('homeName'),
+] as const;
+
+export function insertNotice(
+  db: Database,
+  userId: string,
+  { homeId, content }: Alert,
+  nowMs: number,
+): Promise<Notice> {
+  return db
+    .insertInto('notices')
+    .values({ userId, homeId, content: JSON.stringify(content), createdAt: toTimestamp(nowMs) })
+    .returning(NOTICE_COLUMNS)
+    .executeTakeFirstOrThrow();
+}
+
+export async function listNotices(db: Database, userId: string): Promise<Notice[]> {
+  const notices = await db
+    .selectFrom('notices')
+    .innerJoin('memberships', 'memberships.homeId', 'notices.homeId')
+    .select([...NOTICE_COLUMNS, 'role', 'energyAccess'])
+    .where('notices.userId', '=', userId)
+    .where('memberships.userId', '=', userId)
+    .where('memberships.state', '=', 'active')
+    .orderBy('sequence', 'desc')
+    .limit(MAX_LISTED_NOTICES)
+    .execute();
+  return notices.filter((notice) => hasPermission(notice, NOTICE_PERMISSIONS[notice.content.type]));
+}
+
+export async function markNoticesRead(db: Database, userId: string, noticeIds: string[]) {
+  await db
+    .updateTable('notices')
+    .set('isRead', true)
+    .where('userId', '=', userId)
+    .where('id', 'in', noticeIds)
+    .execute();
+}

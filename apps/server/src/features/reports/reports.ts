@@ -1,0 +1,62 @@
+import type { HubMessageOf } from '@home-energy/core/hub-protocol/from-hub';
+import { toTimestamp } from '@home-energy/core/rules/time';
+import type { HubConnection, HubLink } from '../../ports/hub-link.ts';
+import type { Runtime } from '../../runtime/runtime.ts';
+import type { Commands } from '../commands/commands.ts';
+import type { Devices } from '../devices/devices.ts';
+import { toDeviceStatus } from '../devices/queries.ts';
+import type { Live } from '../live/live.ts';
+import { defineReportStatement, type StoredReport } from './report-statement.ts';
+
+interface Dependencies {
+  hubLink: HubLink;
+  live: Live;
+  devices: Devices;
+  commands: Commands;
+}
+
+function toStatusChange(stored: StoredReport) {
+  const previous = { ...stored, state: stored.previousState, reachable: stored.wasReachable };
+  return { previous: toDeviceStatus(previous), current: toDeviceStatus(stored) };
+}
+
+/** Stores the hubs' acks and state reports, then tells the apps and the features above. */
+export function handleReports(
+  runtime: Runtime,
+  { hubLink, live, devices, commands }: Dependencies,
+) {
+  const { batchedStatements, clock } = runtime;
+  const executeStatement = defineReportStatement(batchedStatements);
+
+  function storeReport(connection: HubConnection, message: HubMessageOf<'ack' | 'state'>) {
+    const { homeId, serial, connectionNumber } = connection;
+    const ts = toTimestamp(clock.nowMs());
+    return executeStatement({ ...message, homeId, serial, connectionNumber, ts });
+  }
+
+  hubLink.handleMessage('state', 'concurrent', async (connection, message) => {
+    const { homeId } = connection;
+    const stored = await storeReport(connection, message);
+    if (!stored || stored.isDeleted) return;
+    const change = toStatusChange(stored);
+    live.publishToHome(homeId, { type: 'device', device: change.current });
+    devices.emitStatusReport({ ...change, homeId, source: 'state' });
+  });
+
+  hubLink.handleMessage('ack', 'concurrent', async (connection, message) => {
+    const { homeId } = connection;
+    const { requestId, reason = null } = message;
+    const stored = await storeReport(connection, message);
+    if (!stored) return;
+    const change = message.state && !stored.isDeleted ? toStatusChange(stored) : undefined;
+
+    const { id: deviceId, commandStatus: status, cause } = stored;
+    if (status) {
+      const command = { homeId, deviceId, requestId, status, reason, cause };
+      commands.announceOutcome(command, change?.current);
+    } else if (change) {
+      live.publishToHome(homeId, { type: 'device', device: change.current });
+    }
+    if (change) devices.emitStatusReport({ ...change, homeId, requestId, source: 'ack' });
+  });
+}

@@ -1,0 +1,33 @@
+import type { Endpoint } from '@home-energy/core/api/endpoint';
+import type { FastifyInstance } from 'fastify';
+import type { Features } from './features.ts';
+import { registerAccountRoutes } from './features/accounts/routes.ts';
+import { registerCommandRoutes } from './features/commands/routes.ts';
+import { registerDeviceRoutes } from './features/devices/routes.ts';
+import { registerHomeRoutes } from './features/homes/routes.ts';
+import { registerHubSocket } from './features/hubs/routes.ts';
+import { registerLiveSocket } from './features/live/routes.ts';
+import { registerNoticeRoutes } from './features/notices/routes.ts';
+import { registerRoomRoutes } from './features/rooms/routes.ts';
+import { createRouter } from './http/router.ts';
+import type { Runtime } from './runtime/runtime.ts';
+
+/** Returns the endpoints that it registered. */
+export function registerRoutes(
+  http: FastifyInstance,
+  runtime: Runtime,
+  features: Features,
+): Endpoint[] {
+  const { access, live } = features;
+  registerHubSocket(http, runtime, features.hubs);
+  registerLiveSocket(http, runtime, { access, live, watchPower: features.power.watchPower });
+
+  const router = createRouter(http, { access, live });
+  registerAccountRoutes(router, runtime, features.accounts);
+  registerCommandRoutes(router, runtime, features.commands);
+  registerDeviceRoutes(router, runtime, features.devices);
+  registerHomeRoutes(router, runtime, features.homes);
+  registerNoticeRoutes(router, runtime);
+  registerRoomRoutes(router, runtime);
+  return router.endpoints;
+}

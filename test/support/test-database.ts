@@ -1,0 +1,38 @@
+import { hash, randomBytes } from 'node:crypto';
+import { createDatabase } from '@home-energy/server/db/database';
+import { migrateDatabase } from '@home-energy/server/db/migrate';
+import { MIGRATIONS } from '@home-energy/server/db/migrations/index';
+import { pino } from 'pino';
+import { dropDatabase, ensureDatabase, runOnServer } from '../../dev/postgres.ts';
+
+const TEMPLATE_NAME = `home_energy_template_${hash('sha256', JSON.stringify(MIGRATIONS)).slice(0, 12)}`;
+
+let templateCreation: Promise<void> | undefined;
+
+function createDatabaseName() {
+  return `home_energy_test_${randomBytes(6).toString('hex')}`;
+}
+
+/** Migrates once for each version of the migrations, however many workers ask at once. */
+function ensureTemplate() {
+  return runOnServer(async (client) => {
+    await client.query('SELECT pg_advisory_lock(hashtext($1))', [TEMPLATE_NAME]);
+    const existing = await client.query('SELECT FROM pg_database WHERE datname = $1', [
+      TEMPLATE_NAME,
+    ]);
+    if (existing.rowCount) return;
+
+    const draftName = createDatabaseName();
+    const databaseUrl = await ensureDatabase(draftName);
+    const db = createDatabase({ databaseUrl, maxConnections: 1 }, pino());
+    await migrateDatabase(db).finally(() => db.destroy());
+    await client.query(`ALTER DATABASE ${draftName} RENAME TO ${TEMPLATE_NAME}`);
+  });
+}
+
+/** An empty, migrated database. */
+export async function createTestDatabase() {
+  await (templateCreation ??= ensureTemplate());
+  const name = createDatabaseName();
+  return { url: await ensureDatabase(name, TEMPLATE_NAME), drop: () => dropDatabase(name) };
+}
