@@ -1,0 +1,70 @@
+import {
+  QUANTITIES,
+  type DateOrder,
+  type Quantity,
+  type ReadingChoices,
+} from '@home-energy/core/model/meter-file';
+import { readDatedRows } from './dated-rows.ts';
+import { listIntervals } from './intervals.ts';
+import type { Layout } from './layout.ts';
+import type { MatchedTable } from './match-layout.ts';
+import { readSamples } from './samples.ts';
+import { sumByHour, sumWh, type Interval, type Series } from './series.ts';
+
+export interface ReadOptions extends ReadingChoices {
+  /** The zone of clock times that have no offset, and of the hours that readings are summed in. */
+  timezone: string;
+}
+
+export interface TableSeries {
+  layout: Layout<number>;
+  series: Series;
+  assumedDateOrder: DateOrder | undefined;
+}
+
+interface Flow {
+  quantity: Quantity;
+  intervals: Interval[];
+}
+
+function splitNetFlow(intervals: Interval[]): Flow[] {
+  const keepDirection = (sign: number) =>
+    intervals.map((interval) => ({ ...interval, wh: Math.max(0, sign * interval.wh) }));
+  return [
+    { quantity: 'imported', intervals: keepDirection(1) },
+    { quantity: 'exported', intervals: keepDirection(-1) },
+  ];
+}
+
+/** A meter away from the grid connection can be wired either way round. */
+function reassignQuantity(series: Series, quantity: Quantity): Series {
+  if (quantity === 'imported') return series;
+  const { imported = [], exported = [] } = series;
+  if (quantity === 'exported') return { exported: series.exported ?? imported };
+  return { [quantity]: sumWh(exported) > sumWh(imported) ? exported : imported };
+}
+
+/** Reads one table: its rows, their times, their values, and then the energy of each hour. */
+export function readSeries(matched: MatchedTable, options: ReadOptions): TableSeries {
+  const { layout } = matched;
+  const { timezone, quantity: chosenQuantity = 'imported' } = options;
+  const { rows, assumedDateOrder } = readDatedRows(matched, options.dateOrder);
+
+  const flows = readSamples(matched, rows, timezone).flatMap((column) => {
+    const intervals = listIntervals(matched, column, timezone);
+    const { quantity, isNet } = column.valueColumn;
+    const hasBothDirections = isNet && intervals.some((interval) => interval.wh < 0);
+    return hasBothDirections ? splitNetFlow(intervals) : { quantity, intervals };
+  });
+
+  const series: Series = {};
+  for (const quantity of QUANTITIES) {
+    const intervals = flows.flatMap((flow) => (flow.quantity === quantity ? flow.intervals : []));
+    if (intervals.length > 0) series[quantity] = sumByHour(intervals, timezone);
+  }
+  return {
+    layout,
+    series: layout.asksQuantity ? reassignQuantity(series, chosenQuantity) : series,
+    assumedDateOrder,
+  };
+}

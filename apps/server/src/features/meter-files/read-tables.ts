@@ -1,0 +1,136 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { SECOND_MS } from '@home-energy/core/durations';
+import { MAX_METER_FILE_BYTES } from '@home-energy/core/model/meter-file';
+import { toTimestamp } from '@home-energy/core/rules/time';
+import { unzipSync, type UnzipFileInfo } from 'fflate';
+import Papa from 'papaparse';
+import readWorkbook from 'read-excel-file/universal';
+import { MeterFileError } from './meter-file-error.ts';
+import { MAX_CELLS, MAX_PREAMBLE_ROWS, type Cell, type Table } from './table.ts';
+
+const MAX_ROWS = 3_000_000;
+const MAX_ARCHIVE_ENTRIES = 1000;
+/** No date, number or column name is longer, and the cut bounds the cost of matching a cell. */
+const MAX_CELL_LENGTH = 200;
+const TABLE_FILE_NAME = /^(?!__MACOSX\/).*\.(csv|tsv|txt|xlsx)$/i;
+
+function isZipArchive(bytes: Uint8Array): boolean {
+  return bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2] === 0x03 && bytes[3] === 0x04;
+}
+
+/** Reads the central directory without unpacking anything. */
+function listEntries(archive: Uint8Array): UnzipFileInfo[] {
+  const entries: UnzipFileInfo[] = [];
+  unzipSync(archive, {
+    filter: (entry) => {
+      if (entries.push(entry) > MAX_ARCHIVE_ENTRIES) throw new MeterFileError('file-too-large');
+      return false;
+    },
+  });
+  return entries;
+}
+
+function assertUnpackedSize(files: Uint8Array[]): void {
+  const byteCount = files
+    .flatMap((file) =>
+      isZipArchive(file)
+        ? listEntries(file).map((entry) => Math.max(entry.size, entry.originalSize))
+        : file.length,
+    )
+    .reduce((sum, size) => sum + size, 0);
+  if (byteCount > MAX_METER_FILE_BYTES) throw new MeterFileError('file-too-large');
+}
+
+/** The CSV files and workbooks in an archive, or else the file itself. */
+function unpackTableFiles(file: Uint8Array): Uint8Array[] {
+  assertUnpackedSize([file]);
+  if (!isZipArchive(file)) return [file];
+  const isWorkbook = listEntries(file).some((entry) => entry.name === 'xl/workbook.xml');
+  if (isWorkbook) return [file];
+
+  const files = Object.values(
+    unzipSync(file, { filter: ({ name }) => TABLE_FILE_NAME.test(name) }),
+  );
+  assertUnpackedSize(files);
+  return files;
+}
+
+function cleanText(text: string): string {
+  const trimmed = text.trim().slice(0, MAX_CELL_LENGTH);
+  // After a separator and a space, the CSV parser takes quotes literally.
+  return trimmed.startsWith('"') && trimmed.endsWith('"') ? trimmed.slice(1, -1) : trimmed;
+}
+
+/** Papa Parse's own guess fails on titles and decimal commas, which most of these files have. */
+function chooseSeparator(text: string): string {
+  const lines = text.split('\n', MAX_PREAMBLE_ROWS);
+  const countLinesWith = (mark: string) => lines.filter((line) => line.includes(mark)).length;
+  const [separator = ';'] = [';', '\t', '|'].sort((a, b) => countLinesWith(b) - countLinesWith(a));
+  return countLinesWith(separator) > countLinesWith(',') / 2 ? separator : ',';
+}
+
+function assertCellCount(text: string, separator: string): void {
+  let separatorCount = 0;
+  for (
+    let index = text.indexOf(separator);
+    index >= 0;
+    index = text.indexOf(separator, index + 1)
+  ) {
+    if (++separatorCount > MAX_CELLS) throw new MeterFileError('file-too-large');
+  }
+}
+
+function parseCsv(bytes: Uint8Array): Table {
+  const text = legacyHookDecode(bytes).replace(/\r\n?/g, '\n');
+  const separator = chooseSeparator(text);
+  assertCellCount(text, separator);
+  const { data, errors, meta } = Papa.parse<string[]>(text, {
+    delimiter: separator,
+    newline: '\n',
+    preview: MAX_ROWS,
+    // Fast mode splits the whole text before it applies `preview`.
+    fastMode: false,
+    transform: cleanText,
+  });
+  if (meta.truncated) throw new MeterFileError('file-too-large');
+  // An unclosed quote swallows every row below it.
+  if (errors.some(({ code }) => code === 'MissingQuotes'))
+    throw new MeterFileError('file-unreadable');
+  return { rows: data };
+}
+
+/** A date cell holds a wall-clock time, and a time-only cell is dated 1899. */
+function formatDateCell(date: Date): string {
+  const timestamp = toTimestamp(Math.round(date.getTime() / SECOND_MS) * SECOND_MS);
+  return timestamp.slice(date.getUTCFullYear() <= 1900 ? 11 : 0, 19);
+}
+
+function toCell(value: unknown): Cell {
+  if (value instanceof Date) return formatDateCell(value);
+  if (typeof value === 'number') return value;
+  return typeof value === 'string' ? cleanText(value) : '';
+}
+
+async function parseWorkbook(bytes: Uint8Array): Promise<Table[]> {
+  const sheets = await readWorkbook(new Uint8Array(bytes).buffer);
+  return sheets.map(({ sheet, data }) => ({
+    sheetName: sheet,
+    rows: data.map((row) => row.map(toCell)),
+  }));
+}
+
+/** Every table in a CSV file, an XLSX workbook, or a ZIP archive of either. */
+export async function readTables(bytes: Uint8Array): Promise<Table[]> {
+  if (bytes.length > MAX_METER_FILE_BYTES) throw new MeterFileError('file-too-large');
+  if (bytes.length === 0) throw new MeterFileError('file-no-readings');
+  try {
+    const tables: Table[] = [];
+    for (const file of unpackTableFiles(bytes)) {
+      tables.push(...(isZipArchive(file) ? await parseWorkbook(file) : [parseCsv(file)]));
+    }
+    return tables;
+  } catch (error) {
+    // The libraries' errors are dropped because they can quote the file.
+    throw error instanceof MeterFileError ? error : new MeterFileError('file-unreadable');
+  }
+}

@@ -1,0 +1,95 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@home-energy/core/durations';
+import { RESOLUTIONS, type Quantity, type Resolution } from '@home-energy/core/model/meter-file';
+import { getLocalHourStartMs, type TimeRange } from '@home-energy/core/rules/time';
+import { MeterFileError } from './meter-file-error.ts';
+
+export interface Interval extends TimeRange {
+  wh: number;
+}
+
+/** Per quantity, oldest first: whole local hours, and longer spans whose hours are unknown. */
+export type Series = Partial<Record<Quantity, Interval[]>>;
+
+/** A logger that is not aligned with the clock still has measured hours. */
+const MAX_OVERHANG_MS = 5 * MINUTE_MS;
+
+export const MAX_DURATION_MS_BY_RESOLUTION: Record<Resolution, number> = {
+  hour: HOUR_MS,
+  day: DAY_MS + HOUR_MS,
+  longer: Infinity,
+};
+
+export function getDurationMs({ startMs, endMs }: TimeRange): number {
+  return endMs - startMs;
+}
+
+/** The resolution of the shortest interval. */
+export function getResolution(series: Series): Resolution {
+  const intervals = Object.values(series).flat();
+  const hasIntervalWithin = (resolution: Resolution) =>
+    intervals.some((each) => getDurationMs(each) <= MAX_DURATION_MS_BY_RESOLUTION[resolution]);
+  return RESOLUTIONS.find(hasIntervalWithin) ?? 'longer';
+}
+
+export function sumWh(intervals: Interval[]): number {
+  return intervals.reduce((sum, interval) => sum + interval.wh, 0);
+}
+
+export function compareRanges(left: TimeRange, right: TimeRange): number {
+  return left.startMs - right.startMs || left.endMs - right.endMs;
+}
+
+function widenToHour(interval: Interval, timezone: string): Interval {
+  const startMs = getLocalHourStartMs((interval.startMs + interval.endMs) / 2, timezone);
+  const endMs = startMs + HOUR_MS;
+  const fitsInHour =
+    interval.startMs >= startMs - MAX_OVERHANG_MS && interval.endMs <= endMs + MAX_OVERHANG_MS;
+  return fitsInHour ? { startMs, endMs, wh: interval.wh } : { ...interval };
+}
+
+/** Adds up the intervals of each local hour, and longer ones that have the same range. */
+export function sumByHour(intervals: Interval[], timezone: string): Interval[] {
+  const sums: Interval[] = [];
+  for (const interval of intervals.map((each) => widenToHour(each, timezone)).sort(compareRanges)) {
+    const previous = sums.at(-1);
+    if (previous && compareRanges(previous, interval) === 0) previous.wh += interval.wh;
+    else sums.push(interval);
+  }
+  return sums;
+}
+
+/** Rounds in two steps, so that a sum of 207.49999999999997 for 207.5 gives 208. */
+export function roundToWh({ startMs, endMs, wh }: Interval): Interval {
+  return { startMs, endMs, wh: Math.max(0, Math.round(Math.round(wh * 1e4) / 1e4)) };
+}
+
+/** Adds to `preferred` the intervals of `fallback` that overlap none of its own. */
+export function fillGaps(preferred: Interval[], fallback: Interval[]): Interval[] {
+  let index = 0;
+  let sameRangeCount = 0;
+  let conflictCount = 0;
+  const additions = fallback.filter((interval) => {
+    while ((preferred[index]?.endMs ?? Infinity) <= interval.startMs) index += 1;
+    const next = preferred[index];
+    if (next && compareRanges(next, interval) === 0) {
+      sameRangeCount += 1;
+      if (Math.abs(next.wh - interval.wh) >= 1) conflictCount += 1;
+    }
+    return !next || next.startMs >= interval.endMs;
+  });
+  // Two downloads of one meter differ at most in the partial hours at their ends.
+  if (conflictCount > Math.max(1, sameRangeCount / 2))
+    throw new MeterFileError('file-several-meters');
+  return preferred.concat(additions).sort(compareRanges);
+}
+
+/** Joins ranges that touch or overlap. */
+export function mergeRanges(ranges: TimeRange[]): TimeRange[] {
+  const merged: TimeRange[] = [];
+  for (const { startMs, endMs } of ranges.toSorted(compareRanges)) {
+    const previous = merged.at(-1);
+    if (previous && startMs <= previous.endMs) previous.endMs = Math.max(previous.endMs, endMs);
+    else merged.push({ startMs, endMs });
+  }
+  return merged;
+}

@@ -1,0 +1,28 @@
+import type { MeterMeasurement, MeterSeries } from '@home-energy/core/rules/energy/readings';
+import { compareRanges, type Interval, type Series } from './series.ts';
+
+export type RoleMeasurements = Pick<MeterSeries, 'role' | 'measurements'>;
+
+function pairDirections(inward: Interval[] = [], outward: Interval[] = []): MeterMeasurement[] {
+  const directions: MeterMeasurement[] = [
+    ...inward.map(({ startMs, endMs, wh }) => ({ startMs, endMs, inWh: wh, outWh: null })),
+    ...outward.map(({ startMs, endMs, wh }) => ({ startMs, endMs, inWh: null, outWh: wh })),
+  ];
+  const measurements: MeterMeasurement[] = [];
+  for (const measurement of directions.sort(compareRanges)) {
+    const previous = measurements.at(-1);
+    if (previous && compareRanges(previous, measurement) === 0) previous.outWh = measurement.outWh;
+    else measurements.push(measurement);
+  }
+  return measurements;
+}
+
+/** A file's quantities as the meters that would have measured them. */
+export function toMeasurements(series: Series): RoleMeasurements[] {
+  const meters: RoleMeasurements[] = [
+    { role: 'grid', measurements: pairDirections(series.imported, series.exported) },
+    { role: 'solar', measurements: pairDirections(series.produced) },
+    { role: 'load', measurements: pairDirections(series.consumed) },
+  ];
+  return meters.filter(({ measurements }) => measurements.length > 0);
+}
