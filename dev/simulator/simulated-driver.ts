@@ -13,14 +13,15 @@ const METER_SAMPLE_INTERVAL_MS = 20 * SECOND_MS;
 
 interface GatewayModel {
   label: string;
+  hasMeters?: boolean;
   createJobs?(gateway: SimulatedGateway): JobHandlers;
 }
 
 export const GATEWAY_MODELS: Record<Protocol, GatewayModel> = {
-  zigbee: { label: 'Simulated ZigBee gateway', createJobs: createZigbeeJobs },
+  zigbee: { label: 'Simulated ZigBee gateway', hasMeters: true, createJobs: createZigbeeJobs },
   io: { label: 'Simulated IO gateway', createJobs: createIoJobs },
   rts: { label: 'Simulated RTS gateway', createJobs: createRtsJobs },
-  lan: { label: 'Simulated energy meter' },
+  lan: { label: 'Simulated energy meter', hasMeters: true },
 };
 
 export function createSimulatedDriver(
@@ -29,7 +30,7 @@ export function createSimulatedDriver(
   { clock, listener }: Pick<DriverContext, 'clock' | 'listener'>,
 ): Driver {
   const gateway = createSimulatedGateway(clock, equipment, protocol);
-  const { label, createJobs } = GATEWAY_MODELS[protocol];
+  const { label, hasMeters, createJobs } = GATEWAY_MODELS[protocol];
   let stopSampling: CancelTimer | undefined;
 
   function reportGateway() {
@@ -60,7 +61,7 @@ export function createSimulatedDriver(
     jobs: createJobs?.(gateway),
     start() {
       equipment.events.on('change', reportChange);
-      stopSampling = startInterval(clock, METER_SAMPLE_INTERVAL_MS, reportMeters);
+      if (hasMeters) stopSampling = startInterval(clock, METER_SAMPLE_INTERVAL_MS, reportMeters);
       reportGateway();
       reportMeters();
     },
