@@ -26,10 +26,16 @@ export function createApiClient(
     url.search = new URLSearchParams(query).toString();
     const headers = new Headers();
     if (getAccessToken) headers.set('authorization', `Bearer ${await getAccessToken()}`);
-    if (body !== undefined) headers.set('content-type', 'application/json');
+    const isFile = body instanceof Uint8Array;
+    const contentType = isFile ? 'application/octet-stream' : 'application/json';
+    if (body !== undefined) headers.set('content-type', contentType);
 
     const { method } = endpoint;
-    const response = await fetch(url, { method, headers, body: JSON.stringify(body) });
+    const response = await fetch(url, {
+      method,
+      headers,
+      body: isFile ? body : JSON.stringify(body),
+    });
     const { status } = response;
     const result = status === 204 ? undefined : await response.json();
     if (response.ok) return result as EndpointResponse<E>;

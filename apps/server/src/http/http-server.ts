@@ -53,6 +53,11 @@ export async function createHttpServer({ settings, log }: Runtime): Promise<Fast
   http.setValidatorCompiler<z.ZodType>(({ schema }) => validateInput.bind(null, schema));
   http.setSerializerCompiler(serializerCompiler);
   http.setErrorHandler(handleError);
+  http.addContentTypeParser(
+    'application/octet-stream',
+    { parseAs: 'buffer' },
+    (_request, body, done) => done(null, body),
+  );
 
   await http.register(cors, {
     origin: new URL(settings.publicUrl).origin,

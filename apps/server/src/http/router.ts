@@ -6,7 +6,7 @@ import {
 } from '@home-energy/core/api/endpoint';
 import { errorBodySchema } from '@home-energy/core/api/errors';
 import type { Home } from '@home-energy/core/api/homes';
-import { idSchema } from '@home-energy/core/model/fields';
+import { fileBytesSchema, idSchema } from '@home-energy/core/model/fields';
 import type { Permission } from '@home-energy/core/rules/permissions';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import * as z from 'zod';
@@ -45,6 +45,7 @@ function buildSchema(endpoint: Endpoint): FastifySchema {
     params: z.object(Object.fromEntries(paramNames.map((name) => [name, idSchema]))),
     ...(endpoint.query && { querystring: endpoint.query }),
     ...(endpoint.body && { body: endpoint.body }),
+    ...(endpoint.body === fileBytesSchema && { consumes: ['application/octet-stream'] }),
     response: { ...success, default: errorBodySchema },
   };
 }

@@ -24,3 +24,6 @@ export const emailSchema = z
   .toLowerCase()
   .max(254, fieldError('invalid-email'))
   .regex(z.regexes.email, fieldError('invalid-email'));
+
+/** A request body that is a file, sent as `application/octet-stream`. */
+export const fileBytesSchema = z.instanceof(Uint8Array).meta({ type: 'string', format: 'binary' });

@@ -4,7 +4,7 @@ import { deriveDays } from '@home-energy/core/rules/energy/derive';
 import { computeBill } from '@home-energy/core/rules/tariff/bill';
 import { createSingleTariffPricing } from '@home-energy/core/rules/tariff/pricing';
 import type { Tariff } from '@home-energy/core/rules/tariff/tariff';
-import { toTimestamp } from '@home-energy/core/rules/time';
+import { getLocalHourStartMs, toTimestamp } from '@home-energy/core/rules/time';
 import type { MeterFile } from './read-meter-file.ts';
 import { getDurationMs, MAX_DURATION_MS_BY_RESOLUTION, sumWh } from './series.ts';
 import { toMeasurements } from './to-measurements.ts';
@@ -12,15 +12,17 @@ import { toMeasurements } from './to-measurements.ts';
 type EnergyFields = Partial<Record<`${Quantity}Wh`, number>>;
 
 /** The file's hours, days or months. A counter's rise across a gap is none of these. */
-function listPeriods({ series, resolution }: MeterFile) {
-  const periodsByStartMs = new Map<number, { durationMs: number; energy: EnergyFields }>();
+function listPeriods({ series, resolution }: MeterFile, timezone: string) {
+  const periodsByStartMs = new Map<number, { hourCount: number; energy: EnergyFields }>();
   for (const quantity of QUANTITIES) {
     for (const interval of series[quantity] ?? []) {
       const durationMs = getDurationMs(interval);
       if (durationMs > MAX_DURATION_MS_BY_RESOLUTION[resolution]) continue;
-      const period = periodsByStartMs.get(interval.startMs) ?? { durationMs, energy: {} };
-      period.energy[`${quantity}Wh`] = interval.wh;
-      periodsByStartMs.set(interval.startMs, period);
+      const startMs = getLocalHourStartMs(interval.startMs, timezone);
+      const hourCount = Math.ceil(durationMs / HOUR_MS);
+      const period = periodsByStartMs.get(startMs) ?? { hourCount, energy: {} };
+      period.energy[`${quantity}Wh`] = (period.energy[`${quantity}Wh`] ?? 0) + interval.wh;
+      periodsByStartMs.set(startMs, period);
     }
   }
   return [...periodsByStartMs]
@@ -44,13 +46,12 @@ function computeCost({ series }: MeterFile, timezone: string, tariff: Tariff): n
 
 /** What the `read-meter-file` command prints. `docs/import.md` describes the fields. */
 export function buildReport(file: MeterFile, timezone: string, tariff?: Tariff) {
-  const periods = listPeriods(file);
+  const periods = listPeriods(file, timezone);
   const firstPeriodWh = Object.values(periods[0]?.energy ?? {})[0];
-  const coveredMs = periods.reduce((sum, period) => sum + period.durationMs, 0);
   return {
     timezone,
     ...sumTotals(file),
-    hours: Math.ceil(coveredMs / HOUR_MS),
+    hours: periods.reduce((sum, period) => sum + period.hourCount, 0),
     firstHour: periods[0]?.start,
     firstHourWh: file.resolution === 'hour' ? firstPeriodWh : null,
     ...(file.resolution === 'day' && { days: periods.length, firstDayWh: firstPeriodWh }),

@@ -7,7 +7,7 @@ export interface Interval extends TimeRange {
   wh: number;
 }
 
-/** Per quantity, oldest first: whole local hours, and longer spans whose hours are unknown. */
+/** Per quantity, oldest first: the covered part of each local hour, and spans whose hours are unknown. */
 export type Series = Partial<Record<Quantity, Interval[]>>;
 
 /** A logger that is not aligned with the clock still has measured hours. */
@@ -39,23 +39,29 @@ export function compareRanges(left: TimeRange, right: TimeRange): number {
   return left.startMs - right.startMs || left.endMs - right.endMs;
 }
 
-function widenToHour(interval: Interval, timezone: string): Interval {
-  const startMs = getLocalHourStartMs((interval.startMs + interval.endMs) / 2, timezone);
-  const endMs = startMs + HOUR_MS;
-  const fitsInHour =
-    interval.startMs >= startMs - MAX_OVERHANG_MS && interval.endMs <= endMs + MAX_OVERHANG_MS;
-  return fitsInHour ? { startMs, endMs, wh: interval.wh } : { ...interval };
+/** The start of the local hour that contains `interval`, if one does. */
+function findHourStartMs({ startMs, endMs }: Interval, timezone: string): number | undefined {
+  const hourStartMs = getLocalHourStartMs((startMs + endMs) / 2, timezone);
+  const overhangMs = Math.max(hourStartMs - startMs, endMs - hourStartMs - HOUR_MS);
+  return overhangMs <= MAX_OVERHANG_MS ? hourStartMs : undefined;
 }
 
-/** Adds up the intervals of each local hour, and longer ones that have the same range. */
+/** Adds up the intervals within each local hour, and longer ones that have the same range. */
 export function sumByHour(intervals: Interval[], timezone: string): Interval[] {
-  const sums: Interval[] = [];
-  for (const interval of intervals.map((each) => widenToHour(each, timezone)).sort(compareRanges)) {
-    const previous = sums.at(-1);
-    if (previous && compareRanges(previous, interval) === 0) previous.wh += interval.wh;
-    else sums.push(interval);
+  const sumsByKey = new Map<number | string, Interval>();
+  for (const interval of intervals) {
+    const hourStartMs = findHourStartMs(interval, timezone);
+    const startMs = Math.max(interval.startMs, hourStartMs ?? -Infinity);
+    const endMs = Math.min(interval.endMs, (hourStartMs ?? Infinity) + HOUR_MS);
+    const key = hourStartMs ?? `${startMs} ${endMs}`;
+    const sum = sumsByKey.get(key) ?? { startMs, endMs, wh: 0 };
+    sumsByKey.set(key, {
+      startMs: Math.min(sum.startMs, startMs),
+      endMs: Math.max(sum.endMs, endMs),
+      wh: sum.wh + interval.wh,
+    });
   }
-  return sums;
+  return [...sumsByKey.values()].sort(compareRanges);
 }
 
 /** Rounds in two steps, so that a sum of 207.49999999999997 for 207.5 gives 208. */
