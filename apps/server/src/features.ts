@@ -3,12 +3,14 @@ import { createAccessControl } from './features/access/access-control.ts';
 import { createAccounts } from './features/accounts/accounts.ts';
 import { createCommands } from './features/commands/commands.ts';
 import { createDevices } from './features/devices/devices.ts';
+import { createEnergy } from './features/energy/energy.ts';
 import { createHomes } from './features/homes/homes.ts';
 import { createHubs } from './features/hubs/hubs.ts';
 import { createLive, type Live } from './features/live/live.ts';
 import { createNotices } from './features/notices/notices.ts';
 import { createPower } from './features/power/power.ts';
 import { handleReports } from './features/reports/reports.ts';
+import { createTariffs } from './features/tariffs/tariffs.ts';
 import type { AlertSender } from './ports/alert-sender.ts';
 import type { Runtime } from './runtime/runtime.ts';
 
@@ -30,16 +32,21 @@ export function createFeatures(runtime: Runtime, createAlertSender: AlertSenderF
   const power = createPower(runtime, { hubLink, live, devices });
   handleReports(runtime, { hubLink, live, devices, commands });
 
+  const tariffs = createTariffs(runtime, { live });
+  const energy = createEnergy(runtime, { hubLink, live, homes, devices });
+
   return {
     access,
     accounts,
     commands,
     devices,
+    energy,
     homes,
     hubs,
     live,
     notices,
     power,
+    tariffs,
   };
 }
 

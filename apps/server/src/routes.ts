@@ -4,11 +4,13 @@ import type { Features } from './features.ts';
 import { registerAccountRoutes } from './features/accounts/routes.ts';
 import { registerCommandRoutes } from './features/commands/routes.ts';
 import { registerDeviceRoutes } from './features/devices/routes.ts';
+import { registerEnergyRoutes } from './features/energy/routes.ts';
 import { registerHomeRoutes } from './features/homes/routes.ts';
 import { registerHubSocket } from './features/hubs/routes.ts';
 import { registerLiveSocket } from './features/live/routes.ts';
 import { registerNoticeRoutes } from './features/notices/routes.ts';
 import { registerRoomRoutes } from './features/rooms/routes.ts';
+import { registerTariffRoutes } from './features/tariffs/routes.ts';
 import { createRouter } from './http/router.ts';
 import type { Runtime } from './runtime/runtime.ts';
 
@@ -26,8 +28,10 @@ export function registerRoutes(
   registerAccountRoutes(router, runtime, features.accounts);
   registerCommandRoutes(router, runtime, features.commands);
   registerDeviceRoutes(router, runtime, features.devices);
+  registerEnergyRoutes(router, runtime);
   registerHomeRoutes(router, runtime, features.homes);
   registerNoticeRoutes(router, runtime);
   registerRoomRoutes(router, runtime);
+  registerTariffRoutes(router, runtime, features.tariffs);
   return router.endpoints;
 }

@@ -1,10 +1,12 @@
 import type { AccountTables } from '../features/accounts/tables.ts';
 import type { CommandTables } from '../features/commands/tables.ts';
 import type { DeviceTables } from '../features/devices/tables.ts';
+import type { EnergyTables } from '../features/energy/tables.ts';
 import type { HomeTables } from '../features/homes/tables.ts';
 import type { HubTables } from '../features/hubs/tables.ts';
 import type { NoticeTables } from '../features/notices/tables.ts';
 import type { RoomTables } from '../features/rooms/tables.ts';
+import type { TariffTables } from '../features/tariffs/tables.ts';
 import type { RuntimeTables } from '../runtime/tables.ts';
 
 /** Every table, in camel case. Each feature declares its own. */
@@ -13,8 +15,10 @@ export interface Tables
     AccountTables,
     CommandTables,
     DeviceTables,
+    EnergyTables,
     HomeTables,
     HubTables,
     NoticeTables,
     RoomTables,
-    RuntimeTables {}
+    RuntimeTables,
+    TariffTables {}

@@ -8,6 +8,12 @@ import type { Supervisor } from './supervisor.ts';
 
 export const DEFAULT_POLL_INTERVAL_MS = 5000;
 
+export interface PriceFeedSettings {
+  tempoUrl: string;
+  octopusUrl: string;
+  agileProductCodes: { import: string; export: string };
+}
+
 export interface AppSettings {
   databaseUrl: string;
   databasePoolSize: number;
@@ -19,6 +25,8 @@ export interface AppSettings {
   webDirectory?: string;
   /** How often to look for work that another process left behind. */
   pollIntervalMs: number;
+  /** Without it, no feed is polled. */
+  priceFeeds?: PriceFeedSettings;
 }
 
 /** The infrastructure under every feature. What a feature needs of other features, it names. */

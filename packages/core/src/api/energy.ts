@@ -114,7 +114,7 @@ export const getEnergyReport = defineEndpoint({
   /** `date` is any local day of the period. */
   query: z.object({ unit: z.enum(PERIOD_UNITS), date: energyDateSchema }),
   response: energyReportSchema,
-  topics: ['energy', 'tariffs', 'devices'],
+  topics: ['energy', 'tariffs', 'devices', 'homes'],
 });
 
 export const correctHour = defineEndpoint({

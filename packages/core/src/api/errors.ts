@@ -72,6 +72,12 @@ export const ERROR_STATUSES = {
 
   // Diagnosis
   'not-enough-readings': 409,
+
+  // Tariffs
+  'tariff-date-taken': 409,
+  'price-file-layout': 400,
+  'price-file-colour': 400,
+  'price-file-unit': 400,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

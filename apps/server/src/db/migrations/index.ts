@@ -2,6 +2,7 @@ import accounts from './0001-accounts.ts';
 import homes from './0002-homes.ts';
 import devices from './0003-devices.ts';
 import backgroundWork from './0004-background-work.ts';
+import energy from './0005-energy.ts';
 
 /** SQL by name, applied in this order. Never edit a released migration: add the next one. */
 export const MIGRATIONS: Record<string, string> = {
@@ -9,4 +10,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0002-homes': homes,
   '0003-devices': devices,
   '0004-background-work': backgroundWork,
+  '0005-energy': energy,
 };

@@ -7,6 +7,9 @@ import { mergeLayers, sumCells, toHourCells, type HourCells } from './hour-cells
 import type { DeviceDay, EnergyDay, MeterMeasurement, MeterSeries } from './readings.ts';
 
 export interface DerivedDay extends EnergyDay {
+  startMs: number;
+  /** Without one, the readings are the sum of the appliances. */
+  hasHomeMeter: boolean;
   devices: DeviceDay[];
 }
 
@@ -106,9 +109,12 @@ export function deriveDays(
     const corrected = daySeries.filter(({ source }) => source === 'correction');
     const metered = daySeries.filter(({ source }) => source !== 'correction');
     const corrections: HomeCells = { ...toHomeCells(corrected, day), loadBasis: 'correction' };
+    const cells = toHomeCells(metered, day);
     return {
       date,
-      readings: toHomeReadings(toHomeCells(metered, day), corrections, day),
+      startMs: day.startMs,
+      hasHomeMeter: cells.loadBasis === 'meter',
+      readings: toHomeReadings(cells, corrections, day),
       devices: metered
         .filter(({ role }) => role === 'appliance')
         .map((meter) => toDeviceDay(meter, day)),

@@ -1,5 +1,12 @@
-import { HOUR_MS } from '../../durations.ts';
-import { addDays, toInstantMs, toTimestamp, type LocalDate, type TimeRange } from '../time.ts';
+import { DAY_MS, HOUR_MS } from '../../durations.ts';
+import {
+  addDays,
+  toInstantMs,
+  toLocalDateTime,
+  toTimestamp,
+  type LocalDate,
+  type TimeRange,
+} from '../time.ts';
 
 export const PERIOD_UNITS = ['day', 'month', 'year'] as const;
 export type PeriodUnit = (typeof PERIOD_UNITS)[number];
@@ -56,6 +63,18 @@ export function getPeriodDates(period: Period): DateRange {
 
 export function toTimeRange({ startDate, endDate }: DateRange, timezone: string): TimeRange {
   return { startMs: toInstantMs(startDate, 0, timezone), endMs: toInstantMs(endDate, 0, timezone) };
+}
+
+/** The local days that `range` overlaps. */
+export function toDateRange({ startMs, endMs }: TimeRange, timezone: string): DateRange {
+  return {
+    startDate: toLocalDateTime(startMs, timezone).date,
+    endDate: addDays(toLocalDateTime(endMs - 1, timezone).date, 1),
+  };
+}
+
+export function countDays({ startDate, endDate }: DateRange): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
 
 /** The hours of a day (23, 24 or 25), the days of a month or the months of a year. */

@@ -1,5 +1,6 @@
 import type { TimeRange } from '../time.ts';
-import { findRangeIndex, type PriceSlot, type PublishedPrices, type Rate } from './rates.ts';
+import { findRangeIndex } from '../time-ranges.ts';
+import type { PriceSlot, PublishedPrices, Rate } from './rates.ts';
 import type { DynamicTariff } from './tariff.ts';
 
 function getSlotPrice(slots: readonly PriceSlot[], instantMs: number) {

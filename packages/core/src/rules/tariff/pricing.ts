@@ -1,7 +1,8 @@
 import { getLocalDayRange, toLocalDateTime, type LocalDate, type TimeRange } from '../time.ts';
+import { findRangeIndex } from '../time-ranges.ts';
 import { listClockRates } from './clock-rates.ts';
 import { listDynamicRates } from './dynamic-rates.ts';
-import { findRangeIndex, type PublishedPrices, type Rate } from './rates.ts';
+import type { PublishedPrices, Rate } from './rates.ts';
 import type { Tariff } from './tariff.ts';
 
 export interface DatedTariff {

@@ -19,15 +19,3 @@ export interface Rate extends TimeRange {
   exportPrice: number | null;
   band: TariffBand | null;
 }
-
-/** The index of the first of the sorted `ranges` that ends after `instantMs`, by binary search. */
-export function findRangeIndex(ranges: readonly TimeRange[], instantMs: number): number {
-  let low = 0;
-  let high = ranges.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if ((ranges[middle]?.endMs ?? Infinity) > instantMs) high = middle;
-    else low = middle + 1;
-  }
-  return low;
-}

@@ -1,0 +1,47 @@
+import type { HubLink } from '../../ports/hub-link.ts';
+import { createEvent } from '../../runtime/event.ts';
+import type { Runtime } from '../../runtime/runtime.ts';
+import type { Devices } from '../devices/devices.ts';
+import type { Homes } from '../homes/homes.ts';
+import { lockHome } from '../homes/queries.ts';
+import type { Live } from '../live/live.ts';
+import { applyRoleChange, applyTimezoneChange } from './derivation.ts';
+import { storeHubBatch } from './hub-measurements.ts';
+
+interface EnergyDependencies {
+  hubLink: HubLink;
+  live: Live;
+  homes: Homes;
+  devices: Devices;
+}
+
+/** Stores what hubs measure, and keeps the readings in step with roles and time zones. */
+export function createEnergy(
+  runtime: Runtime,
+  { hubLink, live, homes, devices }: EnergyDependencies,
+) {
+  const measured = createEvent<{ homeId: string }>(runtime, 'measurements stored');
+
+  hubLink.handleMessage('measurements', 'concurrent', async (connection, message) => {
+    if (!(await storeHubBatch(runtime, connection, message))) return;
+    connection.send({ type: 'measurements-stored', batchId: message.batchId });
+    live.publishChange(connection.homeId, ['energy']);
+    measured.emit({ homeId: connection.homeId });
+  });
+
+  devices.onUpdate(async (transaction, { previous, current }) => {
+    if (previous.meterRole === current.meterRole) return;
+    await applyRoleChange(transaction, await lockHome(transaction, current.homeId), current.id);
+  });
+
+  homes.onUpdate(async (transaction, { previous, current }) => {
+    if (previous.timezone !== current.timezone) await applyTimezoneChange(transaction, current);
+  });
+
+  return {
+    /** Fires in the process that owns the home, after each batch from its hub. */
+    onMeasured: measured.subscribe,
+  };
+}
+
+export type Energy = ReturnType<typeof createEnergy>;

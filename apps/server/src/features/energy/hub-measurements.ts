@@ -1,0 +1,73 @@
+import { MIN_ENERGY_DATE } from '@home-energy/core/api/energy';
+import { appendToGroup } from '@home-energy/core/append-to-group';
+import { DAY_MS, QUARTER_HOUR_MS } from '@home-energy/core/durations';
+import type { HubMessageOf, Measurement } from '@home-energy/core/hub-protocol/from-hub';
+import { toAddressKey } from '@home-energy/core/model/device';
+import { joinRanges } from '@home-energy/core/rules/time-ranges';
+import type { Database } from '../../db/database.ts';
+import { runTransaction } from '../../db/transaction.ts';
+import type { HubConnection } from '../../ports/hub-link.ts';
+import type { Runtime } from '../../runtime/runtime.ts';
+import { lockHome } from '../homes/queries.ts';
+import { deriveRange } from './derivation.ts';
+import { mergeMeasurements, type MeterBatch } from './merge-measurements.ts';
+
+const MAX_SPAN_MS = 400 * DAY_MS;
+
+function hasValidTimes({ startMs, endMs }: Measurement, nowMs: number): boolean {
+  const isAligned = startMs % QUARTER_HOUR_MS === 0 && endMs % QUARTER_HOUR_MS === 0;
+  const isInRange = startMs >= Date.parse(MIN_ENERGY_DATE) && endMs <= nowMs + QUARTER_HOUR_MS;
+  return isAligned && isInRange && endMs - startMs <= MAX_SPAN_MS;
+}
+
+async function readEpoch(db: Database, serial: string): Promise<number> {
+  const query = db.selectFrom('hubs').select('epoch').where('serial', '=', serial);
+  return (await query.executeTakeFirstOrThrow()).epoch;
+}
+
+/** Leaves out unknown devices, and what a device measured after it was deleted. */
+async function groupByDevice(db: Database, homeId: string, measurements: Measurement[]) {
+  const measurementsByAddress = new Map<string, Measurement[]>();
+  for (const measurement of measurements) {
+    appendToGroup(measurementsByAddress, toAddressKey(measurement), measurement);
+  }
+  const devices = await db
+    .selectFrom('devices')
+    .select(['id', 'protocol', 'address', 'deletedAt'])
+    .where('homeId', '=', homeId)
+    .execute();
+
+  return devices.flatMap((device): MeterBatch[] => {
+    const deletedAtMs = device.deletedAt === null ? Infinity : Date.parse(device.deletedAt);
+    const kept = measurementsByAddress
+      .get(toAddressKey(device))
+      ?.filter(({ startMs }) => startMs < deletedAtMs);
+    return kept?.length ? [{ meterId: device.id, role: null, measurements: kept }] : [];
+  });
+}
+
+/** Returns false, and stores nothing, for a batch from before a claim or a reset. */
+export function storeHubBatch(
+  { db, clock, log }: Runtime,
+  { homeId, serial }: HubConnection,
+  { epoch, measurements }: HubMessageOf<'measurements'>,
+): Promise<boolean> {
+  return runTransaction(db, async (transaction) => {
+    const home = await lockHome(transaction, homeId);
+    if (epoch !== (await readEpoch(transaction, serial))) return false;
+
+    const valid = measurements.filter((measurement) => hasValidTimes(measurement, clock.nowMs()));
+    const batches = await groupByDevice(transaction, homeId, valid);
+    const kept = batches.flatMap((batch) => batch.measurements);
+    // Refusing the batch would make the hub send it forever, and hold up the valid ones behind it.
+    const ignoredCount = measurements.length - kept.length;
+    if (ignoredCount > 0) log.warn({ homeId, ignoredCount }, 'Ignored hub measurements');
+
+    await mergeMeasurements(transaction, homeId, 'hub', batches);
+    const deviceIds = new Set(batches.map((batch) => batch.meterId));
+    for (const range of joinRanges(kept, DAY_MS)) {
+      await deriveRange(transaction, home, range, (deviceId) => deviceIds.has(deviceId));
+    }
+    return true;
+  });
+}

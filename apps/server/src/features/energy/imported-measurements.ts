@@ -1,0 +1,96 @@
+import { DAY_MS, HOUR_MS } from '@home-energy/core/durations';
+import type { MeterRole } from '@home-energy/core/model/device';
+import type { MeterMeasurement } from '@home-energy/core/rules/energy/readings';
+import type { TimeRange } from '@home-energy/core/rules/time';
+import { findRangeIndex } from '@home-energy/core/rules/time-ranges';
+import type { Database } from '../../db/database.ts';
+import { lockHome } from '../homes/queries.ts';
+import { deriveRange, replaceRange } from './derivation.ts';
+import {
+  deleteMeasurements,
+  findMeasuredRange,
+  readMeterRoles,
+  readMeterSeries,
+} from './measurement-queries.ts';
+import { mergeMeasurements } from './merge-measurements.ts';
+
+const OVERLAP_STEP_MS = 90 * DAY_MS;
+
+export interface ImportedSeries {
+  role: Exclude<MeterRole, 'appliance'>;
+  /** Sorted by start, without overlaps. */
+  measurements: readonly MeterMeasurement[];
+}
+
+function findImportedRange(series: readonly ImportedSeries[]): TimeRange | undefined {
+  const startMs = Math.min(...series.flatMap((item) => item.measurements[0]?.startMs ?? []));
+  const endMs = Math.max(...series.flatMap((item) => item.measurements.at(-1)?.endMs ?? []));
+  return startMs < endMs ? { startMs, endMs } : undefined;
+}
+
+/** Stores an import's measurements and derives their days. It can be called for each part. */
+export async function storeImport(
+  transaction: Database,
+  homeId: string,
+  importId: string,
+  series: readonly ImportedSeries[],
+): Promise<void> {
+  const home = await lockHome(transaction, homeId);
+  const batches = series.map((item) => ({ ...item, meterId: importId }));
+  await mergeMeasurements(transaction, homeId, 'import', batches);
+  const range = findImportedRange(series);
+  if (range) await deriveRange(transaction, home, range);
+}
+
+/** Deletes an import's measurements, which uncovers whatever other sources said. */
+export async function removeImport(transaction: Database, homeId: string, importId: string) {
+  const home = await lockHome(transaction, homeId);
+  const range = await findMeasuredRange(transaction, { homeId, meterId: importId });
+  await deleteMeasurements(transaction, homeId, importId);
+  if (range) await replaceRange(transaction, home, range);
+}
+
+/** Grid and whole-load meters both decide consumption, so they overlap each other. */
+function measureSameEnergy(role: MeterRole, otherRole: MeterRole): boolean {
+  return (role === 'solar') === (otherRole === 'solar');
+}
+
+function listSharedHoursMs(stored: TimeRange, imported: readonly TimeRange[]): number[] {
+  const hoursMs: number[] = [];
+  const firstHourMs = Math.floor(stored.startMs / HOUR_MS) * HOUR_MS;
+  for (let hourMs = firstHourMs; hourMs < stored.endMs; hourMs += HOUR_MS) {
+    const next = imported[findRangeIndex(imported, Math.max(hourMs, stored.startMs))];
+    if (next && next.startMs < Math.min(hourMs + HOUR_MS, stored.endMs)) hoursMs.push(hourMs);
+  }
+  return hoursMs;
+}
+
+/** Counts the hours of `series` that the hub, and that earlier imports, already cover. */
+export async function countOverlap(
+  db: Database,
+  homeId: string,
+  series: readonly ImportedSeries[],
+): Promise<{ hubHourCount: number; importHourCount: number }> {
+  const allRoles = await readMeterRoles(db, homeId);
+  const homeRoles = new Map([...allRoles].filter(([, role]) => role !== 'appliance'));
+  const range = findImportedRange(series) ?? { startMs: 0, endMs: 0 };
+  const hubHoursMs = new Set<number>();
+  const importHoursMs = new Set<number>();
+
+  for (let startMs = range.startMs; startMs < range.endMs; startMs += OVERLAP_STEP_MS) {
+    const step = { startMs, endMs: Math.min(range.endMs, startMs + OVERLAP_STEP_MS) };
+    for (const stored of await readMeterSeries(db, homeId, step, homeRoles)) {
+      if (stored.source === 'correction') continue;
+      const hoursMs = stored.source === 'hub' ? hubHoursMs : importHoursMs;
+      const sharedHoursMs = series
+        .filter(({ role }) => measureSameEnergy(role, stored.role))
+        .flatMap(({ measurements }) =>
+          stored.measurements.flatMap((measurement) =>
+            listSharedHoursMs(measurement, measurements),
+          ),
+        );
+      for (const hourMs of sharedHoursMs) hoursMs.add(hourMs);
+    }
+  }
+  return { hubHourCount: hubHoursMs.size, importHourCount: importHoursMs.size };
+}

@@ -1,0 +1,57 @@
+import { afterAll, expect, test } from 'vitest';
+import { createHours, OFF_PEAK_TARIFF } from '../../../../../test/support/energy-fixtures.ts';
+import { createMeteredHome } from '../../../../../test/support/metered-home.ts';
+import { startTestServer } from '../../../../../test/support/test-server.ts';
+
+// The server's clock stands at noon on 12 January 2027, in Paris.
+const server = await startTestServer();
+afterAll(server.stop);
+
+const createHome = () => createMeteredHome(server, { House: 'load' });
+
+test('a new home has zero totals, no history and no bill', async () => {
+  const { readReport } = await createHome();
+
+  expect(await readReport('day', '2027-01-12')).toMatchObject({
+    history: null,
+    elapsedHourCount: 12,
+    totals: { consumedWh: 0, producedWh: 0, selfConsumptionPct: null },
+    bill: null,
+    comparisons: [],
+  });
+});
+
+test('the hours of a day carry their off-peak share, with or without readings', async () => {
+  const { readReport, addTariff } = await createHome();
+  await addTariff({ ...OFF_PEAK_TARIFF, offPeakEnd: '01:30' });
+
+  const { buckets } = await readReport('day', '2027-01-12');
+
+  expect(buckets.slice(0, 3).map(({ prices }) => prices.offPeakShare)).toEqual([1, 0.5, 0]);
+});
+
+test('a finished month is compared with the whole month before and a year earlier', async () => {
+  const { sendMeasurements, readReport } = await createHome();
+  await sendMeasurements({ House: createHours('2025-12-01', '2026-01-01', 100) });
+  await sendMeasurements({ House: createHours('2026-11-01', '2027-01-01', 200) });
+
+  expect((await readReport('month', '2026-12-25')).comparisons).toMatchObject([
+    { kind: 'previous', startDate: '2026-11-01', totals: { consumedWh: 720 * 200 } },
+    { kind: 'last-year', startDate: '2025-12-01', totals: { consumedWh: 744 * 100 } },
+  ]);
+});
+
+test('today is compared with yesterday up to the same time', async () => {
+  const { sendMeasurements, readReport } = await createHome();
+  await sendMeasurements({ House: createHours('2027-01-11', '2027-01-12 12:00', 100) });
+
+  const { comparisons } = await readReport('day', '2027-01-12');
+
+  expect(comparisons).toMatchObject([{ totals: { hourCount: 12, consumedWh: 1200 } }]);
+});
+
+test('refuses a date outside the supported years', async () => {
+  const { readReport } = await createHome();
+
+  await expect(readReport('year', '0001-01-01')).rejects.toMatchObject({ status: 400 });
+});

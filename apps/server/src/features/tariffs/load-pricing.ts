@@ -1,0 +1,93 @@
+import type { CurrentRate } from '@home-energy/core/api/tariffs';
+import { toTimeRange, type DateRange } from '@home-energy/core/rules/energy/periods';
+import {
+  createPricing,
+  createSingleTariffPricing,
+  findVersion,
+  type DatedTariff,
+  type Pricing,
+} from '@home-energy/core/rules/tariff/pricing';
+import type { PublishedPrices } from '@home-energy/core/rules/tariff/rates';
+import type { Tariff } from '@home-energy/core/rules/tariff/tariff';
+import { addDays, toLocalDateTime } from '@home-energy/core/rules/time';
+import { overlayRanges } from '@home-energy/core/rules/time-ranges';
+import type { Database } from '../../db/database.ts';
+import type { HomeRow } from '../homes/tables.ts';
+import { readColours } from './day-colours.ts';
+import type { PriceDirection } from './feed-client.ts';
+import { readSlots } from './price-slots.ts';
+import { listVersions } from './versions.ts';
+
+type PricedHome = Pick<HomeRow, 'id' | 'timezone'>;
+
+/** The colours or prices that `tariff` needs on these dates, a home's files over its feed. */
+export async function loadPublishedPrices(
+  db: Database,
+  home: PricedHome,
+  tariff: Tariff,
+  dateRanges: readonly DateRange[],
+): Promise<PublishedPrices> {
+  if (tariff.kind === 'colours') {
+    const source = { homeId: home.id, usesFeed: tariff.usesFeed };
+    return { coloursByDate: await readColours(db, source, dateRanges) };
+  }
+  if (tariff.kind !== 'dynamic') return {};
+
+  const { agileRegion, hasDynamicExport } = tariff;
+  const ranges = dateRanges.map((dates) => toTimeRange(dates, home.timezone));
+  async function loadSlots(direction: PriceDirection) {
+    const [fileSlots, feedSlots] = await Promise.all([
+      readSlots(db, { homeId: home.id, agileRegion: null, direction }, ranges),
+      agileRegion ? readSlots(db, { homeId: null, agileRegion, direction }, ranges) : [],
+    ]);
+    return overlayRanges(fileSlots, feedSlots);
+  }
+  const [importSlots, exportSlots] = await Promise.all([
+    loadSlots('import'),
+    hasDynamicExport ? loadSlots('export') : [],
+  ]);
+  return { importSlots, exportSlots };
+}
+
+/** The home's pricing, valid within `dateRanges` only. Null if the home has no tariff. */
+export async function loadPricing(
+  db: Database,
+  home: PricedHome,
+  ...dateRanges: DateRange[]
+): Promise<Pricing | null> {
+  const versions = await listVersions(db, home.id);
+  const isInForce = (version: DatedTariff, { startDate, endDate }: DateRange) =>
+    version === findVersion(versions, startDate) ||
+    (version.validFrom > startDate && version.validFrom < endDate);
+
+  const loadedVersions = [];
+  for (const version of versions) {
+    const ranges = dateRanges.filter((dates) => isInForce(version, dates));
+    if (ranges.length === 0) continue;
+    const published = await loadPublishedPrices(db, home, version.tariff, ranges);
+    loadedVersions.push({ ...version, ...published });
+  }
+  return loadedVersions.length > 0 ? createPricing(loadedVersions, home.timezone) : null;
+}
+
+/** The price, band and day colours at `nowMs`. Null if the home has no tariff. */
+export async function loadCurrentRate(
+  db: Database,
+  home: PricedHome,
+  nowMs: number,
+): Promise<CurrentRate | null> {
+  const today = toLocalDateTime(nowMs, home.timezone).date;
+  const tariff = findVersion(await listVersions(db, home.id), today)?.tariff;
+  if (!tariff) return null;
+
+  const dates = { startDate: today, endDate: addDays(today, 2) };
+  const published = await loadPublishedPrices(db, home, tariff, [dates]);
+  const rate = createSingleTariffPricing(tariff, home.timezone, published).getRate(nowMs);
+  return {
+    currency: tariff.currency,
+    importPrice: rate.importPrice,
+    band: rate.band,
+    todayColour: published.coloursByDate?.get(today) ?? null,
+    tomorrowColour: published.coloursByDate?.get(addDays(today, 1)) ?? null,
+  };
+}
