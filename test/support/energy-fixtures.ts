@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@home-energy/core/durations';
 import type { MeterRole } from '@home-energy/core/model/device';
 import type { MeterMeasurement, MeterSeries } from '@home-energy/core/rules/energy/readings';
-import { simpleTariffSchema } from '@home-energy/core/rules/tariff/tariff';
+import { simpleTariffSchema, tariffSchema } from '@home-energy/core/rules/tariff/tariff';
 import { toInstantMs, toMinuteOfDay, type TimeRange } from '@home-energy/core/rules/time';
 
 export const PARIS = 'Europe/Paris';
@@ -13,6 +13,16 @@ export const OFF_PEAK_TARIFF = simpleTariffSchema.parse({
   offPeakPrice: 0.15,
   offPeakStart: '22:00',
   offPeakEnd: '06:00',
+});
+
+export const TEMPO_TARIFF = tariffSchema.parse({
+  kind: 'colours',
+  currency: 'EUR',
+  prices: {
+    blue: { pricePerKwh: 0.16, offPeakPrice: 0.13 },
+    white: { pricePerKwh: 0.19, offPeakPrice: 0.15 },
+    red: { pricePerKwh: 0.7, offPeakPrice: 0.16 },
+  },
 });
 
 /** Parses `YYYY-MM-DD`, or `YYYY-MM-DD HH:MM`, on the clocks of Paris. */

@@ -5,6 +5,7 @@ import {
   createSpan,
   OFF_PEAK_TARIFF,
   PARIS,
+  TEMPO_TARIFF,
 } from '../../../../../test/support/energy-fixtures.ts';
 import { deriveDays } from '../energy/derive.ts';
 import type { MeterSeries } from '../energy/readings.ts';
@@ -66,15 +67,6 @@ test.each([
 });
 
 describe('day colours', () => {
-  const tempo = {
-    kind: 'colours',
-    currency: 'EUR',
-    prices: {
-      blue: { pricePerKwh: 0.16, offPeakPrice: 0.13 },
-      white: { pricePerKwh: 0.19, offPeakPrice: 0.15 },
-      red: { pricePerKwh: 0.7, offPeakPrice: 0.16 },
-    },
-  };
   const coloursByDate = new Map([
     ['2027-01-11', 'blue'],
     ['2027-01-12', 'red'],
@@ -89,12 +81,12 @@ describe('day colours', () => {
       createHour('2027-01-13 05:00', 3000),
       createHour('2027-01-13 06:00', 1000),
     ]);
-    expect(billSeries([load], tempo, { coloursByDate }).cost).toBeCloseTo(2.6, 9);
+    expect(billSeries([load], TEMPO_TARIFF, { coloursByDate }).cost).toBeCloseTo(2.6, 9);
   });
 
   test('energy on a day without a colour is flagged instead of priced', () => {
     const load = createSeries('load', [createHour('2027-01-14 12:00', 1000)]);
-    const bill = billSeries([load], tempo, { coloursByDate });
+    const bill = billSeries([load], TEMPO_TARIFF, { coloursByDate });
     expect(bill).toMatchObject({ cost: 0, unpricedWh: 1000 });
   });
 });
