@@ -8,7 +8,7 @@ export interface ConnectionScope {
   /** Runs `release` when the scope closes, or at once if it has closed. */
   onClose(release: () => unknown): void;
   /** Repeats `task` until the scope closes. A failed task closes the scope. */
-  startPolling(intervalMs: number, task: () => Promise<unknown>): void;
+  startPolling(intervalMs: number, task: () => unknown): void;
   /** Resolves once every resource is released. Later calls only wait. */
   close(cause?: unknown): Promise<void>;
 }
@@ -34,7 +34,7 @@ export function createConnectionScope(clock: Clock): ConnectionScope {
     signal: controller.signal,
     onClose,
     startPolling(intervalMs, task) {
-      onClose(startInterval(clock, intervalMs, () => task().catch(close)));
+      onClose(startInterval(clock, intervalMs, () => Promise.resolve().then(task).catch(close)));
     },
     close,
   };

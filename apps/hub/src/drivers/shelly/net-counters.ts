@@ -11,7 +11,6 @@ const countersSchema = z.object({ inCounterWh: z.number(), outCounterWh: z.numbe
 type Counters = z.infer<typeof countersSchema>;
 
 const storedCountersSchema = z.object({
-  version: z.literal(1),
   byAddress: z.record(z.string(), z.object({ net: countersSchema, raw: countersSchema })),
 });
 
@@ -62,7 +61,7 @@ export function createNetCounters({ clock, storage }: DriverContext) {
 
     accumulator.savedAtMs = timeMs;
     stored[address] = { net, raw };
-    storage.write({ version: 1, byAddress: stored });
+    storage.write({ byAddress: stored });
     return net;
   }
 

@@ -1,0 +1,24 @@
+import { resolve } from 'node:path';
+import * as z from 'zod';
+import { hostSchema, portSchema } from '../shared/schemas.ts';
+
+export function createSettingsSchema(settingsDirectory: string) {
+  return z
+    .strictObject({
+      pin: z
+        .string()
+        .regex(/^\d{4}-\d{4}-\d{4}$/, 'Expected the PIN on the box, like 1234-5678-9012'),
+      host: hostSchema.optional(),
+      port: portSchema.default(8443),
+      token: z
+        .string()
+        .trim()
+        .regex(/^[!-~]+$/, 'Expected the token alone, without spaces'),
+      authorityFile: z.string().transform((path) => resolve(settingsDirectory, path)),
+    })
+    .transform((settings) => ({
+      ...settings,
+      host: settings.host ?? `gateway-${settings.pin}.local`,
+    }));
+}
+export type OverkizSettings = z.infer<ReturnType<typeof createSettingsSchema>>;
