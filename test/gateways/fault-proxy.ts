@@ -10,12 +10,14 @@ export type FaultProxy = ReturnType<typeof createFaultProxy>;
 export function createFaultProxy() {
   const clients = new Set<Socket>();
   let fault: Fault | undefined;
+  let lastClientChunk: Buffer | undefined;
 
   function forwardConnection(client: Socket, gatewayPort: number) {
     if (fault === 'down') return void client.destroy();
     const gateway = connect({ port: gatewayPort, host: LOOPBACK_HOST, noDelay: true });
     clients.add(client);
     client.pipe(gateway);
+    client.on('data', (chunk) => (lastClientChunk = chunk));
     gateway.on('data', (chunk) => {
       if (fault === 'silent') return;
       client.write(fault === 'corrupt' ? chunk.map((byte) => ~byte) : chunk);
@@ -42,5 +44,6 @@ export function createFaultProxy() {
       if (fault === 'down') for (const client of clients) client.destroy();
     },
     countConnections: () => clients.size,
+    getLastClientChunk: () => lastClientChunk,
   };
 }
