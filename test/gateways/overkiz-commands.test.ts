@@ -172,16 +172,19 @@ describe('the result', () => {
 });
 
 describe('an assumed state', () => {
-  it('shows the setpoint of a sleeping valve as pending until it wakes', async () => {
-    const { box, hub, fetchEvents } = await connectBox();
+  it.each([20.5, 22])(
+    'shows setpoint 20.5 as pending until the valve reports %d',
+    async (setpoint) => {
+      const { box, hub, fetchEvents } = await connectBox();
 
-    await hub.sendCommand(VALVE, { command: 'set-setpoint', value: 20.5 });
-    expect(hub.getState(VALVE)).toMatchObject({ setpoint: 17, pendingSetpoint: 20.5 });
+      await hub.sendCommand(VALVE, { command: 'set-setpoint', value: 20.5 });
+      expect(hub.getState(VALVE)).toMatchObject({ setpoint: 17, pendingSetpoint: 20.5 });
 
-    box.changeStates(VALVE, { TargetTemperature: 20.5 });
-    await fetchEvents();
-    expect(hub.getState(VALVE)).not.toHaveProperty('pendingSetpoint');
-  });
+      box.changeStates(VALVE, { TargetTemperature: setpoint });
+      await fetchEvents();
+      expect(hub.getState(VALVE)).not.toHaveProperty('pendingSetpoint');
+    },
+  );
 
   it('shows an RTS light as on', async () => {
     const { hub } = await connectBox();

@@ -12,6 +12,7 @@ import {
 import type { OverkizDevice, Setup } from './messages.ts';
 
 export const ENERGY_COUNTER_STATE = 'core:ElectricEnergyConsumptionState';
+export const SETPOINT_STATE = 'core:TargetTemperatureState';
 
 /** Gates and garage doors are left out, so that "open all covers" cannot open the house. */
 const COVER_TYPES_BY_CLASS = new Map<string, CoverType>([
@@ -82,7 +83,7 @@ function describeThermostat(device: OverkizDevice, setup: Setup): Description {
   return {
     kind: 'thermostat',
     state: {
-      setpoint: readNumber(device, 'core:TargetTemperatureState'),
+      setpoint: readNumber(device, SETPOINT_STATE),
       tempC: readTemperatureC(device) ?? (sensor && readTemperatureC(sensor)),
     },
     traits: isNarrower ? { setpointRange: { ...SETPOINT_RANGE, minC, maxC } } : {},

@@ -1,7 +1,12 @@
 import type { DeviceState } from '@home-energy/core/model/device';
 import type { DriverDevice, DriverListener } from '../driver.ts';
 import { toDeviceReport } from '../shared/device-report.ts';
-import { ENERGY_COUNTER_STATE, getSiblingUrl, mapDevice } from './device-mapping.ts';
+import {
+  ENERGY_COUNTER_STATE,
+  getSiblingUrl,
+  mapDevice,
+  SETPOINT_STATE,
+} from './device-mapping.ts';
 import { readNumber } from './device-states.ts';
 import type { OverkizDevice, Setup } from './messages.ts';
 import { isRtsCover, type RtsCovers } from './rts-covers.ts';
@@ -71,7 +76,10 @@ export function createInventory(listener: DriverListener, rtsCovers: RtsCovers) 
     updateStates(deviceUrl: string, changedStates: OverkizDevice['states']) {
       const device = setup.get(deviceUrl);
       if (!device) return;
+      const previousSetpoint = readNumber(device, SETPOINT_STATE);
       for (const [name, value] of changedStates) device.states.set(name, value);
+      // The newest report wins, also when someone has turned the valve to another setpoint.
+      if (readNumber(device, SETPOINT_STATE) !== previousSetpoint) assumedStates.delete(deviceUrl);
       reportDevice(deviceUrl);
       if (changedStates.has('core:TemperatureState')) reportDevice(getSiblingUrl(deviceUrl, -1));
       if (changedStates.has(ENERGY_COUNTER_STATE)) reportCounter(device);

@@ -44,9 +44,9 @@ function createDriver(settings: OverkizSettings, driverContext: DriverContext): 
     label: 'TaHoma / Energeasy Connect',
     protocols: ['io', 'rts'],
     start: loop.start,
-    stop() {
-      rtsCovers.cancelTimers();
-      return loop.stop();
+    async stop() {
+      await loop.stop();
+      rtsCovers.stop();
     },
     executeCommand: ({ address }, command, context) =>
       isRtsCover(inventory.getDevice(address))

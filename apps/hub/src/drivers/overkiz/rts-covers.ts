@@ -1,7 +1,12 @@
+import type { CancelTimer } from '@home-energy/core/clock';
+import { SECOND_MS } from '@home-energy/core/durations';
 import * as z from 'zod';
 import type { CommandContext, CommandResult, DriverContext, DriverDevice } from '../driver.ts';
 import { createRtsCover, storedCoverSchema, type RtsCover } from './rts-cover.ts';
 import type { RtsButton } from './timed-travel.ts';
+
+/** A write waits for the disk, so it is kept out of a command's path. */
+const SAVE_DELAY_MS = SECOND_MS;
 
 const storageSchema = z.object({ coversByUrl: z.record(z.string(), storedCoverSchema) });
 
@@ -16,7 +21,7 @@ interface Callbacks {
 
 export interface RtsCovers {
   getCover(deviceUrl: string): RtsCover;
-  cancelTimers(): void;
+  stop(): void;
 }
 
 export function isRtsCover(device: DriverDevice | undefined): boolean {
@@ -30,6 +35,14 @@ export function createRtsCovers(
 ): RtsCovers {
   const coversByUrl = storageSchema.safeParse(storage.read()).data?.coversByUrl ?? {};
   const covers = new Map<string, RtsCover>();
+  let cancelSave: CancelTimer | undefined;
+
+  function savePendingChanges() {
+    if (!cancelSave) return;
+    cancelSave();
+    cancelSave = undefined;
+    storage.write({ coversByUrl });
+  }
 
   function addCover(deviceUrl: string) {
     const cover = createRtsCover(coversByUrl[deviceUrl] ?? { position: null }, {
@@ -38,7 +51,7 @@ export function createRtsCovers(
       onStateChange: () => callbacks.onStateChange(deviceUrl),
       saveCover(storedCover) {
         coversByUrl[deviceUrl] = storedCover;
-        storage.write({ coversByUrl });
+        cancelSave ??= clock.setTimer(SAVE_DELAY_MS, savePendingChanges);
       },
     });
     covers.set(deviceUrl, cover);
@@ -47,6 +60,9 @@ export function createRtsCovers(
 
   return {
     getCover: (deviceUrl) => covers.get(deviceUrl) ?? addCover(deviceUrl),
-    cancelTimers: () => covers.forEach((cover) => cover.cancelTimers()),
+    stop() {
+      for (const cover of covers.values()) cover.cancelTimers();
+      savePendingChanges();
+    },
   };
 }
