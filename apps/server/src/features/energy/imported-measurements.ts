@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS } from '@home-energy/core/durations';
 import type { MeterRole } from '@home-energy/core/model/device';
 import type { MeterMeasurement } from '@home-energy/core/rules/energy/readings';
 import type { TimeRange } from '@home-energy/core/rules/time';
-import { findRangeIndex } from '@home-energy/core/rules/time-ranges';
+import { findRangeIndex, joinRanges } from '@home-energy/core/rules/time-ranges';
 import type { Database } from '../../db/database.ts';
 import { lockHome } from '../homes/queries.ts';
 import { deriveRange, replaceRange } from './derivation.ts';
@@ -11,24 +11,24 @@ import {
   findMeasuredRange,
   readMeterRoles,
   readMeterSeries,
+  toMeasurementDays,
+  writeMeasurementDays,
 } from './measurement-queries.ts';
-import { mergeMeasurements } from './merge-measurements.ts';
 
 const OVERLAP_STEP_MS = 90 * DAY_MS;
 
 export interface ImportedSeries {
   role: Exclude<MeterRole, 'appliance'>;
-  /** Sorted by start, without overlaps. */
+  /** Measurements that overlap add up, such as those of two registers. */
   measurements: readonly MeterMeasurement[];
 }
 
 function findImportedRange(series: readonly ImportedSeries[]): TimeRange | undefined {
-  const startMs = Math.min(...series.flatMap((item) => item.measurements[0]?.startMs ?? []));
-  const endMs = Math.max(...series.flatMap((item) => item.measurements.at(-1)?.endMs ?? []));
-  return startMs < endMs ? { startMs, endMs } : undefined;
+  const extents = series.flatMap(({ measurements }) => joinRanges(measurements, Infinity));
+  return joinRanges(extents, Infinity)[0];
 }
 
-/** Stores an import's measurements and derives their days. It can be called for each part. */
+/** Stores an import and derives its days. It can come in parts that share no UTC start day. */
 export async function storeImport(
   transaction: Database,
   homeId: string,
@@ -36,8 +36,10 @@ export async function storeImport(
   series: readonly ImportedSeries[],
 ): Promise<void> {
   const home = await lockHome(transaction, homeId);
-  const batches = series.map((item) => ({ ...item, meterId: importId }));
-  await mergeMeasurements(transaction, homeId, 'import', batches);
+  const days = series.flatMap(({ role, measurements }) =>
+    toMeasurementDays({ source: 'import', meterId: importId, role }, measurements),
+  );
+  await writeMeasurementDays(transaction, homeId, days);
   const range = findImportedRange(series);
   if (range) await deriveRange(transaction, home, range);
 }
@@ -74,6 +76,10 @@ export async function countOverlap(
   const allRoles = await readMeterRoles(db, homeId);
   const homeRoles = new Map([...allRoles].filter(([, role]) => role !== 'appliance'));
   const range = findImportedRange(series) ?? { startMs: 0, endMs: 0 };
+  const coverage = series.map(({ role, measurements }) => ({
+    role,
+    ranges: joinRanges(measurements),
+  }));
   const hubHoursMs = new Set<number>();
   const importHoursMs = new Set<number>();
 
@@ -82,12 +88,10 @@ export async function countOverlap(
     for (const stored of await readMeterSeries(db, homeId, step, homeRoles)) {
       if (stored.source === 'correction') continue;
       const hoursMs = stored.source === 'hub' ? hubHoursMs : importHoursMs;
-      const sharedHoursMs = series
+      const sharedHoursMs = coverage
         .filter(({ role }) => measureSameEnergy(role, stored.role))
-        .flatMap(({ measurements }) =>
-          stored.measurements.flatMap((measurement) =>
-            listSharedHoursMs(measurement, measurements),
-          ),
+        .flatMap(({ ranges }) =>
+          stored.measurements.flatMap((measurement) => listSharedHoursMs(measurement, ranges)),
         );
       for (const hourMs of sharedHoursMs) hoursMs.add(hourMs);
     }

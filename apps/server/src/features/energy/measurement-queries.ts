@@ -7,7 +7,7 @@ import type {
 import type { TimeRange } from '@home-energy/core/rules/time';
 import { DAY_MS } from '@home-energy/core/durations';
 import type { Database } from '../../db/database.ts';
-import { splitIntoChunks, toUtcDay } from '../../db/utc-days.ts';
+import { groupByUtcDay, splitIntoChunks, toUtcDay } from '../../db/utc-days.ts';
 import { packMeasurement, unpackMeasurement } from './packing.ts';
 
 /** Keeps the packing of each statement to a few milliseconds. */
@@ -22,6 +22,13 @@ export interface MeterKey {
 export interface MeasurementDay extends MeterKey {
   utcDay: number;
   measurements: readonly MeterMeasurement[];
+}
+
+export function toMeasurementDays(
+  meter: MeterKey,
+  all: readonly MeterMeasurement[],
+): MeasurementDay[] {
+  return groupByUtcDay(all).map(([utcDay, measurements]) => ({ ...meter, utcDay, measurements }));
 }
 
 /** Includes deleted devices, whose history stays. */

@@ -1,9 +1,10 @@
 import type { MeasurementSource, MeterMeasurement } from '@home-energy/core/rules/energy/readings';
 import { overlayRanges, sortByStart } from '@home-energy/core/rules/time-ranges';
 import type { Database } from '../../db/database.ts';
-import { groupByUtcDay, splitIntoChunks } from '../../db/utc-days.ts';
+import { splitIntoChunks } from '../../db/utc-days.ts';
 import {
   readMeasurementDays,
+  toMeasurementDays,
   writeMeasurementDays,
   type MeasurementDay,
   type MeterKey,
@@ -30,16 +31,9 @@ export async function mergeMeasurements(
   source: MeasurementSource,
   batches: readonly MeterBatch[],
 ): Promise<void> {
-  const newDays = batches.flatMap(({ meterId, role, measurements: all }) =>
-    groupByUtcDay(all).map(([utcDay, measurements]) => ({
-      source,
-      meterId,
-      role,
-      utcDay,
-      measurements,
-    })),
+  const newDays = batches.flatMap(({ measurements, ...meter }) =>
+    toMeasurementDays({ ...meter, source }, measurements),
   );
-
   for (const days of splitIntoChunks(newDays, ROWS_PER_STEP)) {
     const storedDays = await readMeasurementDays(transaction, homeId, days);
     const storedByKey = new Map(storedDays.map((day) => [toRowKey(day), day.measurements]));
