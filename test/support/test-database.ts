@@ -3,9 +3,11 @@ import { createDatabase } from '@home-energy/server/db/database';
 import { migrateDatabase } from '@home-energy/server/db/migrate';
 import { MIGRATIONS } from '@home-energy/server/db/migrations/index';
 import { pino } from 'pino';
-import { dropDatabase, ensureDatabase, runOnServer } from '../../dev/postgres.ts';
+import { dropDatabase, ensureDatabase, getDatabaseUrl, runOnServer } from '../../dev/postgres.ts';
 
-const TEMPLATE_NAME = `home_energy_template_${hash('sha256', JSON.stringify(MIGRATIONS)).slice(0, 12)}`;
+// Only the role that owns a database may copy it, so each role has its own template.
+const templateKey = JSON.stringify([new URL(getDatabaseUrl('')).username, MIGRATIONS]);
+const TEMPLATE_NAME = `home_energy_template_${hash('sha256', templateKey).slice(0, 12)}`;
 
 let templateCreation: Promise<void> | undefined;
 

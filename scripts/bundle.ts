@@ -1,0 +1,37 @@
+import { join } from 'node:path';
+import { build } from 'esbuild';
+
+export const ROOT_DIRECTORY = join(import.meta.dirname, '..');
+
+/** Bundles Node programs with their libraries, which makes them start faster and use less memory. */
+export async function bundlePrograms(entryPoints: Record<string, string>, outputDirectory: string) {
+  await build({
+    absWorkingDir: ROOT_DIRECTORY,
+    entryPoints,
+    outdir: outputDirectory,
+    outExtension: { '.js': '.mjs' },
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    external: ['@node-rs/argon2'],
+    // CommonJS libraries load Node's own modules with `require`, which an ES module lacks.
+    banner: {
+      js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);",
+    },
+    logLevel: 'warning',
+  });
+}
+
+/** Returns the path of the server's entry file. */
+export async function bundleServer(): Promise<string> {
+  const entryPoints = { main: 'apps/server/src/main.ts', admin: 'apps/server/src/admin/main.ts' };
+  await bundlePrograms(entryPoints, 'apps/server/dist');
+  return join(ROOT_DIRECTORY, 'apps/server/dist/main.mjs');
+}
+
+/** Returns the path of the hub, a single file that needs only Node. */
+export async function bundleHub(): Promise<string> {
+  await bundlePrograms({ hub: 'apps/hub/src/main.ts' }, 'apps/hub/dist');
+  return join(ROOT_DIRECTORY, 'apps/hub/dist/hub.mjs');
+}
