@@ -6,6 +6,7 @@ import { createDevices } from './features/devices/devices.ts';
 import { createEnergy } from './features/energy/energy.ts';
 import { createHomes } from './features/homes/homes.ts';
 import { createHubs } from './features/hubs/hubs.ts';
+import { createJobs } from './features/jobs/jobs.ts';
 import { createLive, type Live } from './features/live/live.ts';
 import { createNotices } from './features/notices/notices.ts';
 import { createPower } from './features/power/power.ts';
@@ -29,6 +30,7 @@ export function createFeatures(runtime: Runtime, createAlertSender: AlertSenderF
 
   const devices = createDevices(runtime, { hubLink, live });
   const commands = createCommands(runtime, { hubLink, live });
+  const jobs = createJobs(runtime, { hubLink, live, devices });
   const power = createPower(runtime, { hubLink, live, devices });
   handleReports(runtime, { hubLink, live, devices, commands });
 
@@ -43,6 +45,7 @@ export function createFeatures(runtime: Runtime, createAlertSender: AlertSenderF
     energy,
     homes,
     hubs,
+    jobs,
     live,
     notices,
     power,

@@ -7,6 +7,7 @@ import { registerDeviceRoutes } from './features/devices/routes.ts';
 import { registerEnergyRoutes } from './features/energy/routes.ts';
 import { registerHomeRoutes } from './features/homes/routes.ts';
 import { registerHubSocket } from './features/hubs/routes.ts';
+import { registerJobRoutes } from './features/jobs/routes.ts';
 import { registerLiveSocket } from './features/live/routes.ts';
 import { registerNoticeRoutes } from './features/notices/routes.ts';
 import { registerRoomRoutes } from './features/rooms/routes.ts';
@@ -30,6 +31,7 @@ export function registerRoutes(
   registerDeviceRoutes(router, runtime, features.devices);
   registerEnergyRoutes(router, runtime);
   registerHomeRoutes(router, runtime, features.homes);
+  registerJobRoutes(router, runtime, features.jobs);
   registerNoticeRoutes(router, runtime);
   registerRoomRoutes(router, runtime);
   registerTariffRoutes(router, runtime, features.tariffs);

@@ -4,6 +4,7 @@ import type { DeviceTables } from '../features/devices/tables.ts';
 import type { EnergyTables } from '../features/energy/tables.ts';
 import type { HomeTables } from '../features/homes/tables.ts';
 import type { HubTables } from '../features/hubs/tables.ts';
+import type { JobTables } from '../features/jobs/tables.ts';
 import type { NoticeTables } from '../features/notices/tables.ts';
 import type { RoomTables } from '../features/rooms/tables.ts';
 import type { TariffTables } from '../features/tariffs/tables.ts';
@@ -18,6 +19,7 @@ export interface Tables
     EnergyTables,
     HomeTables,
     HubTables,
+    JobTables,
     NoticeTables,
     RoomTables,
     RuntimeTables,

@@ -41,6 +41,9 @@ export const ERROR_STATUSES = {
   'unsupported-command': 400,
   'unsupported-setting': 400,
   'request-id-reused': 409,
+  'unsupported-job': 400,
+  'gateway-unreachable': 409,
+  'gateway-busy': 409,
 
   // Scenarios, automations and the calendar
   'no-actions': 400,

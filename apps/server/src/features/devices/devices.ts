@@ -1,4 +1,5 @@
 import type { Device, DeviceSettings } from '@home-energy/core/api/devices';
+import type { DeviceAddress } from '@home-energy/core/model/device';
 import { toNameKey } from '@home-energy/core/model/names';
 import { toTimestamp } from '@home-energy/core/rules/time';
 import { sql } from 'kysely';
@@ -11,6 +12,7 @@ import { createEvent, createTransactionHook, runOnBusReconnect } from '../../run
 import type { Runtime } from '../../runtime/runtime.ts';
 import { lockHome } from '../homes/queries.ts';
 import type { Live } from '../live/live.ts';
+import { restoreDeletedRows } from './device-revival.ts';
 import { validateSettings } from './device-settings.ts';
 import { createDeviceStatus } from './device-status.ts';
 import { findDevice, toDevice } from './queries.ts';
@@ -41,8 +43,13 @@ export function createDevices(
     hubLink.listConnections().forEach(listChanged.emit),
   );
 
-  function updateDevice(homeId: string, deviceId: string, changes: Partial<DeviceSettings>) {
-    return runTransaction(db, async (transaction) => {
+  function updateDevice(
+    database: Database,
+    homeId: string,
+    deviceId: string,
+    changes: Partial<DeviceSettings>,
+  ) {
+    return runTransaction(database, async (transaction) => {
       await lockHome(transaction, homeId);
       const previous = requireFound(await findDevice(transaction, homeId, deviceId), 'deviceId');
       await validateSettings(transaction, previous, changes);
@@ -76,11 +83,19 @@ export function createDevices(
     });
   }
 
+  /** Only pairing may call this. */
+  async function reviveDevices(transaction: Database, homeId: string, addresses: DeviceAddress[]) {
+    if (addresses.length === 0) return;
+    await restoreDeletedRows(transaction, homeId, addresses);
+    runAfterCommit(transaction, () => announceListChange(homeId));
+  }
+
   return {
     ...createDeviceStatus(runtime, { hubLink, live, announceListChange }),
     updateDevice,
     starDevice,
     deleteDevice,
+    reviveDevices,
     onUpdate: updateHook.subscribe,
     onDelete: deleteHook.subscribe,
     /** Fires in the process that owns the home, after a device was added, edited or deleted. */

@@ -8,7 +8,7 @@ export function registerDeviceRoutes(router: Router, { db }: Runtime, devices: D
   router.handle(api.listDevices, ({ home }) => listDevices(db, home.id));
 
   router.handle(api.updateDevice, ({ home, params, body }) =>
-    devices.updateDevice(home.id, params.deviceId, body),
+    devices.updateDevice(db, home.id, params.deviceId, body),
   );
 
   router.handle(api.starDevice, ({ home, params, body }) =>
