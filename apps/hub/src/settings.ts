@@ -1,0 +1,101 @@
+import { existsSync, readFileSync } from 'node:fs';
+import { dirname, resolve } from 'node:path';
+import { isScalar, LineCounter, parseDocument, type Document } from 'yaml';
+import * as z from 'zod';
+import { GATEWAY_TYPES } from './drivers/gateway-types.ts';
+import { isSecureServerUrl } from './link/socket-url.ts';
+
+const MAX_GATEWAY_COUNT = 50;
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error'] as const;
+
+const gatewayEntrySchema = z.looseObject({
+  type: z.string().trim().toLowerCase(),
+  id: z
+    .string()
+    .regex(/^[\p{L}\p{N} _-]{1,40}$/u, 'Expected up to 40 letters, digits, spaces, "-" or "_"')
+    .optional(),
+});
+
+function createGatewaySchema(settingsDirectory: string) {
+  return gatewayEntrySchema.transform(({ type, id = type, ...entry }, context) => {
+    const gatewayType = Object.hasOwn(GATEWAY_TYPES, type) ? GATEWAY_TYPES[type] : undefined;
+    if (!gatewayType) {
+      const message = `Expected one of: ${Object.keys(GATEWAY_TYPES).join(', ')}`;
+      context.addIssue({ code: 'custom', path: ['type'], message });
+      return z.NEVER;
+    }
+    const schema = gatewayType.createSettingsSchema(settingsDirectory);
+    const result = schema.safeParse(entry, { error: describeMissingValue });
+    for (const issue of result.error?.issues ?? []) context.addIssue({ ...issue });
+    return { id, gatewayType, settings: result.data };
+  });
+}
+
+function createSettingsSchema(settingsDirectory: string) {
+  const pathSchema = z.string().transform((path) => resolve(settingsDirectory, path));
+  return z.strictObject({
+    serverUrl: z
+      .url({
+        protocol: /^https?$/,
+        abort: true,
+        error: 'Expected an address such as https://home.example.org',
+      })
+      .refine(isSecureServerUrl, 'Expected https: clear text is allowed only to localhost'),
+    serial: z.string().trim().min(1),
+    secret: z.string().trim().min(1),
+    authorityFile: pathSchema
+      .refine(existsSync, 'Expected the path of an existing file')
+      .optional(),
+    stateDirectory: pathSchema.prefault('hub-state'),
+    logLevel: z.string().toLowerCase().pipe(z.enum(LOG_LEVELS)).default('info'),
+    gateways: z
+      .array(createGatewaySchema(settingsDirectory))
+      .max(MAX_GATEWAY_COUNT)
+      .refine(
+        (gateways) => new Set(gateways.map(({ id }) => id)).size === gateways.length,
+        'Two gateways have the same "id", which defaults to the type. Give each its own.',
+      )
+      .nullish()
+      .transform((gateways) => gateways ?? []),
+  });
+}
+
+export type HubSettings = z.output<ReturnType<typeof createSettingsSchema>>;
+export type GatewaySettings = HubSettings['gateways'][number];
+
+function describeMissingValue({ input }: { input?: unknown }): string | undefined {
+  return input === undefined || input === null ? 'Expected a value' : undefined;
+}
+
+function parseYaml(path: string): Document {
+  const lineCounter = new LineCounter();
+  // A pretty error quotes its line, which may hold a secret.
+  const document = parseDocument(readFileSync(path, 'utf8'), { lineCounter, prettyErrors: false });
+  const [error] = document.errors;
+  if (!error) return document;
+  const { line } = lineCounter.linePos(error.pos[0]);
+  throw new Error(`${path} is not valid YAML at line ${line}: ${error.message}`);
+}
+
+/** YAML reads an unquoted `password: 012345` as a number. Where text is expected, it stays text. */
+function restoreUnquotedText(document: Document, issues: z.core.$ZodIssue[]) {
+  for (const issue of issues) {
+    if (issue.code !== 'invalid_type' || issue.expected !== 'string') continue;
+    const node = document.getIn(issue.path, true);
+    if (isScalar(node) && node.value !== null) node.value = node.source;
+  }
+}
+
+/** Throws an error whose message names every setting to fix. */
+export function readSettings(path: string): HubSettings {
+  const schema = createSettingsSchema(dirname(path));
+  const document = parseYaml(path);
+  restoreUnquotedText(document, schema.safeParse(document.toJS()).error?.issues ?? []);
+  const result = schema.safeParse(document.toJS() ?? {}, { error: describeMissingValue });
+  if (result.success) return result.data;
+  throw new Error(`${path} has invalid settings:\n${z.prettifyError(result.error)}`);
+}
+
+export function readAuthority({ authorityFile }: HubSettings): string | undefined {
+  return authorityFile && readFileSync(authorityFile, 'utf8');
+}
