@@ -1,0 +1,76 @@
+import { hasPermission } from '@home-energy/core/rules/permissions';
+import { createBottomTabNavigator, type BottomTabHeaderProps } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHome } from '../data/index.ts';
+import { Row, spacing, Text, useTheme } from '../ui/index.ts';
+import { MAX_CONTENT_WIDTH } from '../ui/theme.ts';
+import type { TabParamList } from './navigation.ts';
+import { TABS } from './routes.ts';
+import { renderInErrorBoundary } from './screen-error-boundary.tsx';
+
+const BAR_HEIGHT = 56;
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function TabHeader({ options }: BottomTabHeaderProps) {
+  return (
+    <SafeAreaView edges={['top', 'left', 'right']}>
+      <Row justify="space-between" gap="xs" style={styles.header}>
+        <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {options.title}
+        </Text>
+        {options.headerRight?.({ canGoBack: false })}
+      </Row>
+    </SafeAreaView>
+  );
+}
+
+export function TabNavigator() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const home = useHome();
+
+  return (
+    <Tab.Navigator
+      screenLayout={renderInErrorBoundary}
+      screenOptions={{
+        header: (props) => <TabHeader {...props} />,
+        tabBarActiveTintColor: colors.text,
+        tabBarInactiveTintColor: colors.secondary,
+        tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
+        tabBarLabelStyle: styles.label,
+      }}
+    >
+      {TABS.filter((tab) => hasPermission(home, tab.access)).map((tab) => (
+        <Tab.Screen
+          key={tab.name}
+          name={tab.name}
+          component={tab.component}
+          options={{
+            title: t(tab.title),
+            tabBarLabel: t(tab.title),
+            tabBarIcon: ({ color, focused }) => (
+              <tab.icon color={color} size={24} strokeWidth={focused ? 2.25 : 1.5} />
+            ),
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH + 2 * spacing.lg,
+    minHeight: BAR_HEIGHT,
+    paddingTop: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+  },
+  label: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
+});

@@ -1,0 +1,11 @@
+export { ApiError, hasErrorCode, toApiFailure, type ApiFailure } from './api-error.ts';
+export { useRuntime, useServices } from './runtime.ts';
+export { useAppDispatch, useAppSelector } from './store.ts';
+export { useApiMutation, useHomeMutation } from './use-api-mutation.ts';
+export { combineQueries, useApiQuery, useHomeQuery, type QueryResult } from './use-api-query.ts';
+export { useClock, useNowMs, useToday } from './use-clock.ts';
+export { useConnection, useIsOnline } from './use-connection.ts';
+export { useHome, useOpenHome, useOptionalHome, usePermission } from './use-home.ts';
+export { useLiveMessage, useLivePower } from './use-live.ts';
+export { usePreference } from './use-preference.ts';
+export { useOptionalUser, useUser } from './use-user.ts';

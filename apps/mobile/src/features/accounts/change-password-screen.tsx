@@ -1,0 +1,37 @@
+import { changePassword } from '@home-energy/core/api/accounts';
+import { useTranslation } from 'react-i18next';
+import { useGoBack } from '../../app/navigation.ts';
+import { useApiMutation, useUser } from '../../data/index.ts';
+import { Form, PasswordField, Screen, showToast, SubmitButton, Text } from '../../ui/index.ts';
+import { NewPasswordField } from './account-fields.tsx';
+
+export function ChangePasswordScreen() {
+  const { t } = useTranslation();
+  const { hasPassword } = useUser();
+  const goBack = useGoBack();
+  const changeMutation = useApiMutation(changePassword);
+
+  return (
+    <Form
+      schema={changePassword.body}
+      initialValues={{ currentPassword: hasPassword ? '' : undefined, newPassword: '' }}
+      onSubmit={async (body) => {
+        await changeMutation.mutateAsync({ body });
+        showToast(t('accounts.changePassword.done'));
+        goBack();
+      }}
+    >
+      <Screen footer={<SubmitButton label={t('accounts.changePassword.title')} />}>
+        <Text color="secondary">{t('accounts.changePassword.note')}</Text>
+        {hasPassword && (
+          <PasswordField
+            name="currentPassword"
+            label={t('accounts.currentPassword')}
+            autoComplete="current-password"
+          />
+        )}
+        <NewPasswordField name="newPassword" label={t('accounts.newPassword')} />
+      </Screen>
+    </Form>
+  );
+}

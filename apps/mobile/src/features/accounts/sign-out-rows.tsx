@@ -1,0 +1,51 @@
+import { signOut } from '@home-energy/core/api/accounts';
+import LogOut from 'lucide-react-native/icons/log-out';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation, useIsOnline, useRuntime } from '../../data/index.ts';
+import { ListRow, useConfirm } from '../../ui/index.ts';
+
+export function SignOutRows() {
+  const { t } = useTranslation();
+  const { session } = useRuntime();
+  const confirm = useConfirm();
+  const isOnline = useIsOnline();
+  const signOutMutation = useApiMutation(signOut);
+
+  async function signOutHere() {
+    // This phone forgets the session and its cache even if the server cannot be told.
+    await signOutMutation.mutateAsync({ body: { everywhere: false } }).catch(() => null);
+    await session.end();
+  }
+
+  async function signOutEverywhere() {
+    const isConfirmed = await confirm({
+      title: t('accounts.signOutEverywhereTitle'),
+      message: t('accounts.signOutEverywhereMessage'),
+      confirmLabel: t('accounts.signOutEverywhere'),
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    signOutMutation.mutate({ body: { everywhere: true } }, { onSuccess: () => void session.end() });
+  }
+
+  return (
+    <>
+      <ListRow
+        destructive
+        icon={LogOut}
+        title={t('accounts.signOut')}
+        disabled={signOutMutation.isPending}
+        onPress={() => void signOutHere()}
+      />
+      <ListRow
+        destructive
+        icon={MonitorSmartphone}
+        title={t('accounts.signOutEverywhere')}
+        subtitle={isOnline ? undefined : t('common.offline')}
+        disabled={!isOnline || signOutMutation.isPending}
+        onPress={() => void signOutEverywhere()}
+      />
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import House from 'lucide-react-native/icons/house';
+import Settings from 'lucide-react-native/icons/settings';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../app/navigation.ts';
+import { useHome, usePermission } from '../../data/index.ts';
+import { IconButton, Screen } from '../../ui/index.ts';
+import { CarbonCard } from '../carbon/carbon-card.tsx';
+import { OfflineBanner } from './offline-banner.tsx';
+import { PowerCard } from './power-card.tsx';
+
+function HeaderActions() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <>
+      <IconButton
+        icon={House}
+        label={t('dashboard.switchHome')}
+        onPress={() => navigation.navigate('HomePicker')}
+      />
+      <IconButton
+        icon={Settings}
+        label={t('settings.title')}
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </>
+  );
+}
+
+export function DashboardScreen() {
+  const home = useHome();
+  const canViewEnergy = usePermission('energy.view');
+  return (
+    <Screen refreshable title={home.name} headerActions={<HeaderActions />}>
+      <OfflineBanner />
+      {canViewEnergy && <PowerCard />}
+      <CarbonCard />
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { defineLocale } from '../../locales/define-locale.ts';
+
+export const dashboard = defineLocale({
+  en: {
+    title: 'Dashboard',
+    switchHome: 'Switch home',
+    hubOfflineSince: 'Offline since {{time}}. Check its power and its internet connection.',
+    power: {
+      title: 'Live power',
+      waiting: 'Waiting for the first reading',
+      unavailable: 'No live reading while offline',
+      measured: 'Measured {{age}}',
+      deviceSum: 'The sum of your metered devices, as the home has no meter of its own.',
+      summary:
+        '{{gridImport}} from the grid, {{solarUsed}} of solar used, {{gridExport}} to the grid',
+      solar: 'Solar',
+      grid: 'Grid',
+      home: 'Home',
+      export: 'Export',
+      production: 'Solar produced',
+      solarUsed: 'Solar used',
+      gridImport: 'From the grid',
+      gridExport: 'To the grid',
+    },
+  },
+  fr: {
+    title: 'Accueil',
+    switchHome: 'Changer de logement',
+    hubOfflineSince:
+      'Hors ligne depuis {{time}}. Vérifiez son alimentation et sa connexion à Internet.',
+    power: {
+      title: 'Puissance en direct',
+      waiting: 'En attente du premier relevé',
+      unavailable: 'Pas de mesure en direct hors ligne',
+      measured: 'Mesurée {{age}}',
+      deviceSum: 'Somme de vos appareils mesurés, car le logement n’a pas de compteur général.',
+      summary:
+        '{{gridImport}} tirés du réseau, {{solarUsed}} de solaire consommé, {{gridExport}} injectés',
+      solar: 'Solaire',
+      grid: 'Réseau',
+      home: 'Logement',
+      export: 'Injection',
+      production: 'Solaire produit',
+      solarUsed: 'Solaire consommé',
+      gridImport: 'Tiré du réseau',
+      gridExport: 'Injecté sur le réseau',
+    },
+  },
+});

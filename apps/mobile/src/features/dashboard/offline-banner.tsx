@@ -1,0 +1,28 @@
+import { getHubStatus } from '@home-energy/core/api/homes';
+import Unplug from 'lucide-react-native/icons/unplug';
+import { useTranslation } from 'react-i18next';
+import { useClock, useHomeQuery, useIsOnline } from '../../data/index.ts';
+import { Banner, ConnectionBanner, useFormat } from '../../ui/index.ts';
+import { isPastGracePeriod } from './hub-outage.ts';
+
+/** Reports this phone's outage at once, and the hub's after its grace period. */
+export function OfflineBanner() {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormat();
+  const isOnline = useIsOnline();
+  const offlineSince = useHomeQuery(getHubStatus).data?.offlineSince;
+  const isLongOutage = useClock(
+    (nowMs) => !!offlineSince && isPastGracePeriod(offlineSince, nowMs),
+  );
+
+  if (!isOnline) return <ConnectionBanner />;
+  if (!offlineSince || !isLongOutage) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon={Unplug}
+      title={t('common.hubUnreachable')}
+      message={t('dashboard.hubOfflineSince', { time: formatDateTime(offlineSince) })}
+    />
+  );
+}

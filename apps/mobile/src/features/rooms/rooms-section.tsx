@@ -1,0 +1,80 @@
+import { reorderRooms, type Room, type Zone } from '@home-energy/core/api/rooms';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useHomeMutation, useIsOnline } from '../../data/index.ts';
+import { Button, IconButton, List, ListRow, Section } from '../../ui/index.ts';
+import { RoomSheet } from './room-sheet.tsx';
+
+function MoveButtons({ room, rooms }: { room: Room; rooms: Room[] }) {
+  const { t } = useTranslation();
+  const reorderMutation = useHomeMutation(reorderRooms);
+  const isDisabled = !useIsOnline() || reorderMutation.isPending;
+  const index = rooms.indexOf(room);
+
+  function moveRoom(targetIndex: number) {
+    const roomIds = rooms.map(({ id }) => id).filter((id) => id !== room.id);
+    roomIds.splice(targetIndex, 0, room.id);
+    reorderMutation.mutate({ body: { roomIds } });
+  }
+
+  return (
+    <>
+      <IconButton
+        icon={ArrowUp}
+        label={t('rooms.moveUp', { name: room.name })}
+        disabled={isDisabled || index === 0}
+        onPress={() => moveRoom(index - 1)}
+      />
+      <IconButton
+        icon={ArrowDown}
+        label={t('rooms.moveDown', { name: room.name })}
+        disabled={isDisabled || index === rooms.length - 1}
+        onPress={() => moveRoom(index + 1)}
+      />
+    </>
+  );
+}
+
+export function RoomsSection({ rooms, zones }: { rooms: Room[]; zones: Zone[] }) {
+  const { t } = useTranslation();
+  const [sheet, setSheet] = useState<{ room?: Room }>();
+  const [isReordering, setIsReordering] = useState(false);
+
+  const reorderButton = (
+    <Button
+      variant="plain"
+      label={t(isReordering ? 'common.done' : 'rooms.reorder')}
+      onPress={() => setIsReordering(!isReordering)}
+    />
+  );
+
+  return (
+    <Section
+      title={t('rooms.rooms')}
+      action={rooms.length > 1 && reorderButton}
+      footer={t('rooms.roomsHint')}
+    >
+      <List>
+        {rooms.map((room) => (
+          <ListRow
+            key={room.id}
+            title={room.name}
+            subtitle={zones.find((zone) => zone.id === room.zoneId)?.name}
+            trailing={isReordering && <MoveButtons room={room} rooms={rooms} />}
+            onPress={isReordering ? undefined : () => setSheet({ room })}
+          />
+        ))}
+        <ListRow
+          icon={Plus}
+          title={t('rooms.addRoom')}
+          accessory={false}
+          onPress={() => setSheet({})}
+        />
+      </List>
+      {sheet && <RoomSheet room={sheet.room} zones={zones} onClose={() => setSheet(undefined)} />}
+    </Section>
+  );
+}

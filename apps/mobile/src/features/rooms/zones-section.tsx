@@ -1,0 +1,34 @@
+import type { Room, Zone } from '@home-energy/core/api/rooms';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { List, ListRow, Section } from '../../ui/index.ts';
+import { ZoneSheet } from './zone-sheet.tsx';
+
+export function ZonesSection({ rooms, zones }: { rooms: Room[]; zones: Zone[] }) {
+  const { t } = useTranslation();
+  const [sheet, setSheet] = useState<{ zone?: Zone }>();
+  const countRooms = (zone: Zone) => rooms.filter((room) => room.zoneId === zone.id).length;
+
+  return (
+    <Section title={t('rooms.zones')} footer={t('rooms.zonesHint')}>
+      <List>
+        {zones.map((zone) => (
+          <ListRow
+            key={zone.id}
+            title={zone.name}
+            subtitle={t('rooms.roomCount', { count: countRooms(zone) })}
+            onPress={() => setSheet({ zone })}
+          />
+        ))}
+        <ListRow
+          icon={Plus}
+          title={t('rooms.addZone')}
+          accessory={false}
+          onPress={() => setSheet({})}
+        />
+      </List>
+      {sheet && <ZoneSheet zone={sheet.zone} onClose={() => setSheet(undefined)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,89 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View, type AccessibilityProps } from 'react-native';
+import { Icon } from './icon.tsx';
+import { Text } from './text.tsx';
+import { createStyles, spacing } from './theme.ts';
+import { Touchable } from './touchable.tsx';
+
+export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
+  title: string;
+  subtitle?: string;
+  /** Secondary text at the end of the row. */
+  value?: string;
+  icon?: LucideIcon;
+  /** Replaces `icon`, inside the pressable area. */
+  leading?: ReactNode;
+  /** Replaces the chevron, inside the pressable area: a badge or a check mark. */
+  accessory?: ReactNode;
+  /** Controls of their own, beside the pressable area: a switch or buttons. */
+  trailing?: ReactNode;
+  onPress?(): void;
+  disabled?: boolean;
+  destructive?: boolean;
+}
+
+export function ListRow(props: ListRowProps) {
+  const { title, subtitle, value, icon, leading, accessory, trailing, onPress, destructive } =
+    props;
+  const styles = useStyles();
+  const hasChevron = onPress !== undefined && !trailing && !destructive;
+
+  const content = (
+    <>
+      {leading ?? (icon && <Icon icon={icon} color={destructive ? 'danger' : 'secondary'} />)}
+      <View style={styles.text}>
+        <Text variant="strong" color={destructive ? 'danger' : 'text'}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="caption" color="secondary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {value !== undefined && (
+        <Text color="secondary" align="right" tabular style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {accessory ?? (hasChevron && <Icon icon={ChevronRight} color="outline" />)}
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable
+          role={props.role}
+          aria-checked={props['aria-checked']}
+          disabled={props.disabled}
+          onPress={() => onPress()}
+          style={styles.content}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {Boolean(trailing) && <View style={styles.trailing}>{trailing}</View>}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.hairline },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 56,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1 },
+  value: { maxWidth: '50%' },
+  trailing: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
+}));

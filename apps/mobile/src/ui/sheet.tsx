@@ -1,0 +1,60 @@
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button.tsx';
+import { ConfirmProvider } from './confirm.tsx';
+import { Row } from './layout.tsx';
+import { Overlay, type OverlayProps } from './overlay.tsx';
+import { Text } from './text.tsx';
+import { createStyles, MAX_CONTENT_WIDTH, radius, spacing } from './theme.ts';
+
+interface SheetProps extends OverlayProps {
+  /** Takes the full height and leaves scrolling to `children`, for a virtualized list. */
+  fullHeight?: boolean;
+}
+
+/** A panel at the bottom of the screen, for a short form or a choice. */
+export function Sheet({ fullHeight = false, children, ...overlayProps }: SheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Overlay {...overlayProps} justify="flex-end">
+      <View
+        style={[styles.sheet, fullHeight && styles.fullHeight, { paddingBottom: insets.bottom }]}
+      >
+        <Row justify="space-between" style={styles.header}>
+          <Text variant="heading" role="heading" aria-level={2}>
+            {overlayProps.title}
+          </Text>
+          <IconButton icon={X} label={t('common.close')} onPress={overlayProps.onClose} />
+        </Row>
+        {/* iOS presents a second modal only from inside the first. */}
+        <ConfirmProvider>
+          {fullHeight ? (
+            children
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
+        </ConfirmProvider>
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  fullHeight: { flex: 1 },
+  header: { padding: spacing.sm, paddingLeft: spacing.lg },
+  content: { padding: spacing.lg, paddingTop: spacing.xs, gap: spacing.lg },
+}));

@@ -1,0 +1,41 @@
+import { createApp } from '@home-energy/mobile/create-app';
+import { registerRootComponent } from 'expo';
+import { DateTimeInput } from './src/date-time-input.tsx';
+import { files } from './src/files.ts';
+import { createIndexedDbCacheStore } from './src/indexed-db-cache-store.ts';
+import { localStore } from './src/local-store.ts';
+import { notifications } from './src/notifications.ts';
+
+function onNetworkChange(listener: () => void): () => void {
+  const subscription = new AbortController();
+  window.addEventListener('online', listener, { signal: subscription.signal });
+  window.addEventListener('offline', listener, { signal: subscription.signal });
+  return () => subscription.abort();
+}
+
+registerRootComponent(
+  createApp({
+    defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? window.location.origin,
+    allowsCleartext: __DEV__,
+    tokenDelivery: 'cookie',
+    linkPrefixes: [window.location.origin],
+    secureStore: localStore,
+    cacheStore: createIndexedDbCacheStore('responses-v1'),
+    notifications,
+    files,
+    DateTimeInput,
+    createUuid: () => crypto.randomUUID(),
+    playHaptic: () => undefined,
+    getSystemLocale: () => ({
+      languageTags: navigator.languages,
+      timezone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    }),
+    setDocumentLanguage: (language) => document.documentElement.setAttribute('lang', language),
+    onNetworkChange,
+  }),
+);
+
+// The export generates the service worker, so the development server has none.
+if (!__DEV__ && 'serviceWorker' in navigator) {
+  void navigator.serviceWorker.register('/service-worker.js');
+}
