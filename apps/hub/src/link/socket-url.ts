@@ -1,11 +1,10 @@
 import { HUB_SOCKET_PATH } from '@home-energy/core/hub-protocol/connection';
-
-const LOOPBACK_HOSTNAME = /^(localhost|127(\.\d+){3}|\[::1\])$/;
+import { isLoopbackHostname } from '@home-energy/core/loopback';
 
 /** Whether the hub's secret can be sent to `serverUrl` without crossing a network in clear text. */
 export function isSecureServerUrl(serverUrl: string): boolean {
   const { protocol, hostname } = new URL(serverUrl);
-  return protocol === 'https:' || protocol === 'wss:' || LOOPBACK_HOSTNAME.test(hostname);
+  return protocol === 'https:' || isLoopbackHostname(hostname);
 }
 
 export function toSocketUrl(serverUrl: string): string {

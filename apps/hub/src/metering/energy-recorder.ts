@@ -34,6 +34,8 @@ function getMaxPowerW({ kind, traits }: HubDevice): number {
 export function createEnergyRecorder({ store, clock, log, onCommit }: EnergyRecorderDependencies) {
   const commitDelayMs = randomInt(COMMIT_DELAY_MS.min, COMMIT_DELAY_MS.max);
   const metersByKey = new Map<string, Meter>();
+  // Each meter's last sample before recording starts, since its next may be an hour away.
+  const earlySamplesByKey = new Map<string, { sample: MeterSample; device: HubDevice }>();
   let uncommitted: Measurement[] = [];
   // False until the first welcome, before which the hub knows neither the time nor its owner.
   let isRecording = false;
@@ -67,6 +69,18 @@ export function createEnergyRecorder({ store, clock, log, onCommit }: EnergyReco
     });
   }
 
+  function recordSample(sample: MeterSample, device: HubDevice) {
+    const key = toAddressKey(sample);
+    if (!isRecording) {
+      earlySamplesByKey.set(key, { sample, device });
+      return;
+    }
+    const nowMs = clock.nowMs();
+    const meter = metersByKey.get(key) ?? createMeter(sample, nowMs);
+    metersByKey.set(key, meter);
+    collectPeriods(meter, recordMeterSample(meter, sample, nowMs, getMaxPowerW(device)));
+  }
+
   return {
     loadMeters() {
       for (const meter of store.open()) metersByKey.set(toAddressKey(meter.device), meter);
@@ -79,17 +93,14 @@ export function createEnergyRecorder({ store, clock, log, onCommit }: EnergyReco
         store.startEpoch(epoch);
       }
       isRecording = isClaimed;
+      if (!isRecording) return;
+      for (const { sample, device } of earlySamplesByKey.values()) recordSample(sample, device);
+      earlySamplesByKey.clear();
       scheduleCommit();
     },
-    recordSample(sample: MeterSample, device: HubDevice) {
-      if (!isRecording) return;
-      const nowMs = clock.nowMs();
-      const key = toAddressKey(sample);
-      const meter = metersByKey.get(key) ?? createMeter(sample, nowMs);
-      metersByKey.set(key, meter);
-      collectPeriods(meter, recordMeterSample(meter, sample, nowMs, getMaxPowerW(device)));
-    },
+    recordSample,
     recordMeterLoss(address: DeviceAddress) {
+      earlySamplesByKey.delete(toAddressKey(address));
       const meter = metersByKey.get(toAddressKey(address));
       if (meter) collectPeriods(meter, interruptMeter(meter, clock.nowMs()));
     },
