@@ -25,7 +25,11 @@ export async function bundlePrograms(entryPoints: Record<string, string>, output
 
 /** Returns the path of the server's entry file. */
 export async function bundleServer(): Promise<string> {
-  const entryPoints = { main: 'apps/server/src/main.ts', admin: 'apps/server/src/admin/main.ts' };
+  const entryPoints = {
+    main: 'apps/server/src/main.ts',
+    admin: 'apps/server/src/admin/main.ts',
+    'parse-worker': 'apps/server/src/features/imports/parse-worker.ts',
+  };
   await bundlePrograms(entryPoints, 'apps/server/dist');
   return join(ROOT_DIRECTORY, 'apps/server/dist/main.mjs');
 }

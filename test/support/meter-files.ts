@@ -1,8 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { confirmImport, listImports, previewImport } from '@home-energy/core/api/imports';
+import { addDays } from '@home-energy/core/rules/time';
 import { readMeterFile } from '@home-energy/server/features/meter-files/read-meter-file';
 import type { ReadOptions } from '@home-energy/server/features/meter-files/read-series';
 import { buildReport } from '@home-energy/server/features/meter-files/report';
+import { waitUntil } from './wait-until.ts';
 
 export function getSamplePath(fileName: string): string {
   return fileURLToPath(new URL(`../fixtures/meter-exports/${fileName}`, import.meta.url));
@@ -50,4 +53,31 @@ export async function readWhByStart(
       energy[field],
     ]),
   );
+}
+
+/** EDF's file of daily totals, with the same figure for each day. */
+export function buildDailyFile(firstDate: string, dayCount: number, kwhPerDay: number): string[] {
+  const rows = Array.from({ length: dayCount }, (_, index) => {
+    const [year, month, day] = addDays(firstDate, index).split('-');
+    return `${day}/${month}/${year};${kwhPerDay};Réelle`;
+  });
+  return ['Date de consommation;Consommation (kWh);Nature de la donnée', ...rows.reverse()];
+}
+
+export function uploadFile({ owner, params }, content: FileContent, query = {}) {
+  return owner.call(previewImport, { params, query, body: toBytes(content) });
+}
+
+/** Resolves to the newest import once it is no longer being stored. */
+export function waitForImport({ owner, params }) {
+  return waitUntil(async () => {
+    const [newestImport] = await owner.call(listImports, { params });
+    return newestImport.status === 'storing' ? undefined : newestImport;
+  });
+}
+
+export async function importFile(home, content: FileContent, query = {}) {
+  const { preview } = await uploadFile(home, content, query);
+  await home.owner.call(confirmImport, { params: { ...home.params, importId: preview.id } });
+  return waitForImport(home);
 }

@@ -6,6 +6,7 @@ import { createDevices } from './features/devices/devices.ts';
 import { createEnergy } from './features/energy/energy.ts';
 import { createHomes } from './features/homes/homes.ts';
 import { createHubs } from './features/hubs/hubs.ts';
+import { createImports } from './features/imports/imports.ts';
 import { createJobs } from './features/jobs/jobs.ts';
 import { createLive, type Live } from './features/live/live.ts';
 import { createNotices } from './features/notices/notices.ts';
@@ -36,6 +37,7 @@ export function createFeatures(runtime: Runtime, createAlertSender: AlertSenderF
 
   const tariffs = createTariffs(runtime, { live });
   const energy = createEnergy(runtime, { hubLink, live, homes, devices });
+  const imports = createImports(runtime, { live });
 
   return {
     access,
@@ -45,6 +47,7 @@ export function createFeatures(runtime: Runtime, createAlertSender: AlertSenderF
     energy,
     homes,
     hubs,
+    imports,
     jobs,
     live,
     notices,

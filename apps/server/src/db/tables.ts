@@ -1,9 +1,11 @@
 import type { AccountTables } from '../features/accounts/tables.ts';
 import type { CommandTables } from '../features/commands/tables.ts';
 import type { DeviceTables } from '../features/devices/tables.ts';
+import type { DiagnosisTables } from '../features/diagnosis/tables.ts';
 import type { EnergyTables } from '../features/energy/tables.ts';
 import type { HomeTables } from '../features/homes/tables.ts';
 import type { HubTables } from '../features/hubs/tables.ts';
+import type { ImportTables } from '../features/imports/tables.ts';
 import type { JobTables } from '../features/jobs/tables.ts';
 import type { NoticeTables } from '../features/notices/tables.ts';
 import type { RoomTables } from '../features/rooms/tables.ts';
@@ -16,9 +18,11 @@ export interface Tables
     AccountTables,
     CommandTables,
     DeviceTables,
+    DiagnosisTables,
     EnergyTables,
     HomeTables,
     HubTables,
+    ImportTables,
     JobTables,
     NoticeTables,
     RoomTables,

@@ -3,6 +3,7 @@ import homes from './0002-homes.ts';
 import devices from './0003-devices.ts';
 import backgroundWork from './0004-background-work.ts';
 import energy from './0005-energy.ts';
+import importsAndDiagnoses from './0006-imports-and-diagnoses.ts';
 import jobs from './0008-jobs.ts';
 
 /** SQL by name, applied in this order. Never edit a released migration: add the next one. */
@@ -12,5 +13,6 @@ export const MIGRATIONS: Record<string, string> = {
   '0003-devices': devices,
   '0004-background-work': backgroundWork,
   '0005-energy': energy,
+  '0006-imports-and-diagnoses': importsAndDiagnoses,
   '0008-jobs': jobs,
 };

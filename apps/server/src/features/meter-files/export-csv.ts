@@ -55,7 +55,7 @@ function getFlagsWithinDay(reading: EnergyReading, { readings }: EnergyDay): Mea
   return { [overlapping.importedWh < 0 ? 'consumed' : 'imported']: true, exported };
 }
 
-function formatLocalTimestamp(instantMs: number, timezone: string): string {
+export function formatLocalTimestamp(instantMs: number, timezone: string): string {
   const offsetMs = getUtcOffsetMs(instantMs, timezone);
   const offset = (offsetMs < 0 ? '-' : '+') + toLocalTime(Math.abs(offsetMs) / MINUTE_MS);
   return toTimestamp(instantMs + offsetMs).slice(0, 19) + offset;

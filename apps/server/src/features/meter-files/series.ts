@@ -88,14 +88,3 @@ export function fillGaps(preferred: Interval[], fallback: Interval[]): Interval[
     throw new MeterFileError('file-several-meters');
   return preferred.concat(additions).sort(compareRanges);
 }
-
-/** Joins ranges that touch or overlap. */
-export function mergeRanges(ranges: TimeRange[]): TimeRange[] {
-  const merged: TimeRange[] = [];
-  for (const { startMs, endMs } of ranges.toSorted(compareRanges)) {
-    const previous = merged.at(-1);
-    if (previous && startMs <= previous.endMs) previous.endMs = Math.max(previous.endMs, endMs);
-    else merged.push({ startMs, endMs });
-  }
-  return merged;
-}

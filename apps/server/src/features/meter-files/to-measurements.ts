@@ -1,7 +1,6 @@
-import type { MeterMeasurement, MeterSeries } from '@home-energy/core/rules/energy/readings';
+import type { MeterMeasurement } from '@home-energy/core/rules/energy/readings';
+import type { ImportedSeries } from '../energy/imported-measurements.ts';
 import { compareRanges, type Interval, type Series } from './series.ts';
-
-export type RoleMeasurements = Pick<MeterSeries, 'role' | 'measurements'>;
 
 function pairDirections(inward: Interval[] = [], outward: Interval[] = []): MeterMeasurement[] {
   const directions: MeterMeasurement[] = [
@@ -18,8 +17,8 @@ function pairDirections(inward: Interval[] = [], outward: Interval[] = []): Mete
 }
 
 /** A file's quantities as the meters that would have measured them. */
-export function toMeasurements(series: Series): RoleMeasurements[] {
-  const meters: RoleMeasurements[] = [
+export function toMeasurements(series: Series): ImportedSeries[] {
+  const meters: ImportedSeries[] = [
     { role: 'grid', measurements: pairDirections(series.imported, series.exported) },
     { role: 'solar', measurements: pairDirections(series.produced) },
     { role: 'load', measurements: pairDirections(series.consumed) },
