@@ -55,8 +55,7 @@ function createSettingsSchema(settingsDirectory: string) {
         (gateways) => new Set(gateways.map(({ id }) => id)).size === gateways.length,
         'Two gateways have the same "id", which defaults to the type. Give each its own.',
       )
-      .nullish()
-      .transform((gateways) => gateways ?? []),
+      .default([]),
   });
 }
 
@@ -64,7 +63,7 @@ export type HubSettings = z.output<ReturnType<typeof createSettingsSchema>>;
 export type GatewaySettings = HubSettings['gateways'][number];
 
 function describeMissingValue({ input }: { input?: unknown }): string | undefined {
-  return input === undefined || input === null ? 'Expected a value' : undefined;
+  return input === undefined ? 'Expected a value' : undefined;
 }
 
 function parseYaml(path: string): Document {
@@ -77,12 +76,14 @@ function parseYaml(path: string): Document {
   throw new Error(`${path} is not valid YAML at line ${line}: ${error.message}`);
 }
 
-/** YAML reads an unquoted `password: 012345` as a number. Where text is expected, it stays text. */
-function restoreUnquotedText(document: Document, issues: z.core.$ZodIssue[]) {
+/** Reads `password: 012345` as text, `port: "1883"` as a number, and an empty value as absent. */
+function correctScalarTypes(document: Document, issues: z.core.$ZodIssue[]) {
   for (const issue of issues) {
-    if (issue.code !== 'invalid_type' || issue.expected !== 'string') continue;
     const node = document.getIn(issue.path, true);
-    if (isScalar(node) && node.value !== null) node.value = node.source;
+    if (issue.code !== 'invalid_type' || !isScalar(node)) continue;
+    if (node.value === null) document.deleteIn(issue.path);
+    else if (issue.expected === 'string') node.value = node.source;
+    else if (issue.expected === 'number') node.value = Number(node.source);
   }
 }
 
@@ -90,7 +91,7 @@ function restoreUnquotedText(document: Document, issues: z.core.$ZodIssue[]) {
 export function readSettings(path: string): HubSettings {
   const schema = createSettingsSchema(dirname(path));
   const document = parseYaml(path);
-  restoreUnquotedText(document, schema.safeParse(document.toJS()).error?.issues ?? []);
+  correctScalarTypes(document, schema.safeParse(document.toJS()).error?.issues ?? []);
   const result = schema.safeParse(document.toJS() ?? {}, { error: describeMissingValue });
   if (result.success) return result.data;
   throw new Error(`${path} has invalid settings:\n${z.prettifyError(result.error)}`);

@@ -19,7 +19,11 @@ describe('advanceCounter', () => {
   it.each([
     ['takes the first value as a baseline', [55_000], 0],
     ['ignores a brief zero', [55_000, 55_100, 0, 55_300], 300],
-    ['ignores an old value that keeps returning', [116_700, 114_710, 117_400, 114_710, 117_500], 800],
+    [
+      'ignores an old value that keeps returning',
+      [116_700, 114_710, 117_400, 114_710, 117_500],
+      800,
+    ],
     ['ignores a spike', [2000, 2100, 2_200_000, 2300], 300],
     ['ignores a rise just beyond the rating', [2000, 3000, 2100], 100],
     ['books a rise at the full rating', [2000, 2613], 613],
@@ -47,7 +51,10 @@ describe('advanceCounter', () => {
     fc.assert(
       fc.property(fc.array(fc.tuple(glitches, fc.nat(600))), (steps) => {
         let trueWh = 55_000;
-        const valuesWh = steps.flatMap(([glitchesWh, riseWh]) => [...glitchesWh, (trueWh += riseWh)]);
+        const valuesWh = steps.flatMap(([glitchesWh, riseWh]) => [
+          ...glitchesWh,
+          (trueWh += riseWh),
+        ]);
 
         expect(sumRisesWh([55_000, ...valuesWh])).toBe(trueWh - 55_000);
       }),
