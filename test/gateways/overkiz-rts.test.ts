@@ -4,14 +4,13 @@ import { overkizGatewayType } from '@home-energy/hub/drivers/overkiz/overkiz';
 import { describe, expect, it } from 'vitest';
 import { startDriver } from './driver-harness.ts';
 import { createRtsShutter, RTS_SHUTTER } from './overkiz-devices.ts';
-import { startOverkizStandIn } from './overkiz-stand-in.ts';
+import { connectBox } from './overkiz-harness.ts';
 
 const TRAVEL_TIMES = { closeSeconds: 20, openSeconds: 25 };
 
 /** A timed RTS shutter, fully open and idle. */
 async function connectOpenShutter() {
-  const box = await startOverkizStandIn();
-  const hub = await startDriver(overkizGatewayType, box.settings);
+  const { box, hub } = await connectBox();
   await hub.sendCommand(RTS_SHUTTER, { command: 'open' });
   await hub.runJob({ type: 'travel-times', device: RTS_SHUTTER, travelTimes: TRAVEL_TIMES });
   box.acceptedActions = [];
@@ -108,8 +107,7 @@ describe('Favourite', () => {
 
   it('reaches 12 paced covers through a queue of 10, all estimated', async () => {
     const devices = Array.from({ length: 12 }, (_, index) => createRtsShutter(index));
-    const box = await startOverkizStandIn({ devices });
-    const hub = await startDriver(overkizGatewayType, box.settings);
+    const { box, hub } = await connectBox(devices);
 
     for (const device of devices) {
       await hub.sendCommand(device, { command: 'favourite' }, { favouritePosition: 35 });

@@ -2,7 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@home-energy/core/durations';
 import { overkizGatewayType } from '@home-energy/hub/drivers/overkiz/overkiz';
 import { describe, expect, it } from 'vitest';
 import { describeDriverContract } from './driver-contract.ts';
-import { checkConnection, startDriver } from './driver-harness.ts';
+import { checkConnection } from './driver-harness.ts';
 import { createCertificates } from './overkiz-certificates.ts';
 import {
   AWNING,
@@ -17,12 +17,8 @@ import {
   VALVE,
   VALVE_SENSOR,
 } from './overkiz-devices.ts';
+import { connectBox } from './overkiz-harness.ts';
 import { startOverkizStandIn } from './overkiz-stand-in.ts';
-
-async function connectBox() {
-  const box = await startOverkizStandIn();
-  return { box, hub: await startDriver(overkizGatewayType, box.settings) };
-}
 
 const inspectDevices = (...devices: unknown[]) =>
   overkizGatewayType.inspectDeviceList!({ devices });
