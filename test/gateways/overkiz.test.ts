@@ -135,8 +135,8 @@ describe('inspectDeviceList', () => {
     expect(inspectDevices(device, IO_SHUTTER)).toMatchObject([{ address: IO_SHUTTER.address }]);
   });
 
-  it('says what it expected of another file', () => {
-    expect(() => overkizGatewayType.inspectDeviceList!([])).toThrow('GET /setup');
+  it('names the field that another file lacks', () => {
+    expect(() => overkizGatewayType.inspectDeviceList!({})).toThrow('devices');
   });
 });
 

@@ -80,10 +80,5 @@ export const overkizGatewayType: GatewayType<OverkizSettings> = {
       const api = await createOverkizApi(settings, scope);
       return mapSetup(await api.readSetup());
     }),
-  inspectDeviceList(json) {
-    const setup = setupSchema.safeParse(json).data;
-    if (!setup)
-      throw new Error('Expected the reply to GET /setup: an object with a "devices" array');
-    return mapSetup(setup);
-  },
+  inspectDeviceList: (json) => mapSetup(setupSchema.parse(json)),
 };
