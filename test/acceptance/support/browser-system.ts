@@ -1,3 +1,4 @@
+import { inspect } from 'node:util';
 import type { Browser, BrowserContext, BrowserContextOptions } from '@playwright/test';
 import { WEB_OUTPUT_DIRECTORY } from '../../../scripts/export-web.ts';
 import { startTestSystem, type TestSystemOptions } from '../../support/test-system.ts';
@@ -14,13 +15,22 @@ export interface OpenAppOptions extends BrowserContextOptions {
   path?: string;
 }
 
+function collectPageErrors(context: BrowserContext, pageErrors: string[]) {
+  context.on('weberror', (webError) => pageErrors.push(inspect(webError.error())));
+  // Playwright's clock catches and logs what a timer throws. Chromium's own log of a failed request
+  // has no arguments.
+  context.on('console', (message) => {
+    if (message.type() === 'error' && message.args().length > 0) pageErrors.push(message.text());
+  });
+}
+
 /** A test system whose server also serves the web app, with browsers that follow its clock. */
 export async function startBrowserSystem(browser: Browser, options: TestSystemOptions = {}) {
   const settings = { webDirectory: WEB_OUTPUT_DIRECTORY, ...options.server?.settings };
   const system = await startTestSystem({ ...options, server: { ...options.server, settings } });
   const { clock, addContext } = linkBrowserClocks(system.clock);
   const contexts: BrowserContext[] = [];
-  const pageErrors: Error[] = [];
+  const pageErrors: string[] = [];
 
   /** Each call opens a browser of its own, with its own cookies and storage. */
   async function openApp(appOptions: OpenAppOptions = {}) {
@@ -32,7 +42,7 @@ export async function startBrowserSystem(browser: Browser, options: TestSystemOp
     } = appOptions;
     const context = await browser.newContext({ baseURL: system.server.url, ...contextOptions });
     contexts.push(context);
-    context.on('weberror', (webError) => pageErrors.push(webError.error()));
+    collectPageErrors(context, pageErrors);
     await addContext(context);
     if (user) await storeSession(context, system.server, { userId: user.id, homeId });
 

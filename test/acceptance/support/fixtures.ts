@@ -3,7 +3,7 @@ import type { TestSystemOptions } from '../../support/test-system.ts';
 import { startBrowserSystem, type BrowserSystem } from './browser-system.ts';
 
 interface Fixtures {
-  /** The system stops after the test, which fails if any of its pages threw an error. */
+  /** The system stops after the test, which fails if any of its pages threw or logged an error. */
   startSystem(options?: TestSystemOptions): Promise<BrowserSystem>;
 }
 
@@ -18,10 +18,7 @@ export const test = baseTest.extend<Fixtures>({
 
     await Promise.all(systems.map((system) => system.stop()));
     const pageErrors = systems.flatMap((system) => system.pageErrors);
-    expect(
-      pageErrors.map((error) => error.stack ?? error.message),
-      'page errors',
-    ).toEqual([]);
+    expect(pageErrors, 'page errors').toEqual([]);
   },
 });
 
