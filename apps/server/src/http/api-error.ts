@@ -17,11 +17,15 @@ export class ApiError extends Error {
   static atField(path: string, code: ErrorCode): ApiError {
     return new ApiError(code, `${path}: ${code}`, { fields: [{ path, code }] });
   }
+
+  /** The answer both for an id that does not exist and for one in another home. */
+  static notFound(parameterName: string): ApiError {
+    return new ApiError('not-found', `${parameterName} was not found`);
+  }
 }
 
-/** Answers alike for an id that does not exist and for one in another home. */
 export function requireFound<Row>(row: Row | undefined, parameterName: string): Row {
-  if (row === undefined) throw new ApiError('not-found', `${parameterName} was not found`);
+  if (row === undefined) throw ApiError.notFound(parameterName);
   return row;
 }
 

@@ -52,6 +52,7 @@ export function createCommands(
     const { homeId, deviceId, requestId, command } = request;
     const row = await logCommand({ ...request, ts: toTimestamp(clock.nowMs()) });
     const logged = requireFound(row, 'requestId');
+    if (logged.refusal === 'home-not-found') throw ApiError.notFound('homeId');
     if (logged.refusal) {
       throw new ApiError(logged.refusal, `Command "${command}" was refused: ${logged.refusal}`);
     }

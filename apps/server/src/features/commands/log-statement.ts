@@ -24,7 +24,7 @@ export type CommandRequest = DeviceCommand & {
 
 export interface LoggedCommand extends DeviceAddress {
   /** When set, nothing was logged and the other fields are meaningless. */
-  refusal: ErrorCode | null;
+  refusal: ErrorCode | 'home-not-found' | null;
   reversed: boolean;
   favouritePosition: number | null;
   status: CommandStatus;
@@ -33,6 +33,14 @@ export interface LoggedCommand extends DeviceAddress {
 }
 
 const controllingRoles = ROLES.filter((role) => PERMISSIONS['devices.control'][role]);
+
+/**
+ * SQL that finds the command of an input's `requestId` and `homeId`. No index can serve
+ * `IS NOT DISTINCT FROM`, so a plan made on an empty table cannot scan the home's whole log.
+ */
+export function buildCommandMatch(alias: string): string {
+  return `${alias}.request_id = "requestId" AND ${alias}.home_id IS NOT DISTINCT FROM "homeId"`;
+}
 
 // One round trip checks access, recognises a repeated request and writes the log.
 const text = /* sql */ `
@@ -46,7 +54,7 @@ WITH checked AS MATERIALIZED (
     )) AS due_at,
     CASE
       WHEN "sessionId" IS NOT NULL AND session.id IS NULL THEN 'unauthenticated'
-      WHEN "sessionId" IS NOT NULL AND membership.role IS NULL THEN 'not-found'
+      WHEN "sessionId" IS NOT NULL AND membership.role IS NULL THEN 'home-not-found'
       WHEN "sessionId" IS NOT NULL AND membership.role <> ALL ('{${controllingRoles.join()}}') THEN 'forbidden'
       WHEN "sessionId" IS NOT NULL AND home.status = 'resetting' THEN 'home-resetting'
       WHEN earlier.status IS NOT NULL AND (earlier.device_id, earlier.command, earlier.value)
@@ -66,7 +74,7 @@ WITH checked AS MATERIALIZED (
   LEFT JOIN homes home ON home.id = "homeId"
   LEFT JOIN hubs hub ON hub.serial = home.hub_serial
   LEFT JOIN devices device ON device.id = "deviceId" AND device.home_id = "homeId"
-  LEFT JOIN commands earlier ON earlier.request_id = "requestId" AND earlier.home_id = "homeId"
+  LEFT JOIN commands earlier ON ${buildCommandMatch('earlier')}
 ), inserted AS (
   INSERT INTO commands (request_id, home_id, device_id, command, value, user_id, cause, status, ts, due_at)
   SELECT "requestId", "homeId", "deviceId", command, value, "userId", cause, status, ts, due_at

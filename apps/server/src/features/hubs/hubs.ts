@@ -32,6 +32,7 @@ export function createHubs(runtime: Runtime, { live }: { live: Live }) {
   }
   runOnBusReconnect(runtime, 'check hub sessions', closeOutdatedSessions);
   presence.onLockRegained(closeOutdatedSessions);
+  registry.link.onConnected(({ homeId }) => live.publishChange(homeId, ['hub']));
 
   return {
     link: registry.link,

@@ -22,11 +22,9 @@ export function createPresence(runtime: Runtime, live: Live) {
     for (const { homeId } of hubs) if (homeId) live.publishChange(homeId, ['hub']);
   }
 
-  async function markOnline(serial: string, uptimeMs: number): Promise<OnlineHub> {
+  function markOnline(serial: string, uptimeMs: number): Promise<OnlineHub> {
     const startedAtMs = clock.nowMs() - uptimeMs;
-    const hub = await markHubOnline(db, serial, { instanceId: lock.instanceId, startedAtMs });
-    announceHubs([hub]);
-    return hub;
+    return markHubOnline(db, serial, { instanceId: lock.instanceId, startedAtMs });
   }
 
   async function markOffline(hub: OnlineHub, offlineSinceMs: number) {

@@ -37,11 +37,17 @@ export function createPower(
   { hubLink, live, devices }: { hubLink: HubLink; live: Live; devices: Devices },
 ) {
   const { db, clock } = runtime;
-  const homes = new Map<string, HomePower>();
+  const homes = new WeakMap<HubConnection, HomePower>();
   const powerReported = createEvent<HubConnection>(runtime, 'power reported');
 
+  function findOwnedHome(homeId: string): HomePower | undefined {
+    const connection = hubLink.findConnection(homeId);
+    if (connection && !homes.has(connection)) homes.set(connection, { watchedUntilMs: 0 });
+    return connection && homes.get(connection);
+  }
+
   async function readLivePower(homeId: string): Promise<LivePower | undefined> {
-    const home = homes.get(homeId);
+    const home = findOwnedHome(homeId);
     if (!home?.latest) return undefined;
     const { samples, receivedAtMs } = home.latest;
     home.meters ??= loadMeters(db, homeId).catch((error: unknown) => {
@@ -58,7 +64,7 @@ export function createPower(
   }
 
   async function updateHome(homeId: string, changes: Partial<HomePower>) {
-    const home = homes.get(homeId);
+    const home = findOwnedHome(homeId);
     if (!home) return;
     Object.assign(home, changes);
     if (home.watchedUntilMs <= clock.nowMs()) return;
@@ -66,8 +72,6 @@ export function createPower(
     if (power) live.publishToHome(homeId, { type: 'power', power });
   }
 
-  hubLink.onConnected(({ homeId }) => homes.set(homeId, { watchedUntilMs: 0 }));
-  hubLink.onDisconnected(({ homeId }) => homes.delete(homeId));
   devices.onListChanged(({ homeId }) => updateHome(homeId, { meters: undefined }));
 
   hubLink.handleMessage('power', 'concurrent', (connection, { samples }) => {

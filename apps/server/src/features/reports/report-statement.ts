@@ -2,6 +2,7 @@ import type { DeviceStatus } from '@home-energy/core/api/devices';
 import type { HubMessageOf } from '@home-energy/core/hub-protocol/from-hub';
 import type { CommandCause, CommandStatus } from '@home-energy/core/model/command';
 import type { BatchedStatements } from '../../db/batched-statements.ts';
+import { buildCommandMatch } from '../commands/log-statement.ts';
 
 export type Report = (HubMessageOf<'ack'> | HubMessageOf<'state'>) & {
   homeId: string;
@@ -38,7 +39,7 @@ WITH resolved AS MATERIALIZED (
     protocol text, address text, state jsonb, reachable boolean, "linkQuality" integer
   )
   JOIN hubs hub ON hub.serial = report.serial AND hub.connection_number = "connectionNumber"
-  LEFT JOIN commands command ON command.request_id = "requestId" AND command.home_id = "homeId"
+  LEFT JOIN commands command ON ${buildCommandMatch('command')}
   JOIN devices device ON device.id = coalesce(command.device_id, (
     SELECT id FROM devices
     WHERE home_id = "homeId" AND protocol = report.protocol AND address = report.address
@@ -61,7 +62,7 @@ WITH resolved AS MATERIALIZED (
     FROM resolved WHERE command_status IS NOT NULL
     ORDER BY "requestId", "homeId", command_status = 'failed' DESC
   ) ack
-  WHERE request_id = "requestId" AND home_id = "homeId"
+  WHERE ${buildCommandMatch('commands')}
 )
 SELECT index, id, state, reachable, last_seen AS "lastSeen", link_quality AS "linkQuality",
   new_version AS "statusVersion", reversed, deleted_at IS NOT NULL AS "isDeleted",
