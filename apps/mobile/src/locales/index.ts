@@ -1,7 +1,9 @@
 export { accounts } from '../features/accounts/locale.ts';
 export { carbon } from '../features/carbon/locale.ts';
 export { dashboard } from '../features/dashboard/locale.ts';
+export { diagnosis } from '../features/diagnosis/locale.ts';
 export { homes } from '../features/homes/locale.ts';
+export { imports } from '../features/imports/locale.ts';
 export { rooms } from '../features/rooms/locale.ts';
 export { settings } from '../features/settings/locale.ts';
 export { common } from './common.ts';

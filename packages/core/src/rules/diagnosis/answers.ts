@@ -33,7 +33,7 @@ export const answersSchema = z.object({
   fuelKwhPerYear: z.number().positive().max(MAX_FUEL_KWH_PER_YEAR).nullable().default(null),
   hasProgrammableThermostat: z.boolean(),
   hotWater: z.enum(HOT_WATER_TYPES),
-  /** What has been insulated since the home was built. */
+  /** What is known to be insulated. The rest is taken to be as it was built. */
   insulation: z.array(z.enum(INSULATION_ITEMS)).max(INSULATION_ITEMS.length),
   glazing: z.enum(GLAZING_TYPES),
 });

@@ -1,0 +1,104 @@
+import type { MeanPrice } from '@home-energy/core/api/diagnosis';
+import type { Recommendation, Work } from '@home-energy/core/rules/diagnosis/works';
+import type { LucideIcon } from 'lucide-react-native';
+import BrickWall from 'lucide-react-native/icons/brick-wall';
+import Droplets from 'lucide-react-native/icons/droplets';
+import Fan from 'lucide-react-native/icons/fan';
+import Grid2x2 from 'lucide-react-native/icons/grid-2x2';
+import House from 'lucide-react-native/icons/house';
+import Layers from 'lucide-react-native/icons/layers';
+import Thermometer from 'lucide-react-native/icons/thermometer';
+import { useTranslation } from 'react-i18next';
+import {
+  Badge,
+  Banner,
+  Card,
+  Column,
+  IconDisc,
+  Row,
+  Section,
+  Text,
+  useFormat,
+} from '../../ui/index.ts';
+
+const WORK_ICONS: Record<Work, LucideIcon> = {
+  thermostat: Thermometer,
+  'water-heater': Droplets,
+  roof: House,
+  floor: Layers,
+  walls: BrickWall,
+  glazing: Grid2x2,
+  'heat-pump': Fan,
+};
+
+interface WorkCardProps {
+  recommendation: Recommendation;
+  meanPrice: MeanPrice | null;
+}
+
+function WorkCard({ recommendation, meanPrice }: WorkCardProps) {
+  const { t } = useTranslation();
+  const { formatEnergy, formatMoney, formatPercent } = useFormat();
+  const { work, costBand, savingPct, savingBasis, savingKwhPerYear } = recommendation;
+
+  /** The tariff prices only electricity, so a saving of fuel stays in kWh. */
+  const formatSaving = (kwh: number) =>
+    meanPrice && savingBasis === 'electricity'
+      ? formatMoney(kwh * meanPrice.pricePerKwh, meanPrice.currency, 0)
+      : formatEnergy(Math.round(kwh) * 1000);
+
+  return (
+    <Card role="listitem">
+      <Row align="flex-start">
+        <IconDisc icon={WORK_ICONS[work]} />
+        <Column flex gap="xs">
+          <Text variant="strong">{t(`diagnosis.works.names.${work}`)}</Text>
+          <Text color="secondary">
+            {t(`diagnosis.works.saves.${savingBasis}`, { percent: formatPercent(savingPct) })}
+          </Text>
+          <Row wrap gap="sm">
+            {savingKwhPerYear !== null && (
+              <Badge
+                tone="success"
+                label={t('diagnosis.works.perYear', { amount: formatSaving(savingKwhPerYear) })}
+              />
+            )}
+            <Badge label={t(`diagnosis.works.costBands.${costBand}`)} />
+          </Row>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+interface WorksSectionProps {
+  recommendations: Recommendation[];
+  meanPrice: MeanPrice | null;
+}
+
+export function WorksSection({ recommendations, meanPrice }: WorksSectionProps) {
+  const { t } = useTranslation();
+  if (recommendations.length === 0) {
+    return (
+      <Banner
+        tone="success"
+        title={t('diagnosis.works.noneTitle')}
+        message={t('diagnosis.works.noneMessage')}
+      />
+    );
+  }
+  return (
+    <Section title={t('diagnosis.works.title')} footer={t('diagnosis.works.footer')}>
+      <Column role="list" aria-label={t('diagnosis.works.title')} gap="sm">
+        {recommendations.map((recommendation) => (
+          <WorkCard
+            key={recommendation.work}
+            recommendation={recommendation}
+            meanPrice={meanPrice}
+          />
+        ))}
+      </Column>
+      {!meanPrice && <Banner message={t('diagnosis.works.noTariff')} />}
+    </Section>
+  );
+}
