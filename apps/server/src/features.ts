@@ -1,6 +1,7 @@
 import type { Clock } from '@home-energy/core/clock';
 import { createAccessControl } from './features/access/access-control.ts';
 import { createAccounts } from './features/accounts/accounts.ts';
+import { watchEquipment } from './features/alerts/alerts.ts';
 import { createCommands } from './features/commands/commands.ts';
 import { createDevices } from './features/devices/devices.ts';
 import { createEnergy } from './features/energy/energy.ts';
@@ -34,6 +35,7 @@ export function createFeatures(runtime: Runtime, createAlertSender: AlertSenderF
   const jobs = createJobs(runtime, { hubLink, live, devices });
   const power = createPower(runtime, { hubLink, live, devices });
   handleReports(runtime, { hubLink, live, devices, commands });
+  watchEquipment(runtime, { hubLink, devices, notices });
 
   const tariffs = createTariffs(runtime, { live });
   const energy = createEnergy(runtime, { hubLink, live, homes, devices });

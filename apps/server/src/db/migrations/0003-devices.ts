@@ -20,6 +20,7 @@ CREATE TABLE devices (
   favourite boolean NOT NULL DEFAULT false,
   meter_role text,
   keep_on boolean NOT NULL DEFAULT false,
+  off_alert_sent boolean NOT NULL DEFAULT false,
   cover_type text,
   reversed boolean NOT NULL DEFAULT false,
   favourite_position integer,

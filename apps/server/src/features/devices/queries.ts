@@ -9,7 +9,13 @@ export function toDeviceStatus(row: DeviceStatus & { reversed: boolean }): Devic
   return { id, state, reachable, lastSeen, linkQuality, statusVersion };
 }
 
-export function toDevice({ nameKey, supportedCommands, deletedAt, ...row }: DeviceRow): Device {
+export function toDevice({
+  nameKey,
+  supportedCommands,
+  offAlertSent,
+  deletedAt,
+  ...row
+}: DeviceRow): Device {
   return { ...row, ...toDeviceStatus(row) };
 }
 

@@ -33,6 +33,8 @@ export interface DeviceTables {
     favourite: Generated<boolean>;
     meterRole: MeterRole | null;
     keepOn: Generated<boolean>;
+    /** From the alert that a "keep on" switch is off until the notice that it is on again. */
+    offAlertSent: Generated<boolean>;
     coverType: CoverType | null;
     reversed: Generated<boolean>;
     favouritePosition: number | null;
