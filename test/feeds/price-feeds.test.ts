@@ -84,12 +84,12 @@ describe('Tempo', () => {
     feeds.publishTempoCode('2027-01-12', 3);
     feeds.publishTempoCode('2027-01-13', 0);
     const { readRate } = await addHome(TEMPO);
-    expect(await readRate()).toMatchObject({ todayColour: 'red', tomorrowColour: null });
+    expect((await readRate()).colours).toEqual({ today: 'red', tomorrow: null });
 
     feeds.publishTempoCode('2027-01-13', 2);
     await advanceBy(FEED_POLL_INTERVAL_MS);
 
-    expect((await readRate()).tomorrowColour).toBe('white');
+    expect((await readRate()).colours.tomorrow).toBe('white');
   });
 
   test('earlier seasons are fetched too', async () => {

@@ -59,8 +59,8 @@ const comparisonSchema = z.object({
   /** While the report's period is running, these stop at the same point of the earlier one. */
   totals: totalsSchema,
   bill: billSchema.nullable(),
-  /** The whole earlier period. Null is a gap. */
-  buckets: z.array(z.object({ consumedWh: z.number(), cost: z.number().nullable() }).nullable()),
+  /** The whole earlier period. Null is a gap. `charges` is the bill before export income. */
+  buckets: z.array(z.object({ consumedWh: z.number(), charges: z.number().nullable() }).nullable()),
 });
 export type EnergyComparison = z.infer<typeof comparisonSchema>;
 
@@ -83,6 +83,8 @@ const energyReportSchema = z.object({
   period: z.object({ unit: z.enum(PERIOD_UNITS), startDate: localDateSchema }),
   /** The first and last days with readings, in any period. Null before the first reading. */
   history: z.object({ firstDate: localDateSchema, lastDate: localDateSchema }).nullable(),
+  /** The period has not ended yet. */
+  isRunning: z.boolean(),
   /** The hours of the period that have ended. */
   elapsedHourCount: z.number(),
   totals: totalsSchema,

@@ -31,13 +31,17 @@ const priceFilesSchema = z.object({
 });
 export type PriceFiles = z.infer<typeof priceFilesSchema>;
 
+const dayColourSchema = z.enum(DAY_COLOURS).nullable();
+
 /** A null price, band or colour is unknown. */
 const currentRateSchema = z.object({
   currency: z.string(),
   importPrice: z.number().nullable(),
   band: z.enum(TARIFF_BANDS).nullable(),
-  todayColour: z.enum(DAY_COLOURS).nullable(),
-  tomorrowColour: z.enum(DAY_COLOURS).nullable(),
+  /** When the price or the band may change next. */
+  endMs: z.number(),
+  /** Null unless the tariff has day colours. */
+  colours: z.object({ today: dayColourSchema, tomorrow: dayColourSchema }).nullable(),
 });
 export type CurrentRate = z.infer<typeof currentRateSchema>;
 

@@ -1,5 +1,5 @@
 import type { EnergyComparison, EnergyReport } from '@home-energy/core/api/energy';
-import { HOUR_MS } from '@home-energy/core/durations';
+import { HOUR_MS, QUARTER_HOUR_MS } from '@home-energy/core/durations';
 import {
   listComparedPeriods,
   summarizeComparedPeriod,
@@ -28,7 +28,11 @@ function toComparison(period: ComparedPeriod, summary: PeriodSummary): EnergyCom
     kind: period.kind,
     startDate: period.startDate,
     buckets: summary.buckets.map(
-      ({ totals, bill }) => totals && { consumedWh: totals.consumedWh, cost: bill?.total ?? null },
+      ({ totals, bill }) =>
+        totals && {
+          consumedWh: totals.consumedWh,
+          charges: bill && bill.total + bill.exportIncome,
+        },
     ),
   };
 }
@@ -52,12 +56,16 @@ export async function buildEnergyReport(
   const nowMs = clock.nowMs();
   const { startMs, endMs } = toTimeRange(getPeriodDates(period), timezone);
   const summary = summarizePeriod(period, selectDays(days, period), pricing, timezone);
-  const context = { pricing, timezone, runningUntilMs: nowMs < endMs ? nowMs : null };
+  const isRunning = nowMs < endMs;
+  // Hubs report each quarter-hour once it has ended.
+  const reportedUntilMs = nowMs - (nowMs % QUARTER_HOUR_MS);
+  const context = { pricing, timezone, runningUntilMs: isRunning ? reportedUntilMs : null };
   const hourPricing = period.unit === 'day' ? pricing : null;
   return {
     ...summary,
     period,
     history,
+    isRunning,
     elapsedHourCount: Math.max(0, Math.floor((Math.min(nowMs, endMs) - startMs) / HOUR_MS)),
     currency: pricing?.currency ?? null,
     buckets: summary.buckets.map((bucket) => ({

@@ -83,11 +83,13 @@ export async function loadCurrentRate(
   const dates = { startDate: today, endDate: addDays(today, 2) };
   const published = await loadPublishedPrices(db, home, tariff, [dates]);
   const rate = createSingleTariffPricing(tariff, home.timezone, published).getRate(nowMs);
+  const getColour = (dayCount: number) =>
+    published.coloursByDate?.get(addDays(today, dayCount)) ?? null;
   return {
     currency: tariff.currency,
     importPrice: rate.importPrice,
     band: rate.band,
-    todayColour: published.coloursByDate?.get(today) ?? null,
-    tomorrowColour: published.coloursByDate?.get(addDays(today, 1)) ?? null,
+    endMs: rate.endMs,
+    colours: tariff.kind === 'colours' ? { today: getColour(0), tomorrow: getColour(1) } : null,
   };
 }

@@ -2,9 +2,12 @@ import { computeBill } from '../tariff/bill.ts';
 import type { Pricing } from '../tariff/pricing.ts';
 import { toInstantMs, toLocalDateTime, type LocalDate } from '../time.ts';
 import { addUnits, type Period, type PeriodUnit } from './periods.ts';
-import type { EnergyDay } from './readings.ts';
+import type { EnergyDay, EnergyReading } from './readings.ts';
 import { summarizePeriod } from './summary.ts';
-import { sumReadings } from './totals.ts';
+import { sumReadings, type EnergyTotals } from './totals.ts';
+
+/** Lets February be compared with January, but no period with one that has long gaps. */
+const MIN_COMPARABLE_HOUR_SHARE = 0.85;
 
 export const COMPARISON_KINDS = ['previous', 'last-year'] as const;
 export type ComparisonKind = (typeof COMPARISON_KINDS)[number];
@@ -22,11 +25,27 @@ export function listComparedPeriods({ unit, startDate }: Period): ComparedPeriod
   return kinds.map((kind) => ({ kind, unit, startDate: shiftDate(startDate, unit, kind) }));
 }
 
+/** Keeps the share of a reading's energy that its time before `endMs` represents. */
+function truncateReading(reading: EnergyReading, endMs: number): EnergyReading {
+  if (reading.endMs <= endMs) return reading;
+  const share = (endMs - reading.startMs) / (reading.endMs - reading.startMs);
+  return {
+    ...reading,
+    endMs,
+    consumedWh: reading.consumedWh * share,
+    producedWh: reading.producedWh * share,
+    importedWh: reading.importedWh * share,
+    exportedWh: reading.exportedWh * share,
+  };
+}
+
 function truncateDays(days: readonly EnergyDay[], endMs: number): EnergyDay[] {
   return days
     .map(({ date, readings }) => ({
       date,
-      readings: readings.filter((reading) => reading.endMs <= endMs),
+      readings: readings
+        .filter(({ startMs }) => startMs < endMs)
+        .map((reading) => truncateReading(reading, endMs)),
     }))
     .filter(({ readings }) => readings.length > 0);
 }
@@ -55,4 +74,13 @@ export function summarizeComparedPeriod(
     totals: sumReadings(elapsedDays),
     bill: pricing && computeBill(elapsedDays, pricing),
   };
+}
+
+/** The change in consumption. Null if missing readings would make it misleading. */
+export function computeChangePct(current: EnergyTotals, earlier: EnergyTotals): number | null {
+  const hourCounts = [current.hourCount, earlier.hourCount];
+  const isComparable =
+    Math.min(...hourCounts) >= MIN_COMPARABLE_HOUR_SHARE * Math.max(...hourCounts);
+  if (!isComparable || earlier.consumedWh === 0) return null;
+  return 100 * (current.consumedWh / earlier.consumedWh - 1);
 }

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Row, spacing, Text } from '../../../ui/index.ts';
+import type { ChartBar, PlotGeometry } from './chart-bar.ts';
+import { BackgroundLayer, LineLayer } from './chart-layers.tsx';
+
+const SAMPLE_PLOT: PlotGeometry = {
+  width: 14,
+  height: 14,
+  slotWidth: 14,
+  zeroY: 14,
+  pointsPerUnit: 14,
+};
+const EMPTY_BAR: ChartBar = { segments: [], axisLabel: undefined, isGap: false };
+
+function KeyItem({ label, sample }: { label: string; sample: Partial<ChartBar> }) {
+  const Layer = sample.linePct === undefined ? BackgroundLayer : LineLayer;
+  return (
+    <Row gap="xs">
+      <View aria-hidden>
+        <Layer bars={[{ ...EMPTY_BAR, ...sample }]} plot={SAMPLE_PLOT} />
+      </View>
+      <Text variant="caption" color="secondary">
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+/** Names whatever `bars` draw besides their segments. */
+export function ChartKey({ bars, comparedLabel }: { bars: ChartBar[]; comparedLabel?: string }) {
+  const { t } = useTranslation();
+  const items = [
+    bars.some((bar) => bar.offPeakShare) && {
+      label: t('tariffs.bands.off-peak'),
+      sample: { offPeakShare: 2 },
+    },
+    bars.some((bar) => bar.isGap) && { label: t('energy.noReading'), sample: { isGap: true } },
+    bars.some((bar) => bar.linePct !== undefined) && {
+      label: t('energy.selfConsumptionLine'),
+      sample: { linePct: 50 },
+    },
+    comparedLabel !== undefined && { label: comparedLabel, sample: { comparedValue: 1 } },
+  ].filter((item) => item !== false);
+  if (items.length === 0) return null;
+
+  return (
+    <Row wrap gap="lg" style={{ rowGap: spacing.xs }}>
+      {items.map((item) => (
+        <KeyItem key={item.label} {...item} />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,115 @@
+import { listTariffVersions, type TariffVersion } from '@home-energy/core/api/tariffs';
+import { findVersion } from '@home-energy/core/rules/tariff/pricing';
+import { addDays } from '@home-energy/core/rules/time';
+import Plus from 'lucide-react-native/icons/plus';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../app/navigation.ts';
+import { useClock, useHomeQuery, usePermission, useToday } from '../../data/index.ts';
+import {
+  EmptyState,
+  List,
+  ListRow,
+  QueryView,
+  Screen,
+  Section,
+  useFormat,
+} from '../../ui/index.ts';
+import { CurrentRateCard } from './current-rate-card.tsx';
+import { useTariffText } from './use-tariff-text.ts';
+
+function NoTariff() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canManage = usePermission('energy.manage');
+  const action = {
+    label: t('tariffs.setTariff'),
+    onPress: () => navigation.navigate('TariffEditor'),
+  };
+  return (
+    <EmptyState
+      icon={ReceiptText}
+      title={t('tariffs.noTariff')}
+      message={t(canManage ? 'tariffs.setTariffHint' : 'tariffs.askOwner')}
+      action={canManage ? action : undefined}
+    />
+  );
+}
+
+/** `versions` are newest first. */
+function VersionList({ versions }: { versions: TariffVersion[] }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const { describeTariff } = useTariffText();
+  const navigation = useAppNavigation();
+  const canManage = usePermission('energy.manage');
+  const currentVersion = findVersion(versions, useToday());
+
+  function describeDates({ validFrom }: TariffVersion, index: number): string {
+    if (index < versions.length - 1) return t('tariffs.from', { date: formatDate(validFrom) });
+    const nextVersion = versions[index - 1];
+    if (!nextVersion) return t('tariffs.always');
+    return t('tariffs.until', { date: formatDate(addDays(nextVersion.validFrom, -1)) });
+  }
+
+  return (
+    <Section
+      title={t('tariffs.versions')}
+      footer={canManage ? t('tariffs.versionsHint') : undefined}
+    >
+      <List>
+        {versions.map((version, index) => (
+          <ListRow
+            key={version.id}
+            title={describeDates(version, index)}
+            subtitle={describeTariff(version.tariff)}
+            value={
+              versions.length > 1 && version === currentVersion ? t('tariffs.current') : undefined
+            }
+            onPress={
+              canManage
+                ? () => navigation.navigate('TariffEditor', { tariffId: version.id })
+                : undefined
+            }
+          />
+        ))}
+        {canManage && (
+          <ListRow
+            icon={Plus}
+            title={t('tariffs.addVersion')}
+            accessory={false}
+            onPress={() => navigation.navigate('TariffEditor')}
+          />
+        )}
+      </List>
+    </Section>
+  );
+}
+
+export function TariffScreen() {
+  const tariffsQuery = useHomeQuery(listTariffVersions);
+  const rateEndMs = tariffsQuery.data?.currentRate?.endMs ?? Infinity;
+  const hasRateEnded = useClock((nowMs) => nowMs > rateEndMs);
+  const refetchRate = useEffectEvent(tariffsQuery.refetch);
+  useEffect(() => {
+    if (hasRateEnded) refetchRate();
+  }, [hasRateEnded]);
+
+  return (
+    <Screen refreshable>
+      <QueryView query={tariffsQuery}>
+        {({ versions, currentRate }) =>
+          currentRate === null ? (
+            <NoTariff />
+          ) : (
+            <>
+              {!hasRateEnded && <CurrentRateCard rate={currentRate} />}
+              <VersionList versions={versions} />
+            </>
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
