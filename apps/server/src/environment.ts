@@ -16,6 +16,9 @@ export const databaseEnvironmentSchema = z.object({
     .regex(/^postgres(ql)?:\/\//, 'Must start with postgres://'),
 });
 
+const feedUrlSchema = z.url({ protocol: /^https?$/ }).overwrite((url) => url.replace(/\/$/, ''));
+const productCodeSchema = z.string().regex(/^[A-Z0-9-]+$/);
+
 export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   SECRET: z.string('Required: at least 32 random characters').min(32),
@@ -25,4 +28,8 @@ export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug']).default('info'),
+  TEMPO_FEED_URL: feedUrlSchema.default('https://www.api-couleur-tempo.fr'),
+  OCTOPUS_FEED_URL: feedUrlSchema.default('https://api.octopus.energy'),
+  AGILE_IMPORT_PRODUCT: productCodeSchema.default('AGILE-24-10-01'),
+  AGILE_EXPORT_PRODUCT: productCodeSchema.default('AGILE-OUTGOING-19-05-13'),
 });

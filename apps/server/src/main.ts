@@ -19,6 +19,14 @@ const app = await createApp({
     publicUrl: environment.PUBLIC_URL,
     webDirectory: fileURLToPath(new URL('../../web/dist', import.meta.url)),
     pollIntervalMs: DEFAULT_POLL_INTERVAL_MS,
+    priceFeeds: {
+      tempoUrl: environment.TEMPO_FEED_URL,
+      octopusUrl: environment.OCTOPUS_FEED_URL,
+      agileProductCodes: {
+        import: environment.AGILE_IMPORT_PRODUCT,
+        export: environment.AGILE_EXPORT_PRODUCT,
+      },
+    },
   },
   log,
   clock: createSystemClock((err) => log.error({ err }, 'Timer callback failed')),

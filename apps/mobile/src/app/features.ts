@@ -1,7 +1,9 @@
 export { accountsFeature } from '../features/accounts/feature.ts';
 export { dashboardFeature } from '../features/dashboard/feature.ts';
 export { diagnosisFeature } from '../features/diagnosis/feature.ts';
+export { energyFeature } from '../features/energy/feature.ts';
 export { homesFeature } from '../features/homes/feature.ts';
 export { importsFeature } from '../features/imports/feature.ts';
 export { roomsFeature } from '../features/rooms/feature.ts';
 export { settingsFeature } from '../features/settings/feature.ts';
+export { tariffsFeature } from '../features/tariffs/feature.ts';

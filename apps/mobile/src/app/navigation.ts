@@ -1,5 +1,7 @@
 import type { Access } from '@home-energy/core/api/endpoint';
+import type { PeriodUnit } from '@home-energy/core/rules/energy/periods';
 import type { Permission } from '@home-energy/core/rules/permissions';
+import type { LocalDate } from '@home-energy/core/rules/time';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -10,7 +12,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentType } from 'react';
 
 export const TAB_NAMES = ['Dashboard', 'Devices', 'Automate', 'Energy', 'News'] as const;
-export type TabParamList = Record<(typeof TAB_NAMES)[number], undefined>;
+export type TabParamList = Record<Exclude<(typeof TAB_NAMES)[number], 'Energy'>, undefined> & {
+  /** `date` is any day of the period to show. */
+  Energy: { unit?: PeriodUnit; date?: LocalDate } | undefined;
+};
 
 /** The parameters of each screen. A feature adds its screens by module augmentation. */
 export interface ScreenParams {

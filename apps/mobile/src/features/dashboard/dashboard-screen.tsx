@@ -5,6 +5,8 @@ import { useAppNavigation } from '../../app/navigation.ts';
 import { useHome, usePermission } from '../../data/index.ts';
 import { IconButton, Screen } from '../../ui/index.ts';
 import { CarbonCard } from '../carbon/carbon-card.tsx';
+import { MeterRolePrompt } from '../energy/meter-role-prompt.tsx';
+import { TodayCard } from '../energy/today-card.tsx';
 import { OfflineBanner } from './offline-banner.tsx';
 import { PowerCard } from './power-card.tsx';
 
@@ -34,6 +36,8 @@ export function DashboardScreen() {
     <Screen refreshable title={home.name} headerActions={<HeaderActions />}>
       <OfflineBanner />
       {canViewEnergy && <PowerCard />}
+      {canViewEnergy && <TodayCard />}
+      <MeterRolePrompt />
       <CarbonCard />
     </Screen>
   );

@@ -1,20 +1,38 @@
+import { hasPermission } from '@home-energy/core/rules/permissions';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import FileDown from 'lucide-react-native/icons/file-down';
+import FileUp from 'lucide-react-native/icons/file-up';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../app/navigation.ts';
+import { useHome } from '../../data/index.ts';
 import { List, ListRow, Section } from '../../ui/index.ts';
+
+const LINKS = [
+  { screen: 'Tariff', title: 'tariffs.title', icon: ReceiptText, access: 'energy.view' },
+  { screen: 'Diagnosis', title: 'diagnosis.title', icon: ClipboardCheck, access: 'energy.manage' },
+  { screen: 'Imports', title: 'imports.title', icon: FileUp, access: 'energy.manage' },
+  { screen: 'EnergyExport', title: 'imports.export.title', icon: FileDown, access: 'energy.view' },
+] as const;
 
 /** The screens that the Energy tab leads to. */
 export function EnergyLinks() {
   const { t } = useTranslation();
+  const home = useHome();
   const navigation = useAppNavigation();
   return (
     <Section title={t('energy.more')}>
       <List>
-        <ListRow
-          icon={ReceiptText}
-          title={t('tariffs.title')}
-          onPress={() => navigation.navigate('Tariff')}
-        />
+        {LINKS.filter(({ access }) => hasPermission(home, access)).map(
+          ({ screen, title, icon }) => (
+            <ListRow
+              key={screen}
+              icon={icon}
+              title={t(title)}
+              onPress={() => navigation.navigate(screen)}
+            />
+          ),
+        )}
       </List>
     </Section>
   );

@@ -3,6 +3,8 @@ import type { ComparisonKind } from '@home-energy/core/rules/energy/comparison';
 import { getPeriod, type Period } from '@home-energy/core/rules/energy/periods';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../app/navigation.ts';
+import { usePermission } from '../../data/index.ts';
 import { Banner } from '../../ui/index.ts';
 import { BillCard } from './bill-card.tsx';
 import { BreakdownCard } from './breakdown-card.tsx';
@@ -20,9 +22,20 @@ interface ReportViewProps {
 
 function EmptyPeriodBanner({ report, onOpenPeriod }: ReportViewProps) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canManage = usePermission('energy.manage');
   const { history, period } = report;
   const title = t(getEmptyReason(report));
-  if (!history) return <Banner title={title} message={t('energy.empty.waitingHint')} />;
+  if (!history) {
+    const action = { label: t('imports.title'), onPress: () => navigation.navigate('Imports') };
+    return (
+      <Banner
+        title={title}
+        message={t('energy.empty.waitingHint')}
+        action={canManage ? action : undefined}
+      />
+    );
+  }
 
   const openLatest = () => onOpenPeriod(getPeriod(period.unit, history.lastDate));
   return (
