@@ -22,13 +22,13 @@ const HOUSEHOLD_FILE = `ts,base_wh,washer_wh,produced_wh
 let database: Awaited<ReturnType<typeof createTestDatabase>>;
 let system: Awaited<ReturnType<typeof startDevSystem>>;
 
-function startSystem(timestamp: string) {
+async function startSystem(timestamp: string) {
   return startDevSystem({
     databaseUrl: database.url,
     appUrl: 'http://localhost:8081',
     serverAddress: { host: '127.0.0.1', port: 0 },
     controlPort: 0,
-    household: { name: 'Measured', hours: parseHouseholdFile(Buffer.from(HOUSEHOLD_FILE)) },
+    household: { name: 'Measured', hours: await parseHouseholdFile(Buffer.from(HOUSEHOLD_FILE)) },
     clock: createTestClock(timestamp),
     log: pino({ level: 'error' }),
     createAlertSender: createLiveAlertSender,

@@ -7,6 +7,7 @@ import { pino } from 'pino';
 import { LOOPBACK_HOST, startDevSystem } from './dev-system.ts';
 import { DEMO_PASSWORD, DEMO_USERS } from './dev-users.ts';
 import { prebuildWebBundle, startExpoServer } from './expo-server.ts';
+import { readHousehold } from './household/household-home.ts';
 import { createNoticesOnlyAlertSender } from './notices-only-alert-sender.ts';
 import { parseDevOptions, type DevOptions } from './options.ts';
 import { dropDatabase, ensureDatabase } from './postgres.ts';
@@ -29,6 +30,7 @@ async function assertPortIsFree(port: number, optionName: string) {
 
 async function runDevelopment(options: DevOptions) {
   const { port, appPort, controlPort, phone } = options;
+  const household = options.household ? await readHousehold(options.household) : undefined;
   await assertPortIsFree(port, '--port');
   await assertPortIsFree(appPort, '--app-port');
   await assertPortIsFree(controlPort, '--control-port');
@@ -45,7 +47,7 @@ async function runDevelopment(options: DevOptions) {
     appUrl,
     controlPort,
     serverAddress: { host: phone ? '0.0.0.0' : LOOPBACK_HOST, port },
-    household: options.household,
+    household,
     log,
     clock: createSystemClock((err) => log.error({ err }, 'Timer callback failed')),
     createAlertSender: options.noticesOnly ? createNoticesOnlyAlertSender : createLiveAlertSender,

@@ -1,8 +1,4 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { Command, InvalidArgumentError } from 'commander';
-import { parseHouseholdFile } from './household/household-file.ts';
-import type { Household } from './household/household-home.ts';
 
 export interface DevOptions {
   port: number;
@@ -10,7 +6,7 @@ export interface DevOptions {
   controlPort: number;
   database: string;
   reset?: boolean;
-  household?: Household;
+  household?: string;
   noticesOnly?: boolean;
   phone?: boolean;
   lanAddress?: string;
@@ -28,14 +24,6 @@ function parseDatabaseName(name: string): string {
   throw new InvalidArgumentError('Use home_energy_dev, followed by any of a-z, 0-9 and _.');
 }
 
-function readHousehold(file: string): Household {
-  try {
-    return { name: path.parse(file).name, hours: parseHouseholdFile(readFileSync(file)) };
-  } catch (error) {
-    throw new InvalidArgumentError((error as Error).message);
-  }
-}
-
 export function parseDevOptions(): DevOptions {
   return new Command('npm run dev --')
     .option('--port <port>', "the server's port", parsePort, 3000)
@@ -48,11 +36,7 @@ export function parseDevOptions(): DevOptions {
       'home_energy_dev',
     )
     .option('--reset', 'delete that database first')
-    .option(
-      '--household <file>',
-      'load hourly measurements into a home of their own',
-      readHousehold,
-    )
+    .option('--household <file>', 'load hourly measurements into a home of their own')
     .option('--notices-only', 'store alerts as notices, without sending them to open apps')
     .option('--phone', 'serve a development build on a phone, over the local network')
     .option('--lan-address <address>', "with --phone: this computer's address on that network")

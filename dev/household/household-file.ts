@@ -1,7 +1,8 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { HOUR_MS } from '@home-energy/core/durations';
+import { HOUR_MS, QUARTER_HOUR_MS } from '@home-energy/core/durations';
+import { readTables } from '@home-energy/server/features/meter-files/read-tables';
 import { DateTime } from 'luxon';
-import Papa from 'papaparse';
+
+export const PRODUCTION_CIRCUIT = 'produced';
 
 const TIME_COLUMN = 'ts';
 const ENERGY_SUFFIX = '_wh';
@@ -23,31 +24,23 @@ function toColumnName(cell: string): string {
   return cell.toLowerCase().replace(/[\s-]+/g, '_');
 }
 
-function isHeaderRow({ cells }: Row): boolean {
-  return cells.length > 1 && cells.map(toColumnName).includes(TIME_COLUMN);
-}
-
-/** Returns the header and the rows below it, using whichever delimiter yields a header. */
-function parseTable(text: string): { columns: string[]; rows: Row[] } {
-  for (const delimiter of [',', ';', '\t', '|']) {
-    const rows = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), { delimiter })
-      .data.map((cells, index) => ({
-        lineNumber: index + 1,
-        cells: cells.map((cell) => cell.trim()),
-      }))
-      .filter(({ cells }) => cells.some((cell) => cell !== ''));
-    const header = rows.find(isHeaderRow);
-    if (header) {
-      return {
-        columns: header.cells.map(toColumnName),
-        rows: rows.slice(rows.indexOf(header) + 1),
-      };
-    }
-  }
-  throw new Error(`no header row has the column "${TIME_COLUMN}"`);
+/** Returns the header, and the rows below it that are not empty. */
+async function readTable(bytes: Uint8Array): Promise<{ columns: string[]; rows: Row[] }> {
+  const [table] = await readTables(bytes);
+  const rows = (table?.rows ?? [])
+    .map((cells, index) => ({ lineNumber: index + 1, cells: cells.map(String) }))
+    .filter(({ cells }) => cells.some((cell) => cell !== ''));
+  const header = rows.find(({ cells }) => cells.map(toColumnName).includes(TIME_COLUMN));
+  if (!header) throw new Error(`no header row has the column "${TIME_COLUMN}"`);
+  return { columns: header.cells.map(toColumnName), rows: rows.slice(rows.indexOf(header) + 1) };
 }
 
 function validateColumns(columns: string[]) {
+  // Under any other name, production would be counted as load.
+  const productionColumn = PRODUCTION_CIRCUIT + ENERGY_SUFFIX;
+  if (!columns.includes(productionColumn)) {
+    throw new Error(`column "${productionColumn}" is missing; fill it with 0 if there is no solar`);
+  }
   const namedColumns = columns.filter((column) => column !== '');
   for (const [index, column] of namedColumns.entries()) {
     if (namedColumns.indexOf(column) !== index) throw new Error(`column "${column}" is repeated`);
@@ -59,8 +52,13 @@ function validateColumns(columns: string[]) {
 
 function parseStartMs(cell: string, lineNumber: number): number {
   const start = DateTime.fromISO(cell.replace(' ', 'T'), { zone: 'utc' });
-  if (start.isValid) return start.toMillis();
-  throw new Error(`line ${lineNumber}: "${cell}" is not a time such as 2016-01-31T06:00:00Z`);
+  if (!start.isValid) {
+    throw new Error(`line ${lineNumber}: "${cell}" is not a time such as 2016-01-31T06:00:00Z`);
+  }
+  if (start.toMillis() % QUARTER_HOUR_MS !== 0) {
+    throw new Error(`line ${lineNumber}: "${cell}" is not the start of an hour`);
+  }
+  return start.toMillis();
 }
 
 function parseEnergyWh(cell: string, lineNumber: number): number {
@@ -86,8 +84,8 @@ function parseHour(columns: string[], { lineNumber, cells }: Row): HouseholdHour
 }
 
 /** Parses a CSV file with one row an hour. Returns its complete hours, oldest first. */
-export function parseHouseholdFile(bytes: Uint8Array): HouseholdHour[] {
-  const { columns, rows } = parseTable(legacyHookDecode(bytes));
+export async function parseHouseholdFile(bytes: Uint8Array): Promise<HouseholdHour[]> {
+  const { columns, rows } = await readTable(bytes);
   validateColumns(columns);
   const hours = rows
     .flatMap((row) => parseHour(columns, row) ?? [])

@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
 import { createTariffVersion } from '@home-energy/core/api/tariffs';
 import { HOUR_MS } from '@home-energy/core/durations';
 import { createUniqueName } from '@home-energy/core/model/names';
@@ -8,10 +10,9 @@ import { ensureHome, runSeeds, type DevHome } from '../dev-home.ts';
 import type { HistoryEntry } from '../fake-hub/fake-hub.ts';
 import { startInstallation, type Installation } from '../installation.ts';
 import type { DeviceSpec } from '../simulator/models.ts';
-import type { HouseholdHour } from './household-file.ts';
+import { parseHouseholdFile, PRODUCTION_CIRCUIT, type HouseholdHour } from './household-file.ts';
 
 const HOME_REGION = { timezone: 'Europe/Berlin', gridZone: 'DE' };
-const PRODUCTION_CIRCUIT = 'produced';
 /** Consumption without a meter of its own, which the app shows as "Other". */
 const UNMETERED_CIRCUIT = 'base';
 const LOAD_METER: DeviceSpec = {
@@ -23,6 +24,14 @@ const LOAD_METER: DeviceSpec = {
 export interface Household {
   name: string;
   hours: HouseholdHour[];
+}
+
+export async function readHousehold(file: string): Promise<Household> {
+  try {
+    return { name: path.parse(file).name, hours: await parseHouseholdFile(await readFile(file)) };
+  } catch (error) {
+    throw new Error(`Cannot load ${file}: ${(error as Error).message}`, { cause: error });
+  }
 }
 
 function toDeviceSpec(circuit: string): DeviceSpec {
