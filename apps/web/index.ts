@@ -13,6 +13,9 @@ function onNetworkChange(listener: () => void): () => void {
   return () => subscription.abort();
 }
 
+// The development server's CORS rule and session cookie both name localhost.
+if (__DEV__ && window.location.hostname === '127.0.0.1') window.location.hostname = 'localhost';
+
 registerRootComponent(
   createApp({
     defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? window.location.origin,

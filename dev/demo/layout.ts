@@ -2,7 +2,7 @@ import type { HomeLayout } from '../home-layout.ts';
 import type { DeviceSpec } from '../simulator/models.ts';
 
 export const DEMO_HOME = {
-  name: 'Demo home (simulated)',
+  name: 'Simulated home',
   timezone: 'Europe/Paris',
   gridZone: 'FR',
 };

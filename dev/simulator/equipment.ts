@@ -53,7 +53,7 @@ export function createEquipment(clock: Clock, specs: readonly DeviceSpec[]): Equ
   }
 
   function addDevice(spec: DeviceSpec): SimulatedDevice {
-    if (devicesByName.has(spec.name)) throw new Error(`device name "${spec.name}" is not unique`);
+    if (devicesByName.has(spec.name)) throw new Error(`Device name "${spec.name}" is not unique`);
     const onListEntryChange = () => emitChange({ type: 'gateway', protocol });
     const onStateChange = () => emitChange({ type: 'state', device });
     const device: SimulatedDevice = createSimulatedDevice(spec, {
@@ -77,7 +77,7 @@ export function createEquipment(clock: Clock, specs: readonly DeviceSpec[]): Equ
     listDevices,
     getDevice(name) {
       const device = devicesByName.get(name);
-      if (!device) throw new Error(`no simulated device has the name "${name}"`);
+      if (!device) throw new Error(`No simulated device has the name "${name}"`);
       return device;
     },
     getAmbientPower: () => ambientPower,

@@ -46,7 +46,7 @@ export function createSimulatedGateway(
       });
       function abortWait() {
         cancelTimer();
-        reject(new Error('the job was aborted', { cause: signal.reason }));
+        reject(new Error('The job was aborted', { cause: signal.reason }));
       }
       signal.addEventListener('abort', abortWait);
     });

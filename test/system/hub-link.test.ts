@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { listCommands, sendGroupFavourite } from '@home-energy/core/api/commands';
 import { listDevices } from '@home-energy/core/api/devices';
+import { getEnergyReport } from '@home-energy/core/api/energy';
 import { claimHome, getHubStatus } from '@home-energy/core/api/homes';
 import { HOUR_MS, MINUTE_MS } from '@home-energy/core/durations';
 import { COMMAND_TIMEOUT_MS } from '@home-energy/core/model/command';
@@ -88,6 +89,25 @@ it('shows a change made during an outage once the link returns', async () => {
   await system.waitUntilIdle();
 
   expect((await system.readDevice('Lamp')).state.on).toBe(false);
+});
+
+it('books the energy of an outage in the hours in which it was used', async () => {
+  system = await startTestSystem({
+    startAt: '2027-08-10T10:00:00+02:00',
+    devices: [{ name: 'Grid meter', model: 'grid-meter' }],
+  });
+  system.hub.cutLink();
+  for (const baseLoadW of [400, 500, 600]) {
+    system.equipment.setAmbientPower({ baseLoadW });
+    await system.clock.advanceBy(HOUR_MS);
+  }
+
+  await system.hub.restoreLink();
+  await system.clock.advanceBy(HOUR_MS / 2);
+
+  const query = { unit: 'day', date: '2027-08-10' } as const;
+  const { buckets } = await system.owner.call(getEnergyReport, { params: system.params, query });
+  expect(buckets.slice(10, 13).map(({ totals }) => totals?.consumedWh)).toEqual([400, 500, 600]);
 });
 
 it.each([

@@ -13,7 +13,7 @@ function toStateChanges(command: DeviceCommand): DeviceState {
     case 'set-setpoint':
       return { setpoint: command.value };
     default:
-      throw new Error(`command "${command.command}" applies only to covers`);
+      throw new Error(`Command "${command.command}" applies only to covers`);
   }
 }
 

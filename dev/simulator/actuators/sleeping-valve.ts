@@ -26,7 +26,7 @@ export function createSleepingValve(context: ActuatorContext): Actuator {
     },
     executeCommand(command) {
       if (command.command !== 'set-setpoint') {
-        throw new Error(`command "${command.command}" does not apply to a valve`);
+        throw new Error(`Command "${command.command}" does not apply to a valve`);
       }
       const isWakeScheduled = state.pendingSetpoint !== undefined;
       if (!isWakeScheduled) clock.setTimer(VALVE_WAKE_DELAY_MS, applyPendingSetpoint);
