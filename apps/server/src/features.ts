@@ -2,6 +2,8 @@ import type { Clock } from '@home-energy/core/clock';
 import { createAccessControl } from './features/access/access-control.ts';
 import { createAccounts } from './features/accounts/accounts.ts';
 import { watchEquipment } from './features/alerts/alerts.ts';
+import { handleTriggers } from './features/automations/triggers.ts';
+import { createAutomations } from './features/automations/automations.ts';
 import { createCommands } from './features/commands/commands.ts';
 import { createDevices } from './features/devices/devices.ts';
 import { createEnergy } from './features/energy/energy.ts';
@@ -13,6 +15,10 @@ import { createLive, type Live } from './features/live/live.ts';
 import { createNotices } from './features/notices/notices.ts';
 import { createPower } from './features/power/power.ts';
 import { handleReports } from './features/reports/reports.ts';
+import { createAway } from './features/routines/away.ts';
+import { createRoutines } from './features/routines/routines.ts';
+import { createRuns } from './features/runs/runs.ts';
+import { createScenarios } from './features/scenarios/scenarios.ts';
 import { createTariffs } from './features/tariffs/tariffs.ts';
 import type { AlertSender } from './ports/alert-sender.ts';
 import type { Runtime } from './runtime/runtime.ts';
@@ -41,9 +47,18 @@ export function createFeatures(runtime: Runtime, createAlertSender: AlertSenderF
   const energy = createEnergy(runtime, { hubLink, live, homes, devices });
   const imports = createImports(runtime, { live });
 
+  const runs = createRuns(runtime, { commands, devices, notices, live });
+  const scenarios = createScenarios(runtime, { runs });
+  const routines = createRoutines(runtime, { homes, devices, runs, scenarios, live });
+  const away = createAway(runtime, { homes, runs, live });
+  const automations = createAutomations(runtime, { homes, devices, runs, scenarios, live });
+  handleTriggers(runtime, { automations, away, commands, devices, hubs, notices, power, runs });
+
   return {
     access,
     accounts,
+    automations,
+    away,
     commands,
     devices,
     energy,
@@ -54,6 +69,9 @@ export function createFeatures(runtime: Runtime, createAlertSender: AlertSenderF
     live,
     notices,
     power,
+    routines,
+    runs,
+    scenarios,
     tariffs,
   };
 }

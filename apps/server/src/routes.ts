@@ -2,6 +2,8 @@ import type { Endpoint } from '@home-energy/core/api/endpoint';
 import type { FastifyInstance } from 'fastify';
 import type { Features } from './features.ts';
 import { registerAccountRoutes } from './features/accounts/routes.ts';
+import { registerActivityRoutes } from './features/activity/routes.ts';
+import { registerAutomationRoutes } from './features/automations/routes.ts';
 import { registerCommandRoutes } from './features/commands/routes.ts';
 import { registerDeviceRoutes } from './features/devices/routes.ts';
 import { registerDiagnosisRoutes } from './features/diagnosis/routes.ts';
@@ -13,7 +15,11 @@ import { registerJobRoutes } from './features/jobs/routes.ts';
 import { registerLiveSocket } from './features/live/routes.ts';
 import { registerNoticeRoutes } from './features/notices/routes.ts';
 import { registerRoomRoutes } from './features/rooms/routes.ts';
+import { registerCalendarRoutes } from './features/routines/routes.ts';
+import { registerRunRoutes } from './features/runs/routes.ts';
+import { registerScenarioRoutes } from './features/scenarios/routes.ts';
 import { registerTariffRoutes } from './features/tariffs/routes.ts';
+import { registerUsageRoutes } from './features/usage/routes.ts';
 import { createRouter } from './http/router.ts';
 import type { Runtime } from './runtime/runtime.ts';
 
@@ -29,6 +35,9 @@ export function registerRoutes(
 
   const router = createRouter(http, { access, live });
   registerAccountRoutes(router, runtime, features.accounts);
+  registerActivityRoutes(router, runtime);
+  registerAutomationRoutes(router, runtime, features.automations);
+  registerCalendarRoutes(router, runtime, features);
   registerCommandRoutes(router, runtime, features.commands);
   registerDeviceRoutes(router, runtime, features.devices);
   registerDiagnosisRoutes(router, runtime);
@@ -38,6 +47,9 @@ export function registerRoutes(
   registerJobRoutes(router, runtime, features.jobs);
   registerNoticeRoutes(router, runtime);
   registerRoomRoutes(router, runtime);
+  registerRunRoutes(router, runtime, features.runs);
+  registerScenarioRoutes(router, runtime, features.scenarios);
   registerTariffRoutes(router, runtime, features.tariffs);
+  registerUsageRoutes(router, runtime);
   return router.endpoints;
 }

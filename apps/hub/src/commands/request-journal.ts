@@ -1,6 +1,7 @@
 import { appendFileSync, existsSync, readFileSync } from 'node:fs';
 import type { Clock } from '@home-energy/core/clock';
 import { MINUTE_MS } from '@home-energy/core/durations';
+import { MAX_LATENESS_MS } from '@home-energy/core/model/run';
 import { parseJson } from '@home-energy/core/parse-json';
 import type { Logger } from 'pino';
 import * as z from 'zod';
@@ -8,8 +9,8 @@ import { writeFileAtomically } from '../storage/atomic-write.ts';
 import { STATE_VERSION } from '../storage/state-file.ts';
 import { commandResultSchema } from './command-result.ts';
 
-/** Counted from a command's expiry. A later repeat is refused as expired. */
-const RETENTION_MS = MINUTE_MS;
+/** Counted from a command's expiry. It outlasts the server's repeats of an interrupted step. */
+const RETENTION_MS = MAX_LATENESS_MS + MINUTE_MS;
 const MIN_LINES_BETWEEN_COMPACTIONS = 2000;
 
 const entrySchema = z.object({

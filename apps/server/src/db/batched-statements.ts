@@ -1,6 +1,7 @@
+import { CompiledQuery } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { createPool } from './database.ts';
+import { createPool, type Database } from './database.ts';
 
 const MAX_BATCH_SIZE = 500;
 
@@ -46,11 +47,19 @@ function createBatchedStatement<Input, Row>(pool: pg.Pool, statement: Statement)
     isDraining = false;
   }
 
-  return (input: Input) =>
-    new Promise<Row | undefined>((resolve, reject) => {
+  async function executeInTransaction(transaction: Database, input: Input) {
+    const query = CompiledQuery.raw(statement.text, [JSON.stringify([{ ...input, index: 0 }])]);
+    return (await transaction.executeQuery<Row>(query)).rows[0];
+  }
+
+  /** If `db` is a transaction, the call runs alone, inside it. */
+  return (input: Input, db?: Database): Promise<Row | undefined> => {
+    if (db?.isTransaction) return executeInTransaction(db, input);
+    return new Promise((resolve, reject) => {
       waitingCalls.push({ input, resolve, reject });
       if (!isDraining) void drainCalls();
     });
+  };
 }
 
 /**

@@ -1,4 +1,5 @@
 import type { AccountTables } from '../features/accounts/tables.ts';
+import type { AutomationTables } from '../features/automations/tables.ts';
 import type { CommandTables } from '../features/commands/tables.ts';
 import type { DeviceTables } from '../features/devices/tables.ts';
 import type { DiagnosisTables } from '../features/diagnosis/tables.ts';
@@ -9,6 +10,9 @@ import type { ImportTables } from '../features/imports/tables.ts';
 import type { JobTables } from '../features/jobs/tables.ts';
 import type { NoticeTables } from '../features/notices/tables.ts';
 import type { RoomTables } from '../features/rooms/tables.ts';
+import type { RoutineTables } from '../features/routines/tables.ts';
+import type { RunTables } from '../features/runs/tables.ts';
+import type { ScenarioTables } from '../features/scenarios/tables.ts';
 import type { TariffTables } from '../features/tariffs/tables.ts';
 import type { RuntimeTables } from '../runtime/tables.ts';
 
@@ -16,6 +20,7 @@ import type { RuntimeTables } from '../runtime/tables.ts';
 export interface Tables
   extends
     AccountTables,
+    AutomationTables,
     CommandTables,
     DeviceTables,
     DiagnosisTables,
@@ -26,5 +31,8 @@ export interface Tables
     JobTables,
     NoticeTables,
     RoomTables,
+    RoutineTables,
+    RunTables,
     RuntimeTables,
+    ScenarioTables,
     TariffTables {}

@@ -20,10 +20,8 @@ export const activityEntrySchema = z.discriminatedUnion('type', [
 ]);
 export type ActivityEntry = z.infer<typeof activityEntrySchema>;
 
-/** The `ts` and `id` of the last entry of a page. */
-const cursorSchema = z.string().refine((cursor) => {
-  return z.tuple([timestampSchema, idSchema]).safeParse(cursor.split('_')).success;
-});
+/** The epoch milliseconds and the sequence number of the last entry of a page. */
+const cursorSchema = z.string().regex(/^\d{1,13}-\d{1,15}$/);
 
 export const activityQuerySchema = z.object({
   /** Only the commands to this device, and the runs with a step for it. */

@@ -1,11 +1,13 @@
 import * as z from 'zod';
 import { idSchema, timestampSchema } from '../model/fields.ts';
+import { runSourceSchema } from '../model/run.ts';
 import type { Permission } from '../rules/permissions.ts';
 import { defineEndpoint } from './endpoint.ts';
 
 export const MAX_LISTED_NOTICES = 200;
 
 const deviceShape = { deviceId: idSchema, deviceName: z.string() };
+const runShape = { runId: idSchema, source: runSourceSchema };
 
 /** Facts rather than sentences, so that each reader gets them in their own language. */
 export const noticeContentSchema = z.discriminatedUnion('type', [
@@ -14,6 +16,14 @@ export const noticeContentSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('keep-on-off'), ...deviceShape }),
   z.object({ type: z.literal('keep-on-restored'), ...deviceShape }),
   z.object({ type: z.literal('device-silent'), ...deviceShape }),
+  z.object({ type: z.literal('run-failed'), ...runShape, result: z.enum(['partial', 'failed']) }),
+  z.object({ type: z.literal('run-recovered'), ...runShape }),
+  z.object({ type: z.literal('automation-loop'), automationNames: z.array(z.string()) }),
+  z.object({
+    type: z.literal('automation-paused'),
+    automationId: idSchema,
+    automationName: z.string(),
+  }),
 ]);
 export type NoticeContent = z.infer<typeof noticeContentSchema>;
 
@@ -24,6 +34,10 @@ export const NOTICE_PERMISSIONS: Record<NoticeContent['type'], Permission> = {
   'keep-on-off': 'activity.view-automatic',
   'keep-on-restored': 'activity.view-automatic',
   'device-silent': 'activity.view-automatic',
+  'run-failed': 'activity.view-automatic',
+  'run-recovered': 'activity.view-automatic',
+  'automation-loop': 'rules.edit',
+  'automation-paused': 'rules.edit',
 };
 
 export const noticeSchema = z.object({

@@ -4,6 +4,7 @@ import devices from './0003-devices.ts';
 import backgroundWork from './0004-background-work.ts';
 import energy from './0005-energy.ts';
 import importsAndDiagnoses from './0006-imports-and-diagnoses.ts';
+import automations from './0007-automations.ts';
 import jobs from './0008-jobs.ts';
 
 /** SQL by name, applied in this order. Never edit a released migration: add the next one. */
@@ -14,5 +15,6 @@ export const MIGRATIONS: Record<string, string> = {
   '0004-background-work': backgroundWork,
   '0005-energy': energy,
   '0006-imports-and-diagnoses': importsAndDiagnoses,
+  '0007-automations': automations,
   '0008-jobs': jobs,
 };

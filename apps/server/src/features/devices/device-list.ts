@@ -88,7 +88,7 @@ export async function storeDeviceList(
 ): Promise<StoredChange[]> {
   const { numUpdatedRows } = await transaction
     .updateTable('hubs')
-    .set('gateways', JSON.stringify(message.gateways))
+    .set({ gateways: JSON.stringify(message.gateways), isSynchronized: true })
     .where((eb) => eb.and({ serial, connectionNumber, epoch }))
     .executeTakeFirstOrThrow();
   if (numUpdatedRows === 0n) return [];

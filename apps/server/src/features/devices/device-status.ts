@@ -1,7 +1,7 @@
 import type { DeviceStatus } from '@home-energy/core/api/devices';
 import { toTimestamp } from '@home-energy/core/rules/time';
 import { runTransaction } from '../../db/transaction.ts';
-import type { HubLink } from '../../ports/hub-link.ts';
+import type { HubConnection, HubLink } from '../../ports/hub-link.ts';
 import { createEvent } from '../../runtime/event.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
 import type { Live } from '../live/live.ts';
@@ -29,6 +29,8 @@ export function createDeviceStatus(runtime: Runtime, dependencies: Dependencies)
   const { db, clock } = runtime;
   const { hubLink, live, announceListChange } = dependencies;
   const statusReported = createEvent<StatusReport>(runtime, 'device status reported');
+  const hubSynchronized = createEvent<HubConnection>(runtime, 'hub synchronized');
+  const synchronizedConnections = new WeakSet<HubConnection>();
 
   hubLink.handleMessage('devices', 'exclusive', async (connection, message) => {
     const { homeId } = connection;
@@ -47,11 +49,17 @@ export function createDeviceStatus(runtime: Runtime, dependencies: Dependencies)
         source: 'list',
       });
     }
+    if (!synchronizedConnections.has(connection) && hubLink.findConnection(homeId) === connection) {
+      synchronizedConnections.add(connection);
+      hubSynchronized.emit(connection);
+    }
   });
 
   return {
     /** Fires in the process that owns the home. */
     onStatusReported: statusReported.subscribe,
     emitStatusReport: statusReported.emit,
+    /** Fires in the process that owns the home, once a connection's first device list is stored. */
+    onHubSynchronized: hubSynchronized.subscribe,
   };
 }

@@ -36,6 +36,8 @@ export function createHubs(runtime: Runtime, { live }: { live: Live }) {
 
   return {
     link: registry.link,
+    /** This process, as `hubs.instance_id` names it. */
+    instanceId: presence.instanceId,
 
     acceptSocket(serial: string, socket: WebSocket): void {
       sessions.add(new HubSession(runtime, sessionDependencies, serial, socket));

@@ -57,6 +57,7 @@ export function createPresence(runtime: Runtime, live: Live) {
   });
 
   return {
+    instanceId: lock.instanceId,
     markOnline,
     markOffline,
     listOwnHubs: () => listHubsOfInstance(db, lock.instanceId),

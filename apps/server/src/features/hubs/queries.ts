@@ -37,6 +37,7 @@ export function markHubOnline(
       instanceId,
       startedAt: toTimestamp(startedAtMs),
       offlineSince: null,
+      isSynchronized: false,
     }))
     .where('serial', '=', serial)
     .returning(['serial', 'epoch', 'connectionNumber', homeIdOfHub.as('homeId')])

@@ -16,6 +16,8 @@ export interface HubTables {
     instanceId: number | null;
     startedAt: string | null;
     offlineSince: string | null;
+    /** The latest connection has listed its devices, so their stored states are current. */
+    isSynchronized: Generated<boolean>;
     /** How far the household has been told about the latest outage, until it hears of its end. */
     outageAlert: 'notice' | 'mail' | null;
     gateways: OptionalJsonColumn<Gateway[]>;

@@ -4,7 +4,14 @@ import type { HoldReason } from '../../model/run.ts';
 
 export type GuardedDevice = Pick<
   Device,
-  'protocol' | 'state' | 'reachable' | 'keepOn' | 'doorContactId' | 'favouritePosition'
+  | 'protocol'
+  | 'kind'
+  | 'traits'
+  | 'state'
+  | 'reachable'
+  | 'keepOn'
+  | 'doorContactId'
+  | 'favouritePosition'
 >;
 
 export function isSwitchOff({ command, value }: DeviceCommand): boolean {

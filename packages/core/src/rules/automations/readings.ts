@@ -5,9 +5,11 @@ import {
   BOOLEAN_STATE_FIELDS,
   NUMERIC_STATE_FIELDS,
   type Comparison,
+  type Condition,
   type DeviceCondition,
   type PowerCondition,
   type StateField,
+  type Trigger,
 } from '../../model/automation.ts';
 import type { DeviceKind, DeviceState } from '../../model/device.ts';
 
@@ -44,6 +46,19 @@ export function listStateFields(device: Pick<Device, 'kind' | 'state' | 'traits'
       field in device.state ||
       (field === 'open' && device.traits.contact),
   );
+}
+
+/** The device whose state or power a trigger or condition reads, if it reads one. */
+export function getWatchedDeviceId(subject: Trigger | Condition): string | null {
+  if (subject.type === 'device') return subject.deviceId;
+  return subject.type === 'power' && subject.quantity === 'device' ? subject.deviceId : null;
+}
+
+export function watchesDevice(
+  { trigger, conditions }: { trigger: Trigger; conditions: readonly Condition[] },
+  deviceId: string,
+): boolean {
+  return [trigger, ...conditions].some((subject) => getWatchedDeviceId(subject) === deviceId);
 }
 
 function compareToThreshold(

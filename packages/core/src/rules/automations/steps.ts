@@ -1,12 +1,15 @@
 import { SECOND_MS } from '../../durations.ts';
 import type { Action } from '../../model/action.ts';
 import { MAX_LATENESS_MS, type RunStatus, type RunStep } from '../../model/run.ts';
+import { supportsCommand } from '../devices.ts';
 import { toTimestamp } from '../time.ts';
 import { findHoldReason, isSwitchOff, isSwitchOn, type GuardedDevice } from './holds.ts';
 
 export interface Step extends RunStep {
   /** Of a thermostat mode, which is set however late, as long as its slot lasts. */
   slotEndMs?: number;
+  /** Set by whoever sends the step. Every repeat has the same `requestId`. */
+  delivery?: { requestId: string; connectionNumber: number; relayedAtMs: number };
 }
 
 export interface StepContext {
@@ -51,10 +54,16 @@ function advanceStep(
   const step = { ...waitingStep, dueAt: toTimestamp(dueMs), reason: null };
   if (nowMs < dueMs) return step;
   if (nowMs > getDeadlineMs(step, dueMs, earlierSteps)) {
-    return { ...step, status: 'skipped', reason: 'missed' };
+    // A step that an outage interrupted may have arrived, so it is unconfirmed rather than missed.
+    return step.sentAt
+      ? { ...step, status: 'failed', reason: 'timeout' }
+      : { ...step, status: 'skipped', reason: 'missed' };
   }
   const device = devicesById.get(step.action.deviceId);
   if (!device) return { ...step, status: 'failed', reason: 'device-deleted' };
+  if (!supportsCommand(device, step.action.command)) {
+    return { ...step, status: 'failed', reason: 'unsupported' };
+  }
   if (!isHubOnline) return { ...step, reason: 'hub-offline' };
 
   const holdReason = findHoldReason(step.action, device, devicesById);
@@ -103,9 +112,8 @@ export function cancelSteps(steps: readonly Step[], nowMs: number): Step[] {
   return cancelledSteps;
 }
 
+/** The status of a run that has not been cancelled. */
 export function getRunStatus(steps: readonly Step[]): RunStatus {
-  if (steps.some(({ reason }) => reason === 'cancelled' || reason === 'sent-early'))
-    return 'cancelled';
   if (steps.some(({ status }) => status === 'waiting' || status === 'sent')) return 'running';
 
   const expectedSteps = steps.filter(({ reason }) => reason !== 'changed-while-offline');

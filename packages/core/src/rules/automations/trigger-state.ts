@@ -45,3 +45,8 @@ export function advanceTrigger(
   if (nowMs - matchedSinceMs < holdMs) return { state: { ...state, matchedSinceMs }, firing: null };
   return enterPhase('fired', state.hasGap ? 'catch-up' : 'live');
 }
+
+/** The phase of a new trigger whose first reading is `observation`. */
+export function getBaselinePhase(observation: Observation): TriggerPhase {
+  return advanceTrigger(restoreTriggerState('unset'), observation, 0, 0).state.phase;
+}

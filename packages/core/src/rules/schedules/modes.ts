@@ -4,6 +4,7 @@ import { DAY_MS } from '../../durations.ts';
 import type { Action } from '../../model/action.ts';
 import { SETPOINT_RANGE } from '../../model/command.ts';
 import type { ThermostatMode } from '../../model/schedule.ts';
+import { createStep, type Step } from '../automations/steps.ts';
 import { getAwayInstants, type CalendarContext } from './away.ts';
 import { iterateRoutineOccurrences, previewRoutine } from './routines.ts';
 
@@ -65,4 +66,14 @@ export function createSetpointAction(
   const stepC = Math.max(range.stepC, SETPOINT_RANGE.stepC);
   const value = Math.min(range.maxC, Math.max(range.minC, Math.round(setpointC / stepC) * stepC));
   return { deviceId: thermostat.id, command: 'set-setpoint', value, delaySec: 0 };
+}
+
+export function createModeStep(
+  thermostat: Pick<Device, 'id' | 'traits'>,
+  setpointC: number,
+  calendar: ModeCalendar,
+  startMs: number,
+): Step {
+  const slotEndMs = findSlotEndMs(thermostat.id, calendar, startMs);
+  return { ...createStep(createSetpointAction(thermostat, setpointC)), slotEndMs };
 }

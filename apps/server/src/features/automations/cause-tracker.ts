@@ -1,0 +1,49 @@
+import type { DeviceCommand } from '@home-energy/core/model/command';
+import {
+  getMaxEffectDurationMs,
+  isEffectComplete,
+} from '@home-energy/core/rules/automations/causes';
+import type { CommandRequest } from '../commands/log-statement.ts';
+import type { StatusReport } from '../devices/device-status.ts';
+
+interface PendingEffect {
+  deviceId: string;
+  command: DeviceCommand;
+  automationChain: string[];
+  expiresAtMs: number;
+}
+
+/** Follows the cause of each command of one home onto the reports that the command brings about. */
+export class CauseTracker {
+  private readonly unackedByRequestId = new Map<string, PendingEffect>();
+  /** A hub acks a command before it reports any effect, so the latest ack explains a report. */
+  private readonly ackedByDeviceId = new Map<string, PendingEffect>();
+
+  recordCommand(request: CommandRequest, nowMs: number): void {
+    for (const [requestId, { expiresAtMs }] of this.unackedByRequestId) {
+      if (expiresAtMs < nowMs) this.unackedByRequestId.delete(requestId);
+    }
+    this.unackedByRequestId.set(request.requestId, {
+      deviceId: request.deviceId,
+      command: request,
+      automationChain: request.cause.automationChain ?? [],
+      expiresAtMs: nowMs + getMaxEffectDurationMs(request),
+    });
+  }
+
+  /** Returns the automations that led to the report. It is empty for a change made by a person. */
+  attributeReport({ previous, current }: StatusReport, nowMs: number): string[] {
+    const effect = this.ackedByDeviceId.get(current.id);
+    if (!effect || effect.expiresAtMs < nowMs) return [];
+    if (isEffectComplete(effect.command, previous.state, current.state)) {
+      this.ackedByDeviceId.delete(current.id);
+    }
+    return effect.automationChain;
+  }
+
+  recordAck(requestId: string): void {
+    const effect = this.unackedByRequestId.get(requestId);
+    this.unackedByRequestId.delete(requestId);
+    if (effect) this.ackedByDeviceId.set(effect.deviceId, effect);
+  }
+}

@@ -1,0 +1,141 @@
+import type { Device } from '@home-energy/core/api/devices';
+import type { LivePower } from '@home-energy/core/api/live';
+import type { CancelTimer, Clock } from '@home-energy/core/clock';
+import { SECOND_MS } from '@home-energy/core/durations';
+import type { StateTrigger } from '@home-energy/core/model/automation';
+import { COMMANDED_FIELDS } from '@home-energy/core/rules/automations/causes';
+import { observeReadings, type HomeReadings } from '@home-energy/core/rules/automations/readings';
+import {
+  advanceTrigger,
+  restoreTriggerState,
+  type Firing,
+  type TriggerState,
+} from '@home-energy/core/rules/automations/trigger-state';
+import type { StatusReport } from '../devices/device-status.ts';
+import type { HomeSnapshot } from '../runs/run-statements.ts';
+import { CauseTracker } from './cause-tracker.ts';
+import type { PhaseStore } from './phase-store.ts';
+import type { RunnableAutomation } from './queries.ts';
+
+export type StateAutomation = RunnableAutomation & { trigger: StateTrigger };
+
+export interface TriggerFiring {
+  automation: StateAutomation;
+  firing: Firing;
+  /** The automations whose commands led to the change. */
+  automationChain: string[];
+  home: HomeReadings & HomeSnapshot;
+}
+
+interface MonitoredTrigger {
+  automation: StateAutomation;
+  state: TriggerState;
+  /** Of the report that began the current match. */
+  automationChain: string[];
+  cancelHoldTimer?: CancelTimer;
+}
+
+export interface MonitorDependencies {
+  clock: Clock;
+  phases: PhaseStore;
+  onFired(firing: TriggerFiring): Promise<void>;
+}
+
+/** Evaluates the device and power triggers of one connected home, from memory alone. */
+export class HomeMonitor implements HomeReadings, HomeSnapshot {
+  devicesById = new Map<string, Device>();
+  power: LivePower | null = null;
+  readonly causes = new CauseTracker();
+  private triggers: MonitoredTrigger[] = [];
+
+  constructor(
+    private readonly dependencies: MonitorDependencies,
+    readonly connectionNumber: number,
+  ) {}
+
+  /** An automation that was not edited keeps its state, and its hold time goes on. */
+  replaceRules(automations: StateAutomation[], devices: Device[]): void {
+    const toKey = ({ id, revision }: StateAutomation) => `${id}:${revision}`;
+    const outdatedByKey = new Map(
+      this.triggers.map((trigger) => [toKey(trigger.automation), trigger]),
+    );
+    this.devicesById = new Map(devices.map((device) => [device.id, device]));
+    this.triggers = automations.map((automation) => {
+      const trigger = outdatedByKey.get(toKey(automation)) ?? this.createTrigger(automation);
+      outdatedByKey.delete(toKey(automation));
+      return Object.assign(trigger, { automation });
+    });
+    for (const trigger of outdatedByKey.values()) trigger.cancelHoldTimer?.();
+  }
+
+  /** After a reconnection: compares each stored phase with the devices as they are now. */
+  catchUp(): void {
+    for (const trigger of this.triggers) {
+      trigger.state = restoreTriggerState(trigger.state.phase);
+      void this.evaluateTrigger(trigger);
+    }
+  }
+
+  applyReport(report: StatusReport): void {
+    const device = this.devicesById.get(report.current.id);
+    if (!device) return;
+    this.devicesById.set(device.id, { ...device, ...report.current });
+    const automationChain = this.causes.attributeReport(report, this.dependencies.clock.nowMs());
+    for (const trigger of this.triggers) {
+      const subject = trigger.automation.trigger;
+      if (subject.type !== 'device' || subject.deviceId !== device.id) continue;
+      const isCommanded = COMMANDED_FIELDS.includes(subject.state.field);
+      void this.evaluateTrigger(trigger, isCommanded ? automationChain : []);
+    }
+  }
+
+  applyPower(power: LivePower | null): void {
+    this.power = power;
+    for (const trigger of this.triggers) {
+      if (trigger.automation.trigger.type === 'power') void this.evaluateTrigger(trigger);
+    }
+  }
+
+  needsPower(): boolean {
+    return this.triggers.some(({ automation: { trigger, conditions } }) =>
+      [trigger, ...conditions].some(({ type }) => type === 'power'),
+    );
+  }
+
+  stop(): void {
+    this.replaceRules([], []);
+  }
+
+  private createTrigger(automation: StateAutomation): MonitoredTrigger {
+    const phase = this.dependencies.phases.getPhase(automation);
+    return {
+      automation,
+      state: { phase, matchedSinceMs: null, hasGap: false },
+      automationChain: [],
+    };
+  }
+
+  /** Returns the start of the run, if the trigger fires. That promise never rejects. */
+  private evaluateTrigger(
+    trigger: MonitoredTrigger,
+    automationChain: string[] = [],
+  ): Promise<void> | undefined {
+    const { clock, phases, onFired } = this.dependencies;
+    const { automation, state: previousState } = trigger;
+    const nowMs = clock.nowMs();
+    const holdMs = automation.trigger.holdSec * SECOND_MS;
+    const observation = observeReadings(automation.trigger, automation.actions, this);
+    const { state, firing } = advanceTrigger(previousState, observation, holdMs, nowMs);
+
+    trigger.state = state;
+    if (previousState.matchedSinceMs === null) trigger.automationChain = automationChain;
+    if (state.phase !== previousState.phase) phases.setPhase(automation, state.phase);
+    trigger.cancelHoldTimer?.();
+    if (state.matchedSinceMs !== null) {
+      const remainingMs = state.matchedSinceMs + holdMs - nowMs;
+      trigger.cancelHoldTimer = clock.setTimer(remainingMs, () => this.evaluateTrigger(trigger));
+    }
+    if (!firing) return undefined;
+    return onFired({ automation, firing, automationChain: trigger.automationChain, home: this });
+  }
+}

@@ -1,0 +1,45 @@
+import { SECOND_MS } from '@home-energy/core/durations';
+import type { TriggerPhase } from '@home-energy/core/rules/automations/trigger-state';
+import { sql } from 'kysely';
+import { createDueWorker } from '../../runtime/due-worker.ts';
+import type { Runtime } from '../../runtime/runtime.ts';
+import type { AutomationRow } from './tables.ts';
+
+const WRITE_DELAY_MS = 5 * SECOND_MS;
+
+type PhaseRow = Pick<AutomationRow, 'id' | 'revision' | 'triggerPhase'>;
+
+/** Writes the trigger phases of all homes together, so that no report has a query of its own. */
+export function createPhaseStore(runtime: Runtime) {
+  const { db, clock, supervisor } = runtime;
+  const unsavedRowsById = new Map<string, PhaseRow>();
+
+  async function writePhases() {
+    const rows = [...unsavedRowsById.values()];
+    if (rows.length === 0) return;
+    await sql`
+      UPDATE automations SET trigger_phase = unsaved."triggerPhase"
+      FROM json_to_recordset(${JSON.stringify(rows)})
+        AS unsaved (id uuid, revision integer, "triggerPhase" text)
+      WHERE automations.id = unsaved.id AND automations.revision = unsaved.revision`.execute(db);
+    for (const row of rows) if (unsavedRowsById.get(row.id) === row) unsavedRowsById.delete(row.id);
+  }
+
+  supervisor.onStop(writePhases);
+  const worker = createDueWorker(runtime, { name: 'trigger phases', runPass: writePhases });
+
+  return {
+    getPhase({ id, revision, triggerPhase }: PhaseRow): TriggerPhase {
+      const unsavedRow = unsavedRowsById.get(id);
+      return unsavedRow?.revision === revision ? unsavedRow.triggerPhase : triggerPhase;
+    },
+    setPhase({ id, revision }: PhaseRow, triggerPhase: TriggerPhase): void {
+      unsavedRowsById.set(id, { id, revision, triggerPhase });
+      worker.wakeAt(clock.nowMs() + WRITE_DELAY_MS);
+    },
+    /** Starts the write without the usual delay. */
+    flushPhases: () => worker.wakeAt(clock.nowMs()),
+  };
+}
+
+export type PhaseStore = ReturnType<typeof createPhaseStore>;

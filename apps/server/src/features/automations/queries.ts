@@ -1,0 +1,66 @@
+import type { Automation } from '@home-energy/core/api/automations';
+import { RUN_RESULTS, type RunResult } from '@home-energy/core/model/run';
+import type { NextRun } from '@home-energy/core/model/schedule';
+import {
+  isSchedule,
+  previewSchedule,
+  type HomeLocation,
+} from '@home-energy/core/rules/schedules/occurrences';
+import type { InferResult } from 'kysely';
+import type { Database } from '../../db/database.ts';
+import type { AutomationRow } from './tables.ts';
+
+export function findNextRun(
+  { trigger, enabled }: Pick<AutomationRow, 'trigger' | 'enabled'>,
+  location: HomeLocation,
+  afterMs: number,
+): NextRun | null {
+  if (!isSchedule(trigger)) return null;
+  return enabled ? previewSchedule(trigger, location, afterMs) : { at: null, reason: 'disabled' };
+}
+
+/** The automations of a home, each with its last result. */
+export function selectAutomations(db: Database, homeId: string) {
+  return db
+    .selectFrom('automations')
+    .leftJoinLateral(
+      (eb) =>
+        eb
+          .selectFrom('runs')
+          .select(['startedAt as lastRunAt', 'status as lastResult'])
+          .whereRef('runs.sourceId', '=', 'automations.id')
+          .where('runs.status', 'in', RUN_RESULTS)
+          .$narrowType<{ lastResult: RunResult }>()
+          .orderBy('runs.sequence', 'desc')
+          .limit(1)
+          .as('lastRun'),
+      (join) => join.onTrue(),
+    )
+    .selectAll()
+    .where('automations.homeId', '=', homeId)
+    .orderBy('nameKey');
+}
+
+export function toAutomation(
+  row: InferResult<ReturnType<typeof selectAutomations>>[number],
+  location: HomeLocation,
+  nowMs: number,
+): Automation {
+  return { ...row, nextRun: findNextRun(row, location, nowMs) };
+}
+
+/** Enabled automations with what running one needs: its scenario's actions and its home's details. */
+export function selectRunnableAutomations(db: Database) {
+  return db
+    .selectFrom('automations')
+    .innerJoin('homes', 'homes.id', 'automations.homeId')
+    .leftJoin('calendars', 'calendars.homeId', 'automations.homeId')
+    .leftJoin('scenarios', 'scenarios.id', 'automations.scenarioId')
+    .select(['automations.id', 'automations.homeId', 'automations.name', 'scenarioId'])
+    .select(['trigger', 'conditions', 'enabled', 'revision', 'triggerPhase'])
+    .select(['timezone', 'coordinates', 'away'])
+    .select((eb) => eb.fn.coalesce('scenarios.actions', 'automations.actions').as('actions'))
+    .where('enabled', '=', true);
+}
+
+export type RunnableAutomation = InferResult<ReturnType<typeof selectRunnableAutomations>>[number];

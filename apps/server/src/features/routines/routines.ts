@@ -1,0 +1,181 @@
+import { isDeepStrictEqual } from 'node:util';
+import {
+  MAX_ROUTINES_PER_HOME,
+  type DayCopy,
+  type RoutineDraft,
+  type SavedRoutine,
+} from '@home-energy/core/api/calendar';
+import type { DisabledReason } from '@home-energy/core/model/automation';
+import { findRoutineClashes } from '@home-energy/core/rules/schedules/clashes';
+import { applyDayCopy } from '@home-energy/core/rules/schedules/routines';
+import { translateConstraints } from '../../db/constraints.ts';
+import type { Database } from '../../db/database.ts';
+import { runAfterCommit, runTransaction } from '../../db/transaction.ts';
+import { ApiError, requireFound } from '../../http/api-error.ts';
+import type { Runtime } from '../../runtime/runtime.ts';
+import type { Devices } from '../devices/devices.ts';
+import type { Homes } from '../homes/homes.ts';
+import { lockHome, requireCapacity } from '../homes/queries.ts';
+import type { Live } from '../live/live.ts';
+import type { Runs } from '../runs/runs.ts';
+import { selectScenarios } from '../scenarios/queries.ts';
+import type { Scenarios } from '../scenarios/scenarios.ts';
+import { loadDeviceRows } from '../scenarios/validation.ts';
+import {
+  listRoutineRows,
+  listRoutinesNeedingDevice,
+  loadCalendar,
+  toRoutine,
+  type CalendarHome,
+} from './queries.ts';
+import { createRoutineSchedule, findRoutineDueAt } from './routine-schedule.ts';
+import type { RoutineRow } from './tables.ts';
+
+interface Dependencies {
+  homes: Homes;
+  devices: Devices;
+  runs: Runs;
+  scenarios: Scenarios;
+  live: Live;
+}
+
+const reportInvalidField = translateConstraints({
+  routines_scenario: { path: 'scenarioId', code: 'unknown-scenario' },
+});
+
+/** Drops the deleted thermostats, which an editor's picker no longer shows. */
+async function buildValidatedRow(transaction: Database, homeId: string, draft: RoutineDraft) {
+  const devicesById = await loadDeviceRows(transaction, homeId);
+  for (const id of draft.thermostatIds) {
+    const device = devicesById.get(id);
+    if (!device) throw ApiError.atField('thermostatIds', 'unknown-device');
+    if (device.kind !== 'thermostat') throw ApiError.atField('thermostatIds', 'unsuitable-device');
+  }
+  const thermostatIds = draft.thermostatIds.filter((id) => !devicesById.get(id)?.deletedAt);
+  if (draft.mode && thermostatIds.length === 0) throw ApiError.atField('thermostatIds', 'required');
+  const exceptions = JSON.stringify(draft.exceptions);
+  return { ...draft, homeId, thermostatIds, exceptions, disabledReason: null };
+}
+
+export function createRoutines(
+  runtime: Runtime,
+  { homes, devices, runs, scenarios, live }: Dependencies,
+) {
+  const { db, clock } = runtime;
+  const schedule = createRoutineSchedule(runtime, runs);
+
+  function scheduleRoutines(transaction: Database, routines: RoutineRow[], timezone: string) {
+    const dueTimes = routines.map((routine) => ({
+      id: routine.id,
+      dueAt: findRoutineDueAt(routine, timezone, clock.nowMs()),
+    }));
+    return schedule.setDueTimes(transaction, dueTimes);
+  }
+
+  async function describeSavedRoutine(
+    transaction: Database,
+    home: CalendarHome,
+    row: RoutineRow,
+  ): Promise<SavedRoutine> {
+    const calendar = await loadCalendar(transaction, home);
+    const clashes = findRoutineClashes(row, {
+      otherRoutines: calendar.routines.filter(({ id }) => id !== row.id),
+      scenarios: await selectScenarios(transaction, home.id).select(['id', 'actions']).execute(),
+      modeSetpoints: calendar.modeSetpoints,
+    });
+    return { ...toRoutine(row, calendar, clock.nowMs()), clashes };
+  }
+
+  function createRoutine(homeId: string, draft: RoutineDraft): Promise<SavedRoutine> {
+    return runTransaction(db, async (transaction) => {
+      const home = await lockHome(transaction, homeId);
+      await requireCapacity(transaction, homeId, 'routines', MAX_ROUTINES_PER_HOME);
+      const row = await transaction
+        .insertInto('routines')
+        .values(await buildValidatedRow(transaction, homeId, draft))
+        .returningAll()
+        .executeTakeFirstOrThrow()
+        .catch(reportInvalidField);
+      await scheduleRoutines(transaction, [row], home.timezone);
+      return describeSavedRoutine(transaction, home, row);
+    });
+  }
+
+  function updateRoutine(homeId: string, id: string, draft: RoutineDraft): Promise<SavedRoutine> {
+    return runTransaction(db, async (transaction) => {
+      const home = await lockHome(transaction, homeId);
+      const update = transaction
+        .updateTable('routines')
+        .set(await buildValidatedRow(transaction, homeId, draft))
+        .where((eb) => eb.and({ homeId, id }))
+        .returningAll();
+      const row = requireFound(
+        await update.executeTakeFirst().catch(reportInvalidField),
+        'routineId',
+      );
+      await runs.cancelRunsOf(transaction, homeId, [id]);
+      await scheduleRoutines(transaction, [row], home.timezone);
+      return describeSavedRoutine(transaction, home, row);
+    });
+  }
+
+  function deleteRoutine(database: Database, homeId: string, id: string): Promise<void> {
+    return runTransaction(database, async (transaction) => {
+      await lockHome(transaction, homeId);
+      const deletion = transaction.deleteFrom('routines').where((eb) => eb.and({ homeId, id }));
+      requireFound(await deletion.returning('id').executeTakeFirst(), 'routineId');
+      await runs.cancelRunsOf(transaction, homeId, [id]);
+    });
+  }
+
+  function copyDay(homeId: string, dayCopy: DayCopy): Promise<void> {
+    return runTransaction(db, async (transaction) => {
+      const { timezone } = await lockHome(transaction, homeId);
+      for (const routine of await listRoutineRows(transaction, homeId)) {
+        const days = applyDayCopy(routine.days, dayCopy);
+        if (days.length === 0) {
+          await deleteRoutine(transaction, homeId, routine.id);
+        } else if (!isDeepStrictEqual(days, routine.days)) {
+          await transaction
+            .updateTable('routines')
+            .set({ days })
+            .where('id', '=', routine.id)
+            .execute();
+          await scheduleRoutines(transaction, [{ ...routine, days }], timezone);
+        }
+      }
+    });
+  }
+
+  async function disableRoutines(
+    transaction: Database,
+    routines: RoutineRow[],
+    disabledReason: DisabledReason,
+  ) {
+    const update = transaction
+      .updateTable('routines')
+      .set({ enabled: false, disabledReason, dueAt: null });
+    for (const { id, homeId } of routines) {
+      await update.where('id', '=', id).execute();
+      runAfterCommit(transaction, () => live.publishChange(homeId, ['calendar']));
+    }
+  }
+
+  scenarios.onDelete(async (transaction, { homeId, id }) => {
+    const routines = await listRoutineRows(transaction, homeId);
+    const dependents = routines.filter(({ scenarioId }) => scenarioId === id);
+    await disableRoutines(transaction, dependents, 'scenario-deleted');
+  });
+  devices.onDelete(async (transaction, { homeId, id }) => {
+    const dependents = await listRoutinesNeedingDevice(transaction, homeId, id);
+    await disableRoutines(transaction, dependents, 'device-deleted');
+  });
+  homes.onUpdate(async (transaction, { previous, current: { id, timezone } }) => {
+    if (timezone === previous.timezone) return;
+    await scheduleRoutines(transaction, await listRoutineRows(transaction, id), timezone);
+  });
+
+  return { createRoutine, updateRoutine, deleteRoutine, copyDay };
+}
+
+export type Routines = ReturnType<typeof createRoutines>;

@@ -1,0 +1,22 @@
+import * as api from '@home-energy/core/api/scenarios';
+import type { Router } from '../../http/router.ts';
+import type { Runtime } from '../../runtime/runtime.ts';
+import { listScenarios } from './queries.ts';
+import type { Scenarios } from './scenarios.ts';
+
+export function registerScenarioRoutes(router: Router, { db }: Runtime, scenarios: Scenarios) {
+  router.handle(api.listScenarios, ({ home }) => listScenarios(db, home.id));
+  router.handle(api.createScenario, ({ home, body }) => scenarios.createScenario(home.id, body));
+  router.handle(api.updateScenario, ({ home, params, body }) =>
+    scenarios.updateScenario(home.id, params.scenarioId, body),
+  );
+  router.handle(api.starScenario, ({ home, params, body }) =>
+    scenarios.starScenario(home.id, params.scenarioId, body.favourite),
+  );
+  router.handle(api.deleteScenario, ({ home, params }) =>
+    scenarios.deleteScenario(home.id, params.scenarioId),
+  );
+  router.handle(api.launchScenario, ({ home, params, caller }) =>
+    scenarios.launchScenario(home.id, params.scenarioId, caller.userId),
+  );
+}
