@@ -2,7 +2,13 @@ import { cpSync, mkdirSync, readdirSync, rmdirSync, writeFileSync } from 'node:f
 import { join } from 'node:path';
 import { MINUTE_MS, SECOND_MS } from '@home-energy/core/durations';
 import { describe, expect, it } from 'vitest';
-import { connectHub, createHubHarness, createTemporaryDirectory, PLUG } from './hub-harness.ts';
+import {
+  connectHub,
+  createHubHarness,
+  createPlug,
+  createTemporaryDirectory,
+  PLUG,
+} from './hub-harness.ts';
 
 describe('live power', () => {
   const listPowersW = (server) =>
@@ -28,6 +34,18 @@ describe('live power', () => {
     }
 
     expect(listPowersW(server)).toEqual([300, 2700]);
+  });
+
+  it('leaves out a load that has been silent for over an hour', async () => {
+    const { clock, server, gateway } = await connectHub();
+    gateway.context.listener.onDeviceList([createPlug(), createPlug({ address: 'other' })]);
+    gateway.reportSample({ powerW: 2000 });
+    await clock.advanceBy(70 * MINUTE_MS);
+
+    gateway.reportSample({ address: 'other', powerW: 5 });
+    await clock.advanceBy(0);
+
+    expect(server.listMessages('power').at(-1).samples).toMatchObject([{ address: 'other' }]);
   });
 
   it.each([

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import type { CancelTimer, Clock } from '@home-energy/core/clock';
-import { QUARTER_HOUR_MS, SECOND_MS } from '@home-energy/core/durations';
+import { DAY_MS, QUARTER_HOUR_MS, SECOND_MS } from '@home-energy/core/durations';
 import type { HubDevice, Measurement } from '@home-energy/core/hub-protocol/from-hub';
 import { toAddressKey, type DeviceAddress } from '@home-energy/core/model/device';
 import type { Logger } from 'pino';
@@ -13,6 +13,8 @@ import { createMeter, flushMeter, interruptMeter, recordMeterSample, type Meter 
 const DEFAULT_MAX_POWER_W = { meter: 43_500, appliance: 7360 };
 /** After each quarter-hour: late enough for meters to report, and spread over all hubs. */
 const COMMIT_DELAY_MS = { min: 15 * SECOND_MS, max: 60 * SECOND_MS };
+/** A meter that has been gone for this long is forgotten. */
+const METER_RETENTION_MS = 365 * DAY_MS;
 /** Bounds memory while the disk refuses writes. */
 const MAX_UNCOMMITTED_COUNT = 50_000;
 
@@ -47,10 +49,13 @@ export function createEnergyRecorder({ store, clock, log, onCommit }: EnergyReco
 
   function commitMeters(advanceMeter: (meter: Meter, nowMs: number) => ClosedPeriod[]) {
     if (!isRecording || metersByKey.size === 0) return;
-    const meters = [...metersByKey.values()];
-    for (const meter of meters) collectPeriods(meter, advanceMeter(meter, clock.nowMs()));
+    const nowMs = clock.nowMs();
+    for (const [key, meter] of metersByKey) {
+      collectPeriods(meter, advanceMeter(meter, nowMs));
+      if (nowMs - meter.period.endMs > METER_RETENTION_MS) metersByKey.delete(key);
+    }
     try {
-      store.commit(meters, uncommitted);
+      store.commit([...metersByKey.values()], uncommitted);
       uncommitted = [];
     } catch (error) {
       log.error({ err: error }, 'Could not write measurements');

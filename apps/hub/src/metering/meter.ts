@@ -49,10 +49,13 @@ function hasCounter(meter: Meter): boolean {
 }
 
 /** A power sample holds until the next one, because meters report when the value changes. */
+export function getPowerValidityMs(powerW: number): number {
+  return powerW === 0 ? MAX_IDLE_SILENCE_MS : MAX_SILENCE_MS;
+}
+
 function integratePower({ power, period }: Meter, nowMs: number): ClosedPeriod[] {
   if (!power) return [];
-  const validForMs = power.powerW === 0 ? MAX_IDLE_SILENCE_MS : MAX_SILENCE_MS;
-  const untilMs = Math.min(nowMs, power.atMs + validForMs);
+  const untilMs = Math.min(nowMs, power.atMs + getPowerValidityMs(power.powerW));
   const energyWh = (power.powerW * Math.max(0, untilMs - period.bookedUntilMs)) / HOUR_MS;
   const energy = energyWh < 0 ? { inWh: 0, outWh: -energyWh } : { inWh: energyWh, outWh: null };
   return spreadEnergy(period, energy, untilMs);

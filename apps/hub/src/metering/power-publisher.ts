@@ -5,6 +5,7 @@ import { toAddressKey, type DeviceAddress } from '@home-energy/core/model/device
 import type { MeterSample } from '../drivers/driver.ts';
 import { createRateLimiter } from '../link/rate-limiter.ts';
 import type { SendMessage } from '../link/server-link.ts';
+import { getPowerValidityMs } from './meter.ts';
 
 const STEADY_INTERVAL_MS = 5 * SECOND_MS;
 const MAX_MESSAGES_PER_SECOND = 5;
@@ -19,7 +20,7 @@ function isLargeChange(sentW: number | undefined, powerW: number): boolean {
 /** Sends live power: at once when an appliance starts or stops, otherwise every 5 s at most. */
 export function createPowerPublisher({ send, clock }: { send: SendMessage; clock: Clock }) {
   const rateLimiter = createRateLimiter(clock, MAX_MESSAGES_PER_SECOND);
-  const samplesByKey = new Map<string, PowerSample>();
+  const samplesByKey = new Map<string, PowerSample & { expiresAtMs: number }>();
   let sentSamplesByKey = new Map<string, PowerSample>();
   let sentAtMs = -Infinity;
   let timer: { dueAtMs: number; cancel: CancelTimer } | undefined;
@@ -37,14 +38,18 @@ export function createPowerPublisher({ send, clock }: { send: SendMessage; clock
     if (!rateLimiter.tryAcquire()) return scheduleMessage(SECOND_MS);
     sentSamplesByKey = new Map(samplesByKey);
     sentAtMs = clock.monotonicMs();
-    send({ type: 'power', samples: [...samplesByKey.values()] });
+    const samples = [...samplesByKey.values()].flatMap(({ expiresAtMs, ...sample }) =>
+      expiresAtMs > sentAtMs ? [sample] : [],
+    );
+    send({ type: 'power', samples });
   }
 
   return {
     recordSample({ protocol, address, powerW }: MeterSample) {
       if (powerW === undefined) return;
       const key = toAddressKey({ protocol, address });
-      samplesByKey.set(key, { protocol, address, powerW });
+      const expiresAtMs = clock.monotonicMs() + getPowerValidityMs(powerW);
+      samplesByKey.set(key, { protocol, address, powerW, expiresAtMs });
       if (isLargeChange(sentSamplesByKey.get(key)?.powerW, powerW)) scheduleMessage(0);
       else scheduleMessage(Math.max(0, sentAtMs + STEADY_INTERVAL_MS - clock.monotonicMs()));
     },

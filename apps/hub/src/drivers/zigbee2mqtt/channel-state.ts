@@ -36,13 +36,18 @@ function toLevel(brightness: number | undefined): number | undefined {
   return toPercent(brightness > 0 ? Math.max(1, level) : level);
 }
 
+/** Null is unknown. Until the first report it is left out, so that the server keeps its own. */
+function readPosition({ movement, position }: ChannelFeatures, values: Values) {
+  if (!movement || (position && !(position.property in values))) return undefined;
+  return toPercent(readNumber(values, position)) ?? null;
+}
+
 /** A missing or impossible value is left out. */
 export function readChannelState(features: ChannelFeatures, values: Values): DeviceState {
-  const position = toPercent(readNumber(values, features.position)) ?? null;
   const state: DeviceState = {
     on: readBoolean(values, features.onOff),
     level: toLevel(readNumber(values, features.brightness)),
-    position: features.movement && position,
+    position: readPosition(features, values),
     setpoint: readNumber(values, features.setpoint),
     tempC: readNumber(values, features.temperature),
     humidityPct: readNumber(values, features.humidity),

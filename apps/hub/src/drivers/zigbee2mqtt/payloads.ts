@@ -26,9 +26,14 @@ const unitEntrySchema = z.object({
 export type UnitEntry = z.infer<typeof unitEntrySchema>;
 
 /** `bridge/devices` */
-export const unitListSchema = createFilteredArraySchema(unitEntrySchema).transform((entries) =>
-  entries.filter(({ type }) => type !== 'Coordinator'),
-);
+export const unitListSchema = z
+  .array(z.unknown())
+  .refine(
+    (items) => items.length === 0 || items.some((item) => unitEntrySchema.safeParse(item).success),
+    'Expected entries with "ieee_address" and "friendly_name"',
+  )
+  .pipe(createFilteredArraySchema(unitEntrySchema))
+  .transform((entries) => entries.filter(({ type }) => type !== 'Coordinator'));
 
 /** `bridge/event` */
 export const bridgeEventSchema = z.object({

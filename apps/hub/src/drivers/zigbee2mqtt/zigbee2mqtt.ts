@@ -21,6 +21,7 @@ function createDriver(settings: Zigbee2mqttSettings, context: DriverContext): Dr
   const valuesByIeeeAddress = new Map<string, Values>();
   const loop = createConnectionLoop(context, async (scope) => {
     const broker = await connectToBroker(settings, scope);
+    context.log.info('Connected to the MQTT broker, waiting for Zigbee2MQTT');
     const network = createNetwork(valuesByIeeeAddress);
     return openSession({ broker, network, scope, listener: context.listener });
   });
