@@ -33,7 +33,7 @@ export async function startMqttBroker(onMessage?: (message: ClientMessage) => vo
 
   return {
     /** The driver's settings. */
-    settings: { host, port, ...CREDENTIALS },
+    settings: { host, port, baseTopic: BASE_TOPIC, ...CREDENTIALS },
     received,
     /** A string is sent as it is, and anything else as JSON. */
     publish(topic: string, body: unknown, { retain = false } = {}) {

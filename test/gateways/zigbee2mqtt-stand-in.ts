@@ -1,3 +1,5 @@
+import type { DriverContext } from '@home-energy/hub/drivers/driver';
+import { zigbee2mqttGatewayType } from '@home-energy/hub/drivers/zigbee2mqtt/zigbee2mqtt';
 import { startMqttBroker, type ClientMessage } from './mqtt-broker.ts';
 import { toListEntry, type StandInUnit } from './zigbee2mqtt-units.ts';
 
@@ -113,6 +115,12 @@ export async function startZigbee2mqttStandIn(initialUnits: StandInUnit[]) {
 
   return {
     ...broker,
+    /** The real driver, set up for this stand-in, for a hub's list of gateways. */
+    gateway: {
+      id: 'zigbee2mqtt',
+      createDriver: (context: DriverContext) =>
+        zigbee2mqttGatewayType.createDriver(broker.settings, context),
+    },
     publishUnits,
     publishEvent,
     setBridgeState,
