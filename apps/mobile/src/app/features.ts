@@ -1,9 +1,12 @@
 export { accountsFeature } from '../features/accounts/feature.ts';
 export { dashboardFeature } from '../features/dashboard/feature.ts';
+export { deviceToolsFeature } from '../features/device-tools/feature.ts';
+export { devicesFeature } from '../features/devices/feature.ts';
 export { diagnosisFeature } from '../features/diagnosis/feature.ts';
 export { energyFeature } from '../features/energy/feature.ts';
 export { homesFeature } from '../features/homes/feature.ts';
 export { importsFeature } from '../features/imports/feature.ts';
+export { pairingFeature } from '../features/pairing/feature.ts';
 export { roomsFeature } from '../features/rooms/feature.ts';
 export { settingsFeature } from '../features/settings/feature.ts';
 export { tariffsFeature } from '../features/tariffs/feature.ts';

@@ -1,8 +1,11 @@
 import type { User } from '@home-energy/core/api/accounts';
 import type { LiveMessage } from '@home-energy/core/api/live';
+import { createSystemClock } from '@home-energy/core/clock';
 import { createContext, use } from 'react';
 import type { Services } from '../platform/services.ts';
 import { createApiClient } from './api-client.ts';
+import { createCommandSender, type CommandSender } from './commands/command-sender.ts';
+import { createCommandStore, type CommandStore } from './commands/command-store.ts';
 import { apiReachabilityChanged } from './connection-slice.ts';
 import { createDeviceStatuses } from './device-statuses.ts';
 import { createHttpClient } from './http-client.ts';
@@ -19,6 +22,8 @@ export interface Runtime extends QueryDependencies {
   services: Services;
   store: AppStore;
   session: SessionManager;
+  commandStore: CommandStore;
+  commandSender: CommandSender;
   liveListeners: Set<(message: LiveMessage) => void>;
   getServerUrl(): string;
 }
@@ -39,6 +44,7 @@ export function createRuntime(services: Services): Runtime {
   function wipeUserData() {
     store.dispatch(preferencesChanged({ homeId: null }));
     store.dispatch(queryApi.util.resetApiState());
+    commandStore.clear();
     void dependencies.offlineCache.wipe();
   }
 
@@ -60,8 +66,24 @@ export function createRuntime(services: Services): Runtime {
     nowMs,
   };
   const store: AppStore = createStore(dependencies);
+  const commandStore = createCommandStore();
+  const commandSender = createCommandSender({
+    commandStore,
+    apiClient: dependencies.apiClient,
+    clock: createSystemClock(console.error),
+    createUuid: services.createUuid,
+  });
 
-  return { ...dependencies, services, store, session, liveListeners: new Set(), getServerUrl };
+  return {
+    ...dependencies,
+    services,
+    store,
+    session,
+    commandStore,
+    commandSender,
+    liveListeners: new Set([commandSender.handleLiveMessage]),
+    getServerUrl,
+  };
 }
 
 /** Loads the preferences and the session that an earlier launch stored. */

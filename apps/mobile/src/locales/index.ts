@@ -1,10 +1,15 @@
 export { accounts } from '../features/accounts/locale.ts';
 export { carbon } from '../features/carbon/locale.ts';
 export { dashboard } from '../features/dashboard/locale.ts';
+export { deviceTools } from '../features/device-tools/locale.ts';
+export { jobs } from '../features/devices/jobs/locale.ts';
+export { devices } from '../features/devices/locale.ts';
+export { deviceSettings } from '../features/devices/settings/locale.ts';
 export { diagnosis } from '../features/diagnosis/locale.ts';
 export { energy } from '../features/energy/locale.ts';
 export { homes } from '../features/homes/locale.ts';
 export { imports } from '../features/imports/locale.ts';
+export { pairing } from '../features/pairing/locale.ts';
 export { rooms } from '../features/rooms/locale.ts';
 export { settings } from '../features/settings/locale.ts';
 export { tariffs } from '../features/tariffs/locale.ts';

@@ -5,6 +5,7 @@ import { useAppNavigation } from '../../app/navigation.ts';
 import { useHome, usePermission } from '../../data/index.ts';
 import { IconButton, Screen } from '../../ui/index.ts';
 import { CarbonCard } from '../carbon/carbon-card.tsx';
+import { StarredDevices } from '../devices/index.ts';
 import { MeterRolePrompt } from '../energy/meter-role-prompt.tsx';
 import { TodayCard } from '../energy/today-card.tsx';
 import { OfflineBanner } from './offline-banner.tsx';
@@ -38,6 +39,7 @@ export function DashboardScreen() {
       {canViewEnergy && <PowerCard />}
       {canViewEnergy && <TodayCard />}
       <MeterRolePrompt />
+      <StarredDevices />
       <CarbonCard />
     </Screen>
   );

@@ -1,0 +1,39 @@
+import type { Device } from '@home-energy/core/api/devices';
+import type { DeviceCommand } from '@home-energy/core/model/command';
+import type { DeviceState } from '@home-energy/core/model/device';
+
+/** Undefined for a command that names no position, such as Stop. */
+export function getTargetPosition(cover: Device, command: DeviceCommand): number | undefined {
+  if (command.command === 'open') return 100;
+  if (command.command === 'close') return 0;
+  if (command.command === 'favourite') return cover.favouritePosition ?? undefined;
+  return command.command === 'set-position' ? command.value : undefined;
+}
+
+export function getExpectedMotion(cover: Device, command: DeviceCommand): DeviceState['motion'] {
+  const targetPosition = getTargetPosition(cover, command);
+  const { position = null } = cover.state;
+  if (targetPosition === undefined || targetPosition === position) return undefined;
+  if (targetPosition === 100) return 'opening';
+  if (targetPosition === 0) return 'closing';
+  if (position === null) return undefined;
+  return targetPosition > position ? 'opening' : 'closing';
+}
+
+/** The state that an ack of `command` should bring. A cover only starts to move. */
+export function getExpectedState(device: Device, command: DeviceCommand): DeviceState {
+  const { state } = device;
+  switch (command.command) {
+    case 'on':
+    case 'off':
+      return { ...state, on: command.command === 'on' };
+    case 'set-level':
+      return command.value === 0
+        ? { ...state, on: false }
+        : { ...state, on: true, level: command.value };
+    case 'set-setpoint':
+      return { ...state, setpoint: command.value, pendingSetpoint: undefined };
+    default:
+      return { ...state, motion: getExpectedMotion(device, command) };
+  }
+}

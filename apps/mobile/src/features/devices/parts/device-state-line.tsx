@@ -1,0 +1,21 @@
+import type { Device } from '@home-energy/core/api/devices';
+import { useTranslation } from 'react-i18next';
+import { Text, useFormat, type ColorName } from '../../../ui/index.ts';
+import { describeState, hasLowBattery, joinPhrases } from './describe-state.ts';
+
+function getLineColor({ reachable, state, keepOn }: Device): ColorName {
+  if (!reachable) return 'warning';
+  if (state.alarm || (keepOn && state.on === false)) return 'danger';
+  return hasLowBattery(state) ? 'warning' : 'secondary';
+}
+
+export function DeviceStateLine({ device, powerW }: { device: Device; powerW?: number }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const showsPower = powerW !== undefined && device.reachable && device.state.on !== false;
+  return (
+    <Text variant="caption" color={getLineColor(device)} tabular>
+      {joinPhrases([describeState(device, t, format), showsPower && format.formatPower(powerW)])}
+    </Text>
+  );
+}

@@ -1,0 +1,55 @@
+import { deviceSettingsSchema, updateDevice } from '@home-energy/core/api/devices';
+import { useTranslation } from 'react-i18next';
+import { useGoBack, type ScreenProps } from '../../../app/navigation.ts';
+import { useHomeMutation } from '../../../data/index.ts';
+import {
+  Form,
+  List,
+  Screen,
+  SubmitButton,
+  SwitchField,
+  UnsavedChangesGuard,
+} from '../../../ui/index.ts';
+import { MissingDevice } from '../detail/missing-device.tsx';
+import { useDeviceQuery } from '../detail/use-device.ts';
+import { CoverFields, IdentityFields } from './device-fields.tsx';
+
+const formSchema = deviceSettingsSchema.omit({ favouritePosition: true });
+
+export function EditDeviceScreen({ route: { params } }: ScreenProps<'EditDevice'>) {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const updateMutation = useHomeMutation(updateDevice);
+  const query = useDeviceQuery(params.deviceId);
+  const device = query.data;
+
+  if (!device) {
+    return (
+      <Screen>
+        <MissingDevice query={query} />
+      </Screen>
+    );
+  }
+  return (
+    <Form
+      schema={formSchema}
+      initialValues={formSchema.parse(device)}
+      onSubmit={(body) => updateMutation.mutateAsync({ params, body }).then(goBack)}
+    >
+      <UnsavedChangesGuard />
+      <Screen footer={<SubmitButton />}>
+        <IdentityFields device={device} />
+        {device.kind === 'cover' && <CoverFields device={device} />}
+        {device.kind === 'switch' && (
+          <List>
+            <SwitchField
+              name="keepOn"
+              label={t('deviceSettings.keepOn')}
+              hint={t('deviceSettings.keepOnHint')}
+            />
+          </List>
+        )}
+      </Screen>
+    </Form>
+  );
+}

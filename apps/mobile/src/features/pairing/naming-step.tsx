@@ -1,0 +1,80 @@
+import { deviceSettingsSchema, updateDevice, type Device } from '@home-energy/core/api/devices';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../app/navigation.ts';
+import { useHomeMutation } from '../../data/index.ts';
+import {
+  Button,
+  Column,
+  Form,
+  Screen,
+  showToast,
+  SubmitButton,
+  Text,
+  UnsavedChangesGuard,
+} from '../../ui/index.ts';
+import { DeviceIcon, joinPhrases } from '../devices/index.ts';
+import { JobNotice } from '../devices/jobs/job-notice.tsx';
+import type { JobController } from '../devices/jobs/use-job.ts';
+import { IdentityFields } from '../devices/settings/device-fields.tsx';
+
+const formSchema = deviceSettingsSchema.pick({ name: true, roomId: true, meterRole: true });
+
+/** The end of every pairing flow: one form for each device that it found. */
+export function NamingStep({
+  devices,
+  controller,
+}: {
+  devices: Device[];
+  controller: JobController;
+}) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const updateMutation = useHomeMutation(updateDevice);
+  const [index, setIndex] = useState(0);
+  const device = devices[index];
+  const isLast = index === devices.length - 1;
+  if (!device) return null;
+
+  function showNextStep() {
+    if (!isLast) return setIndex(index + 1);
+    navigation.popTo('Tabs', { screen: 'Devices' });
+    showToast(t('pairing.added', { count: devices.length }));
+  }
+
+  const footer = (
+    <>
+      <SubmitButton label={t(isLast ? 'common.save' : 'pairing.saveAndNext')} />
+      <Button variant="plain" label={t('pairing.later')} onPress={showNextStep} />
+    </>
+  );
+  return (
+    <Form
+      key={device.id}
+      schema={formSchema}
+      initialValues={formSchema.parse(device)}
+      onSubmit={(body) =>
+        updateMutation.mutateAsync({ params: { deviceId: device.id }, body }).then(showNextStep)
+      }
+    >
+      <UnsavedChangesGuard />
+      <Screen footer={footer}>
+        <JobNotice controller={controller} />
+        <Column gap="sm" align="center">
+          <DeviceIcon device={device} size={64} />
+          <Text variant="heading" role="heading" aria-level={2} align="center">
+            {t('pairing.nameTitle')}
+          </Text>
+          <Text variant="caption" color="secondary" align="center">
+            {joinPhrases([
+              device.traits.model,
+              devices.length > 1 &&
+                t('pairing.deviceNumber', { number: index + 1, total: devices.length }),
+            ])}
+          </Text>
+        </Column>
+        <IdentityFields device={device} />
+      </Screen>
+    </Form>
+  );
+}

@@ -1,0 +1,78 @@
+import { listDevices, type Device } from '@home-energy/core/api/devices';
+import { getHubStatus } from '@home-energy/core/api/homes';
+import { listFoundAddresses } from '@home-energy/core/api/jobs';
+import { toAddressKey } from '@home-energy/core/model/device';
+import type { Gateway } from '@home-energy/core/model/gateway';
+import { findPairingJob, type PairingJobType } from '@home-energy/core/rules/gateways';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../app/navigation.ts';
+import { combineQueries, useHomeQuery } from '../../data/index.ts';
+import { Banner, QueryView, Screen } from '../../ui/index.ts';
+import { useJob } from '../devices/jobs/use-job.ts';
+import { DiscoveryFlow } from './discovery-flow.tsx';
+import { NamingStep } from './naming-step.tsx';
+import { RtsFlow } from './rts-flow.tsx';
+import { ZigbeeFlow } from './zigbee-flow.tsx';
+
+interface PairingProps {
+  gateway: Gateway;
+  type: PairingJobType;
+  devices: Device[];
+  isListLoading: boolean;
+}
+
+function Pairing({ gateway, type, devices, isListLoading }: PairingProps) {
+  const controller = useJob({ gatewayId: gateway.id, type });
+  const { job, isRunning } = controller;
+  const [initialIds] = useState(() => new Set(devices.map(({ id }) => id)));
+  const [devicesToName, setDevicesToName] = useState<Device[]>();
+
+  // Leaving the screen must not leave the network open to any device nearby.
+  const cancelOwnJob = useEffectEvent(() => isRunning && controller.cancelJob());
+  useEffect(() => () => void cancelOwnJob(), []);
+
+  const foundKeys = new Set(job && listFoundAddresses(job).map(toAddressKey));
+  const listedFinds = devices.filter((device) => foundKeys.has(toAddressKey(device)));
+  // A rescan reports everything that the gateway holds, not only what is new.
+  const isSetUp = ({ id, roomId }: Device) =>
+    type === 'rescan' && initialIds.has(id) && roomId !== null;
+  const foundDevices = listedFinds.filter((device) => !isSetUp(device));
+  const isComplete =
+    Boolean(job) && !isRunning && !isListLoading && listedFinds.length === foundKeys.size;
+
+  if (devicesToName) return <NamingStep devices={devicesToName} controller={controller} />;
+  if (isComplete && foundDevices.length > 0) setDevicesToName(foundDevices);
+
+  const hasFoundNothing = isComplete && job?.result?.status === 'succeeded';
+  const flowProps = { gateway, controller, foundDevices, hasFoundNothing };
+  if (type === 'zigbee-pairing') return <ZigbeeFlow {...flowProps} />;
+  if (type === 'rts-pairing') return <RtsFlow {...flowProps} />;
+  return <DiscoveryFlow {...flowProps} type={type} />;
+}
+
+export function PairingScreen({ route: { params } }: ScreenProps<'Pairing'>) {
+  const { t } = useTranslation();
+  const devicesQuery = useHomeQuery(listDevices);
+  const query = combineQueries({ devices: devicesQuery, hub: useHomeQuery(getHubStatus) });
+  const gateway = query.data?.hub.gateways.find(({ id }) => id === params.gatewayId);
+  const type = gateway && findPairingJob(gateway, params.protocol);
+
+  if (!query.data || !gateway || !type) {
+    return (
+      <Screen>
+        <QueryView query={query}>
+          {() => <Banner tone="warning" message={t('errors.unsupported-job')} />}
+        </QueryView>
+      </Screen>
+    );
+  }
+  return (
+    <Pairing
+      gateway={gateway}
+      type={type}
+      devices={query.data.devices}
+      isListLoading={devicesQuery.isFetching}
+    />
+  );
+}
