@@ -5,11 +5,15 @@ import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { brotliCompressSync, constants as zlibConstants, gzipSync } from 'node:zlib';
 
 const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 const PROJECT_DIRECTORY = path.join(ROOT_DIRECTORY, 'apps/web');
 export const WEB_OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dist');
 const INPUT_HASH_FILE = path.join(WEB_OUTPUT_DIRECTORY, '.input-hash');
+
+// Higher qualities save a little more, and take over ten times as long.
+const BROTLI_OPTIONS = { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 9 } };
 
 const INPUT_PATHS = [
   'apps/mobile/assets',
@@ -23,7 +27,7 @@ const INPUT_PATHS = [
   'scripts/export-web.ts',
 ];
 
-async function listSourceFiles(inputPath: string): Promise<string[]> {
+async function listFiles(inputPath: string): Promise<string[]> {
   if ((await stat(inputPath)).isFile()) return [inputPath];
   const entries = await readdir(inputPath, { recursive: true, withFileTypes: true });
   return entries
@@ -35,7 +39,7 @@ async function listSourceFiles(inputPath: string): Promise<string[]> {
 async function hashInputs(): Promise<string> {
   const hash = createHash('sha256');
   for (const inputPath of INPUT_PATHS) {
-    for (const file of await listSourceFiles(path.join(ROOT_DIRECTORY, inputPath))) {
+    for (const file of await listFiles(path.join(ROOT_DIRECTORY, inputPath))) {
       hash.update(path.relative(ROOT_DIRECTORY, file)).update(await readFile(file));
     }
   }
@@ -75,6 +79,16 @@ async function writeServiceWorker(): Promise<void> {
   });
 }
 
+/** Writes a `.br` and a `.gz` beside each script, which the server sends as they are. */
+async function compressScripts(): Promise<void> {
+  const files = await listFiles(WEB_OUTPUT_DIRECTORY);
+  for (const file of files.filter((name) => name.endsWith('.js'))) {
+    const content = await readFile(file);
+    await writeFile(`${file}.br`, brotliCompressSync(content, BROTLI_OPTIONS));
+    await writeFile(`${file}.gz`, gzipSync(content));
+  }
+}
+
 /** Exports the web app unless its inputs are unchanged. Returns the output directory. */
 export async function exportWeb(): Promise<string> {
   const inputHash = await hashInputs();
@@ -83,6 +97,7 @@ export async function exportWeb(): Promise<string> {
   if (!isUpToDate) {
     await runExpoExport();
     await writeServiceWorker();
+    await compressScripts();
     await writeFile(INPUT_HASH_FILE, inputHash);
   }
   return WEB_OUTPUT_DIRECTORY;

@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useTranslation } from 'react-i18next';
@@ -12,11 +12,19 @@ import { TabNavigator } from './tab-navigator.tsx';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
+// The typeface of `Text`, which React Navigation's defaults do not match everywhere.
+const NAVIGATION_FONTS = {
+  regular: { fontFamily: 'System', fontWeight: '400' },
+  medium: { fontFamily: 'System', fontWeight: '500' },
+  bold: { fontFamily: 'System', fontWeight: '600' },
+  heavy: { fontFamily: 'System', fontWeight: '700' },
+} as const;
+
 function toNavigationTheme({ isDark, colors }: Theme) {
   const { text, background, card, hairline, danger } = colors;
   return {
     dark: isDark,
-    fonts: DefaultTheme.fonts,
+    fonts: NAVIGATION_FONTS,
     colors: { primary: text, text, background, card, border: hairline, notification: danger },
   };
 }

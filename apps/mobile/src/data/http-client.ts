@@ -39,8 +39,8 @@ export function buildRequestPath(endpoint: Endpoint, { params, query = {} }: Req
   return buildPath(endpoint, params) + (search && `?${search}`);
 }
 
-async function fetchResponse(serverUrl: string, request: HttpRequest) {
-  const { method, path, body, accessToken, timeoutMs = REQUEST_TIMEOUT_MS } = request;
+async function fetchResponse(serverUrl: string, request: HttpRequest, signal: AbortSignal) {
+  const { method, path, body, accessToken } = request;
   const isBinary = body instanceof Uint8Array;
   const response = await ky(serverUrl + path, {
     method,
@@ -50,7 +50,9 @@ async function fetchResponse(serverUrl: string, request: HttpRequest) {
       'content-type': isBinary ? 'application/octet-stream' : undefined,
     },
     credentials: 'include',
-    timeout: timeoutMs,
+    // ky's own timeout ends with the headers. The signal also covers a body that stalls.
+    timeout: false,
+    signal,
     retry: { limit: 1, methods: ['get'] },
     throwHttpErrors: false,
   });
@@ -61,11 +63,15 @@ async function fetchResponse(serverUrl: string, request: HttpRequest) {
 
 export function createHttpClient(options: HttpClientOptions): SendRequest {
   return async function sendRequest(request) {
-    const result = await fetchResponse(options.getServerUrl(), request).catch((error: unknown) => {
-      options.onReachabilityChange(false);
-      const message = `${request.method} ${request.path} failed: ${String(error)}`;
-      throw new ApiError({ code: 'unreachable', message });
-    });
+    const controller = new AbortController();
+    const timeout = setTimeout(() => controller.abort(), request.timeoutMs ?? REQUEST_TIMEOUT_MS);
+    const result = await fetchResponse(options.getServerUrl(), request, controller.signal)
+      .catch((error: unknown) => {
+        options.onReachabilityChange(false);
+        const message = `${request.method} ${request.path} failed: ${String(error)}`;
+        throw new ApiError({ code: 'unreachable', message });
+      })
+      .finally(() => clearTimeout(timeout));
 
     options.onReachabilityChange(result.failure?.code !== 'unavailable');
     if (result.failure) throw new ApiError(result.failure);

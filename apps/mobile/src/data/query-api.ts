@@ -1,4 +1,5 @@
 import { listDevices, type Device } from '@home-energy/core/api/devices';
+import { listHomes } from '@home-energy/core/api/homes';
 import { TOPICS, type Topic } from '@home-energy/core/api/topics';
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 import type { ApiClient } from './api-client.ts';
@@ -28,7 +29,9 @@ async function fetchSnapshot(request: ReadRequest, dependencies: QueryDependenci
     data: isDeviceList ? deviceStatuses.applyTo(response as Device[]) : response,
     savedAtMs: nowMs(),
   };
-  void saveSnapshot(snapshot);
+  const saving = saveSnapshot(snapshot);
+  // Saving the homes may wipe one, which has to finish before its screens read again.
+  if (request.route === listHomes.path) await saving;
   return snapshot;
 }
 

@@ -5,7 +5,7 @@ import { Button } from './button.tsx';
 import { List } from './card.tsx';
 import { CheckboxRow, RadioRow } from './choice-rows.tsx';
 import { Input } from './input.tsx';
-import { filterOptions, type Option, type OptionValue } from './option.ts';
+import { filterOptions, sortSelectedFirst, type Option, type OptionValue } from './option.ts';
 import { Sheet } from './sheet.tsx';
 import { Text } from './text.tsx';
 import { spacing } from './theme.ts';
@@ -27,6 +27,9 @@ export function OptionSheet<Value extends OptionValue>(props: OptionSheetProps<V
   const { title, options, selectedValues, multiple = false, onPressOption, onClose } = props;
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
+
+  // Fixed when the sheet opens, so that rows do not move under the finger.
+  const [initialValues] = useState(selectedValues);
 
   function renderOption({ value, label, description, icon }: Option<Value>) {
     const rowProps = { label, subtitle: description, icon };
@@ -68,7 +71,7 @@ export function OptionSheet<Value extends OptionValue>(props: OptionSheetProps<V
         />
       </View>
       <FlatList
-        data={filterOptions(options, searchText)}
+        data={sortSelectedFirst(filterOptions(options, searchText), initialValues)}
         keyExtractor={(option) => String(option.value)}
         renderItem={({ item }) => renderOption(item)}
         ListEmptyComponent={emptyText}

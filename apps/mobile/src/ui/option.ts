@@ -24,6 +24,14 @@ export function filterOptions<Item extends Option>(options: readonly Item[], sea
   });
 }
 
+export function sortSelectedFirst<Item extends Option>(
+  options: readonly Item[],
+  selectedValues: readonly OptionValue[],
+): Item[] {
+  const isSelected = (option: Item) => selectedValues.includes(option.value);
+  return [...options.filter(isSelected), ...options.filter((option) => !isSelected(option))];
+}
+
 export function toggleValue<Value>(values: readonly Value[], value: Value): Value[] {
   return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
 }

@@ -1,5 +1,12 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View, type ViewStyle } from 'react-native';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useTheme } from './theme.ts';
 
@@ -12,16 +19,29 @@ export interface OverlayProps {
   children?: ReactNode;
 }
 
+/** Lets an overlay hide the one that it covers from a browser's screen reader. */
+const SetCoveredContext = createContext<((isCovered: boolean) => void) | null>(null);
+
 /** The modal backdrop that dialogs and sheets share. */
 export function Overlay(props: OverlayProps & { justify: ViewStyle['justifyContent'] }) {
   const { title, visible = true, onClose, justify, children } = props;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const [isCovered, setIsCovered] = useState(false);
+  const setIsParentCovered = use(SetCoveredContext);
+
+  useEffect(() => {
+    if (!visible) return;
+    setIsParentCovered?.(true);
+    return () => setIsParentCovered?.(false);
+  }, [visible, setIsParentCovered]);
+
   if (!visible) return null;
 
   return (
     <Modal
       aria-label={title}
+      {...Platform.select({ web: { 'aria-hidden': isCovered } })}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -39,7 +59,7 @@ export function Overlay(props: OverlayProps & { justify: ViewStyle['justifyConte
         behavior="padding"
         style={[styles.container, { justifyContent: justify, paddingTop: insets.top + spacing.xl }]}
       >
-        {children}
+        <SetCoveredContext value={setIsCovered}>{children}</SetCoveredContext>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -13,14 +13,15 @@ function RetryView() {
   const { apiClient } = useRuntime();
   const { submitForm, setErrors, isSubmitting } = useFormikContext();
 
+  // This view reports the failure, so the form returns without an error of its own.
   useEffect(() => {
-    const interval = setInterval(() => {
-      // The form must come back without the error of the attempt that failed.
-      setErrors({});
-      void apiClient.probeServer();
-    }, PROBE_INTERVAL_MS);
+    if (!isSubmitting) setErrors({});
+  }, [isSubmitting, setErrors]);
+
+  useEffect(() => {
+    const interval = setInterval(() => void apiClient.probeServer(), PROBE_INTERVAL_MS);
     return () => clearInterval(interval);
-  }, [apiClient, setErrors]);
+  }, [apiClient]);
 
   return (
     <EmptyState

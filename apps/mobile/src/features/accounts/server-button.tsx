@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { useAppDispatch, useAppSelector, useRuntime, useServices } from '../../data/index.ts';
+import { useAppDispatch, useAppSelector, useRuntime } from '../../data/index.ts';
 import { preferencesChanged } from '../../data/preferences-slice.ts';
 import { Button, Form, Sheet, SubmitButton, Text, TextField, Touchable } from '../../ui/index.ts';
 import { parseServerUrl } from './server-url.ts';
@@ -15,16 +15,17 @@ export function useServerUrl(): string {
 function ServerSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { allowsCleartext } = useServices();
+  const { apiClient, services } = useRuntime();
   return (
     <Sheet title={t('accounts.server.title')} onClose={onClose}>
       <Form
         schema={serverFormSchema}
         initialValues={{ address: useServerUrl() }}
         onSubmit={({ address }, { setFieldError }) => {
-          const result = parseServerUrl(address, allowsCleartext);
+          const result = parseServerUrl(address, services.allowsCleartext);
           if (!result.ok) return setFieldError('address', t(`accounts.server.${result.error}`));
           dispatch(preferencesChanged({ serverUrl: result.url }));
+          void apiClient.probeServer();
           onClose();
         }}
       >

@@ -4,7 +4,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
-import { useClock, useConnection, useLivePower, usePreference } from '../../data/index.ts';
+import { useClock, useIsOnline, useLivePower, usePreference } from '../../data/index.ts';
 import {
   Badge,
   Card,
@@ -50,7 +50,7 @@ function StaleBadge({ measuredAt }: { measuredAt: string }) {
 
 function MissingReport() {
   const { t } = useTranslation();
-  const isOnline = useConnection().canWrite;
+  const isOnline = useIsOnline();
   return (
     <>
       <Row>

@@ -32,8 +32,9 @@ export function FieldError({ name }: { name: string }) {
   );
 }
 
-/** Puts a label above a control, and its error and hint below. */
+/** Puts a label above a control, and its error or hint below. */
 export function Field({ name, label, hint, children }: FieldProps & { children: ReactNode }) {
+  const { error } = useFormField(name);
   return (
     <Column gap="xs">
       {/* Each control carries its own accessible label. */}
@@ -42,7 +43,7 @@ export function Field({ name, label, hint, children }: FieldProps & { children: 
       </Text>
       {children}
       <FieldError name={name} />
-      {hint !== undefined && (
+      {hint !== undefined && !error && (
         <Text variant="caption" color="secondary">
           {hint}
         </Text>

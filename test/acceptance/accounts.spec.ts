@@ -1,0 +1,219 @@
+import { requestMagicLink, signIn } from '@home-energy/core/api/accounts';
+import { claimHome } from '@home-energy/core/api/homes';
+import { createTestUser, TEST_PASSWORD } from '../support/test-user.ts';
+import type { BrowserSystem } from './support/browser-system.ts';
+import { getButton, getField, getHeading, submitForm } from './support/controls.ts';
+import { expect, test } from './support/fixtures.ts';
+
+async function waitForMail({ server }: BrowserSystem, recipient: string) {
+  const findMail = () => server.mailbox.mails.find((mail) => mail.to === recipient);
+  await expect.poll(findMail).toBeDefined();
+  const { text } = findMail()!;
+  return { code: /^\d{8}$/m.exec(text)![0], link: /^http\S+$/m.exec(text)?.[0] };
+}
+
+test('a password leads to the Home Picker', async ({ startSystem }) => {
+  const system = await startSystem({ home: { name: 'Flat' } });
+  const page = await system.openApp({ user: null });
+
+  await submitForm(
+    page,
+    { Email: system.owner.email.toUpperCase(), Password: TEST_PASSWORD },
+    'Sign in',
+  );
+
+  await expect(getButton(page, /^Flat/)).toContainText('Owner');
+});
+
+test('a browser keeps no token where scripts can read it', async ({ startSystem }) => {
+  const system = await startSystem();
+  const page = await system.openApp({ user: null });
+  await submitForm(page, { Email: system.owner.email, Password: TEST_PASSWORD }, 'Sign in');
+  await expect(getHeading(page, 'Your homes')).toBeVisible();
+
+  expect(await page.context().cookies()).toMatchObject([{ httpOnly: true }]);
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/token/i);
+});
+
+test('a wrong password is reported', async ({ startSystem }) => {
+  const system = await startSystem();
+  const page = await system.openApp({ user: null });
+
+  await submitForm(page, { Email: system.owner.email, Password: 'not the password' }, 'Sign in');
+
+  await expect(page.getByRole('alert')).toHaveText('Wrong email or password.');
+});
+
+test('a link that needs a session opens after signing in', async ({ startSystem }) => {
+  const system = await startSystem();
+  const page = await system.openApp({ user: null, path: '/settings/account' });
+
+  await submitForm(page, { Email: system.owner.email, Password: TEST_PASSWORD }, 'Sign in');
+
+  await expect(getHeading(page, 'Account')).toBeVisible();
+});
+
+test('the code of a magic-link mail signs in', async ({ startSystem }) => {
+  const system = await startSystem();
+  const page = await system.openApp({ user: null });
+  await getButton(page, 'Get a sign-in link').click();
+  await submitForm(page, { Email: system.owner.email }, 'Send the link');
+  const { code } = await waitForMail(system, system.owner.email);
+
+  await submitForm(page, { 'Code from the email': code }, 'Sign in');
+
+  await expect(getHeading(page, 'Your homes')).toBeVisible();
+});
+
+test('a magic link is spent by a tap, not by loading it', async ({ startSystem }) => {
+  const system = await startSystem();
+  await system.server.call(requestMagicLink, { body: { email: system.owner.email } });
+  const { link } = await waitForMail(system, system.owner.email);
+  const firstPage = await system.openApp({ user: null, path: link });
+  await expect(getButton(firstPage, 'Sign in')).toBeVisible();
+
+  const secondPage = await system.openApp({ user: null, path: link });
+  await getButton(secondPage, 'Sign in').click();
+  await expect(getHeading(secondPage, 'Your homes')).toBeVisible();
+
+  await getButton(firstPage, 'Sign in').click();
+  await expect(firstPage.getByRole('alert')).toContainText('wrong, used or expired');
+});
+
+test('a magic link to an unconfirmed account with a home asks for the claim code', async ({
+  startSystem,
+}) => {
+  const system = await startSystem();
+  const user = await createTestUser(system.server, { emailConfirmed: false });
+  const { serial: hubSerial, claimCode } = await system.addSpareHub();
+  await user.call(claimHome, {
+    body: { hubSerial, claimCode, name: 'Cabin', timezone: 'Europe/Oslo' },
+  });
+  await system.server.call(requestMagicLink, { body: { email: user.email } });
+  const page = await system.openApp({
+    user: null,
+    path: (await waitForMail(system, user.email)).link,
+  });
+
+  await getButton(page, 'Sign in').click();
+  await submitForm(page, { 'Claim code': claimCode }, 'Sign in');
+
+  await expect(getButton(page, /^Cabin/)).toBeVisible();
+});
+
+test('a forgotten password is replaced through the mailed link', async ({ startSystem }) => {
+  const system = await startSystem();
+  const body = { email: system.owner.email, password: 'a new password' };
+  const page = await system.openApp({ user: null });
+  await getButton(page, 'Forgot your password?').click();
+  await submitForm(page, { Email: body.email }, 'Send the link');
+
+  const linkPage = await system.openApp({
+    user: null,
+    path: (await waitForMail(system, body.email)).link,
+  });
+  await submitForm(linkPage, { 'New password': body.password }, 'Set password');
+
+  await expect(getHeading(linkPage, 'Your homes')).toBeVisible();
+  expect(await system.server.call(signIn, { body })).toMatchObject({ user: { email: body.email } });
+});
+
+test('a mistyped address is corrected, then confirmed with its code', async ({ startSystem }) => {
+  const system = await startSystem();
+  const user = await createTestUser(system.server, {
+    email: 'sma@example.com',
+    emailConfirmed: false,
+  });
+  const page = await system.openApp({ user, homeId: null });
+  await getButton(page, 'Enter the code').click();
+
+  await getButton(page, 'Correct the address').click();
+  await submitForm(page, { Email: 'sam@example.com' }, 'Save');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  const { code } = await waitForMail(system, 'sam@example.com');
+  await submitForm(page, { 'Code from the email': code }, 'Confirm');
+
+  await expect(getHeading(page, 'Your homes')).toBeVisible();
+  await expect(getButton(page, 'Enter the code')).toBeHidden();
+});
+
+test('Retry signs in once an unreachable service is back', async ({ startSystem }) => {
+  const system = await startSystem();
+  const page = await system.openApp({ user: null });
+  await page.route('**/api/**', (route) => route.abort());
+  await submitForm(page, { Email: system.owner.email, Password: TEST_PASSWORD }, 'Sign in');
+  await expect(getHeading(page, 'The service cannot be reached')).toBeVisible();
+
+  await page.route('**/api/auth/sign-in', (route) => route.continue());
+  await getButton(page, 'Retry').click();
+
+  await expect(getHeading(page, 'Your homes')).toBeVisible();
+});
+
+test('the retry screen returns to the filled form by itself', async ({ startSystem }) => {
+  const system = await startSystem();
+  const page = await system.openApp({ user: null });
+
+  await system.restartServer(async () => {
+    await submitForm(page, { Email: system.owner.email, Password: TEST_PASSWORD }, 'Sign in');
+    await expect(getHeading(page, 'The service cannot be reached')).toBeVisible();
+  });
+
+  await expect(getField(page, 'Email')).toHaveValue(system.owner.email);
+  await expect(page.getByRole('alert')).toBeHidden();
+});
+
+test('a changed server address is remembered and receives the sign-in', async ({ startSystem }) => {
+  const system = await startSystem();
+  const otherServer = await system.server.addInstance();
+  const page = await system.openApp({ user: null });
+  await getButton(page, /^Server/).click();
+  await submitForm(page, { 'Server address': otherServer.url }, 'Save');
+  await expect(getButton(page, `Server: ${new URL(otherServer.url).host}`)).toBeVisible();
+  await page.reload();
+
+  const signInRequest = page.waitForRequest('**/auth/sign-in');
+  await submitForm(page, { Email: system.owner.email, Password: TEST_PASSWORD }, 'Sign in');
+
+  expect((await signInRequest).url()).toBe(`${otherServer.url}/api/auth/sign-in`);
+});
+
+test('the profile switches the app to French', async ({ startSystem }) => {
+  const system = await startSystem();
+  const page = await system.openApp({ path: '/settings/account' });
+  await getButton(page, /^Profile/).click();
+
+  await page.getByRole('radio', { name: 'Français' }).click();
+  await getButton(page, 'Save').click();
+
+  await expect(getHeading(page, 'Compte')).toBeVisible();
+  await expect(page.locator('html')).toHaveAttribute('lang', 'fr');
+});
+
+test('changing the password signs out other browsers only', async ({ startSystem }) => {
+  const system = await startSystem();
+  const otherPage = await system.openApp();
+  const page = await system.openApp({ path: '/settings/account' });
+  await getButton(page, 'Change password').click();
+
+  await submitForm(
+    page,
+    { 'Current password': TEST_PASSWORD, 'New password': 'a new password' },
+    'Change password',
+  );
+
+  await expect(getButton(otherPage, 'Sign in')).toBeVisible();
+  await expect(getHeading(page, 'Account')).toBeVisible();
+});
+
+test('signing out everywhere ends every session', async ({ startSystem }) => {
+  const system = await startSystem();
+  const otherPage = await system.openApp();
+  const page = await system.openApp({ path: '/settings/account' });
+
+  await getButton(page, 'Sign out everywhere').click();
+  await getButton(page.getByRole('dialog'), 'Sign out everywhere').click();
+
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+  await expect(getButton(otherPage, 'Sign in')).toBeVisible();
+});

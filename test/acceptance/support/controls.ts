@@ -1,0 +1,27 @@
+import type { Locator, Page } from '@playwright/test';
+
+// Role queries skip the screens that stay mounted under the current one. Label queries do not.
+
+export function getField(scope: Page | Locator, label: string): Locator {
+  return scope.getByRole('textbox', { name: label, exact: true });
+}
+
+export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+export function getHeading(scope: Page | Locator, name: string): Locator {
+  return scope.getByRole('heading', { name, exact: true });
+}
+
+/** Fills text fields, then presses the button named `buttonName`. */
+export async function submitForm(
+  scope: Page | Locator,
+  valuesByLabel: Record<string, string>,
+  buttonName: string,
+) {
+  for (const [label, value] of Object.entries(valuesByLabel)) {
+    await getField(scope, label).fill(value);
+  }
+  await getButton(scope, buttonName).click();
+}
