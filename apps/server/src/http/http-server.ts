@@ -75,7 +75,9 @@ export async function createHttpServer({ settings, log }: Runtime): Promise<Fast
     },
     transform: jsonSchemaTransform,
   });
-  if (settings.webDirectory) await http.register(staticFiles, { root: settings.webDirectory });
+  if (settings.webDirectory) {
+    await http.register(staticFiles, { root: settings.webDirectory, preCompressed: true });
+  }
 
   http.addHook('onRoute', requireDeclaredAccess);
   http.setNotFoundHandler((request, reply) => {
