@@ -31,6 +31,11 @@ const WORK_ICONS: Record<Work, LucideIcon> = {
   'heat-pump': Fan,
 };
 
+/** More than two significant digits would overstate the precision. */
+function roundEstimate(value: number): number {
+  return Number(value.toPrecision(2));
+}
+
 interface WorkCardProps {
   recommendation: Recommendation;
   meanPrice: MeanPrice | null;
@@ -44,8 +49,8 @@ function WorkCard({ recommendation, meanPrice }: WorkCardProps) {
   /** The tariff prices only electricity, so a saving of fuel stays in kWh. */
   const formatSaving = (kwh: number) =>
     meanPrice && savingBasis === 'electricity'
-      ? formatMoney(kwh * meanPrice.pricePerKwh, meanPrice.currency, 0)
-      : formatEnergy(Math.round(kwh) * 1000);
+      ? formatMoney(roundEstimate(kwh * meanPrice.pricePerKwh), meanPrice.currency, 0)
+      : formatEnergy(roundEstimate(kwh) * 1000);
 
   return (
     <Card role="listitem">

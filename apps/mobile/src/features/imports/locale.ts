@@ -52,7 +52,7 @@ export const imports = defineLocale({
         'CSV, XLSX or ZIP, up to {{limit}} MB. Only the readings are kept: no name, address or meter number.',
     },
     columns: {
-      intro: 'This file’s layout is new to us. Check how to read it.',
+      intro: 'We do not know this layout. Check how its columns should be read.',
       edit: 'Change the columns or unit',
       date: 'Date column',
       time: 'Time column',

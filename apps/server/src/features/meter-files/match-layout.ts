@@ -12,6 +12,8 @@ export interface MatchedTable {
 }
 
 const MAX_HEADER_COLUMNS = 1000;
+/** Over 50 years of hours. */
+const MAX_TRANSPOSED_ROWS = 500_000;
 
 function findColumnIndexes(header: string[], column: ColumnName): number[] {
   const names = [column].flat().map(normalizeName);
@@ -79,9 +81,12 @@ function findLayout(table: Table): MatchedTable | undefined {
   return undefined;
 }
 
-function transposeTable({ rows }: Table): Table {
+function transposeTable({ rows }: Table): Table | undefined {
+  if (rows.length > MAX_HEADER_COLUMNS) return undefined;
   const columnCount = Math.max(0, ...rows.map((row) => row.length));
-  if (columnCount * rows.length > MAX_CELLS) throw new MeterFileError('file-too-large');
+  if (columnCount > MAX_TRANSPOSED_ROWS || columnCount * rows.length > MAX_CELLS) {
+    throw new MeterFileError('file-too-large');
+  }
   return {
     isTransposed: true,
     rows: Array.from({ length: columnCount }, (_, index) => rows.map((row) => row[index] ?? '')),
@@ -89,6 +94,8 @@ function transposeTable({ rows }: Table): Table {
 }
 
 export function matchLayout(table: Table): MatchedTable | undefined {
-  const canTranspose = table.rows.length <= MAX_HEADER_COLUMNS;
-  return findLayout(table) ?? (canTranspose ? findLayout(transposeTable(table)) : undefined);
+  const matched = findLayout(table);
+  if (matched) return matched;
+  const transposedTable = transposeTable(table);
+  return transposedTable && findLayout(transposedTable);
 }

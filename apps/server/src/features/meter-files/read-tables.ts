@@ -69,34 +69,33 @@ function chooseSeparator(text: string): string {
   return countLinesWith(separator) > countLinesWith(',') / 2 ? separator : ',';
 }
 
-function assertCellCount(text: string, separator: string): void {
-  let separatorCount = 0;
-  for (
-    let index = text.indexOf(separator);
-    index >= 0;
-    index = text.indexOf(separator, index + 1)
-  ) {
-    if (++separatorCount > MAX_CELLS) throw new MeterFileError('file-too-large');
+function assertOccurrences(text: string, mark: string, maxCount: number): void {
+  let count = 0;
+  for (let index = text.indexOf(mark); index >= 0; index = text.indexOf(mark, index + 1)) {
+    if (++count > maxCount) throw new MeterFileError('file-too-large');
   }
 }
 
 function parseCsv(bytes: Uint8Array): Table {
   const text = legacyHookDecode(bytes).replace(/\r\n?/g, '\n');
   const separator = chooseSeparator(text);
-  assertCellCount(text, separator);
-  const { data, errors, meta } = Papa.parse<string[]>(text, {
+  assertOccurrences(text, '\n', MAX_ROWS);
+  assertOccurrences(text, separator, MAX_CELLS);
+
+  const rows: Cell[][] = [];
+  Papa.parse<string[]>(text, {
     delimiter: separator,
     newline: '\n',
-    preview: MAX_ROWS,
-    // Fast mode splits the whole text before it applies `preview`.
-    fastMode: false,
-    transform: cleanText,
+    step({ data, errors }) {
+      // An unclosed quote swallows every row below it.
+      const hasUnclosedQuote = errors.some(({ code }) => code === 'MissingQuotes');
+      if (hasUnclosedQuote) throw new MeterFileError('file-unreadable');
+      // A spreadsheet that expected another separator saves each line as one quoted cell.
+      const cells = data.length === 1 ? data.join().split(separator) : data;
+      rows.push(cells.map(cleanText));
+    },
   });
-  if (meta.truncated) throw new MeterFileError('file-too-large');
-  // An unclosed quote swallows every row below it.
-  if (errors.some(({ code }) => code === 'MissingQuotes'))
-    throw new MeterFileError('file-unreadable');
-  return { rows: data };
+  return { rows };
 }
 
 /** A date cell holds a wall-clock time, and a time-only cell is dated 1899. */

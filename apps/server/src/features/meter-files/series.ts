@@ -53,13 +53,13 @@ export function sumByHour(intervals: Interval[], timezone: string): Interval[] {
     const hourStartMs = findHourStartMs(interval, timezone);
     const startMs = Math.max(interval.startMs, hourStartMs ?? -Infinity);
     const endMs = Math.min(interval.endMs, (hourStartMs ?? Infinity) + HOUR_MS);
-    const key = hourStartMs ?? `${startMs} ${endMs}`;
+    // Small integers are much faster map keys than strings or milliseconds.
+    const key = hourStartMs === undefined ? `${startMs} ${endMs}` : hourStartMs / MINUTE_MS;
     const sum = sumsByKey.get(key) ?? { startMs, endMs, wh: 0 };
-    sumsByKey.set(key, {
-      startMs: Math.min(sum.startMs, startMs),
-      endMs: Math.max(sum.endMs, endMs),
-      wh: sum.wh + interval.wh,
-    });
+    sum.startMs = Math.min(sum.startMs, startMs);
+    sum.endMs = Math.max(sum.endMs, endMs);
+    sum.wh += interval.wh;
+    sumsByKey.set(key, sum);
   }
   return [...sumsByKey.values()].sort(compareRanges);
 }
