@@ -25,3 +25,9 @@ export async function submitForm(
   }
   await getButton(scope, buttonName).click();
 }
+
+/** Opens the select named `label`, and picks one of its options. */
+export async function chooseOption(page: Page, label: string, optionName: string | RegExp) {
+  await page.getByRole('button', { name: label }).click();
+  await page.getByRole('radio', { name: optionName, exact: true }).click();
+}
