@@ -1,6 +1,7 @@
 import type { Seed } from '../../dev-home.ts';
 import { seedLayout } from './layout.ts';
 import { seedPeople } from './people.ts';
+import { seedRules } from './rules.ts';
 import { seedTariff } from './tariff.ts';
 
 /** Each runs once, in this order. A new one also runs on an existing development database. */
@@ -8,4 +9,5 @@ export const DEMO_SEEDS: Record<string, Seed> = {
   layout: seedLayout,
   people: seedPeople,
   tariff: seedTariff,
+  rules: seedRules,
 };
