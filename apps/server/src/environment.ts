@@ -32,4 +32,9 @@ export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   OCTOPUS_FEED_URL: feedUrlSchema.default('https://api.octopus.energy'),
   AGILE_IMPORT_PRODUCT: productCodeSchema.default('AGILE-24-10-01'),
   AGILE_EXPORT_PRODUCT: productCodeSchema.default('AGILE-OUTGOING-19-05-13'),
+  NEWS_FEED_URLS: z
+    .string()
+    .default('')
+    .transform((urls) => urls.split(/,?\s+|,(?=https?:)/).filter(Boolean))
+    .pipe(z.array(z.url({ protocol: /^https?$/ }))),
 });

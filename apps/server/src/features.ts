@@ -11,8 +11,15 @@ import { createHomes } from './features/homes/homes.ts';
 import { createHubs } from './features/hubs/hubs.ts';
 import { createImports } from './features/imports/imports.ts';
 import { createJobs } from './features/jobs/jobs.ts';
+import { createDeletions } from './features/lifecycle/deletions.ts';
+import { createResets } from './features/lifecycle/resets.ts';
 import { createLive, type Live } from './features/live/live.ts';
+import { pollNewsFeeds } from './features/news/feed-poller.ts';
 import { createNotices } from './features/notices/notices.ts';
+import { createTransfers } from './features/ownership/transfers.ts';
+import { createInvitations } from './features/people/invitations.ts';
+import { createMembers } from './features/people/members.ts';
+import { createOffers } from './features/people/offers.ts';
 import { createPower } from './features/power/power.ts';
 import { handleReports } from './features/reports/reports.ts';
 import { createAway } from './features/routines/away.ts';
@@ -54,25 +61,39 @@ export function createFeatures(runtime: Runtime, createAlertSender: AlertSenderF
   const automations = createAutomations(runtime, { homes, devices, runs, scenarios, live });
   handleTriggers(runtime, { automations, away, commands, devices, hubs, notices, power, runs });
 
+  const offers = createOffers(runtime, { live, notices });
+  const members = createMembers(runtime, { live, offers });
+  const invitations = createInvitations(runtime, { live, members, offers });
+  const resets = createResets(runtime, { automations, away, hubs, live, members, runs });
+  const deletions = createDeletions(runtime, { accounts, hubs, live, members, runs });
+  const transfers = createTransfers(runtime, { live, members, offers, resets });
+
+  pollNewsFeeds(runtime);
+
   return {
     access,
     accounts,
     automations,
     away,
     commands,
+    deletions,
     devices,
     energy,
     homes,
     hubs,
     imports,
+    invitations,
     jobs,
     live,
+    members,
     notices,
     power,
+    resets,
     routines,
     runs,
     scenarios,
     tariffs,
+    transfers,
   };
 }
 

@@ -19,6 +19,7 @@ const app = await createApp({
     publicUrl: environment.PUBLIC_URL,
     webDirectory: fileURLToPath(new URL('../../web/dist', import.meta.url)),
     pollIntervalMs: DEFAULT_POLL_INTERVAL_MS,
+    newsFeedUrls: environment.NEWS_FEED_URLS,
     priceFeeds: {
       tempoUrl: environment.TEMPO_FEED_URL,
       octopusUrl: environment.OCTOPUS_FEED_URL,

@@ -8,7 +8,9 @@ import type { HomeTables } from '../features/homes/tables.ts';
 import type { HubTables } from '../features/hubs/tables.ts';
 import type { ImportTables } from '../features/imports/tables.ts';
 import type { JobTables } from '../features/jobs/tables.ts';
+import type { NewsTables } from '../features/news/tables.ts';
 import type { NoticeTables } from '../features/notices/tables.ts';
+import type { OwnershipTables } from '../features/ownership/tables.ts';
 import type { RoomTables } from '../features/rooms/tables.ts';
 import type { RoutineTables } from '../features/routines/tables.ts';
 import type { RunTables } from '../features/runs/tables.ts';
@@ -29,7 +31,9 @@ export interface Tables
     HubTables,
     ImportTables,
     JobTables,
+    NewsTables,
     NoticeTables,
+    OwnershipTables,
     RoomTables,
     RoutineTables,
     RunTables,

@@ -27,6 +27,8 @@ export interface AppSettings {
   pollIntervalMs: number;
   /** Without it, no feed is polled. */
   priceFeeds?: PriceFeedSettings;
+  /** RSS or Atom feeds for the News tab. */
+  newsFeedUrls?: string[];
 }
 
 /** The infrastructure under every feature. What a feature needs of other features, it names. */

@@ -37,6 +37,14 @@ export const ERROR_STATUSES = {
   'hub-unreachable': 409,
   'home-resetting': 409,
 
+  // People and ownership
+  'already-member': 409,
+  'not-a-member': 400,
+  'own-email': 400,
+  'transfer-pending': 409,
+  'wrong-home-name': 400,
+  'owns-shared-home': 409,
+
   // Devices and commands
   'unsupported-command': 400,
   'unsupported-setting': 400,

@@ -20,7 +20,12 @@ export type NewsImage = z.infer<typeof imageSchema>;
 /** The server parses Markdown and feeds into blocks, so the app never interprets markup. */
 const blockSchema = z.discriminatedUnion('type', [
   z.object({ type: z.enum(['heading', 'paragraph', 'quote']), spans: spansSchema }),
-  z.object({ type: z.literal('list-item'), marker: z.string(), depth: z.int(), spans: spansSchema }),
+  z.object({
+    type: z.literal('list-item'),
+    marker: z.string(),
+    depth: z.int(),
+    spans: spansSchema,
+  }),
   /** The first row is the header. */
   z.object({ type: z.literal('table'), rows: z.array(z.array(spansSchema)) }),
   z.object({ type: z.literal('image'), image: imageSchema }),

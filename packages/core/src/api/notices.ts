@@ -1,13 +1,33 @@
 import * as z from 'zod';
 import { idSchema, timestampSchema } from '../model/fields.ts';
 import { runSourceSchema } from '../model/run.ts';
-import type { Permission } from '../rules/permissions.ts';
+import { hasPermission, type HomeAccess, type Permission } from '../rules/permissions.ts';
 import { defineEndpoint } from './endpoint.ts';
+import { transferKindSchema } from './ownership.ts';
+import { ASSIGNABLE_ROLES } from './people.ts';
 
 export const MAX_LISTED_NOTICES = 200;
 
 const deviceShape = { deviceId: idSchema, deviceName: z.string() };
 const runShape = { runId: idSchema, source: runSourceSchema };
+const answerShape = { personId: idSchema, personName: z.string(), isAccepted: z.boolean() };
+
+/** An offer's notice goes to one person, who need not belong to the home, and ends with the offer. */
+const offerNoticeSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('invitation'),
+    invitationId: idSchema,
+    role: z.enum(ASSIGNABLE_ROLES),
+    ownerName: z.string(),
+  }),
+  z.object({
+    type: z.literal('transfer-request'),
+    transferId: idSchema,
+    kind: transferKindSchema,
+    ownerName: z.string(),
+  }),
+]);
+export type OfferNotice = z.infer<typeof offerNoticeSchema>;
 
 /** Facts rather than sentences, so that each reader gets them in their own language. */
 export const noticeContentSchema = z.discriminatedUnion('type', [
@@ -24,11 +44,15 @@ export const noticeContentSchema = z.discriminatedUnion('type', [
     automationId: idSchema,
     automationName: z.string(),
   }),
+  z.object({ type: z.literal('invitation-answered'), ...answerShape }),
+  z.object({ type: z.literal('transfer-answered'), ...answerShape }),
+  ...offerNoticeSchema.options,
 ]);
 export type NoticeContent = z.infer<typeof noticeContentSchema>;
+export type HomeNotice = Exclude<NoticeContent, OfferNotice>;
 
 /** Who in a home receives each type. Losing the permission also hides earlier notices. */
-export const NOTICE_PERMISSIONS: Record<NoticeContent['type'], Permission> = {
+export const NOTICE_PERMISSIONS: Record<HomeNotice['type'], Permission> = {
   'hub-offline': 'activity.view-automatic',
   'hub-online': 'activity.view-automatic',
   'keep-on-off': 'activity.view-automatic',
@@ -38,7 +62,15 @@ export const NOTICE_PERMISSIONS: Record<NoticeContent['type'], Permission> = {
   'run-recovered': 'activity.view-automatic',
   'automation-loop': 'rules.edit',
   'automation-paused': 'rules.edit',
+  'invitation-answered': 'home.view',
+  'transfer-answered': 'home.view',
 };
+
+/** `access` is undefined for a reader who does not belong to the notice's home. */
+export function canReadNotice(content: NoticeContent, access: HomeAccess | undefined): boolean {
+  if (content.type === 'invitation' || content.type === 'transfer-request') return true;
+  return access !== undefined && hasPermission(access, NOTICE_PERMISSIONS[content.type]);
+}
 
 export const noticeSchema = z.object({
   id: idSchema,

@@ -62,7 +62,8 @@ export const listPeople = defineEndpoint({
 export const createInvitation = defineEndpoint({
   method: 'POST',
   path: '/homes/:homeId/invitations',
-  summary: 'Invite an address, or invite it again. A new installer revokes the previous one at once',
+  summary:
+    'Invite an address, or invite it again. A new installer revokes the previous one at once',
   access: 'home.administer',
   /** `energyAccess` defaults by role. */
   body: memberAccessSchema.partial({ energyAccess: true }).extend({ email: emailSchema }),

@@ -6,6 +6,8 @@ import energy from './0005-energy.ts';
 import importsAndDiagnoses from './0006-imports-and-diagnoses.ts';
 import automations from './0007-automations.ts';
 import jobs from './0008-jobs.ts';
+import household from './0009-household.ts';
+import news from './0010-news.ts';
 
 /** SQL by name, applied in this order. Never edit a released migration: add the next one. */
 export const MIGRATIONS: Record<string, string> = {
@@ -17,4 +19,6 @@ export const MIGRATIONS: Record<string, string> = {
   '0006-imports-and-diagnoses': importsAndDiagnoses,
   '0007-automations': automations,
   '0008-jobs': jobs,
+  '0009-household': household,
+  '0010-news': news,
 };

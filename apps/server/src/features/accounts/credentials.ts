@@ -39,15 +39,21 @@ export function createCredentials(
     });
   }
 
-  async function changePassword(
-    { userId, sessionId }: Caller,
-    { currentPassword = '', newPassword }: { currentPassword?: string; newPassword: string },
-  ) {
+  /** Guards a sensitive action. An account without a password passes. */
+  async function requirePassword(userId: string, currentPassword: string) {
     const user = await getUser(db, userId);
     await passwordLimit.consumeAttempt(user.email);
     if (user.passwordHash && !(await verifyPassword(user.passwordHash, currentPassword))) {
       throw ApiError.atField('currentPassword', 'wrong-password');
     }
+    return user;
+  }
+
+  async function changePassword(
+    { userId, sessionId }: Caller,
+    { currentPassword = '', newPassword }: { currentPassword?: string; newPassword: string },
+  ) {
+    await requirePassword(userId, currentPassword);
     const passwordHash = await hashPassword(newPassword);
     await runTransaction(db, async (transaction) => {
       await updateUser(transaction, userId, { passwordHash });
@@ -55,5 +61,5 @@ export function createCredentials(
     });
   }
 
-  return { requestEmailConfirmation, confirmEmail, changePassword };
+  return { requestEmailConfirmation, confirmEmail, requirePassword, changePassword };
 }

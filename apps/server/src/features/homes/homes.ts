@@ -11,7 +11,7 @@ import type { HomeRow } from './tables.ts';
 
 type HomeDetails = Pick<HomeRow, 'name' | 'timezone' | 'gridZone' | 'coordinates'>;
 
-const OWNER_ACCESS = { role: 'owner', energyAccess: true } as const;
+export const OWNER_ACCESS = { role: 'owner', energyAccess: true } as const;
 
 export function createHomes(
   runtime: Runtime,

@@ -24,6 +24,8 @@ export interface HomeTables {
     energyAccess: boolean;
     invitedEmail: string | null;
     state: 'invited' | 'active' | 'revoked';
+    /** When an invitation lapses, or a revoked row is pruned. Null while active. */
+    expiresAt: string | null;
     createdAt: string;
   };
 }

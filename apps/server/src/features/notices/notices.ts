@@ -1,4 +1,4 @@
-import { NOTICE_PERMISSIONS, type NoticeContent } from '@home-energy/core/api/notices';
+import { NOTICE_PERMISSIONS, type HomeNotice } from '@home-energy/core/api/notices';
 import { DAY_MS } from '@home-energy/core/durations';
 import type { Database } from '../../db/database.ts';
 import type { AlertSender } from '../../ports/alert-sender.ts';
@@ -15,7 +15,7 @@ export function createNotices(runtime: Runtime, { alertSender }: { alertSender: 
     alertUser: alertSender.send,
 
     /** Alerts everyone in the home who may know of this type of notice. */
-    async alertHome(transaction: Database, homeId: string, content: NoticeContent): Promise<void> {
+    async alertHome(transaction: Database, homeId: string, content: HomeNotice): Promise<void> {
       const permission = NOTICE_PERMISSIONS[content.type];
       for (const userId of await listUserIdsWithPermission(transaction, homeId, permission)) {
         await alertSender.send(transaction, userId, { homeId, content });

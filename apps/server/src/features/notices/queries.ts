@@ -1,9 +1,9 @@
-import { MAX_LISTED_NOTICES, NOTICE_PERMISSIONS, type Notice } from '@home-energy/core/api/notices';
-import { hasPermission } from '@home-energy/core/rules/permissions';
+import { canReadNotice, MAX_LISTED_NOTICES, type Notice } from '@home-energy/core/api/notices';
 import { toTimestamp } from '@home-energy/core/rules/time';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import type { Alert } from '../../ports/alert-sender.ts';
+import { selectHomesOfUser } from '../homes/queries.ts';
 
 const NOTICE_COLUMNS = [
   'notices.id',
@@ -30,15 +30,14 @@ export function insertNotice(
 export async function listNotices(db: Database, userId: string): Promise<Notice[]> {
   const notices = await db
     .selectFrom('notices')
-    .innerJoin('memberships', 'memberships.homeId', 'notices.homeId')
-    .select([...NOTICE_COLUMNS, 'role', 'energyAccess'])
-    .where('notices.userId', '=', userId)
-    .where('memberships.userId', '=', userId)
-    .where('memberships.state', '=', 'active')
+    .select(NOTICE_COLUMNS)
+    .where('userId', '=', userId)
     .orderBy('sequence', 'desc')
     .limit(MAX_LISTED_NOTICES)
     .execute();
-  return notices.filter((notice) => hasPermission(notice, NOTICE_PERMISSIONS[notice.content.type]));
+  const homes = await selectHomesOfUser(db, userId).execute();
+  const homesById = new Map(homes.map((home) => [home.id, home]));
+  return notices.filter(({ content, homeId }) => canReadNotice(content, homesById.get(homeId)));
 }
 
 export async function markNoticesRead(db: Database, userId: string, noticeIds: string[]) {

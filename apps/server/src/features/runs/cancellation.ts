@@ -87,5 +87,11 @@ export function createCancellation({ db, clock }: Runtime, dependencies: Depende
       .execute();
   }
 
-  return { cancelRun, cancelRunsOf, deleteRunsOfHome };
+  /** Before a home is deleted: gives its owed "off"s one attempt, while it still has its hub. */
+  async function stopRunsOfHome(homeId: string) {
+    await runTransaction(db, (transaction) => deleteRunsOfHome(transaction, homeId));
+    await owedCommands.retryCommands({ homeId });
+  }
+
+  return { cancelRun, cancelRunsOf, deleteRunsOfHome, stopRunsOfHome };
 }

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { NoticeContent } from '@home-energy/core/api/notices';
+import type { HomeNotice } from '@home-energy/core/api/notices';
 import type { Topic } from '@home-energy/core/api/topics';
 import { SECOND_MS } from '@home-energy/core/durations';
 import type { RunStatus } from '@home-energy/core/model/run';
@@ -39,7 +39,7 @@ function isFailure(status: RunStatus | null) {
 }
 
 /** A rule raises one alert when it starts failing, and one notice when it works again. */
-function findIncidentNotice(stored: RunProgress, run: RunRow): NoticeContent | undefined {
+function findIncidentNotice(stored: RunProgress, run: RunRow): HomeNotice | undefined {
   const { id: runId, source, status } = run;
   if (source.type === 'scenario') return undefined;
   const wasFailing = isFailure(stored.status === 'running' ? stored.previousResult : stored.status);

@@ -1,0 +1,95 @@
+import { automationSchema } from '@home-energy/core/api/automations';
+import { getCalendar } from '@home-energy/core/api/calendar';
+import { deviceSchema } from '@home-energy/core/api/devices';
+import { homeSchema, type Home } from '@home-energy/core/api/homes';
+import { listRoomsAndZones } from '@home-energy/core/api/rooms';
+import { scenarioSchema } from '@home-energy/core/api/scenarios';
+import { hasPermission, type Permission } from '@home-energy/core/rules/permissions';
+import type { Database } from '../../db/database.ts';
+import type { Runtime } from '../../runtime/runtime.ts';
+import { selectAutomations, toAutomation } from '../automations/queries.ts';
+import { listDevices } from '../devices/queries.ts';
+import { listInvitations, listMembers } from '../people/queries.ts';
+import { listRooms } from '../rooms/rooms.ts';
+import { listZones } from '../rooms/zones.ts';
+import { loadCalendar, toRoutine } from '../routines/queries.ts';
+import { listScenarios } from '../scenarios/queries.ts';
+import { listVersions } from '../tariffs/versions.ts';
+import { buildActivityCsv, buildEnergyFiles, type ExportRequest } from './csv-files.ts';
+import { formatReadableText } from './readable-text.ts';
+
+type ReadSection = (runtime: Runtime, home: Home) => Promise<object>;
+
+// The API's schemas drop the columns that only the server uses.
+const readEquipment: ReadSection = async ({ db }, home) => ({
+  home: homeSchema.parse(home),
+  ...listRoomsAndZones.response.parse({
+    rooms: await listRooms(db, home.id),
+    zones: await listZones(db, home.id),
+  }),
+  devices: deviceSchema.array().parse(await listDevices(db, home.id)),
+});
+
+const readPeople: ReadSection = async ({ db, clock }, home) => ({
+  people: (await listMembers(db, home.id)).map(({ userId, ...member }) => member),
+  invitations: await listInvitations(db, home.id, clock.nowMs()),
+});
+
+const readRules: ReadSection = async ({ db, clock }, home) => {
+  const automations = await selectAutomations(db, home.id).execute();
+  const calendar = await loadCalendar(db, home);
+  const routines = calendar.routines.map((row) => toRoutine(row, calendar, clock.nowMs()));
+  return {
+    scenarios: scenarioSchema.array().parse(await listScenarios(db, home.id)),
+    automations: automations.map((row) =>
+      automationSchema.parse(toAutomation(row, home, clock.nowMs())),
+    ),
+    calendar: getCalendar.response.parse({ ...calendar, routines }),
+  };
+};
+
+const readTariffs: ReadSection = async ({ db }, home) => ({
+  tariffs: await listVersions(db, home.id),
+});
+
+const readDiagnoses: ReadSection = async ({ db }, home) => ({
+  diagnoses: await db
+    .selectFrom('diagnoses')
+    .select(['createdAt', 'answers', 'result'])
+    .where('homeId', '=', home.id)
+    .orderBy('sequence')
+    .execute(),
+});
+
+const SECTIONS: [Permission, ReadSection][] = [
+  ['home.view', readEquipment],
+  ['home.administer', readPeople],
+  ['scenarios.launch', readRules],
+  ['energy.view', readTariffs],
+  ['energy.manage', readDiagnoses],
+];
+
+/** Includes deleted devices, which rules may still name. */
+async function listNamedItems(db: Database, homeId: string) {
+  const lists = await Promise.all(
+    (['zones', 'rooms', 'devices', 'scenarios'] as const).map((table) =>
+      db.selectFrom(table).select(['id', 'name']).where('homeId', '=', homeId).execute(),
+    ),
+  );
+  return lists.flat();
+}
+
+/** The texts of one home's files by name, holding only what the user may see in the app. */
+export async function buildHomeFiles(runtime: Runtime, request: ExportRequest) {
+  const { db } = runtime;
+  const { home } = request;
+  const settings = {};
+  for (const [permission, readSection] of SECTIONS) {
+    if (hasPermission(home, permission)) Object.assign(settings, await readSection(runtime, home));
+  }
+  return {
+    'home.txt': formatReadableText(settings, await listNamedItems(db, home.id)),
+    'activity.csv': await buildActivityCsv(db, request),
+    ...(hasPermission(home, 'energy.view') && (await buildEnergyFiles(db, request))),
+  };
+}

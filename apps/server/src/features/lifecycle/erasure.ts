@@ -1,0 +1,38 @@
+import type { Database } from '../../db/database.ts';
+import type { Tables } from '../../db/tables.ts';
+
+type ErasableTable = {
+  [Name in keyof Tables]: 'homeId' extends keyof Tables[Name] ? Name : never;
+}[keyof Tables];
+
+/** Small tables whose rows can still cause something. A reset erases them as it begins. */
+export const RULE_TABLES = [
+  'routines',
+  'scenarios',
+  'transfers',
+  'tasks',
+] as const satisfies ErasableTable[];
+
+/** Tables that can hold years of rows. A reset erases them in the background. */
+export const HISTORY_TABLES = [
+  'measurementDays',
+  'homeReadingDays',
+  'deviceReadingDays',
+  'imports',
+  'diagnoses',
+  'jobs',
+  'notices',
+  // Last, because acks of all homes share a statement, which waits for any row that we lock.
+  'commands',
+] as const satisfies ErasableTable[];
+
+/** A reset keeps these, and moving out erases them. */
+export const TARIFF_TABLES = [
+  'tariffVersions',
+  'dayColours',
+  'priceDays',
+] as const satisfies ErasableTable[];
+
+export async function eraseTables(db: Database, homeId: string, tables: readonly ErasableTable[]) {
+  for (const table of tables) await db.deleteFrom(table).where('homeId', '=', homeId).execute();
+}

@@ -1,0 +1,78 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { HOUR_MS, SECOND_MS } from '@home-energy/core/durations';
+import { toTimestamp } from '@home-energy/core/rules/time';
+import { sql } from 'kysely';
+import type { Database } from '../../db/database.ts';
+import { createDueWorker } from '../../runtime/due-worker.ts';
+import type { Runtime } from '../../runtime/runtime.ts';
+import { parseFeedItems, type FeedItem } from './parse-feed.ts';
+
+export const NEWS_POLL_INTERVAL_MS = HOUR_MS;
+export const MAX_FEED_BYTES = 2 * 1024 * 1024;
+const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
+
+/** In the Content-Type header or the XML declaration. */
+const DECLARED_ENCODING = /(?:charset|encoding)=["']?([\w-]+)/i;
+
+async function fetchFeed(feedUrl: string): Promise<string> {
+  const response = await fetch(feedUrl, { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) });
+  if (!response.ok || !response.body) throw new Error(`The status is ${response.status}`);
+
+  const chunks: Uint8Array[] = [];
+  let byteCount = 0;
+  for await (const chunk of response.body as AsyncIterable<Uint8Array>) {
+    byteCount += chunk.length;
+    if (byteCount > MAX_FEED_BYTES) throw new Error(`The feed is over ${MAX_FEED_BYTES} bytes`);
+    chunks.push(chunk);
+  }
+  const bytes = Buffer.concat(chunks);
+  const declarations = `${response.headers.get('content-type')} ${bytes.toString('latin1', 0, 100)}`;
+  return legacyHookDecode(bytes, DECLARED_ENCODING.exec(declarations)?.[1]);
+}
+
+/** An item keeps its id and its first date for as long as its feed lists it. */
+async function replaceFeedItems(db: Database, feedUrl: string, items: FeedItem[], nowMs: number) {
+  for (const { title, body, source, publishedAtMs = nowMs } of items) {
+    const content = { title, body: JSON.stringify(body), source: JSON.stringify(source) };
+    const publishedAt = toTimestamp(Math.min(publishedAtMs, nowMs));
+    await db
+      .insertInto('newsItems')
+      .values({ ...content, feedUrl, key: source.url, publishedAt })
+      .onConflict((conflict) => conflict.columns(['feedUrl', 'key']).doUpdateSet(content))
+      .execute();
+  }
+  const keys = items.map(({ source }) => source.url);
+  await db
+    .deleteFrom('newsItems')
+    .where('feedUrl', '=', feedUrl)
+    .where('key', '<>', sql<string>`ALL (${keys})`)
+    .execute();
+}
+
+/** Copies the operator's feeds, so that readers contact no one but this server. */
+export function pollNewsFeeds(runtime: Runtime): void {
+  const { db, clock, log } = runtime;
+  const { newsFeedUrls = [] } = runtime.settings;
+
+  async function pollFeed(feedUrl: string) {
+    try {
+      const items = parseFeedItems(await fetchFeed(feedUrl), feedUrl);
+      await replaceFeedItems(db, feedUrl, items, clock.nowMs());
+    } catch (err) {
+      log.warn({ err, feedUrl }, 'News feed failed, and keeps its items until the next poll');
+    }
+  }
+
+  createDueWorker(runtime, {
+    name: 'poll news feeds',
+    intervalMs: NEWS_POLL_INTERVAL_MS,
+    async runPass() {
+      await db
+        .deleteFrom('newsItems')
+        .where('feedUrl', 'is not', null)
+        .where('feedUrl', '<>', sql<string>`ALL (${newsFeedUrls})`)
+        .execute();
+      await Promise.all(newsFeedUrls.map(pollFeed));
+    },
+  });
+}
