@@ -43,7 +43,8 @@ export function isPlausiblePower(powerW: number, maxPowerW: number): boolean {
 
 function getMaxRiseWh(state: CounterState, sample: CounterSample): number {
   const freshAtMs = Math.max(state.changedAtMs, state.seenAtMs - MAX_REPORTING_LAG_MS);
-  const elapsedMs = sample.atMs - Math.min(freshAtMs, sample.outageStartMs ?? sample.atMs);
+  const sinceMs = Math.min(freshAtMs, sample.outageStartMs ?? Infinity);
+  const elapsedMs = Math.max(0, sample.atMs - sinceMs);
   return (sample.maxPowerW * OVERLOAD_FACTOR * elapsedMs) / HOUR_MS + MAX_RESOLUTION_WH;
 }
 
