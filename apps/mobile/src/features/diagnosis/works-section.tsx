@@ -9,6 +9,7 @@ import House from 'lucide-react-native/icons/house';
 import Layers from 'lucide-react-native/icons/layers';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../app/navigation.ts';
 import {
   Badge,
   Banner,
@@ -83,6 +84,7 @@ interface WorksSectionProps {
 
 export function WorksSection({ recommendations, meanPrice }: WorksSectionProps) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   if (recommendations.length === 0) {
     return (
       <Banner
@@ -103,7 +105,12 @@ export function WorksSection({ recommendations, meanPrice }: WorksSectionProps) 
           />
         ))}
       </Column>
-      {!meanPrice && <Banner message={t('diagnosis.works.noTariff')} />}
+      {!meanPrice && (
+        <Banner
+          message={t('diagnosis.works.noTariff')}
+          action={{ label: t('tariffs.setTariff'), onPress: () => navigation.navigate('Tariff') }}
+        />
+      )}
     </Section>
   );
 }

@@ -90,11 +90,7 @@ export function DraftScreen(props: DraftScreenProps) {
         <FailureBanner failure={step.failure} onRetry={() => actions.applyChoices({})} />
       )}
       {step.name === 'preview' && (
-        <PreviewDetails
-          preview={step.preview}
-          choices={draft.choices}
-          onChoose={actions.applyChoices}
-        />
+        <PreviewDetails preview={step.preview} choices={draft.choices} actions={actions} />
       )}
       {table && step.name !== 'reading' && (
         <Button

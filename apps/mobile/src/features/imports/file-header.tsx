@@ -12,7 +12,7 @@ export function FileHeader({ draft, onRemove }: { draft: ImportDraft; onRemove()
       <List>
         <ListRow
           icon={FileSpreadsheet}
-          title={draft.file.name}
+          title={draft.files.map((file) => file.name).join('\n')}
           subtitle={t(isReading ? 'imports.reading' : 'imports.notImportedYet')}
           trailing={<IconButton icon={X} label={t('imports.removeFile')} onPress={onRemove} />}
         />

@@ -1,10 +1,18 @@
-import { confirmImport, type MeterImport } from '@home-energy/core/api/imports';
+import { confirmImport, type ImportSummary, type MeterImport } from '@home-energy/core/api/imports';
+import { getPeriod, PERIOD_UNITS } from '@home-energy/core/rules/energy/periods';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../app/navigation.ts';
 import { useHomeMutation } from '../../data/index.ts';
 import { Banner, Button, Card, Icon, ProgressBar, Row, Text } from '../../ui/index.ts';
 import { useImportLabels } from './use-import-labels.ts';
+
+/** The shortest period that shows the whole import, or else its last year. */
+function getChartPeriod({ firstDate, lastDate, resolution }: ImportSummary) {
+  const units = PERIOD_UNITS.filter((unit) => unit !== 'day' || resolution === 'hour');
+  const unit = units.find((each) => getPeriod(each, lastDate).startDate <= firstDate) ?? 'year';
+  return { unit, date: lastDate };
+}
 
 /** An import that is being stored, and then its outcome. */
 export function ImportProgress({ meterImport }: { meterImport: MeterImport }) {
@@ -46,7 +54,12 @@ export function ImportProgress({ meterImport }: { meterImport: MeterImport }) {
           <Button
             variant="secondary"
             label={t('imports.seeCharts')}
-            onPress={() => navigation.popTo('Tabs', { screen: 'Energy' })}
+            onPress={() =>
+              navigation.popTo('Tabs', {
+                screen: 'Energy',
+                params: getChartPeriod(meterImport.summary),
+              })
+            }
           />
           <Button
             variant="secondary"

@@ -102,10 +102,11 @@ export const imports = defineLocale({
         'These totals count in months, years and the diagnosis, but cannot be shown hour by hour.',
       noProduction:
         'This file misses the solar power used at home. Import your panels’ file too, to see all that you consume.',
+      addPhase: 'Add a phase',
       phases_one:
-        'This file holds phase {{phases}} only. Put the three phases’ files in one ZIP to add them up: separate imports replace each other.',
+        'So far this is phase {{phases}} only. Add the other phases now: imported one by one, they would not add up.',
       phases_other:
-        'This file holds phases {{phases}} only. Put the three phases’ files in one ZIP to add them up: separate imports replace each other.',
+        'So far this is phases {{phases}} only. Add the other phases now: imported one by one, they would not add up.',
     },
     undo: {
       button: 'Undo',
@@ -233,10 +234,11 @@ export const imports = defineLocale({
         'Ces totaux comptent dans les mois, les années et le diagnostic, mais ne s’affichent pas heure par heure.',
       noProduction:
         'Ce fichier ignore le solaire consommé sur place. Importez aussi celui de vos panneaux pour voir toute votre consommation.',
+      addPhase: 'Ajouter une phase',
       phases_one:
-        'Ce fichier ne contient que la phase {{phases}}. Réunissez les trois phases dans un ZIP pour les additionner : des imports séparés se remplacent.',
+        'Il n’y a pour l’instant que la phase {{phases}}. Ajoutez les autres maintenant : importées une à une, elles ne s’additionneraient pas.',
       phases_other:
-        'Ce fichier ne contient que les phases {{phases}}. Réunissez les trois phases dans un ZIP pour les additionner : des imports séparés se remplacent.',
+        'Il n’y a pour l’instant que les phases {{phases}}. Ajoutez les autres maintenant : importées une à une, elles ne s’additionneraient pas.',
     },
     undo: {
       button: 'Annuler',

@@ -16,6 +16,7 @@ import {
   type FillName,
 } from '../../ui/index.ts';
 import { PreviewNotices } from './preview-notices.tsx';
+import type { DraftActions } from './use-import-draft.ts';
 import { useImportLabels } from './use-import-labels.ts';
 
 const QUANTITY_ICONS: Record<Quantity, { icon: LucideIcon; tint?: FillName }> = {
@@ -28,10 +29,10 @@ const QUANTITY_ICONS: Record<Quantity, { icon: LucideIcon; tint?: FillName }> = 
 interface PreviewDetailsProps {
   preview: ImportPreview;
   choices: ReadingChoices;
-  onChoose(choices: ReadingChoices): void;
+  actions: DraftActions;
 }
 
-export function PreviewDetails({ preview, choices, onChoose }: PreviewDetailsProps) {
+export function PreviewDetails({ preview, choices, actions }: PreviewDetailsProps) {
   const { t } = useTranslation();
   const { formatEnergy } = useFormat();
   const { source, period } = useImportLabels(preview);
@@ -48,7 +49,7 @@ export function PreviewDetails({ preview, choices, onChoose }: PreviewDetailsPro
               description: t(`imports.quantityHints.${quantity}`),
             }))}
             value={choices.quantity ?? 'imported'}
-            onChange={(quantity) => onChoose({ quantity })}
+            onChange={(quantity) => actions.applyChoices({ quantity })}
           />
         </Section>
       )}
@@ -68,7 +69,7 @@ export function PreviewDetails({ preview, choices, onChoose }: PreviewDetailsPro
           ))}
         </List>
       </Section>
-      <PreviewNotices preview={preview} onChoose={onChoose} />
+      <PreviewNotices preview={preview} actions={actions} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { ImportPreview } from '@home-energy/core/api/imports';
-import type { ReadingChoices } from '@home-energy/core/model/meter-file';
 import { useTranslation } from 'react-i18next';
 import { Banner, Column, useFormat } from '../../ui/index.ts';
+import type { DraftActions } from './use-import-draft.ts';
 
 const PHASE_COUNT = 3;
 const HOURS_PER_DAY = 24;
@@ -71,10 +71,10 @@ function OverlapNotices({
 
 interface PreviewNoticesProps {
   preview: ImportPreview;
-  onChoose(choices: ReadingChoices): void;
+  actions: DraftActions;
 }
 
-export function PreviewNotices({ preview, onChoose }: PreviewNoticesProps) {
+export function PreviewNotices({ preview, actions }: PreviewNoticesProps) {
   const { t } = useTranslation();
   const { formatList } = useFormat();
   const { assumedDateOrder, phases, totalsWh } = preview;
@@ -86,6 +86,7 @@ export function PreviewNotices({ preview, onChoose }: PreviewNoticesProps) {
       {phases.length > 0 && phases.length < PHASE_COUNT && (
         <Banner
           tone="warning"
+          action={{ label: t('imports.preview.addPhase'), onPress: actions.addFile }}
           message={t('imports.preview.phases', {
             count: phases.length,
             phases: formatList(phases),
@@ -97,7 +98,7 @@ export function PreviewNotices({ preview, onChoose }: PreviewNoticesProps) {
           message={t('imports.dateOrder.check')}
           action={{
             label: t('imports.dateOrder.swap'),
-            onPress: () => onChoose({ dateOrder: otherDateOrder }),
+            onPress: () => actions.applyChoices({ dateOrder: otherDateOrder }),
           }}
         />
       )}

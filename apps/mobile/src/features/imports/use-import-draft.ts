@@ -4,6 +4,7 @@ import {
   type PlainTable,
   type ReadingChoices,
 } from '@home-energy/core/model/meter-file';
+import { zipSync } from 'fflate';
 import { useState } from 'react';
 import { toApiFailure, useHomeMutation, useServices, type ApiFailure } from '../../data/index.ts';
 import type { PickedFile } from '../../platform/services.ts';
@@ -19,34 +20,47 @@ type Step =
 
 /** A picked file on its way to a preview. The server keeps no file, so each answer sends it again. */
 export interface ImportDraft {
-  file: PickedFile;
+  /** More than one only for a meter that writes a file for each phase. */
+  files: PickedFile[];
   choices: ReadingChoices;
   /** Set once the file is known to be a plain table. */
   table?: PlainTable;
   step: Step;
 }
 
+const NO_FILES = { files: [], choices: {} };
+
 export interface DraftActions {
   pickFile(): void;
+  addFile(): void;
   /** Reads the file again with these answers added. */
   applyChoices(choices: ReadingChoices): void;
   editColumns(): void;
   discardDraft(): void;
 }
 
+/** Several files travel as one archive, in which the server adds up their phases. */
+async function packFiles(files: PickedFile[]): Promise<Uint8Array<ArrayBuffer>> {
+  const contents = await Promise.all(files.map((file) => file.readBytes()));
+  if (contents.length === 1 && contents[0]) return contents[0];
+  const entries = contents.map((bytes, index) => [`${index}.csv`, bytes] as const);
+  return zipSync(Object.fromEntries(entries), { level: 0 });
+}
+
 export function useImportDraft(): { draft: ImportDraft | undefined; actions: DraftActions } {
-  const { files } = useServices();
+  const services = useServices();
   const previewMutation = useHomeMutation(previewImport);
   const [draft, setDraft] = useState<ImportDraft>();
 
-  async function uploadFile({ file, choices }: ImportDraft): Promise<Partial<ImportDraft>> {
-    if (file.sizeBytes > MAX_METER_FILE_BYTES) {
-      const message = `file.sizeBytes ${file.sizeBytes} exceeds ${MAX_METER_FILE_BYTES}`;
+  async function uploadFiles({ files, choices }: ImportDraft): Promise<Partial<ImportDraft>> {
+    const sizeBytes = files.reduce((sum, file) => sum + file.sizeBytes, 0);
+    if (sizeBytes > MAX_METER_FILE_BYTES) {
+      const message = `sizeBytes ${sizeBytes} exceeds ${MAX_METER_FILE_BYTES}`;
       return { step: { name: 'failed', failure: { code: 'file-too-large', message } } };
     }
     try {
       const query = { ...choices, mapping: choices.mapping && JSON.stringify(choices.mapping) };
-      const body = await file.readBytes();
+      const body = await packFiles(files);
       const result = await previewMutation.mutateAsync({ query, body }, SLOW_REQUEST);
       return result.kind === 'preview'
         ? { step: { name: 'preview', preview: result.preview } }
@@ -61,20 +75,21 @@ export function useImportDraft(): { draft: ImportDraft | undefined; actions: Dra
   async function readDraft(source: Omit<ImportDraft, 'step'>) {
     const pendingDraft: ImportDraft = { ...source, step: { name: 'reading' } };
     setDraft(pendingDraft);
-    const outcome = await uploadFile(pendingDraft);
+    const outcome = await uploadFiles(pendingDraft);
     // The user may have cancelled meanwhile.
     setDraft((current) => (current === pendingDraft ? { ...current, ...outcome } : current));
   }
 
-  async function pickFile() {
-    const file = await files.pick();
-    if (file) await readDraft({ file, choices: {} });
+  async function pickFile({ files, choices }: Pick<ImportDraft, 'files' | 'choices'> = NO_FILES) {
+    const file = await services.files.pick();
+    if (file) await readDraft({ files: [...files, file], choices });
   }
 
   return {
     draft,
     actions: {
       pickFile: () => void pickFile().catch(showErrorToast),
+      addFile: () => void pickFile(draft).catch(showErrorToast),
       applyChoices(choices) {
         if (draft) void readDraft({ ...draft, choices: { ...draft.choices, ...choices } });
       },
