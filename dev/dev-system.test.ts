@@ -131,6 +131,7 @@ describe('a second start, two days later', () => {
     const { call } = await openHome(DEMO_HOME.name);
     await call(claimHome, { body: { hubSerial, claimCode, name: 'Cottage', timezone: 'UTC' } });
     equipment.getDevice('Plug').setPaired(true);
+    equipment.getDevice('Plug').setState({ on: true });
     await system.stop();
     system = await startSystem('2027-01-14T09:00:00Z');
   });
@@ -141,6 +142,10 @@ describe('a second start, two days later', () => {
     await expect
       .poll(() => call(listDevices, { params }))
       .toMatchObject([{ name: 'Plug', reachable: true }]);
+  });
+
+  it('keeps the state of the equipment', () => {
+    expect(system.spare.equipment.getDevice('Plug').getState()).toEqual({ on: true });
   });
 
   it('fills the gap in the history', async () => {

@@ -7,6 +7,7 @@ import { createFakeHub } from './fake-hub/fake-hub.ts';
 import { createEquipment, type Equipment } from './simulator/equipment.ts';
 import type { AmbientPower } from './simulator/meters.ts';
 import type { DeviceSpec } from './simulator/models.ts';
+import type { SimulatedDevice } from './simulator/simulated-device.ts';
 
 const AMBIENT_POWER_INTERVAL_MS = 5 * SECOND_MS;
 /** Long enough to see each step of a job in the app. */
@@ -26,7 +27,13 @@ async function ensureCredentials({ app, store }: DevContext, label: string) {
   return credentials;
 }
 
-/** Equipment that remembers between starts which devices were paired, added or removed. */
+function toCurrentSpec(device: SimulatedDevice): DeviceSpec {
+  // These two depend on timers, which a restart loses.
+  const { motion, pendingSetpoint, ...state } = device.getState();
+  return { ...device.spec, state, traits: device.getListEntry().traits, paired: device.isPaired() };
+}
+
+/** Equipment whose devices keep their state and pairing between starts. */
 async function loadEquipment(
   { app, store }: DevContext,
   label: string,
@@ -39,12 +46,8 @@ async function loadEquipment(
   equipment.jobSettings.stepDurationMs = JOB_STEP_DURATION_MS;
 
   equipment.events.on('change', ({ type }) => {
-    if (type !== 'gateway') return;
-    const specs = equipment.listDevices().map((device) => ({
-      ...device.spec,
-      traits: device.getListEntry().traits,
-      paired: device.isPaired(),
-    }));
+    if (type === 'power') return;
+    const specs = equipment.listDevices().map(toCurrentSpec);
     void app.runtime.supervisor.runInBackground('store devices', () =>
       store.writeValue(key, specs),
     );

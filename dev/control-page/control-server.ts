@@ -1,7 +1,7 @@
 import path from 'node:path';
 import staticFiles from '@fastify/static';
 import { isLoopbackHostname } from '@home-energy/core/loopback';
-import { deviceStateSchema } from '@home-energy/core/model/device';
+import { deviceStateSchema, PROTOCOLS, protocolSchema } from '@home-energy/core/model/device';
 import { fastify } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod';
@@ -25,6 +25,7 @@ const hubChangeSchema = {
     .object({
       isLinkCut: z.boolean(),
       dropsAcks: z.boolean(),
+      gateway: z.object({ protocol: protocolSchema, isOnline: z.boolean() }),
       solarW: powerOverrideSchema,
       baseLoadW: powerOverrideSchema,
     })
@@ -65,6 +66,10 @@ function describeInstallation(installation: Installation) {
     serial,
     claimCode,
     ambientPower: equipment.getAmbientPower(),
+    gateways: PROTOCOLS.map((protocol) => ({
+      protocol,
+      isOnline: equipment.isGatewayOnline(protocol),
+    })),
     devices: equipment.listDevices().map(describeDevice),
   };
 }
@@ -91,9 +96,10 @@ export async function createControlServer({ appUrl, installations, mails }: Cont
   http.get('/api/state', getState);
 
   http.patch('/api/hubs/:serial', { schema: hubChangeSchema }, async ({ params, body }) => {
-    const { isLinkCut, dropsAcks, ...powerOverrides } = body;
-    const { hub, overridePower } = getInstallation(params.serial);
+    const { isLinkCut, dropsAcks, gateway, ...powerOverrides } = body;
+    const { hub, equipment, overridePower } = getInstallation(params.serial);
     overridePower(powerOverrides);
+    if (gateway) equipment.setGatewayOnline(gateway.protocol, gateway.isOnline);
     if (dropsAcks !== undefined) hub.setDropsAcks(dropsAcks);
     if (isLinkCut === true) hub.cutLink();
     if (isLinkCut === false) await hub.restoreLink();

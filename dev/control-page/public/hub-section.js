@@ -12,7 +12,7 @@ function describeHub({ serial, claimCode, ambientPower }) {
   ].join(' · ');
 }
 
-export function createHubSection({ label, serial }, sendRequest) {
+export function createHubSection({ label, serial, gateways }, sendRequest) {
   const hubPath = `hubs/${serial}`;
   const sendChanges = (changes) => sendRequest('PATCH', hubPath, changes);
   const caption = createCaption('');
@@ -34,10 +34,16 @@ export function createHubSection({ label, serial }, sendRequest) {
     'Restart hub',
   );
   const controlElements = Object.values(controlsByKey).map((control) => control.element);
+  const gatewayBoxes = gateways.map(({ protocol }) =>
+    createCheckbox(`${protocol} gateway online`, (isOnline) =>
+      sendChanges({ gateway: { protocol, isOnline } }),
+    ),
+  );
   const card = createElement(
     'div',
     { className: 'card' },
     createElement('div', { className: 'row' }, ...controlElements, restartButton),
+    createElement('div', { className: 'row' }, ...gatewayBoxes.map((box) => box.element)),
   );
   const rowsByName = new Map();
 
@@ -61,6 +67,7 @@ export function createHubSection({ label, serial }, sendRequest) {
       // Rewriting the same text would clear a selection of the serial or the claim code.
       if (caption.textContent !== describeHub(hub)) caption.textContent = describeHub(hub);
       for (const [key, control] of Object.entries(controlsByKey)) control.setValue(hub[key]);
+      hub.gateways.forEach(({ isOnline }, index) => gatewayBoxes[index].setValue(isOnline));
       for (const device of hub.devices) {
         const row = rowsByName.get(device.name) ?? addDeviceRow(device);
         row.update(device);
