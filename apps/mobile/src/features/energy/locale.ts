@@ -3,7 +3,7 @@ import { defineLocale } from '../../locales/define-locale.ts';
 export const energy = defineLocale({
   en: {
     title: 'Energy',
-    more: 'Go further',
+    more: 'More',
     today: 'Today',
     yesterday: 'Yesterday',
     soFar: '{{amount}} so far',
@@ -49,6 +49,7 @@ export const energy = defineLocale({
       'grid-only':
         'Your solar production is not measured, so the solar that you used at home is missing from consumption.',
       'production-only': 'For some hours, only production is known.',
+      unpriced: 'Some prices are unknown, so amounts are incomplete.',
       correction: 'Includes figures corrected by hand.',
       exportEstimated: 'No meter measures your export, so it is estimated hour by hour.',
     },
@@ -97,22 +98,10 @@ export const energy = defineLocale({
       reason: 'Its readings are kept, but count nowhere until you say.',
       action: 'Choose its role',
     },
-    roles: {
-      grid: 'The grid connection',
-      solar: 'Solar production',
-      load: 'The whole home',
-      appliance: 'One appliance',
-    },
-    roleHints: {
-      grid: 'What you buy and sell, like your supplier’s meter',
-      solar: 'What your panels generate',
-      load: 'Everything that you use, solar included',
-      appliance: 'A device or a circuit within the home',
-    },
   },
   fr: {
     title: 'Énergie',
-    more: 'Aller plus loin',
+    more: 'Plus',
     today: 'Aujourd’hui',
     yesterday: 'Hier',
     soFar: '{{amount}} pour l’instant',
@@ -158,10 +147,11 @@ export const energy = defineLocale({
       missingHours_other: '{{hours}} heures sans relevé ne sont pas comptées.',
       spans:
         '{{energy}} ne sont connus que par un total sur plusieurs heures. Ils comptent, au prix moyen de ces heures, mais sans barres horaires.',
-      devices: 'Sans compteur pour tout le logement, il s’agit de la somme de vos appareils.',
+      devices: 'Sans compteur pour tout le logement, il s’agit de la somme de vos équipements.',
       'grid-only':
         'Votre production solaire n’est pas mesurée : le solaire utilisé sur place manque donc à la consommation.',
       'production-only': 'Pour certaines heures, seule la production est connue.',
+      unpriced: 'Certains prix sont inconnus : les montants sont incomplets.',
       correction: 'Comprend des valeurs corrigées à la main.',
       exportEstimated:
         'Aucun compteur ne mesure votre injection : elle est estimée heure par heure.',
@@ -194,13 +184,13 @@ export const energy = defineLocale({
       unpriced: '{{energy}} ne sont pas comptés, faute de prix ou de couleur dans le tarif.',
     },
     breakdown: {
-      title: 'Par appareil',
+      title: 'Par équipement',
       other: 'Autres',
       otherHint: '« Autres » regroupe tout ce qui n’a pas son propre compteur.',
       deleted: '{{name}} (supprimé)',
-      showAll: 'Afficher les {{deviceCount}} appareils',
+      showAll: 'Afficher les {{deviceCount}} équipements',
       excess:
-        'Vos appareils indiquent {{energy}} de plus que le logement entier. L’un est peut-être branché sur un autre, ou le compteur du logement a manqué des heures.',
+        'Vos équipements indiquent {{energy}} de plus que le logement entier. L’un est peut-être branché sur un autre, ou le compteur du logement a manqué des heures.',
     },
     correction: {
       title: 'Corriger cette heure',
@@ -211,18 +201,6 @@ export const energy = defineLocale({
       question: 'Que mesure « {{name}} » ?',
       reason: 'Ses relevés sont conservés, mais ne comptent nulle part sans votre réponse.',
       action: 'Choisir son rôle',
-    },
-    roles: {
-      grid: 'Le raccordement au réseau',
-      solar: 'La production solaire',
-      load: 'Tout le logement',
-      appliance: 'Un appareil',
-    },
-    roleHints: {
-      grid: 'Ce que vous achetez et vendez, comme le compteur du fournisseur',
-      solar: 'Ce que produisent vos panneaux',
-      load: 'Tout ce que vous consommez, solaire compris',
-      appliance: 'Un appareil ou un circuit du logement',
     },
   },
 });

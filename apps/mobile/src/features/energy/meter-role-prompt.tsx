@@ -40,8 +40,8 @@ function RoleQuestion({ meter }: { meter: Device }) {
           title={question}
           options={METER_ROLES.map((role) => ({
             value: role,
-            label: t(`energy.roles.${role}`),
-            description: t(`energy.roleHints.${role}`),
+            label: t(`devices.meterRoles.${role}`),
+            description: t(`devices.meterRoleHints.${role}`),
           }))}
           selectedValues={[]}
           onPressOption={setRole}

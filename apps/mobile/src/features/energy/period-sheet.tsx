@@ -73,6 +73,19 @@ function DateGrid({ dates, columnCount, skippedCount = 0, ...props }: DateGridPr
   );
 }
 
+function WeekdayHeader() {
+  const { formatWeekday } = useFormat();
+  return (
+    <Row aria-hidden gap="none">
+      {Array.from({ length: DAYS_PER_WEEK }, (_, index) => (
+        <Text key={index} variant="label" color="secondary" align="center" style={{ flex: 1 }}>
+          {formatWeekday(index + 1, 'narrow')}
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
 function listDates(count: number, getDate: (index: number) => LocalDate): LocalDate[] {
   return Array.from({ length: count }, (_, index) => getDate(index));
 }
@@ -130,6 +143,7 @@ export function PeriodSheet({ period, firstDate, onSelect, onClose }: PeriodShee
         {period.unit === 'day' && (
           <>
             <Divider />
+            <WeekdayHeader />
             <DateGrid
               label={t('energy.units.day')}
               dates={listDates(dayCount, (index) => addDays(month, index))}

@@ -20,6 +20,7 @@ export function ReportNotes({ report }: { report: EnergyReport }) {
   const notes = [
     count > 0 && t('energy.notes.missingHours', { count, hours: formatNumber(count) }),
     spanConsumedWh > 0 && t('energy.notes.spans', { energy: formatEnergy(spanConsumedWh) }),
+    Boolean(report.bill?.unpricedWh) && t('energy.notes.unpriced'),
     ...bases.map((basis) => basis !== 'meter' && t(`energy.notes.${basis}`)),
   ].filter((note) => note !== false);
 

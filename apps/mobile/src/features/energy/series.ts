@@ -36,9 +36,14 @@ export const CONSUMPTION: Measure = {
   ],
 };
 
+/** Undefined where no price is known, because an amount of zero would be a guess. */
+function getPricedBill({ bill }: Figures) {
+  return !bill || (bill.unpricedWh > 0 && bill.cost === 0) ? undefined : bill;
+}
+
 export const MONEY: Measure = {
   labelKey: 'energy.bill.title',
-  getValue: ({ bill }) => bill?.total,
+  getValue: (figures) => getPricedBill(figures)?.total,
   series: [
     {
       labelKey: 'energy.bill.fixed',
@@ -48,13 +53,16 @@ export const MONEY: Measure = {
     {
       labelKey: 'energy.bill.bought',
       color: 'grid',
-      getValue: ({ bill }) => (bill ? bill.cost - bill.solarSaving : undefined),
+      getValue(figures) {
+        const bill = getPricedBill(figures);
+        return bill && bill.cost - bill.solarSaving;
+      },
     },
     {
       labelKey: 'energy.bill.sold',
       color: 'export',
       isBelowZero: true,
-      getValue: ({ bill }) => bill?.exportIncome,
+      getValue: (figures) => getPricedBill(figures)?.exportIncome,
     },
   ],
 };

@@ -16,7 +16,9 @@ function TodayFigures({ report }: { report: EnergyReport }) {
   const hasFullBill = !isEmpty && currency !== null && bill?.unpricedWh === 0;
 
   return (
-    <Touchable onPress={() => navigation.navigate('Tabs', { screen: 'Energy' })}>
+    <Touchable
+      onPress={() => navigation.navigate('Tabs', { screen: 'Energy', params: { unit: 'day' } })}
+    >
       <Card>
         <Row gap="xs">
           <Text variant="strong" style={{ flex: 1 }}>

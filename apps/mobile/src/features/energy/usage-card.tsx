@@ -3,9 +3,11 @@ import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePreference } from '../../data/index.ts';
 import { Card, Column, Row, SegmentedControl, Text, useFormat } from '../../ui/index.ts';
+import { useTariffText } from '../tariffs/use-tariff-text.ts';
+import type { BarSelection } from './chart/bar-selector.tsx';
 import type { SeriesColor } from './chart/chart-bar.ts';
 import { ChartKey } from './chart/chart-key.tsx';
-import { PeriodChart, type BarSelection } from './chart/period-chart.tsx';
+import { PeriodChart } from './chart/period-chart.tsx';
 import { Swatch } from './chart/swatch.tsx';
 import { LabelledFigure, NO_VALUE } from './labelled-figure.tsx';
 import { CONSUMPTION, MONEY, type Quantity } from './series.ts';
@@ -53,25 +55,25 @@ interface UsageCardProps extends BarSelection {
   children: ReactNode;
 }
 
-/** Consumption or its cost. The figures above the chart follow the selected bar. */
-export function UsageCard(props: UsageCardProps) {
-  const { report, comparison, selectedIndex, onSelect } = props;
+/** The title and figures of the selected bar, or of the period. A null `currency` means kWh. */
+function useReadout({ report, selectedIndex }: UsageCardProps, currency: string | null) {
   const { t } = useTranslation();
-  const { formatEnergy, formatKwh, formatMoney, formatNumber } = useFormat();
-  const { namePeriod, nameBucket } = usePeriodNames();
-  const [prefersMoney, setPrefersMoney] = usePreference('energy.showsMoney');
-  const currency = prefersMoney ? report.currency : null;
+  const { formatEnergy, formatKwh, formatMoney } = useFormat();
+  const { formatPrice } = useTariffText();
+  const { nameBucket } = usePeriodNames();
   const measure = currency ? MONEY : CONSUMPTION;
-  const bars = useUsageBars(props, currency !== null);
-  const formatAmount = useCallback((amount: number) => formatNumber(amount, 2), [formatNumber]);
-
   const bucket = selectedIndex === undefined ? undefined : report.buckets[selectedIndex];
+
   function formatQuantity({ getValue }: Quantity, formatWh = formatEnergy): string {
     const value = getValue(bucket ?? report);
     if (value === undefined) return NO_VALUE;
     return currency ? formatMoney(value, currency) : formatWh(value);
   }
-  const title = bucket ? nameBucket(report.period.unit, bucket) : t(measure.labelKey);
+
+  const price = bucket?.prices?.importPrice ?? null;
+  const priceText =
+    price !== null && report.currency ? ` · ${formatPrice(price, report.currency)}/kWh` : '';
+  const title = bucket ? nameBucket(report.period.unit, bucket) + priceText : t(measure.labelKey);
   const values = measure.series
     .filter((series) => series.color === 'grid' || series.getValue(report))
     .map((series) => ({
@@ -79,20 +81,61 @@ export function UsageCard(props: UsageCardProps) {
       label: t(series.labelKey),
       text: formatQuantity(series),
     }));
-  const spokenValues = [
-    formatQuantity(measure),
-    ...values.map(({ label, text }) => `${label} ${text}`),
-  ];
+  const spokenValues =
+    bucket?.totals === null
+      ? [t('energy.noReading')]
+      : [formatQuantity(measure), ...values.map(({ label, text }) => `${label} ${text}`)];
+
+  return {
+    title,
+    headline: formatQuantity(measure, formatKwh),
+    values,
+    description: `${title}: ${spokenValues.join(', ')}`,
+  };
+}
+
+/** Consumption or its cost. The figures above the chart follow the selected bar. */
+export function UsageCard(props: UsageCardProps) {
+  const { report, comparison } = props;
+  const { t } = useTranslation();
+  const { formatKwh, formatNumber } = useFormat();
+  const { namePeriod } = usePeriodNames();
+  const [prefersMoney, setPrefersMoney] = usePreference('energy.showsMoney');
+  const currency = prefersMoney ? report.currency : null;
+  const bars = useUsageBars(props, currency !== null);
+  const { title, headline, values, description } = useReadout(props, currency);
+  const formatAmount = useCallback((amount: number) => formatNumber(amount, 2), [formatNumber]);
+  const comparedPeriod = comparison && { ...report.period, startDate: comparison.startDate };
 
   return (
     <Card role="group" aria-label={t('energy.consumption')}>
-      <Row align="flex-start">
+      <Row>
         <LabelledFigure
           variant="hero"
           label={title}
-          value={formatQuantity(measure, formatKwh)}
+          value={headline}
           unit={currency ? undefined : 'kWh'}
         />
+      </Row>
+      <Row gap="xs" align="flex-end">
+        {values.map((value) => (
+          <SeriesValue key={value.label} {...value} />
+        ))}
+      </Row>
+      <PeriodChart
+        label={t('energy.consumptionChart')}
+        description={description}
+        bars={bars}
+        plotHeight={PLOT_HEIGHT}
+        minStepValue={currency ? MIN_STEP_AMOUNT : MIN_STEP_WH}
+        formatAxisValue={currency ? formatAmount : formatKwh}
+        selectedIndex={props.selectedIndex}
+        onSelect={props.onSelect}
+      />
+      <Row>
+        <Column flex>
+          <ChartKey bars={bars} comparedLabel={comparedPeriod && namePeriod(comparedPeriod)} />
+        </Column>
         {report.currency !== null && (
           <SegmentedControl
             label={t('energy.chartUnit')}
@@ -105,27 +148,6 @@ export function UsageCard(props: UsageCardProps) {
           />
         )}
       </Row>
-      <Row gap="xs" align="flex-end">
-        {values.map((value) => (
-          <SeriesValue key={value.label} {...value} />
-        ))}
-      </Row>
-      <PeriodChart
-        label={t('energy.consumptionChart')}
-        description={`${title}: ${bucket?.totals === null ? t('energy.noReading') : spokenValues.join(', ')}`}
-        bars={bars}
-        plotHeight={PLOT_HEIGHT}
-        minStepValue={currency ? MIN_STEP_AMOUNT : MIN_STEP_WH}
-        formatAxisValue={currency ? formatAmount : formatKwh}
-        selectedIndex={selectedIndex}
-        onSelect={onSelect}
-      />
-      <ChartKey
-        bars={bars}
-        comparedLabel={
-          comparison && namePeriod({ ...report.period, startDate: comparison.startDate })
-        }
-      />
       {props.children}
     </Card>
   );

@@ -33,7 +33,7 @@ export function ChartKey({ bars, comparedLabel }: { bars: ChartBar[]; comparedLa
   const items = [
     bars.some((bar) => bar.offPeakShare) && {
       label: t('tariffs.bands.off-peak'),
-      sample: { offPeakShare: 2 },
+      sample: { offPeakShare: 1 },
     },
     bars.some((bar) => bar.isGap) && { label: t('energy.noReading'), sample: { isGap: true } },
     bars.some((bar) => bar.linePct !== undefined) && {

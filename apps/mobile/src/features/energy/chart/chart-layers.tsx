@@ -4,7 +4,7 @@ import { useTheme } from '../../../ui/index.ts';
 import type { ChartBar, PlotGeometry } from './chart-bar.ts';
 
 const OFF_PEAK_OPACITY = 0.12;
-const COMPARISON_OPACITY = 0.3;
+const COMPARISON_OPACITY = 0.4;
 const SELECTION_OPACITY = 0.1;
 const HATCH_SIZE = 6;
 
@@ -75,7 +75,6 @@ export function LineLayer({ bars, plot }: LayerProps) {
   const path = points
     .map((point, index) => (point ? `${points[index - 1] ? 'L' : 'M'}${point.x} ${point.y}` : ''))
     .join('');
-  if (path === '') return null;
 
   return (
     <Svg width={plot.width} height={plot.height + 2 * LINE_OVERFLOW}>

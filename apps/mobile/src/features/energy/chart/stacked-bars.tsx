@@ -2,12 +2,11 @@ import { memo } from 'react';
 import type { ViewStyle } from 'react-native';
 import { BarChart, type stackDataItem } from 'react-native-gifted-charts';
 import { useTheme } from '../../../ui/index.ts';
+import { AXIS_FONT_SIZE, AXIS_WIDTH } from './axis-labels.tsx';
 import type { Axis } from './axis.ts';
 import type { ChartBar, ChartSegment, PlotGeometry } from './chart-bar.ts';
 import { Swatch } from './swatch.tsx';
 
-export const AXIS_WIDTH = 36;
-export const AXIS_FONT_SIZE = 11;
 /** Room for the upper half of the top label. */
 export const PLOT_TOP = 10;
 const BAR_WIDTH_SHARE = 0.68;
@@ -50,11 +49,12 @@ export const StackedBars = memo(function StackedBars(props: StackedBarsProps) {
   return (
     <BarChart
       stackData={bars.map((bar) => toStack(bar, axis, plot))}
-      width={plot.width}
+      width={plot.width - barSpacing / 2}
       height={plot.zeroY}
       barWidth={plot.slotWidth * BAR_WIDTH_SHARE}
       spacing={barSpacing}
-      initialSpacing={barSpacing / 2}
+      // A browser applies this spacing twice, so the axis takes the first bar's margin instead.
+      initialSpacing={0}
       endSpacing={0}
       maxValue={axis.sectionsAbove}
       noOfSections={axis.sectionsAbove}
@@ -63,7 +63,7 @@ export const StackedBars = memo(function StackedBars(props: StackedBarsProps) {
       showFractionalValues={false}
       formatYLabel={(stepCount) => formatAxisValue(Number(stepCount) * axis.stepValue)}
       yAxisExtraHeight={PLOT_TOP}
-      yAxisLabelWidth={AXIS_WIDTH}
+      yAxisLabelWidth={AXIS_WIDTH + barSpacing / 2}
       yAxisThickness={0}
       yAxisTextStyle={{ color: colors.secondary, fontSize: AXIS_FONT_SIZE }}
       allowFontScaling={false}

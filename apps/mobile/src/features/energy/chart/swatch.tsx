@@ -2,7 +2,7 @@ import { View, type ViewStyle } from 'react-native';
 import { addOpacity, fills, useTheme } from '../../../ui/index.ts';
 import type { SeriesColor } from './chart-bar.ts';
 
-const FILL_OPACITY = 0.6;
+const FILL_OPACITY = 0.7;
 const SWATCH_SHAPE: ViewStyle = { width: 10, height: 10, borderRadius: 3 };
 
 /** A translucent fill with a solid outline: a piece of a bar, or its sample in a legend. */
