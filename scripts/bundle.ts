@@ -29,6 +29,7 @@ export async function bundleServer(): Promise<string> {
     main: 'apps/server/src/main.ts',
     admin: 'apps/server/src/admin/main.ts',
     'parse-worker': 'apps/server/src/features/imports/parse-worker.ts',
+    'price-file-worker': 'apps/server/src/features/tariffs/price-file-worker.ts',
   };
   await bundlePrograms(entryPoints, 'apps/server/dist');
   return join(ROOT_DIRECTORY, 'apps/server/dist/main.mjs');

@@ -75,7 +75,10 @@ export const errors = defineLocale<Record<ApiErrorCode, string>>({
     'tariff-date-taken': 'Another tariff already starts on this date.',
     'price-file-layout': 'No table of dates with prices or colours was found in this file.',
     'price-file-colour': 'A day in this file is not blue, white or red.',
-    'price-file-unit': 'These prices are too high for one kWh. Check their unit.',
+    'price-file-unit':
+      'These prices are too high for one kWh. If they are in cents, in pence or per MWh, say so in the column’s name: “price (cents)”.',
+    'price-file-step': 'Prices must be given for every hour, half-hour or quarter of an hour.',
+    'price-file-too-long': 'This file has too many rows. Split it by year.',
     'unsupported-job': 'This gateway cannot do that.',
     'gateway-unreachable': 'The hub cannot reach this gateway. Check its power and its network.',
     'gateway-busy': 'This gateway is busy. Try again when it has finished.',
@@ -155,7 +158,10 @@ export const errors = defineLocale<Record<ApiErrorCode, string>>({
     'price-file-layout':
       'Aucun tableau de dates avec des prix ou des couleurs n’a été trouvé dans ce fichier.',
     'price-file-colour': 'Un jour de ce fichier n’est ni bleu, ni blanc, ni rouge.',
-    'price-file-unit': 'Ces prix sont trop élevés pour un kWh. Vérifiez leur unité.',
+    'price-file-unit':
+      'Ces prix sont trop élevés pour un kWh. S’ils sont en centimes ou par MWh, précisez-le dans le nom de la colonne : « prix (centimes) ».',
+    'price-file-step': 'Les prix doivent être donnés par heure, demi-heure ou quart d’heure.',
+    'price-file-too-long': 'Ce fichier a trop de lignes. Découpez-le par année.',
     'unsupported-job': 'Cette passerelle ne sait pas faire cela.',
     'gateway-unreachable':
       'La box n’arrive pas à joindre cette passerelle. Vérifiez son alimentation et son réseau.',

@@ -89,6 +89,8 @@ export const ERROR_STATUSES = {
   'price-file-layout': 400,
   'price-file-colour': 400,
   'price-file-unit': 400,
+  'price-file-step': 400,
+  'price-file-too-long': 413,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

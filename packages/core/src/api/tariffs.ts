@@ -1,11 +1,10 @@
 import * as z from 'zod';
-import { idSchema, localDateSchema } from '../model/fields.ts';
+import { fileBytesSchema, idSchema, localDateSchema } from '../model/fields.ts';
 import { DAY_COLOURS, TARIFF_BANDS, tariffSchema } from '../rules/tariff/tariff.ts';
 import { defineEndpoint } from './endpoint.ts';
 import { energyDateSchema } from './energy.ts';
 
 export const MAX_TARIFF_VERSIONS_PER_HOME = 200;
-/** Over ten years of half-hours. */
 export const MAX_PRICE_FILE_BYTES = 16_000_000;
 
 export const tariffVersionDraftSchema = z.object({
@@ -83,6 +82,14 @@ export const deleteTariffVersion = defineEndpoint({
   method: 'DELETE',
   path: '/homes/:homeId/tariffs/:tariffId',
   summary: 'Delete a version',
+});
+
+export const uploadPriceFile = defineEndpoint({
+  ...tariffEdit,
+  method: 'POST',
+  path: '/homes/:homeId/price-files',
+  summary: 'Add the day colours or the hourly prices of a file, all or nothing',
+  body: fileBytesSchema,
 });
 
 export const deletePriceFiles = defineEndpoint({

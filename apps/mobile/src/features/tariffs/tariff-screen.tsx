@@ -17,6 +17,7 @@ import {
   useFormat,
 } from '../../ui/index.ts';
 import { CurrentRateCard } from './current-rate-card.tsx';
+import { PriceFilesSection } from './price-files-section.tsx';
 import { useTariffText } from './use-tariff-text.ts';
 
 function NoTariff() {
@@ -87,7 +88,12 @@ function VersionList({ versions }: { versions: TariffVersion[] }) {
   );
 }
 
+function usesPublishedPrices({ tariff }: TariffVersion): boolean {
+  return tariff.kind === 'colours' || tariff.kind === 'dynamic';
+}
+
 export function TariffScreen() {
+  const canManage = usePermission('energy.manage');
   const tariffsQuery = useHomeQuery(listTariffVersions);
   const rateEndMs = tariffsQuery.data?.currentRate?.endMs ?? Infinity;
   const hasRateEnded = useClock((nowMs) => nowMs > rateEndMs);
@@ -99,13 +105,16 @@ export function TariffScreen() {
   return (
     <Screen refreshable>
       <QueryView query={tariffsQuery}>
-        {({ versions, currentRate }) =>
+        {({ versions, currentRate, files }) =>
           currentRate === null ? (
             <NoTariff />
           ) : (
             <>
               {!hasRateEnded && <CurrentRateCard rate={currentRate} />}
               <VersionList versions={versions} />
+              {canManage && versions.some(usesPublishedPrices) && (
+                <PriceFilesSection files={files} />
+              )}
             </>
           )
         }

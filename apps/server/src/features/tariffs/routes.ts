@@ -1,8 +1,11 @@
 import * as api from '@home-energy/core/api/tariffs';
+import type { PublishedPrices } from '@home-energy/core/rules/tariff/rates';
 import type { Router } from '../../http/router.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
+import { createUploadParser } from '../meter-files/worker-pool.ts';
 import { loadCurrentRate } from './load-pricing.ts';
-import { deletePriceFiles, describePriceFiles } from './price-files.ts';
+import { deletePriceFiles, describePriceFiles, storePriceFile } from './price-files.ts';
+import type { PriceFileUpload } from './read-price-file.ts';
 import type { Tariffs } from './tariffs.ts';
 import { createVersion, deleteVersion, listVersions, updateVersion } from './versions.ts';
 
@@ -30,6 +33,17 @@ export function registerTariffRoutes(
     announceEdit(home.id, deleteVersion(db, home.id, params.tariffId)),
   );
 
+  const parsePriceFile = createUploadParser<PriceFileUpload, PublishedPrices>(
+    new URL('./price-file-worker', import.meta.url),
+  );
+  router.handle(
+    api.uploadPriceFile,
+    async ({ home, body }) => {
+      const file = await parsePriceFile({ bytes: body, timezone: home.timezone });
+      await announceEdit(home.id, storePriceFile(db, home.id, file));
+    },
+    { bodyLimit: api.MAX_PRICE_FILE_BYTES },
+  );
   router.handle(api.deletePriceFiles, ({ home }) =>
     announceEdit(home.id, deletePriceFiles(db, home.id)),
   );
