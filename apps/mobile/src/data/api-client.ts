@@ -1,12 +1,7 @@
 import { getProfile } from '@home-energy/core/api/accounts';
 import type { Endpoint, EndpointInput, EndpointResponse } from '@home-energy/core/api/endpoint';
 import { hasErrorCode } from './api-error.ts';
-import {
-  buildRequestPath,
-  type HttpRequest,
-  type RequestInput,
-  type SendRequest,
-} from './http-client.ts';
+import { buildRequestPath, type HttpRequest, type SendRequest } from './http-client.ts';
 import type { SessionManager } from './session-manager.ts';
 
 export interface CallOptions {
@@ -33,7 +28,7 @@ export function createApiClient(sendRequest: SendRequest, session: SessionManage
     input: EndpointInput<E>,
     { timeoutMs }: CallOptions = {},
   ): Promise<EndpointResponse<E>> {
-    const path = buildRequestPath(endpoint, input as RequestInput);
+    const path = buildRequestPath(endpoint, input);
     const send = endpoint.access === 'public' ? sendRequest : sendAuthorizedRequest;
     const response = await send({ method: endpoint.method, path, body: input.body, timeoutMs });
     return response as EndpointResponse<E>;
