@@ -10,10 +10,10 @@ export const notifications: SystemNotifications = {
     Promise.resolve(IS_SUPPORTED ? PERMISSIONS[Notification.permission] : 'denied'),
   requestPermission: async () =>
     IS_SUPPORTED ? PERMISSIONS[await Notification.requestPermission()] : 'denied',
-  async show({ title, body }) {
+  async show({ id, title, body }) {
     // Mobile browsers show notifications only through a service worker.
     const registration = await navigator.serviceWorker.getRegistration();
-    if (registration?.active) await registration.showNotification(title, { body });
-    else new Notification(title, { body });
+    if (registration?.active) await registration.showNotification(title, { body, tag: id });
+    else new Notification(title, { body, tag: id });
   },
 };

@@ -12,7 +12,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentType } from 'react';
 
 export const TAB_NAMES = ['Dashboard', 'Devices', 'Automate', 'Energy', 'News'] as const;
-export type TabParamList = Record<Exclude<(typeof TAB_NAMES)[number], 'Energy'>, undefined> & {
+type TabName = (typeof TAB_NAMES)[number];
+export type TabParamList = Record<Exclude<TabName, 'Automate' | 'Energy'>, undefined> & {
+  Automate: { section?: 'scenarios' | 'automations' | 'calendar' } | undefined;
   /** `date` is any day of the period to show. */
   Energy: { unit?: PeriodUnit; date?: LocalDate } | undefined;
 };

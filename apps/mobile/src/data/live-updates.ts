@@ -5,6 +5,7 @@ import { powerReported } from './power-slice.ts';
 import { preferencesChanged } from './preferences-slice.ts';
 import { queryApi } from './query-api.ts';
 import { toReadRequest } from './read-request.ts';
+import { runReported } from './runs-slice.ts';
 import type { Runtime } from './runtime.ts';
 
 /** A smaller difference from the server's time is network latency, not a wrong clock. */
@@ -64,14 +65,21 @@ export function createLiveMessageHandler(runtime: Runtime, homeId: string | null
         store.dispatch(invalidateTags(message.topics));
         break;
       case 'device':
+        patchDeviceList(message.device);
+        break;
       case 'command':
         if (message.device) patchDeviceList(message.device);
+        store.dispatch(invalidateTags(['activity']));
         break;
       case 'power':
         if (homeId) store.dispatch(powerReported({ homeId, power: message.power }));
         break;
-      default:
-      // Features handle the other types through `useLiveMessage`.
+      case 'run':
+        store.dispatch(runReported(message.run));
+        break;
+      case 'alert':
+        store.dispatch(invalidateTags(['notices']));
+        break;
     }
   }
 

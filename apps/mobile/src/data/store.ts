@@ -4,6 +4,7 @@ import { connectionSlice } from './connection-slice.ts';
 import { powerSlice } from './power-slice.ts';
 import { preferencesSlice } from './preferences-slice.ts';
 import { queryApi, type QueryDependencies, type QueryTag } from './query-api.ts';
+import { runsSlice } from './runs-slice.ts';
 import { sessionSlice } from './session-slice.ts';
 
 const rootReducer = combineSlices(
@@ -11,6 +12,7 @@ const rootReducer = combineSlices(
   powerSlice,
   preferencesSlice,
   queryApi,
+  runsSlice,
   sessionSlice,
 );
 

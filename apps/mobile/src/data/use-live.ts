@@ -1,10 +1,12 @@
 import { LIVE_SOCKET_PATH, type LiveMessage, type LivePower } from '@home-energy/core/api/live';
 import { createSystemClock } from '@home-energy/core/clock';
+import type { Run } from '@home-energy/core/model/run';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import { socketReachabilityChanged } from './connection-slice.ts';
 import { createLiveSocket } from './live-socket.ts';
 import { createLiveMessageHandler } from './live-updates.ts';
+import { getLatestRunVersion } from './runs-slice.ts';
 import { useRuntime } from './runtime.ts';
 import { useAppSelector } from './store.ts';
 import { useHome, usePermission } from './use-home.ts';
@@ -68,4 +70,9 @@ export function useLivePower<Value>(select: (power: LivePower) => Value): Value 
     const power = state.power[homeId];
     return power && canViewEnergy ? select(power) : undefined;
   });
+}
+
+/** Follows the steps of a run that a query returned. */
+export function useLiveRun<Value extends Run | null>(run: Value): Value | Run {
+  return useAppSelector((state) => (run ? getLatestRunVersion(state.runs, run) : run));
 }

@@ -35,12 +35,19 @@ export function createSystemNotifications(): SystemNotifications {
       await createChannel();
       return (await Notifications.requestPermissionsAsync()).granted ? 'granted' : 'denied';
     },
-    async show(content) {
+    async show({ id, ...content }) {
       await createChannel();
       await Notifications.scheduleNotificationAsync({
+        identifier: id,
         content,
         trigger: { channelId: CHANNEL_ID },
       });
+    },
+    onPress(listener) {
+      const subscription = Notifications.addNotificationResponseReceivedListener((response) =>
+        listener(response.notification.request.identifier),
+      );
+      return () => subscription.remove();
     },
   };
 }

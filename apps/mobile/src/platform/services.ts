@@ -27,7 +27,10 @@ export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 export interface SystemNotifications {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
-  show(notification: { title: string; body: string }): Promise<void>;
+  /** Replaces any notification that has the same `id`. */
+  show(notification: { id: string; title: string; body: string }): Promise<void>;
+  /** Reports the `id` of each pressed notification. Returns a function that unsubscribes. */
+  onPress?(listener: (id: string) => void): () => void;
 }
 
 export interface PickedFile {

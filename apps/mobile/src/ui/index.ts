@@ -1,5 +1,5 @@
 export { getAdjustableViewProps } from './adjustable.ts';
-export { Badge, type Tone } from './badge.tsx';
+export { Badge, useToneColors, type Tone } from './badge.tsx';
 export { Banner } from './banner.tsx';
 export { Button, IconButton, type ButtonProps } from './button.tsx';
 export { Card, Divider, List, ListSegment } from './card.tsx';
@@ -42,6 +42,7 @@ export { MultiSelect, Select } from './select.tsx';
 export { Sheet } from './sheet.tsx';
 export { Logo } from './slats.tsx';
 export { Slider } from './slider.tsx';
+export { StarButton } from './star-button.tsx';
 export { Stepper } from './stepper.tsx';
 export { Switch, SwitchRow } from './switch.tsx';
 export { Figure, Text } from './text.tsx';
@@ -49,6 +50,7 @@ export {
   addOpacity,
   createStyles,
   fills,
+  MAX_CONTENT_WIDTH,
   radius,
   spacing,
   TARGET_SIZE,

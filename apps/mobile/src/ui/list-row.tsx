@@ -7,9 +7,13 @@ import { Text } from './text.tsx';
 import { createStyles, spacing } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 
-export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
+type RowAccessibilityProps = Pick<AccessibilityProps, 'role' | 'aria-checked' | 'aria-expanded'>;
+
+export interface ListRowProps extends RowAccessibilityProps {
   title: string;
   subtitle?: string;
+  /** Goes under the subtitle: a status, or further lines. */
+  children?: ReactNode;
   /** Secondary text at the end of the row. */
   value?: string;
   icon?: LucideIcon;
@@ -42,6 +46,7 @@ export function ListRow(props: ListRowProps) {
             {subtitle}
           </Text>
         )}
+        {props.children}
       </View>
       {value !== undefined && (
         <Text color="secondary" align="right" tabular style={styles.value}>
@@ -58,6 +63,7 @@ export function ListRow(props: ListRowProps) {
         <Touchable
           role={props.role}
           aria-checked={props['aria-checked']}
+          aria-expanded={props['aria-expanded']}
           disabled={props.disabled}
           onPress={() => onPress()}
           style={styles.content}

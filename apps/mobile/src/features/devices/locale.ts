@@ -102,7 +102,6 @@ export const devices = defineLocale({
     },
     detail: {
       title: 'Device',
-      star: 'Star on the dashboard',
       setup: 'Set-up',
       protocol: 'Connection',
       signal: 'Link quality',
@@ -256,7 +255,6 @@ export const devices = defineLocale({
     },
     detail: {
       title: 'Appareil',
-      star: 'Épingler au tableau de bord',
       setup: 'Configuration',
       protocol: 'Connexion',
       signal: 'Qualité de liaison',

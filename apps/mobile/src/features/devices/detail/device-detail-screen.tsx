@@ -1,11 +1,10 @@
 import { starDevice, type Device } from '@home-energy/core/api/devices';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation, useGoBack, type ScreenProps } from '../../../app/navigation.ts';
-import { useHomeMutation, useIsOnline, usePermission } from '../../../data/index.ts';
-import { CacheNotice, IconButton, Screen, Touchable, useTheme } from '../../../ui/index.ts';
+import { useHomeMutation, usePermission } from '../../../data/index.ts';
+import { CacheNotice, IconButton, Screen, StarButton } from '../../../ui/index.ts';
 import { DeleteSheet } from '../settings/delete-sheet.tsx';
 import { ControlCard } from './control-card.tsx';
 import { DeviceFacts } from './device-facts.tsx';
@@ -13,38 +12,23 @@ import { MissingDevice } from './missing-device.tsx';
 import { SetupSection } from './setup-section.tsx';
 import { useDeviceQuery } from './use-device.ts';
 
-function StarButton({ device: { id: deviceId, favourite } }: { device: Device }) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const isOnline = useIsOnline();
-  const { mutate, isPending } = useHomeMutation(starDevice);
-  return (
-    <Touchable
-      role="checkbox"
-      aria-label={t('devices.detail.star')}
-      aria-checked={favourite}
-      disabled={!isOnline || isPending}
-      onPress={() => mutate({ params: { deviceId }, body: { favourite: !favourite } })}
-      style={{ alignItems: 'center' }}
-    >
-      <Star
-        size={22}
-        strokeWidth={1.75}
-        color={colors.text}
-        fill={favourite ? colors.text : 'none'}
-      />
-    </Touchable>
-  );
-}
-
 function HeaderActions({ device }: { device: Device }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canStar = usePermission('favourites.edit');
   const canManage = usePermission('devices.manage');
+  const starMutation = useHomeMutation(starDevice);
   return (
     <>
-      {canStar && <StarButton device={device} />}
+      {canStar && (
+        <StarButton
+          value={device.favourite}
+          loading={starMutation.isPending}
+          onChange={(favourite) =>
+            starMutation.mutate({ params: { deviceId: device.id }, body: { favourite } })
+          }
+        />
+      )}
       {canManage && (
         <IconButton
           icon={Pencil}
