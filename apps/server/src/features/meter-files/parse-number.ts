@@ -6,7 +6,7 @@ export type NumberParser = (cell: Cell) => number | null | 'invalid' | 'ambiguou
 
 type Mark = '.' | ',';
 
-const GAP = /^(|-+|#?n\/?a|nan|null)$/i;
+export const GAP = /^(|-+|#?n\/?a|nan|null)$/i;
 /** U+FFFD is what a no-break space in a Latin-1 file decodes to. */
 const GROUPING_SPACES = /(?<=\d)[\s'’\uFFFD](?=\d{3})/g;
 /** `1,234` and `1.234` read differently from one country to the next. */

@@ -22,6 +22,7 @@ const TIME_NAME = /^(start)?(time|hour|heure)(utc|local|dede?but)?$/;
 const COLOUR_NAME = /colou?r|couleur|^codejour$/;
 const EXPORT_NAME = /export|feedin|outgoing|injection|revente/;
 const PRICE_NAME = /price|prix|^(unit)?rate|^import|^valueincvat$/;
+const BEFORE_TAX_NAME = /ex(cl?)?(vat|tax)|^prix.*ht(kwh)?$/;
 const HUNDREDTHS_UNIT = /value.?inc.?vat|pence|cent|\b(p|c€?|cts?)\s*(\/|\)|per\b)/i;
 
 function getDivisor(name: Cell): number {
@@ -30,11 +31,13 @@ function getDivisor(name: Cell): number {
 }
 
 function matchHeader(table: Table, header: Cell[], headerRowIndex: number): PriceTable | undefined {
-  const columns = header.map((cell, index) => ({
-    index,
-    name: normalizeName(cell),
-    divisor: getDivisor(cell),
-  }));
+  const columns = header
+    .map((cell, index) => ({
+      index,
+      name: normalizeName(cell),
+      divisor: getDivisor(cell),
+    }))
+    .filter(({ name }) => !BEFORE_TAX_NAME.test(name));
   const findColumn = (pattern: RegExp, except?: PriceColumn) =>
     columns.find((column) => column !== except && pattern.test(column.name));
 

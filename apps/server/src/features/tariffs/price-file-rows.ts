@@ -7,7 +7,8 @@ import type { PriceTable } from './price-file-columns.ts';
 
 /** A bare number in a time column is the hour at which the price starts. */
 function parseStartTime(cell: Cell) {
-  return parseTimeOfDay(/^([01]?\d|2[0-3])$/.test(String(cell)) ? `${cell}:00` : cell);
+  const hour = /^([01]?\d|2[0-3])([.,]0+)?$/.exec(String(cell))?.[1];
+  return parseTimeOfDay(hour === undefined ? cell : `${hour}:00`);
 }
 
 function listDataRowIndexes({ table, headerRowIndex }: PriceTable): number[] {

@@ -31,6 +31,12 @@ test.each([
     '-4.8,-5,2027-01-20T10:00:00Z',
     '23.8,25,2027-01-20T09:00:00Z',
   ],
+  [
+    'the price with tax',
+    'date,heure,prix HT,prix TTC',
+    '2027-01-20,10,0.2,0.25',
+    '2027-01-20,11,0,-0.05',
+  ],
   ['cents', 'from,price (ct/kWh)', '2027-01-20 10:00,25', '2027-01-20 11:00,-5'],
 ])('reads %s', async (_name, ...lines) => {
   expect((await readLines(...lines)).importSlots).toEqual([

@@ -5,6 +5,7 @@ import type { LocalDate } from '@home-energy/core/rules/time';
 import { ApiError } from '../../http/api-error.ts';
 import type { DatedRow } from '../meter-files/dated-rows.ts';
 import { MeterFileError } from '../meter-files/meter-file-error.ts';
+import { GAP } from '../meter-files/parse-number.ts';
 import { readTables } from '../meter-files/read-tables.ts';
 import { resolveInstants, type TimedRow } from '../meter-files/resolve-instants.ts';
 import { inferStepsMs } from '../meter-files/steps.ts';
@@ -48,10 +49,10 @@ function readColours(table: Table, rows: DatedRow[], columnIndex: number) {
   return coloursByDate;
 }
 
-/** A price has no thousands separator, so a comma is a decimal mark. Null is an empty cell. */
+/** A price has no thousands separator, so a comma is a decimal mark. Null is a gap. */
 function readPrice(table: Table, rowIndex: number, column: PriceColumn): number | null {
   const text = String(getCell(table, rowIndex, column.index)).replace(/[\p{Sc}\s]/gu, '');
-  if (text === '') return null;
+  if (GAP.test(text)) return null;
   const price = Number(text.replace(',', '.').replace('−', '-'));
   if (priceSchema.safeParse(price).success) return price / column.divisor;
   throw new MeterFileError('file-invalid-number', locateCell(table, rowIndex, column.index));
