@@ -40,6 +40,7 @@ test('check 2: a serial and a claim code add an owned home with zero values', as
   await expect(
     page.getByRole('group', { name: 'Live power' }).getByText('0 W', { exact: true }),
   ).toBeVisible();
+  await expect(getButton(page, /^Today/).getByText('0 kWh', { exact: true })).toHaveCount(2);
   await getButton(page, 'Switch home').click();
   await expect(getButton(page, /^My home/)).toContainText('Owner');
 });

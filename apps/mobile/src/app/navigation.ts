@@ -45,6 +45,8 @@ export interface TabDefinition {
   icon: LucideIcon;
   path: string;
   access: Permission;
+  /** Reads the tab's queries and draws nothing, so that they are cached before the tab opens. */
+  Prefetcher?: ComponentType;
 }
 
 export interface Feature {

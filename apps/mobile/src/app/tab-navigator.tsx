@@ -32,9 +32,16 @@ export function TabNavigator() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const home = useHome();
+  const tabs = TABS.filter((tab) => hasPermission(home, tab.access));
 
   return (
     <Tab.Navigator
+      layout={({ children }) => (
+        <>
+          {children}
+          {tabs.map(({ name, Prefetcher }) => Prefetcher && <Prefetcher key={name} />)}
+        </>
+      )}
       screenLayout={renderInErrorBoundary}
       screenOptions={{
         header: (props) => <TabHeader {...props} />,
@@ -44,7 +51,7 @@ export function TabNavigator() {
         tabBarLabelStyle: styles.label,
       }}
     >
-      {TABS.filter((tab) => hasPermission(home, tab.access)).map((tab) => (
+      {tabs.map((tab) => (
         <Tab.Screen
           key={tab.name}
           name={tab.name}

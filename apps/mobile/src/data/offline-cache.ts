@@ -16,7 +16,7 @@ function getRoutePrefix(userId: string, request: ReadRequest): string {
 
 /** Changes whenever the cached responses of a home may no longer be shown. */
 export function getAccessKey(home: Home): string {
-  return [home.id, home.role, home.energyAccess, home.resetCount].join();
+  return [home.id, home.role, home.energyAccess, home.resetCount, home.status].join();
 }
 
 export type OfflineCache = ReturnType<typeof createOfflineCache>;

@@ -2,6 +2,7 @@ import Lamp from 'lucide-react-native/icons/lamp';
 import type { Feature } from '../../app/navigation.ts';
 import { DeviceDetailScreen } from './detail/device-detail-screen.tsx';
 import { GroupFavouriteScreen } from './group-favourite/group-favourite-screen.tsx';
+import { DevicesPrefetcher } from './list/devices-prefetcher.ts';
 import { DevicesScreen } from './list/devices-screen.tsx';
 import { EditDeviceScreen } from './settings/edit-device-screen.tsx';
 
@@ -21,6 +22,7 @@ export const devicesFeature: Feature = {
     icon: Lamp,
     path: 'devices',
     access: 'home.view',
+    Prefetcher: DevicesPrefetcher,
   },
   screens: {
     DeviceDetail: {

@@ -1,0 +1,9 @@
+import { listDevices } from '@home-energy/core/api/devices';
+import { listRoomsAndZones } from '@home-energy/core/api/rooms';
+import { useHomeQuery } from '../../../data/index.ts';
+
+export function DevicesPrefetcher() {
+  useHomeQuery(listDevices);
+  useHomeQuery(listRoomsAndZones);
+  return null;
+}
