@@ -7,7 +7,6 @@ import {
 } from '@home-energy/core/rules/diagnosis/yearly-use';
 import type { DateRange } from '@home-energy/core/rules/energy/periods';
 import type { EnergyDay } from '@home-energy/core/rules/energy/readings';
-import { sumReadings } from '@home-energy/core/rules/energy/totals';
 import { computeBill } from '@home-energy/core/rules/tariff/bill';
 import { createSingleTariffPricing, findVersion } from '@home-energy/core/rules/tariff/pricing';
 import type { LocalDate } from '@home-energy/core/rules/time';

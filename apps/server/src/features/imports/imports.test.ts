@@ -98,6 +98,30 @@ describe('a confirmed import', () => {
     expect(buckets.map((bucket) => bucket.totals)).toEqual(Array(24).fill(null));
   });
 
+  it('reports progress before any of its readings is visible', async () => {
+    const home = await createHome();
+    await importFile(home, buildDailyFile('2026-12-31', 1, 10));
+    const { preview } = await uploadFile(home, buildDailyFile('2024-01-01', 1096, 10));
+    const readProgressPct = async () =>
+      (await home.owner.call(listImports, { params: home.params }))[0].progressPct;
+
+    await server
+      .getDb()
+      .transaction()
+      .execute(async (transaction) => {
+        // The import blocks when it reaches this day.
+        await sql`SELECT FROM home_reading_days WHERE home_id = ${home.homeId} FOR UPDATE`.execute(
+          transaction,
+        );
+        await home.owner.call(confirmImport, { params: { ...home.params, importId: preview.id } });
+
+        await expect.poll(readProgressPct).toBeGreaterThan(50);
+        expect((await readTotals(home, 'year', '2024-01-01')).hourCount).toBe(0);
+      });
+
+    expect((await waitForImport(home)).status).toBe('stored');
+  });
+
   it('can be confirmed through another server than the one that previewed it', async () => {
     const home = await createHome();
     const otherServer = await server.addInstance();

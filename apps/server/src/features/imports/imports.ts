@@ -1,23 +1,12 @@
 import type { MeterImport } from '@home-energy/core/api/imports';
-import type { Database } from '../../db/database.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { requireFound } from '../../http/api-error.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
 import { removeImport } from '../energy/imported-measurements.ts';
-import { lockHome } from '../homes/queries.ts';
 import type { Live } from '../live/live.ts';
 import { createPreviews } from './previews.ts';
-import { createStorageQueue, type ImportKey } from './storage-queue.ts';
-
-/** Locks the home, which waits for an import that is being stored, and reads the import. */
-async function lockImport(transaction: Database, key: ImportKey) {
-  await lockHome(transaction, key.homeId);
-  const query = transaction
-    .selectFrom('imports')
-    .select('status')
-    .where((eb) => eb.and(key));
-  return requireFound(await query.executeTakeFirst(), 'importId');
-}
+import { lockImportStatus, type ImportKey } from './queries.ts';
+import { createStorageQueue } from './storage-queue.ts';
 
 export function createImports(runtime: Runtime, { live }: { live: Live }) {
   const { db } = runtime;
@@ -36,7 +25,7 @@ export function createImports(runtime: Runtime, { live }: { live: Live }) {
 
   function confirmImport(key: ImportKey): Promise<void> {
     return runTransaction(db, async (transaction) => {
-      const { status } = await lockImport(transaction, key);
+      const status = requireFound(await lockImportStatus(transaction, key), 'importId');
       if (status === 'storing' || status === 'stored') return;
       await transaction
         .updateTable('imports')
@@ -49,7 +38,7 @@ export function createImports(runtime: Runtime, { live }: { live: Live }) {
 
   function undoImport(key: ImportKey): Promise<void> {
     return runTransaction(db, async (transaction) => {
-      await lockImport(transaction, key);
+      requireFound(await lockImportStatus(transaction, key), 'importId');
       await transaction.deleteFrom('imports').where('id', '=', key.id).execute();
       await removeImport(transaction, key.homeId, key.id);
     });

@@ -1,32 +1,13 @@
 import { SECOND_MS } from '@home-energy/core/durations';
-import type { Updateable } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
 import { createTaskQueue } from '../../runtime/task-queue.ts';
 import { storeImport } from '../energy/imported-measurements.ts';
-import { lockHome } from '../homes/queries.ts';
 import type { Live } from '../live/live.ts';
-import type { ImportTables } from './tables.ts';
+import { lockImportStatus, updateWhileStoring, type ImportKey } from './queries.ts';
 
 const PARTS_PER_PROGRESS_REPORT = 3;
-
-export interface ImportKey {
-  homeId: string;
-  id: string;
-}
-
-async function updateWhileStoring(
-  db: Database,
-  key: ImportKey,
-  changes: Updateable<ImportTables['imports']>,
-) {
-  await db
-    .updateTable('imports')
-    .set(changes)
-    .where((eb) => eb.and({ ...key, status: 'storing' }))
-    .execute();
-}
 
 /** Moves a confirmed import's parts into the home's measurements, in one transaction. */
 export function createStorageQueue(runtime: Runtime, live: Live) {
@@ -38,9 +19,10 @@ export function createStorageQueue(runtime: Runtime, live: Live) {
     live.publishChange(key.homeId, ['imports']);
   }
 
-  /** Safe to repeat: an import that was stored or undone meanwhile has no parts left. */
   async function storeParts(transaction: Database, key: ImportKey) {
-    await lockHome(transaction, key.homeId);
+    // Another process may have run this task, or the import may have been undone.
+    if ((await lockImportStatus(transaction, key)) !== 'storing') return;
+
     const partsQuery = transaction.selectFrom('importParts').where('importId', '=', key.id);
     const parts = await partsQuery.select('partIndex').orderBy('partIndex').execute();
 

@@ -10,7 +10,7 @@ const MESSAGES = {
   'file-too-large': `The file exceeds ${MAX_METER_FILE_MB} MB, packed or unpacked, or has too many cells`,
   'file-unreadable': 'The file is not a readable CSV file, XLSX workbook or ZIP archive',
   'file-unknown-layout': 'The file has no known header and no table of dates and numbers',
-  'file-no-readings': 'The file is empty of electricity readings',
+  'file-no-readings': 'The file is empty or has no electricity readings',
   'file-extra-cells': 'The row has more cells than the header; quote decimal commas',
   'file-invalid-time': 'The cell is not a valid date or time',
   'file-invalid-number': 'The cell is not a number',
