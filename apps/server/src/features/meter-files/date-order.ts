@@ -28,6 +28,13 @@ export function findCertainDateOrder(dateTexts: string[]): DateOrder | undefined
   return chooseHigherScore((order) => listDates(dateTexts, order).length);
 }
 
+/** The provider's own order, if the dates are still spelled as it spells them. */
+function findLayoutOrder(dateTexts: string[], format?: DateFormat): DateOrder | undefined {
+  const layoutShape = format?.replace(/[dmy]/g, '0');
+  if (dateTexts.some((text) => text.replace(/\d/g, '0') !== layoutShape)) return undefined;
+  return format === 'mm/dd/yyyy' ? 'month-first' : 'day-first';
+}
+
 /**
  * The order of a utility's file whose days are all 12 or less. A spreadsheet may have swapped
  * it, so a run of consecutive days counts for more than the layout's own format.
@@ -36,14 +43,16 @@ export function findLikelyDateOrder(
   dateTexts: string[],
   layoutFormat: DateFormat | undefined,
 ): DateOrder | undefined {
+  const layoutOrder = findLayoutOrder(dateTexts, layoutFormat);
   const consecutiveOrder = chooseHigherScore((order) =>
     countConsecutiveDays(listDates(dateTexts, order)),
   );
-  if (consecutiveOrder) return consecutiveOrder;
-
+  if (layoutOrder && consecutiveOrder && layoutOrder !== consecutiveOrder) {
+    // Swapped, the first days of several months look like consecutive days of January.
+    const couldBeMonthly = listDates(dateTexts, layoutOrder).every((date) => date.endsWith('-01'));
+    if (couldBeMonthly) return undefined;
+  }
   // No locale that writes dates with points puts the month first.
-  if (dateTexts.every((text) => text.includes('.'))) return 'day-first';
-  const layoutShape = layoutFormat?.replace(/[dmy]/g, '0');
-  if (dateTexts.some((text) => text.replace(/\d/g, '0') !== layoutShape)) return undefined;
-  return layoutFormat === 'mm/dd/yyyy' ? 'month-first' : 'day-first';
+  const hasPoints = dateTexts.every((text) => text.includes('.'));
+  return hasPoints ? 'day-first' : (consecutiveOrder ?? layoutOrder);
 }

@@ -44,6 +44,11 @@ it.each([
     content: [HEADER, '5/6/25 10:00,1', '5/6/25 11:00,2'],
   },
   {
+    name: 'dates that could be months or swapped days',
+    code: 'file-ambiguous-dates',
+    content: [HEADER, '02/01/2025,90000', '03/01/2025,150000'],
+  },
+  {
     name: 'marks that could be decimal or for thousands',
     code: 'file-ambiguous-numbers',
     content: [HEADER, '01/14/2025 10:00,1.234', '01/14/2025 11:00,2.345'],

@@ -26,7 +26,8 @@ const SPREADSHEET_EPOCH_MS = Date.UTC(1899, 11, 30);
 const TIME_OF_DAY =
   /^(\d{1,2})[:h](\d\d)(?::(\d\d(?:\.\d+)?))?\s*(?:([ap])\.?m\.?)?\s*(z|utc|gmt)?(?:([+-])(\d\d):?(\d\d)?)?$/i;
 const DATE_TIME_SEPARATOR = /(?:T|,?\s+)(?=\d{1,2}[:h]\d\d)/i;
-const YEAR_FIRST_DATE = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$/;
+const YEAR_FIRST_DATE = /^(\d{4})[-/.](\d{1,2})(?:[-/.](\d{1,2}))?$/;
+const MONTH_THEN_YEAR = /^(\d{1,2})[-/](\d{4})$/;
 const YEAR_LAST_DATE = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4}|\d\d)$/;
 const DAY_THEN_MONTH_NAME = /^(\d{1,2})\.?[-/\s]([\p{L}]{3,})\.?[-/\s](\d{4}|\d\d)$/u;
 const MONTH_NAME_THEN_DAY = /^([\p{L}]{3,})\.?\s(\d{1,2}),?\s(\d{4})$/u;
@@ -111,10 +112,13 @@ function buildDate(yearText = '', monthText = '', dayText = ''): LocalDate | und
   return isValid ? date.toISOString().slice(0, 10) : undefined;
 }
 
-/** `order` applies only to all-numeric dates that end with the year. */
+/** `order` applies only to all-numeric dates that end with the year. A month is its first day. */
 export function parseDate(text: string, order: DateOrder): LocalDate | undefined {
   const yearFirst = YEAR_FIRST_DATE.exec(text);
-  if (yearFirst) return buildDate(yearFirst[1], yearFirst[2], yearFirst[3]);
+  if (yearFirst) return buildDate(yearFirst[1], yearFirst[2], yearFirst[3] ?? '1');
+
+  const month = MONTH_THEN_YEAR.exec(text);
+  if (month) return buildDate(month[2], month[1], '1');
 
   const yearLast = YEAR_LAST_DATE.exec(text);
   const dayFirst = (order === 'day-first' && yearLast) || DAY_THEN_MONTH_NAME.exec(text);

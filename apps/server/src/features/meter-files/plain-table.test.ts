@@ -86,3 +86,15 @@ it('asks for the date order of what could be days or months', async () => {
     '02-28 23': 300_000,
   });
 });
+
+it.each([
+  ['2025-02', '2025-03'],
+  ['02/2025', '03/2025'],
+])('reads %s and %s as whole months', async (...months) => {
+  const lines = months.map((month) => `${month};400`);
+
+  expect(await readReport(lines, { mapping: MAPPING })).toMatchObject({
+    importedWh: 800_000,
+    hours: 59 * 24 - 1,
+  });
+});

@@ -76,6 +76,22 @@ it.each(CSV_FILE_NAMES)('%s matches after a spreadsheet saves it again', async (
   );
 });
 
+it.each([
+  { change: 'a title', edit: (lines) => ['My readings, 2025', '', ...lines] },
+  { change: 'a closing total', edit: (lines) => [...lines, ';Total;;21,081;19,369;;'] },
+  { change: 'a header in capitals', edit: (lines) => lines.with(0, lines[0].toUpperCase()) },
+  {
+    change: 'reversed columns',
+    edit: (lines) => lines.map((line) => line.split(';').reverse().join(';')),
+  },
+  { change: 'each line in one quoted cell', edit: (lines) => lines.map((line) => `"${line}"`) },
+])('matches with $change', async ({ edit }) => {
+  const expected = getExpectedReport('edistribucion-spring.csv');
+  const lines = readSample('edistribucion-spring.csv').toString().split('\n');
+
+  expect(await readReport(edit(lines), { timezone: expected.timezone })).toEqual(expected);
+});
+
 it('reads a corrupted sample or refuses it with a MeterFileError', async () => {
   const byteEdits = fc.array(fc.tuple(fc.nat(), fc.nat(255)), { minLength: 1, maxLength: 4 });
 
