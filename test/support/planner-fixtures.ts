@@ -76,6 +76,7 @@ export function buildLoadSettings(
     interruptible,
     protocol: 'zigbee',
     address: loadId,
+    isMetered: false,
     priority: 0,
     minOnMs: 10 * MINUTE_MS,
     minOffMs: 5 * MINUTE_MS,

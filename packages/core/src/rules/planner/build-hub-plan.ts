@@ -64,15 +64,21 @@ function buildTask({ need, entries, marginalPrice }: LoadSchedule): Task {
  * Converts a plan into what the hub carries out. A load with no need stays off (use this for Away).
  * A load that is left out of `loads` goes to its resting state.
  */
-export function buildHubPlan(plan: Plan, loads: readonly LoadSettings[]): HubPlan {
-  const deadlinesMs = plan.schedules.map(({ need }) => need.window.endMs);
+export function buildHubPlan(
+  { createdAtMs, supplyLimitW, schedules }: Plan,
+  loads: readonly LoadSettings[],
+  metering: Pick<HubPlan, 'meters' | 'nettingOriginMs'> = { meters: [], nettingOriginMs: null },
+): HubPlan {
   return {
     version: 1,
-    expiresAtMs: Math.max(plan.createdAtMs + DAY_MS, ...deadlinesMs),
-    supplyLimitW: plan.supplyLimitW,
-    loads: loads.map((settings) => ({
-      settings,
-      tasks: plan.schedules.filter(({ need }) => need.loadId === settings.loadId).map(buildTask),
-    })),
+    createdAtMs,
+    supplyLimitW,
+    ...metering,
+    loads: loads.map((settings) => {
+      const tasks = schedules.filter(({ need }) => need.loadId === settings.loadId).map(buildTask);
+      // Per load: another load's later deadline must not hold this one off through its next window.
+      const expiresAtMs = Math.max(createdAtMs + DAY_MS, ...tasks.map(({ endMs }) => endMs));
+      return { settings, expiresAtMs, tasks };
+    }),
   };
 }

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { MINUTE_MS } from '../../durations.ts';
-import { loadSettingsSchema, type LoadSettings, type Task } from './hub-plan.ts';
+import { hourBalanceSchema } from './hour-balance.ts';
+import { instantMsSchema, loadSettingsSchema, type LoadSettings, type Task } from './hub-plan.ts';
 import { getOverlapMs } from './quantities.ts';
 
 /** Across a longer gap between samples the relay's state is unknown, so no run time is counted. */
@@ -26,6 +27,9 @@ export type SwitchReason = z.infer<typeof switchReasonSchema>;
 const decisionSchema = z.object({ isOn: z.boolean(), reason: switchReasonSchema });
 export type Decision = z.infer<typeof decisionSchema>;
 
+/** The time switched on for the task that ends at `deadlineMs`. */
+export const progressSchema = z.object({ deadlineMs: instantMsSchema, runMs: z.int().min(0) });
+
 const loadStateSchema = z.object({
   /** Kept here so that a load can be put to rest after it has left the plan. */
   settings: loadSettingsSchema,
@@ -35,8 +39,7 @@ const loadStateSchema = z.object({
   /** Null while the relay is unreachable. */
   isObservedOn: z.boolean().nullable(),
   observedAtMs: z.int(),
-  /** The time switched on for the task that ends at `deadlineMs`. */
-  progress: z.object({ deadlineMs: z.int(), runMs: z.int() }).nullable(),
+  progress: progressSchema.nullable(),
   /** Above 0 while a load that is not interruptible is in its cycle. */
   cycleRemainingMs: z.int(),
   manualSwitch: z.object({ isOn: z.boolean(), atMs: z.int() }).nullable(),
@@ -48,6 +51,8 @@ export type LoadState = z.infer<typeof loadStateSchema>;
 export const controllerStateSchema = z.object({
   version: z.literal(1),
   lastStartAtMs: z.int(),
+  /** Null with instant netting, or without a grid reading. */
+  hourBalance: hourBalanceSchema.nullable(),
   loads: z.array(loadStateSchema),
 });
 export type ControllerState = z.infer<typeof controllerStateSchema>;
@@ -55,8 +60,15 @@ export type ControllerState = z.infer<typeof controllerStateSchema>;
 export const INITIAL_CONTROLLER_STATE: ControllerState = {
   version: 1,
   lastStartAtMs: 0,
+  hourBalance: null,
   loads: [],
 };
+
+/** For a restart. A relay that a power cut has reset must not pass for one switched by hand. */
+export function clearObservations(state: ControllerState): ControllerState {
+  const loads = state.loads.map((load) => ({ ...load, isObservedOn: null }));
+  return { ...state, hourBalance: null, loads };
+}
 
 export interface RelaySample {
   isOn: boolean;
@@ -118,6 +130,11 @@ export function observeRelay(
     state.manualSwitch = { isOn: relay.isOn, atMs: nowMs };
     state.decision = { isOn: relay.isOn, reason: 'manual' };
     state.switchedAtMs = nowMs;
+    // Starting a programme and then cutting its power is how a cycle is handed to the plan.
+    if (!relay.isOn && state.cycleRemainingMs > 0) {
+      state.cycleRemainingMs = 0;
+      state.progress = null;
+    }
   }
   return state;
 }

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '../../durations.ts';
+import { HOUR_MS, SECOND_MS } from '../../durations.ts';
 import {
   createLoadState,
   observeRelay,
@@ -8,6 +8,7 @@ import {
   type RelaySample,
 } from './controller-state.ts';
 import { decideLoad, observeSurplus, type LoadContext } from './decide-load.ts';
+import { getNettedGridW, updateHourBalance } from './hour-balance.ts';
 import type { HubPlan, LoadSettings } from './hub-plan.ts';
 import { computeSum, isInRange } from './quantities.ts';
 
@@ -15,11 +16,15 @@ import { computeSum, isInRange } from './quantities.ts';
 export const START_STAGGER_MS = 30 * SECOND_MS;
 /** A shed load is restored only if it fits under this share of the supply limit. */
 const RESTORE_LIMIT_RATIO = 0.95;
+/** A clock that is further behind the plan's creation has lost the date, as after a power cut. */
+const MAX_CLOCK_LAG_MS = HOUR_MS;
 
 export interface ControllerSample {
   nowMs: number;
   /** Positive on import. Null without a recent reading. */
   gridW: number | null;
+  /** An earlier step has seen this reading, so it may predate that step's commands. */
+  isGridRepeated?: boolean;
   /** By `loadId`. An unreachable relay is left out. */
   relays: Readonly<Record<string, RelaySample>>;
 }
@@ -40,13 +45,18 @@ interface ControlledLoad extends LoadContext {
   decision: Decision;
 }
 
+function listPlannedLoads(plan: HubPlan | null, nowMs: number): HubPlan['loads'] {
+  if (!plan || nowMs < plan.createdAtMs - MAX_CLOCK_LAG_MS) return [];
+  return plan.loads.filter(({ expiresAtMs }) => nowMs < expiresAtMs);
+}
+
 /** The plan's loads and those that have left it but do not rest yet, highest priority first. */
 function observeLoads(
   plan: HubPlan | null,
   previousStates: readonly LoadState[],
   { nowMs, relays }: ControllerSample,
 ): ControlledLoad[] {
-  const plannedLoads = plan && nowMs < plan.expiresAtMs ? plan.loads : [];
+  const plannedLoads = listPlannedLoads(plan, nowMs);
   const statesById = new Map(previousStates.map((state) => [state.settings.loadId, state]));
   for (const { settings } of plannedLoads) {
     const state =
@@ -72,7 +82,7 @@ function sumDrawW(loads: readonly ControlledLoad[]): number {
 }
 
 /** A load's surplus includes its own draw and what lower priorities take from the surplus. */
-function decideLoads(loads: readonly ControlledLoad[], { nowMs, gridW }: ControllerSample): void {
+function decideLoads(loads: readonly ControlledLoad[], nowMs: number, gridW: number | null): void {
   for (const [index, load] of loads.entries()) {
     const yieldingLoads = loads
       .slice(index + 1)
@@ -111,7 +121,7 @@ function admitStarts(
     if (!load.decision.isOn || previous.isOn) continue;
     const limitW = supplyLimitW * (previous.reason === 'supply-limit' ? RESTORE_LIMIT_RATIO : 1);
     const excessW = (gridW ?? sumDrawW(loads)) + settings.powerW - limitW;
-    if (isObservedOn === null || nowMs - lastStartAtMs < START_STAGGER_MS) {
+    if (isObservedOn === null || Math.abs(nowMs - lastStartAtMs) < START_STAGGER_MS) {
       load.decision = previous;
     } else if (excessW > 0) {
       load.decision = { isOn: false, reason: 'supply-limit' };
@@ -133,10 +143,17 @@ export function stepController(
   previous: ControllerState,
   sample: ControllerSample,
 ): ControllerStep {
+  const { nowMs, gridW } = sample;
   const supplyLimitW = plan?.supplyLimitW ?? Infinity;
+  const nettingOriginMs = plan?.nettingOriginMs ?? null;
+  const hourBalance =
+    gridW === null || nettingOriginMs === null
+      ? null
+      : updateHourBalance(previous.hourBalance, nettingOriginMs, { nowMs, gridW });
+
   const loads = observeLoads(plan, previous.loads, sample);
-  decideLoads(loads, sample);
-  if (sample.gridW !== null) shedLoads(loads, sample.gridW - supplyLimitW);
+  decideLoads(loads, nowMs, hourBalance ? getNettedGridW(hourBalance) : gridW);
+  if (gridW !== null && !sample.isGridRepeated) shedLoads(loads, gridW - supplyLimitW);
   const lastStartAtMs = admitStarts(loads, sample, supplyLimitW, previous.lastStartAtMs);
 
   const commands = loads
@@ -151,7 +168,7 @@ export function stepController(
     .map(({ state, decision }) => ({
       ...state,
       decision,
-      switchedAtMs: decision.isOn === state.decision.isOn ? state.switchedAtMs : sample.nowMs,
+      switchedAtMs: decision.isOn === state.decision.isOn ? state.switchedAtMs : nowMs,
     }));
-  return { state: { version: 1, lastStartAtMs, loads: loadStates }, commands };
+  return { state: { version: 1, lastStartAtMs, hourBalance, loads: loadStates }, commands };
 }

@@ -1,9 +1,9 @@
-import { HOUR_MS, MINUTE_MS } from '../../durations.ts';
+import { MINUTE_MS } from '../../durations.ts';
 import type { Decision, LoadState } from './controller-state.ts';
 import type { Task, TaskSlot } from './hub-plan.ts';
-import { computeSum, isInRange, PRICE_EPSILON } from './quantities.ts';
+import { findOverride } from './overrides.ts';
+import { computeSum, PRICE_EPSILON } from './quantities.ts';
 
-export const MANUAL_OVERRIDE_MS = 2 * HOUR_MS;
 const SURPLUS_START_DELAY_MS = 2 * MINUTE_MS;
 const SURPLUS_STOP_DELAY_MS = 3 * MINUTE_MS;
 /** After a stop. Broken cloud would otherwise cycle a relay as often as its minimum times allow. */
@@ -21,8 +21,9 @@ export interface LoadContext {
   isPlanned: boolean;
 }
 
+/** The first slot also covers earlier instants, since the hub's clock can lag the server's. */
 function findSlot(task: Task | undefined, nowMs: number): TaskSlot | undefined {
-  return task?.slots.find((slot) => isInRange(slot, nowMs));
+  return task?.slots.find((slot) => nowMs < slot.endMs);
 }
 
 /** `surplusW` has the load's own draw added back, and is null without a meter reading. */
@@ -52,7 +53,7 @@ function shouldRunOnSurplus(
 /** The run time that can wait: what is still planned, and all of every cheaper slot. */
 function computeDeferrableMs(task: Task, currentSlot: TaskSlot, nowMs: number): number {
   const laterRunsMs = task.slots
-    .filter((slot) => slot.startMs > nowMs)
+    .filter((slot) => slot.startMs >= currentSlot.endMs)
     .map(({ startMs, endMs, importPrice, plannedRunMs }) =>
       importPrice < currentSlot.importPrice - PRICE_EPSILON ? endMs - startMs : plannedRunMs,
     );
@@ -89,30 +90,17 @@ function followTask(state: LoadState, task: Task, nowMs: number): Decision {
   return { isOn: false, reason: 'waiting' };
 }
 
-/** Of a manual switch and "Run now", the more recent one holds. */
-function findOverride(
-  { manualSwitch, settings: { runNow } }: LoadState,
-  nowMs: number,
-): Decision | undefined {
-  if (manualSwitch && manualSwitch.atMs > (runNow?.startMs ?? 0)) {
-    const isActive = nowMs < manualSwitch.atMs + MANUAL_OVERRIDE_MS;
-    if (isActive) return { isOn: manualSwitch.isOn, reason: 'manual' };
-  } else if (runNow && isInRange(runNow, nowMs)) {
-    return { isOn: true, reason: 'run-now' };
-  }
-  return undefined;
-}
-
 /** What one load should do, before the supply limit and staggered starts are applied. */
 export function decideLoad({ state, task, isPlanned }: LoadContext, nowMs: number): Decision {
   const { settings, decision: previous } = state;
   const dwellMs = previous.isOn ? settings.minOnMs : settings.minOffMs;
-  const isDwelling = nowMs - state.switchedAtMs < dwellMs;
+  // Absolute, so that a clock that was set back does not freeze the relay.
+  const isDwelling = Math.abs(nowMs - state.switchedAtMs) < dwellMs;
   // Otherwise an override would switch the relay at each swing of an overload.
   if (isDwelling && previous.reason === 'supply-limit') return previous;
 
   const override = findOverride(state, nowMs);
-  if (override && isPlanned) return override;
+  if (override && isPlanned) return { isOn: override.isOn, reason: override.reason };
   if (state.cycleRemainingMs > 0) return { isOn: true, reason: 'cycle-in-progress' };
 
   let decision: Decision = { isOn: false, reason: 'waiting' };

@@ -15,6 +15,12 @@ export function computeMean(values: readonly number[]): number {
   return values.length === 0 ? 0 : computeSum(values) / values.length;
 }
 
+/** The lowest value that at least the share `quantile` of `values` do not exceed, or 0 if empty. */
+export function computeQuantile(values: readonly number[], quantile: number): number {
+  const sortedValues = [...values].sort((first, second) => first - second);
+  return sortedValues[Math.ceil(quantile * values.length) - 1] ?? 0;
+}
+
 export function toEnergyWh(powerW: number, durationMs: number): number {
   return (powerW * durationMs) / HOUR_MS;
 }

@@ -1,0 +1,92 @@
+import type { FlexibleLoad, ReportedStatus } from '../../api/planner.ts';
+import { DAY_MS, MINUTE_MS } from '../../durations.ts';
+import {
+  getRequiredRunMs,
+  getRequiredWh,
+  getRunPowerW,
+  type LoadDefinition,
+} from '../../model/flexible-load.ts';
+import { getAwayInstants, type CalendarContext } from '../schedules/away.ts';
+import { sortByStart } from '../time-ranges.ts';
+import type { TimeRange } from '../time.ts';
+import type { Override } from './overrides.ts';
+import { getOverlapMs, hasCycleStarted, toEnergyWh } from './quantities.ts';
+import { listUpcomingWindows } from './replanning.ts';
+import type { LoadNeed } from './types.ts';
+
+/** Spare time in the window that reheats a tank before the return from Away. */
+const REHEAT_MARGIN_MS = 60 * MINUTE_MS;
+
+/** The part of Away in which the load's daily windows do not apply. */
+export function findAwayPause(
+  definition: LoadDefinition,
+  { away, timezone }: CalendarContext,
+): TimeRange | null {
+  if (!away || definition.runsWhileAway) return null;
+  const { startMs, resumeMs, returnMs } = getAwayInstants(away, timezone);
+  return { startMs, endMs: definition.applianceType === 'water-heater' ? returnMs : resumeMs };
+}
+
+/** Drops the windows whose deadline is in `pause`, and delays those that open in it. */
+function applyPause(windows: TimeRange[], pause: TimeRange): TimeRange[] {
+  return windows
+    .filter(({ endMs }) => endMs <= pause.startMs || endMs > pause.endMs)
+    .map(({ startMs, endMs }) => ({
+      startMs: startMs < pause.startMs ? startMs : Math.max(startMs, pause.endMs),
+      endMs,
+    }));
+}
+
+function listWindows(definition: LoadDefinition, calendar: CalendarContext, nowMs: number) {
+  const dailyWindows = listUpcomingWindows(definition.window, nowMs, calendar.timezone);
+  const pause = findAwayPause(definition, calendar);
+  if (!pause) return dailyWindows;
+
+  const windows = applyPause(dailyWindows, pause);
+  const reheatMs = getRequiredRunMs(definition) + REHEAT_MARGIN_MS;
+  const reheat = { startMs: Math.max(pause.startMs, pause.endMs - reheatMs), endMs: pause.endMs };
+  const needsReheat =
+    definition.applianceType === 'water-heater' &&
+    getOverlapMs(reheat, { startMs: nowMs, endMs: nowMs + DAY_MS }) > 0 &&
+    windows.every((window) => getOverlapMs(window, reheat) === 0);
+  return needsReheat ? sortByStart([...windows, reheat]) : windows;
+}
+
+/** The time switched on in `window`: what the hub last reported, and the time since then. */
+export function getRunMs(status: ReportedStatus | null, window: TimeRange, nowMs: number): number {
+  if (!status) return 0;
+  const reportedMs = status.progress?.deadlineMs === window.endMs ? status.progress.runMs : 0;
+  const sinceReport = { startMs: status.reportedAtMs, endMs: nowMs };
+  return reportedMs + (status.isOn ? getOverlapMs(sinceReport, window) : 0);
+}
+
+/** One need for each of the load's windows in the next 24 hours, in order. */
+export function listLoadNeeds(
+  { deviceId, definition, status }: Pick<FlexibleLoad, 'deviceId' | 'definition' | 'status'>,
+  calendar: CalendarContext,
+  nowMs: number,
+): LoadNeed[] {
+  const powerW = getRunPowerW(definition);
+  const interruptible = definition.mode === 'interruptible';
+  return listWindows(definition, calendar, nowMs).map((window) => ({
+    loadId: deviceId,
+    powerW,
+    interruptible,
+    window,
+    requiredWh: getRequiredWh(definition),
+    deliveredWh: toEnergyWh(powerW, getRunMs(status, window, nowMs)),
+    minOnMs: definition.minOnMinutes * MINUTE_MS,
+  }));
+}
+
+/** What is left to plan of `need` once `override` has run its course. */
+export function deductOverride(need: LoadNeed, override: Override | null, nowMs: number): LoadNeed {
+  if (!override || hasCycleStarted(need)) return need;
+  const { startMs, endMs } = need.window;
+  const overrideMs = getOverlapMs({ startMs: nowMs, endMs: override.endMs }, need.window);
+  return {
+    ...need,
+    window: { startMs: Math.min(Math.max(startMs, override.endMs), endMs), endMs },
+    deliveredWh: need.deliveredWh + (override.isOn ? toEnergyWh(need.powerW, overrideMs) : 0),
+  };
+}
