@@ -15,6 +15,7 @@ import { createServerClock } from './link/server-clock.ts';
 import { createServerLink } from './link/server-link.ts';
 import { toSocketUrl } from './link/socket-url.ts';
 import { createMetering } from './metering/metering.ts';
+import { createPlanRunner } from './planner/plan-runner.ts';
 
 export interface HubOptions {
   /** The server's public address, such as `https://home.example.org`. */
@@ -54,11 +55,14 @@ export function createHub(options: HubOptions): Hub {
   const handleCommand = createCommandHandler({ executor, journal, publisher });
   const metering = createMetering({ devices, stateDirectory, send, clock, log });
   const jobs = createJobRunner({ gateways, send, clock, log });
+  const planRunner = createPlanRunner({ devices, executor, stateDirectory, send, clock, log });
 
   function handleMessage(message: ServerMessage): void {
     switch (message.type) {
       case 'welcome':
         log.info({ epoch: message.epoch, claimed: message.claimed }, 'Connected to the server');
+        // First, because the server plans as soon as it has the device list.
+        planRunner.handleWelcome(message);
         publisher.publishList();
         return metering.handleWelcome(message);
       case 'heartbeat':
@@ -73,6 +77,10 @@ export function createHub(options: HubOptions): Hub {
         return jobs.answerJob(message.jobId, message.answer);
       case 'job-cancel':
         return jobs.cancelJob(message.jobId);
+      case 'plan':
+        return planRunner.replacePlan(message.plan);
+      case 'switchings-stored':
+        return planRunner.confirmSwitchings(message.requestIds);
     }
   }
 
@@ -86,11 +94,13 @@ export function createHub(options: HubOptions): Hub {
     start() {
       metering.start();
       journal.loadEntries();
+      planRunner.start();
       gateways.start();
       link.start();
     },
     async stop() {
       link.stop();
+      planRunner.stop();
       executor.abortCommands();
       await gateways.stop();
       metering.stop();

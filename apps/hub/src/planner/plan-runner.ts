@@ -8,6 +8,7 @@ import type { HubPlan } from '@home-energy/core/rules/planner/hub-plan';
 import {
   MAX_UNCONFIRMED_SWITCHINGS,
   toLoadStatus,
+  type LoadStatus,
   type Switching,
 } from '@home-energy/core/rules/planner/load-status';
 import type { Logger } from 'pino';
@@ -37,10 +38,18 @@ function listLoads({ controller, plan }: PlanFile) {
   return [...controller.loads, ...(plan?.loads ?? [])].map(({ settings }) => settings);
 }
 
-/** Changes with any load's status, except for its growing run time. */
-function getStatusKey({ controller }: PlanFile): string {
-  const statuses = controller.loads.map(toLoadStatus);
-  return JSON.stringify(statuses.map(({ progress, ...rest }) => [rest, progress?.deadlineMs]));
+function listPlannedStatuses({ controller, plan }: PlanFile): LoadStatus[] {
+  const plannedIds = new Set(plan?.loads.map(({ settings }) => settings.loadId));
+  return controller.loads.map(toLoadStatus).filter(({ loadId }) => plannedIds.has(loadId));
+}
+
+/** Changes when a load comes to rest, and with any status except for its growing run time. */
+function getStatusKey(state: PlanFile): string {
+  const statuses = listPlannedStatuses(state).map((status) => ({
+    ...status,
+    progress: status.progress?.deadlineMs,
+  }));
+  return JSON.stringify({ statuses, loadCount: state.controller.loads.length });
 }
 
 /** Carries out the server's plan, with or without the server. It is idle in a home without one. */
@@ -51,6 +60,7 @@ export function createPlanRunner(dependencies: PlanRunnerDependencies) {
   const sendCommands = createRelaySwitcher({ executor, clock, onSwitching: recordSwitching });
   let state = createEmptyPlanFile();
   let savedAtMs = -Infinity;
+  let previousStatusKey = '';
   let isRunning = false;
   let cancelStep: CancelTimer | undefined;
 
@@ -61,10 +71,7 @@ export function createPlanRunner(dependencies: PlanRunnerDependencies) {
   }
 
   function sendStatus() {
-    if (!state.plan) return;
-    const plannedIds = new Set(state.plan.loads.map(({ settings }) => settings.loadId));
-    const statuses = state.controller.loads.map(toLoadStatus);
-    send({ type: 'plan-status', loads: statuses.filter(({ loadId }) => plannedIds.has(loadId)) });
+    if (state.plan) send({ type: 'plan-status', loads: listPlannedStatuses(state) });
   }
 
   function sendSwitchings() {
@@ -84,13 +91,14 @@ export function createPlanRunner(dependencies: PlanRunnerDependencies) {
 
   function runStep() {
     scheduleStep(STEP_INTERVAL_MS);
-    const previousStatusKey = getStatusKey(state);
     const sample = sampler.takeSample(state.plan?.meters ?? [], listLoads(state));
     const step = stepController(state.plan, state.controller, sample);
     state.controller = step.state;
     sendCommands(step.commands);
 
-    const hasStatusChanged = getStatusKey(state) !== previousStatusKey;
+    const statusKey = getStatusKey(state);
+    const hasStatusChanged = statusKey !== previousStatusKey;
+    previousStatusKey = statusKey;
     const isProgressDue =
       step.state.loads.some(({ isObservedOn }) => isObservedOn) &&
       clock.monotonicMs() - savedAtMs >= PROGRESS_SAVE_INTERVAL_MS;

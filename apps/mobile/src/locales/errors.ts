@@ -72,6 +72,14 @@ export const errors = defineLocale<Record<ApiErrorCode, string>>({
     'file-future-readings': 'This file holds readings dated in the future.',
     'not-enough-readings':
       'At least one day of readings is needed. Import your history, or come back tomorrow.',
+    'keep-on-device': 'This device is marked “Keep on”, so it cannot be scheduled.',
+    'scheduled-device': 'Smart scheduling uses this device. Stop scheduling it first.',
+    'rating-unconfirmed': 'Read the rating on the plug, relay or contactor, then tick this box.',
+    'above-rating': 'This is more than the plug, relay or contactor is rated for.',
+    'above-device-rating': 'This is more than this device can switch. It needs a contactor.',
+    'above-supply-limit': 'This is more than your supply limit, so it could never start.',
+    'below-load-power': 'A scheduled appliance draws more than this, and could never start.',
+    'window-too-short': 'This leaves too little time for what the appliance needs.',
     'tariff-date-taken': 'Another tariff already starts on this date.',
     'price-file-layout': 'No table of dates with prices or colours was found in this file.',
     'price-file-colour': 'A day in this file is not blue, white or red.',
@@ -154,6 +162,15 @@ export const errors = defineLocale<Record<ApiErrorCode, string>>({
     'file-future-readings': 'Ce fichier contient des relevés datés dans le futur.',
     'not-enough-readings':
       'Il faut au moins une journée de relevés. Importez votre historique ou revenez demain.',
+    'keep-on-device': 'Cet appareil doit rester allumé : il ne peut pas être piloté.',
+    'scheduled-device': 'Le pilotage intelligent utilise cet appareil. Arrêtez-le d’abord.',
+    'rating-unconfirmed':
+      'Lisez la puissance admise sur la prise, le relais ou le contacteur, puis cochez cette case.',
+    'above-rating': 'C’est plus que ce qu’admet la prise, le relais ou le contacteur.',
+    'above-device-rating': 'C’est plus que ce que cet appareil peut couper. Il faut un contacteur.',
+    'above-supply-limit': 'C’est plus que votre puissance souscrite : il ne démarrerait jamais.',
+    'below-load-power': 'Un appareil piloté consomme davantage et ne démarrerait jamais.',
+    'window-too-short': 'Ce délai est trop court pour le besoin de l’appareil.',
     'tariff-date-taken': 'Un autre tarif commence déjà à cette date.',
     'price-file-layout':
       'Aucun tableau de dates avec des prix ou des couleurs n’a été trouvé dans ce fichier.',

@@ -81,6 +81,16 @@ export const ERROR_STATUSES = {
   'file-several-meters': 400,
   'file-future-readings': 400,
 
+  // Flexible loads
+  'keep-on-device': 409,
+  'scheduled-device': 409,
+  'rating-unconfirmed': 400,
+  'above-rating': 400,
+  'above-device-rating': 400,
+  'above-supply-limit': 400,
+  'below-load-power': 400,
+  'window-too-short': 400,
+
   // Diagnosis
   'not-enough-readings': 409,
 

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idSchema, timestampSchema } from '../model/fields.ts';
+import { idSchema, localDateSchema, timestampSchema } from '../model/fields.ts';
 import { runSourceSchema } from '../model/run.ts';
 import { hasPermission, type HomeAccess, type Permission } from '../rules/permissions.ts';
 import { defineEndpoint } from './endpoint.ts';
@@ -46,6 +46,14 @@ export const noticeContentSchema = z.discriminatedUnion('type', [
   }),
   z.object({ type: z.literal('invitation-answered'), ...answerShape }),
   z.object({ type: z.literal('transfer-answered'), ...answerShape }),
+  z.object({ type: z.literal('always-on-rise'), powerW: z.number(), previousPowerW: z.number() }),
+  z.object({
+    type: z.literal('over-budget'),
+    monthStartDate: localDateSchema,
+    forecast: z.number(),
+    budget: z.number(),
+    currency: z.string(),
+  }),
   ...offerNoticeSchema.options,
 ]);
 export type NoticeContent = z.infer<typeof noticeContentSchema>;
@@ -64,6 +72,8 @@ export const NOTICE_PERMISSIONS: Record<HomeNotice['type'], Permission> = {
   'automation-paused': 'rules.edit',
   'invitation-answered': 'home.view',
   'transfer-answered': 'home.view',
+  'always-on-rise': 'energy.view',
+  'over-budget': 'energy.view',
 };
 
 /** `access` is undefined for a reader who does not belong to the notice's home. */

@@ -5,10 +5,12 @@ import { tariffSchema } from '../rules/tariff/tariff.ts';
 import { defineEndpoint } from './endpoint.ts';
 
 export const MAX_COMPARED_TARIFFS = 8;
+/** As long as the command log is kept, from which the runs of a load without a meter are read. */
+export const SAVINGS_DAYS = 90;
 
 const dateSpanSchema = z.object({ firstDate: localDateSchema, lastDate: localDateSchema });
 
-/** Over the fully measured days of the last year on which a load was scheduled. */
+/** Over the fully measured days of the last `SAVINGS_DAYS` on which a load was scheduled. */
 const schedulingSavingsSchema = z.object({
   firstDate: localDateSchema,
   dayCount: z.int(),

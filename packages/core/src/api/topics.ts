@@ -23,6 +23,7 @@ export const TOPIC_PERMISSIONS = {
   imports: 'energy.manage',
   diagnosis: 'energy.manage',
   planner: 'energy.view',
+  savings: 'energy.view',
 } as const satisfies Record<string, Permission>;
 
 export type Topic = keyof typeof TOPIC_PERMISSIONS;

@@ -14,6 +14,12 @@ import {
   jobResultSchema,
   MAX_DEVICES_PER_HOME,
 } from '../model/gateway.ts';
+import { MAX_FLEXIBLE_LOADS } from '../rules/planner/hub-plan.ts';
+import {
+  loadStatusSchema,
+  MAX_UNCONFIRMED_SWITCHINGS,
+  switchingSchema,
+} from '../rules/planner/load-status.ts';
 import { MAX_MEASUREMENTS_PER_BATCH } from './connection.ts';
 
 /** `state` is the whole known state, and replaces the stored one. */
@@ -88,6 +94,14 @@ export const hubMessageSchema = z.discriminatedUnion('type', [
   }),
   z.object({ type: z.literal('job-progress'), jobId: z.uuid(), progress: jobProgressSchema }),
   z.object({ type: z.literal('job-result'), jobId: z.uuid(), result: jobResultSchema }),
+  z.object({
+    type: z.literal('plan-status'),
+    loads: z.array(loadStatusSchema).max(MAX_FLEXIBLE_LOADS),
+  }),
+  z.object({
+    type: z.literal('switchings'),
+    switchings: z.array(switchingSchema).max(MAX_UNCONFIRMED_SWITCHINGS),
+  }),
 ]);
 
 /** A message from the hub to the server. */

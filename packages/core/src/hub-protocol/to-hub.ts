@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { extendCommandSchema } from '../model/command.ts';
 import { deviceAddressSchema, percentSchema } from '../model/device.ts';
 import { jobAnswerSchema, jobRequestSchema } from '../model/gateway.ts';
+import { hubPlanSchema } from '../rules/planner/hub-plan.ts';
 
 const commandMessageSchema = extendCommandSchema({
   type: z.literal('command'),
@@ -34,6 +35,9 @@ const controlMessageSchema = z.discriminatedUnion('type', [
   }),
   z.object({ type: z.literal('job-answer'), jobId: z.uuid(), answer: jobAnswerSchema }),
   z.object({ type: z.literal('job-cancel'), jobId: z.uuid() }),
+  /** Replaces the stored plan. With null, every load goes to its resting state. */
+  z.object({ type: z.literal('plan'), plan: hubPlanSchema.nullable() }),
+  z.object({ type: z.literal('switchings-stored'), requestIds: z.array(z.uuid()) }),
 ]);
 
 export const serverMessageSchema = z.union([commandMessageSchema, controlMessageSchema]);

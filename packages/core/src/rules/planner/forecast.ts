@@ -17,6 +17,9 @@ export interface SlotForecast {
   netScenariosW: number[];
 }
 
+/** Forecasts the slot that starts at `startMs`. */
+export type Forecast = (startMs: number) => SlotForecast;
+
 type ForecastInput = Pick<PlanRequest, 'nowMs' | 'history' | 'live'>;
 
 interface Series {
@@ -64,8 +67,8 @@ function createSeriesForecast(
   };
 }
 
-/** Returns a function that forecasts the slot starting at `startMs`, from `nowMs` on. */
-export function createForecast(input: ForecastInput): (startMs: number) => SlotForecast {
+/** Valid from `input.nowMs` on. */
+export function createForecast(input: ForecastInput): Forecast {
   const { nowMs, history, live } = input;
   const forecastBaseW = createSeriesForecast(input, {
     hourlyWh: history.baseWh,

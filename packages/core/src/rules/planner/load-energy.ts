@@ -45,7 +45,9 @@ export function listLoadEnergiesWh(load: LoadRecord, day: EnergyDay, timezone: s
   const { startMs, endMs } = getLocalDayRange(day.date, timezone);
   const hourlyWh = load.hourlyWhByDate.get(day.date);
   if (hourlyWh) {
-    return day.readings.map((hour) => hourlyWh[Math.floor((hour.startMs - startMs) / HOUR_MS)] ?? 0);
+    return day.readings.map(
+      (hour) => hourlyWh[Math.floor((hour.startMs - startMs) / HOUR_MS)] ?? 0,
+    );
   }
 
   const { runs, definition } = load;

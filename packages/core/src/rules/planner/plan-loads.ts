@@ -1,4 +1,5 @@
 import { explainPlacement } from './explain-placement.ts';
+import { createForecast } from './forecast.ts';
 import { placeCycle } from './place-cycle.ts';
 import { placeInterruptible } from './place-interruptible.ts';
 import { ENERGY_EPSILON_WH, getRemainingWh, hasCycleStarted, toDurationMs } from './quantities.ts';
@@ -26,9 +27,9 @@ function placeNeed(models: readonly SlotModel[], need: LoadNeed, nowMs: number):
 }
 
 /** Places every need where its expected cost is lowest. `buildHubPlan` converts the result. */
-export function planLoads(request: PlanRequest): Plan {
+export function planLoads(request: PlanRequest, forecastSlot = createForecast(request)): Plan {
   const { nowMs, needs, supplyLimitW = null } = request;
-  const models = buildSlotModels(request);
+  const models = buildSlotModels(request, forecastSlot);
   const sortedNeeds = [...needs.entries()].sort(([, first], [, second]) =>
     compareFlexibility(first, second, nowMs),
   );

@@ -1,6 +1,6 @@
 import { HOUR_MS } from '../../durations.ts';
 import type { NettingMode } from '../tariff/tariff.ts';
-import { createForecast } from './forecast.ts';
+import type { Forecast } from './forecast.ts';
 import { computeMean, ENERGY_EPSILON_WH, toEnergyWh } from './quantities.ts';
 import type { PlanRequest, PlanSlot } from './types.ts';
 
@@ -27,7 +27,7 @@ export interface Placement {
   shortfallWh: number;
 }
 
-export function buildSlotModels(request: PlanRequest): SlotModel[] {
+export function buildSlotModels(request: PlanRequest, forecastSlot: Forecast): SlotModel[] {
   const { nowMs, prices, needs, netting = 'instant', supplyLimitW = Infinity } = request;
   const toSlotIndex = (instantMs: number) => (instantMs - prices.startMs) / prices.slotMs;
   const deadlineIndexes = needs.map((need) => toSlotIndex(need.window.endMs));
@@ -38,7 +38,6 @@ export function buildSlotModels(request: PlanRequest): SlotModel[] {
   const meanExportPrice = computeMean(prices.exportPrices.filter((price) => price !== null));
   const highestPrice = Math.max(FALLBACK_IMPORT_PRICE, ...knownPrices.map(Math.abs));
   const overloadPrice = OVERLOAD_PRICE_FACTOR * highestPrice;
-  const forecastSlot = createForecast(request);
 
   const models: SlotModel[] = [];
   for (let index = Math.floor(toSlotIndex(nowMs)); index < endIndex; index++) {

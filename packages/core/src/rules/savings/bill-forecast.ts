@@ -1,0 +1,45 @@
+import type { BillForecast } from '../../api/savings.ts';
+import { countDays, getPeriod, getPeriodDates } from '../energy/periods.ts';
+import type { EnergyDay } from '../energy/readings.ts';
+import { sumReadings } from '../energy/totals.ts';
+import { computeMean, computeSum } from '../planner/quantities.ts';
+import { computeBill } from '../tariff/bill.ts';
+import type { Pricing } from '../tariff/pricing.ts';
+import { addDays, type LocalDate } from '../time.ts';
+
+/** Two of each weekday. */
+const RECENT_DAYS = 14;
+const MIN_DAY_COUNT = 3;
+const MIN_HOURS_PER_DAY = 23;
+
+/**
+ * The month's complete days as billed, and every other day at the mean of the recent ones. `days`
+ * must cover the month and the last two weeks. Null with too few recent days.
+ */
+export function forecastBill(
+  days: readonly EnergyDay[],
+  today: LocalDate,
+  pricing: Pricing,
+): BillForecast | null {
+  const month = getPeriodDates(getPeriod('month', today));
+  const recentDate = addDays(today, -RECENT_DAYS);
+  const billedDays = days
+    .filter(({ date }) => date >= month.startDate || date >= recentDate)
+    .map((day) => {
+      const { total, unpricedWh } = computeBill([day], pricing);
+      const isMeasured = day.date < today && sumReadings([day]).hourCount >= MIN_HOURS_PER_DAY;
+      return { date: day.date, total, isComplete: isMeasured && unpricedWh === 0 };
+    });
+  const listTotals = (selection: typeof billedDays) => selection.map(({ total }) => total);
+
+  const recentDays = billedDays.filter(({ date, isComplete }) => isComplete && date >= recentDate);
+  if (recentDays.length < MIN_DAY_COUNT) return null;
+  const monthDays = billedDays.filter(({ date }) => date >= month.startDate);
+  const completeDays = monthDays.filter(({ isComplete }) => isComplete);
+  const estimate = (countDays(month) - completeDays.length) * computeMean(listTotals(recentDays));
+  return {
+    monthStartDate: month.startDate,
+    totalSoFar: computeSum(listTotals(monthDays)),
+    total: computeSum(listTotals(completeDays)) + estimate,
+  };
+}
