@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRuntime } from '../data/runtime.ts';
 import { reloadQueries } from '../data/store.ts';
 import { Column, Row } from './layout.tsx';
+import { ListCell } from './list-cell.tsx';
 import { createStyles, MAX_CONTENT_WIDTH, spacing } from './theme.ts';
 
 interface FrameProps {
@@ -117,6 +118,7 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
   return (
     <Frame title={title} headerActions={headerActions} footer={footer}>
       <FlashList
+        CellRendererComponent={ListCell}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={padding}
