@@ -21,8 +21,11 @@ export interface HomeSnapshot {
 }
 
 interface SnapshotRow extends Pick<HomeSnapshot, 'connectionNumber'> {
-  devices: (GuardedDevice & { id: string; reversed: boolean })[];
+  devices: (GuardedDevice & { id: string; reversed: boolean; isDeleted: boolean })[];
 }
+
+// A prepared plan may have been made for empty tables. `= ANY` and `IS NOT DISTINCT FROM` leave it
+// only one way to find a row: from the input, by its id.
 
 const INSERT_RUNS = /* sql */ `
 WITH input AS MATERIALIZED (
@@ -42,7 +45,6 @@ WITH input AS MATERIALIZED (
 )
 SELECT index FROM input WHERE id = ANY (ARRAY(SELECT id FROM inserted))`;
 
-// `= ANY` makes the inputs drive the join, even in a plan that was made for an empty table.
 const UPDATE_RUNS = /* sql */ `
 UPDATE runs SET status = input.status, skip_reason = "skipReason", steps = input.steps,
   due_at = "dueAt", version = input.version
@@ -62,7 +64,8 @@ SELECT input.index, run.id, home_id AS "homeId", user_id AS "userId", source,
     SELECT (
       SELECT jsonb_build_object('requestId', request_id, 'status', status, 'reason', reason)
       FROM commands
-      WHERE request_id = (step->'delivery'->>'requestId')::uuid AND home_id = run.home_id
+      WHERE request_id = (step->'delivery'->>'requestId')::uuid
+        AND home_id IS NOT DISTINCT FROM run.home_id
     ) FROM jsonb_array_elements(steps) step
   ), NULL)) AS outcomes,
   (
@@ -85,10 +88,11 @@ SELECT input.index,
     SELECT json_build_object(
       'id', id, 'protocol', protocol, 'kind', kind, 'traits', traits, 'state', state,
       'reachable', reachable, 'reversed', reversed, 'keepOn', keep_on,
-      'doorContactId', door_contact_id, 'favouritePosition', favourite_position
+      'doorContactId', door_contact_id, 'favouritePosition', favourite_position,
+      'isDeleted', deleted_at IS NOT NULL
     )
     FROM devices
-    WHERE deleted_at IS NULL AND id = ANY (
+    WHERE id = ANY (
       "deviceIds" || ARRAY(SELECT door_contact_id FROM devices WHERE id = ANY ("deviceIds"))
     )
   )) AS devices
@@ -109,6 +113,7 @@ export function defineRunStatements({ batchedStatements: { define } }: Runtime) 
     const row = await loadSnapshotRow({ homeId, deviceIds }, db);
     const devicesById = new Map<string, GuardedDevice>();
     for (const device of row?.devices ?? []) {
+      if (device.isDeleted) continue;
       const state = device.reversed ? mirrorCoverState(device.state) : device.state;
       devicesById.set(device.id, { ...device, state });
     }
