@@ -20,6 +20,8 @@ export const automationDraftSchema = z
     conditions: z.array(conditionSchema).max(MAX_CONDITIONS).default([]),
     actions: actionsSchema.default([]),
     scenarioId: idSchema.nullable().default(null),
+    /** A thermostat gets the temperature of its current mode, if it has one, not its action's. */
+    followsCalendar: z.boolean().default(false),
   })
   .refine(({ actions, scenarioId }) => actions.length > 0 || scenarioId !== null, {
     path: ['actions'],

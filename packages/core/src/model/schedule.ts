@@ -74,12 +74,14 @@ export const modeSetpointsSchema = z.record(thermostatModeSchema, setpointSchema
 export type ModeSetpoints = z.infer<typeof modeSetpointsSchema>;
 export const DEFAULT_MODE_SETPOINTS: ModeSetpoints = { comfort: 20, eco: 17, frost: 7 };
 
+const awayDateSchema = localDateSchema.startsWith('20', fieldError('out-of-range'));
+
 /** Dates and times are the home's. */
 export const awayPeriodSchema = z
   .object({
-    startDate: localDateSchema,
+    startDate: awayDateSchema,
     startTime: localTimeSchema,
-    returnDate: localDateSchema,
+    returnDate: awayDateSchema,
     returnTime: localTimeSchema,
     /** The calendar resumes this long before the return, so that the home is warm by then. */
     resumeBeforeMin: z.int().min(0).max(MAX_RESUME_BEFORE_MIN).default(0),

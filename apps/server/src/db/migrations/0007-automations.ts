@@ -24,6 +24,7 @@ CREATE TABLE automations (
   conditions jsonb NOT NULL,
   actions jsonb NOT NULL,
   scenario_id uuid,
+  follows_calendar boolean NOT NULL,
   revision integer NOT NULL DEFAULT 0,
   trigger_phase text NOT NULL,
   is_loop_reported boolean NOT NULL,

@@ -1,13 +1,15 @@
 import { MINUTE_MS } from '@home-energy/core/durations';
+import type { Action } from '@home-energy/core/model/action';
 import type { Condition } from '@home-energy/core/model/automation';
 import { MAX_LATENESS_MS, type SkipReason } from '@home-energy/core/model/run';
 import { listLoopMembers } from '@home-energy/core/rules/automations/causes';
 import { findUnmetCondition } from '@home-energy/core/rules/automations/conditions';
 import type { HomeReadings } from '@home-energy/core/rules/automations/readings';
 import { createCatchUpStep, createStep } from '@home-energy/core/rules/automations/steps';
-import { runTransaction } from '../../db/transaction.ts';
+import { createSetpointAction, findCurrentMode } from '@home-energy/core/rules/schedules/modes';
 import type { Runtime } from '../../runtime/runtime.ts';
 import type { Notices } from '../notices/notices.ts';
+import { loadCalendar } from '../routines/queries.ts';
 import type { RunRequest } from '../runs/run-rows.ts';
 import type { Runs } from '../runs/runs.ts';
 import type { ScheduledRun } from '../runs/schedule-worker.ts';
@@ -15,9 +17,12 @@ import { loadCurrentRate } from '../tariffs/load-pricing.ts';
 import type { Automations } from './automations.ts';
 import type { TriggerFiring } from './home-monitor.ts';
 import type { RunnableAutomation } from './queries.ts';
+import { createRunawayAlerts } from './runaway-alerts.ts';
 import { createSlidingWindow } from './sliding-window.ts';
 
 const MAX_RUNS_PER_MINUTE = 30;
+/** Further skips are not logged, so that a faulty sensor cannot fill the activity log. */
+const MAX_LOGGED_SKIPS_PER_MINUTE = 30;
 
 interface Dependencies {
   automations: Automations;
@@ -25,91 +30,88 @@ interface Dependencies {
   notices: Notices;
 }
 
-function buildRunRequest(automation: RunnableAutomation, startMs: number): RunRequest {
-  const { id, homeId, name, trigger, scenarioId, actions } = automation;
-  const source = { type: 'automation', id, name, trigger } as const;
-  const steps = actions.map(createStep);
-  return { homeId, source, scenarioId, steps, startMs, automationChain: [id] };
+async function checkConditions(
+  { db, clock }: Runtime,
+  automation: RunnableAutomation,
+  { devicesById, power }: HomeReadings,
+): Promise<Condition | null> {
+  const { homeId, timezone, coordinates, away, conditions } = automation;
+  const nowMs = clock.nowMs();
+  const needsRate = conditions.some(({ type }) => type === 'tariff-band');
+  const rate = needsRate ? await loadCurrentRate(db, { id: homeId, timezone }, nowMs) : null;
+  const tariffBand = rate?.band ?? null;
+  const context = { nowMs, timezone, coordinates, away, tariffBand, devicesById, power };
+  return findUnmetCondition(automation, context);
+}
+
+async function resolveActions(
+  { db, clock }: Runtime,
+  { homeId, timezone, actions, followsCalendar }: RunnableAutomation,
+  { devicesById }: HomeReadings,
+): Promise<Action[]> {
+  if (!followsCalendar) return actions;
+  const calendar = await loadCalendar(db, { id: homeId, timezone });
+  return actions.map((action) => {
+    if (action.command !== 'set-setpoint') return action;
+    const { deviceId: id, delaySec } = action;
+    const mode = findCurrentMode(id, calendar, clock.nowMs());
+    const traits = devicesById.get(id)?.traits;
+    if (!mode || !traits) return action;
+    return { ...createSetpointAction({ id, traits }, calendar.modeSetpoints[mode]), delaySec };
+  });
+}
+
+function buildRunRequest(
+  automation: RunnableAutomation,
+  fields: Pick<RunRequest, 'id' | 'steps' | 'startMs' | 'automationChain'>,
+): RunRequest {
+  const { id, homeId, name, trigger, scenarioId } = automation;
+  return { homeId, scenarioId, source: { type: 'automation', id, name, trigger }, ...fields };
 }
 
 /** Turns a trigger that has fired into a run, or into a skip with its reason. */
 export function createAutomationLauncher(
-  { db, clock }: Runtime,
+  runtime: Runtime,
   { automations, runs, notices }: Dependencies,
 ) {
+  const { clock } = runtime;
+  const { reportLoop, pauseAutomation } = createRunawayAlerts(runtime, { automations, notices });
   const recentRuns = createSlidingWindow(clock, MINUTE_MS);
   const recentSkips = createSlidingWindow(clock, MINUTE_MS);
 
-  async function checkConditions(
-    automation: RunnableAutomation,
-    { devicesById, power }: HomeReadings,
-  ): Promise<Condition | null> {
-    const { homeId, timezone, coordinates, away, conditions } = automation;
-    const nowMs = clock.nowMs();
-    const needsRate = conditions.some(({ type }) => type === 'tariff-band');
-    const rate = needsRate ? await loadCurrentRate(db, { id: homeId, timezone }, nowMs) : null;
-    const tariffBand = rate?.band ?? null;
-    const context = { nowMs, timezone, coordinates, away, tariffBand, devicesById, power };
-    return findUnmetCondition(automation, context);
-  }
-
-  /** Tells the household once, until one of the automations is edited. */
-  function reportLoop(homeId: string, automationIds: string[]) {
-    return runTransaction(db, async (transaction) => {
-      const members = await transaction
-        .selectFrom('automations')
-        .select(['name', 'isLoopReported'])
-        .where('id', 'in', automationIds)
-        .orderBy('nameKey')
-        .forUpdate()
-        .execute();
-      if (members.every(({ isLoopReported }) => isLoopReported)) return;
-      const update = transaction.updateTable('automations').set({ isLoopReported: true });
-      await update.where('id', 'in', automationIds).execute();
-      const automationNames = members.map(({ name }) => name);
-      await notices.alertHome(transaction, homeId, { type: 'automation-loop', automationNames });
-    });
-  }
-
-  function pauseAutomation(automation: RunnableAutomation) {
-    const { homeId, id: automationId, name: automationName } = automation;
-    return runTransaction(db, async (transaction) => {
-      await automations.disableAutomation(transaction, automation, 'too-frequent');
-      await notices.alertHome(transaction, homeId, {
-        type: 'automation-paused',
-        automationId,
-        automationName,
-      });
-    });
-  }
-
   async function launchOnChange({ automation, firing, automationChain, home }: TriggerFiring) {
-    const { id, homeId, revision, actions } = automation;
-    const request = buildRunRequest(automation, clock.nowMs());
-    request.automationChain = [...automationChain, id];
-    if (firing === 'catch-up') request.steps = actions.map(createCatchUpStep);
+    const { id, homeId, revision } = automation;
+    const actions = await resolveActions(runtime, automation, home);
+    const steps = actions.map(firing === 'catch-up' ? createCatchUpStep : createStep);
+    const request = buildRunRequest(automation, {
+      steps,
+      startMs: clock.nowMs(),
+      automationChain: [...automationChain, id],
+    });
 
-    // A chattering sensor must not fill the log.
     async function skipRun(reason: SkipReason, unmetCondition?: Condition) {
-      if (recentSkips.countEvent(id) > MAX_RUNS_PER_MINUTE) return;
+      if (recentSkips.addEvent(id) > MAX_LOGGED_SKIPS_PER_MINUTE) return;
       await runs.recordSkippedRun(request, reason, unmetCondition);
     }
 
     const loopIds = listLoopMembers(automationChain, id);
     if (loopIds.length === 1) return skipRun('own-change');
-    const unmetCondition = await checkConditions(automation, home);
+    const unmetCondition = await checkConditions(runtime, automation, home);
     if (unmetCondition) return skipRun('condition-not-met', unmetCondition);
-    if (request.steps.every(({ status }) => status === 'skipped'))
-      return skipRun('changed-while-offline');
+    if (steps.every(({ status }) => status === 'skipped')) return skipRun('changed-while-offline');
     if (loopIds.length > 1) {
       await reportLoop(homeId, loopIds);
       return skipRun('loop');
     }
 
-    const runCount = recentRuns.countEvent(`${id}:${revision}`);
-    if (runCount <= MAX_RUNS_PER_MINUTE) return runs.startRunOrRecordSkip(request, home);
+    // Counted before the start, so that a burst of reports cannot outrun the limit.
+    const rateKey = `${id}:${revision}`;
+    const runCount = recentRuns.addEvent(rateKey);
     if (runCount === MAX_RUNS_PER_MINUTE + 1) await pauseAutomation(automation);
-    return skipRun('too-frequent');
+    if (runCount > MAX_RUNS_PER_MINUTE) return skipRun('too-frequent');
+    if (await runs.startRun(request, home)) return;
+    recentRuns.removeLatestEvent(rateKey);
+    return skipRun('already-running');
   }
 
   async function launchOnSchedule(
@@ -117,10 +119,15 @@ export function createAutomationLauncher(
     scheduledRun: ScheduledRun,
     readings: HomeReadings,
   ) {
-    const request = { ...buildRunRequest(automation, scheduledRun.startMs), ...scheduledRun };
-    if (clock.nowMs() - request.startMs > MAX_LATENESS_MS)
-      return runs.recordSkippedRun(request, 'missed');
-    const unmetCondition = await checkConditions(automation, readings);
+    const steps = (await resolveActions(runtime, automation, readings)).map(createStep);
+    const request = buildRunRequest(automation, {
+      ...scheduledRun,
+      steps,
+      automationChain: [automation.id],
+    });
+    const isTooLate = clock.nowMs() - request.startMs > MAX_LATENESS_MS;
+    if (isTooLate) return runs.recordSkippedRun(request, 'missed');
+    const unmetCondition = await checkConditions(runtime, automation, readings);
     if (unmetCondition) return runs.recordSkippedRun(request, 'condition-not-met', unmetCondition);
     return runs.startRunOrRecordSkip(request);
   }

@@ -71,6 +71,7 @@ async function buildValidatedRow(
     conditions: JSON.stringify(draft.conditions),
     actions: JSON.stringify(draft.actions),
     scenarioId: draft.scenarioId,
+    followsCalendar: draft.followsCalendar,
     triggerPhase: getInitialPhase(draft.trigger, devicesById),
     isLoopReported: false,
     dueAt: findNextRun(draft, home, nowMs)?.at ?? null,
@@ -149,9 +150,11 @@ export function createAutomations(
   function setAutomationEnabled(homeId: string, id: string, enabled: boolean): Promise<Automation> {
     return runTransaction(db, async (transaction) => {
       const home = await lockHome(transaction, homeId);
-      const row = { ...(await getAutomationRow(transaction, homeId, id)), enabled };
+      const stored = await getAutomationRow(transaction, homeId, id);
+      if (stored.enabled === enabled) return toAutomation(stored, home, clock.nowMs());
+      const row = { ...stored, enabled };
       if (!enabled) {
-        await disableAutomation(transaction, row, row.disabledReason);
+        await disableAutomation(transaction, row, null);
         return toAutomation(row, home, clock.nowMs());
       }
       if (row.actions.length === 0 && !row.scenarioId)

@@ -17,11 +17,16 @@ export function createPhaseStore(runtime: Runtime) {
   async function writePhases() {
     const rows = [...unsavedRowsById.values()];
     if (rows.length === 0) return;
+    // Locked by name, as every transaction locks automations, so that none can deadlock with this.
     await sql`
       UPDATE automations SET trigger_phase = unsaved."triggerPhase"
       FROM json_to_recordset(${JSON.stringify(rows)})
         AS unsaved (id uuid, revision integer, "triggerPhase" text)
-      WHERE automations.id = unsaved.id AND automations.revision = unsaved.revision`.execute(db);
+      WHERE automations.id = unsaved.id AND automations.revision = unsaved.revision
+        AND automations.id = ANY (ARRAY(
+          SELECT id FROM automations WHERE id = ANY (${rows.map(({ id }) => id)})
+          ORDER BY name_key, id FOR UPDATE
+        ))`.execute(db);
     for (const row of rows) if (unsavedRowsById.get(row.id) === row) unsavedRowsById.delete(row.id);
   }
 

@@ -57,7 +57,7 @@ export function selectRunnableAutomations(db: Database) {
     .leftJoin('calendars', 'calendars.homeId', 'automations.homeId')
     .leftJoin('scenarios', 'scenarios.id', 'automations.scenarioId')
     .select(['automations.id', 'automations.homeId', 'automations.name', 'scenarioId'])
-    .select(['trigger', 'conditions', 'enabled', 'revision', 'triggerPhase'])
+    .select(['trigger', 'conditions', 'followsCalendar', 'enabled', 'revision', 'triggerPhase'])
     .select(['timezone', 'coordinates', 'away'])
     .select((eb) => eb.fn.coalesce('scenarios.actions', 'automations.actions').as('actions'))
     .where('enabled', '=', true);

@@ -4,20 +4,23 @@ import type { Clock } from '@home-energy/core/clock';
 export function createSlidingWindow(clock: Clock, windowMs: number) {
   /** In the order of each key's latest event. */
   const eventTimesByKey = new Map<string, number[]>();
+  const isRecent = (eventMs: number) => clock.monotonicMs() - eventMs < windowMs;
 
   return {
-    /** Adds an event, and returns how many the window now holds for `key`. */
-    countEvent(key: string): number {
-      const nowMs = clock.monotonicMs();
-      const isRecent = (eventMs: number) => nowMs - eventMs < windowMs;
+    /** Returns how many events the window now holds for `key`. */
+    addEvent(key: string): number {
       for (const [oldestKey, eventTimesMs] of eventTimesByKey) {
         if (eventTimesMs.some(isRecent)) break;
         eventTimesByKey.delete(oldestKey);
       }
-      const eventTimesMs = [...(eventTimesByKey.get(key) ?? []).filter(isRecent), nowMs];
+      const eventTimesMs = eventTimesByKey.get(key)?.filter(isRecent) ?? [];
       eventTimesByKey.delete(key);
       eventTimesByKey.set(key, eventTimesMs);
-      return eventTimesMs.length;
+      return eventTimesMs.push(clock.monotonicMs());
+    },
+
+    removeLatestEvent(key: string): void {
+      eventTimesByKey.get(key)?.pop();
     },
   };
 }

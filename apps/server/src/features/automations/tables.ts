@@ -16,6 +16,7 @@ export interface AutomationTables {
     conditions: JsonColumn<Condition[]>;
     actions: JsonColumn<Action[]>;
     scenarioId: string | null;
+    followsCalendar: boolean;
     /** Rises with each edit, so that the state of an earlier trigger is never applied to it. */
     revision: Generated<number>;
     triggerPhase: TriggerPhase;

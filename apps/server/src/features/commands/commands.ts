@@ -14,6 +14,11 @@ import { createOutcomes } from './outcomes.ts';
 
 export const LOG_RETENTION_MS = 90 * DAY_MS;
 
+export interface PreparedCommand {
+  outcome: CommandOutcome;
+  relayCommand(): void;
+}
+
 function buildHubMessage(request: CommandRequest, logged: LoggedCommand) {
   const { homeId, deviceId, requestId } = request;
   const { protocol, address, reversed, favouritePosition, dueAtMs: expiresAtMs } = logged;
@@ -44,11 +49,8 @@ export function createCommands(
   const { dispatchCommand, onDispatched } = createDispatcher(runtime, hubLink, outcomes);
   schedulePruning(runtime, 'commands', 'ts', LOG_RETENTION_MS);
 
-  /**
-   * Logs the command, then relays it. Repeating a `requestId` relays an unfinished command again
-   * and returns the status of a finished one. A refusal throws an `ApiError` and logs nothing.
-   */
-  async function sendCommand(request: CommandRequest): Promise<CommandOutcome> {
+  /** Logs a command, for a caller that has something else to store before it may go out. */
+  async function prepareCommand(request: CommandRequest): Promise<PreparedCommand> {
     const { homeId, deviceId, requestId, command } = request;
     const row = await logCommand({ ...request, ts: toTimestamp(clock.nowMs()) });
     const logged = requireFound(row, 'requestId');
@@ -56,15 +58,29 @@ export function createCommands(
     if (logged.refusal) {
       throw new ApiError(logged.refusal, `Command "${command}" was refused: ${logged.refusal}`);
     }
-    if (logged.status === 'sent') {
-      outcomes.checkTimeoutsAt(logged.dueAtMs);
-      dispatchCommand(homeId, { request, message: buildHubMessage(request, logged) });
-    }
-    return { requestId, deviceId, status: logged.status, reason: logged.reason };
+    return {
+      outcome: { requestId, deviceId, status: logged.status, reason: logged.reason },
+      relayCommand() {
+        if (logged.status !== 'sent') return;
+        outcomes.checkTimeoutsAt(logged.dueAtMs);
+        dispatchCommand(homeId, { request, message: buildHubMessage(request, logged) });
+      },
+    };
+  }
+
+  /**
+   * Logs the command, then relays it. Repeating a `requestId` relays an unfinished command again
+   * and returns the status of a finished one. A refusal throws an `ApiError` and logs nothing.
+   */
+  async function sendCommand(request: CommandRequest): Promise<CommandOutcome> {
+    const { outcome, relayCommand } = await prepareCommand(request);
+    relayCommand();
+    return outcome;
   }
 
   return {
     sendCommand,
+    prepareCommand,
     announceOutcome: outcomes.announceOutcome,
     /** Fires in the process that owns the home, as the command leaves for the hub. */
     onDispatched,

@@ -73,7 +73,7 @@ WITH checked AS MATERIALIZED (
     ON membership.home_id = "homeId" AND membership.user_id = "userId" AND membership.state = 'active'
   LEFT JOIN homes home ON home.id = "homeId"
   LEFT JOIN hubs hub ON hub.serial = home.hub_serial
-  LEFT JOIN devices device ON device.id = "deviceId" AND device.home_id = "homeId"
+  LEFT JOIN devices device ON device.id = "deviceId" AND device.home_id IS NOT DISTINCT FROM "homeId"
   LEFT JOIN commands earlier ON ${buildCommandMatch('earlier')}
 ), inserted AS (
   INSERT INTO commands (request_id, home_id, device_id, command, value, user_id, cause, status, ts, due_at)

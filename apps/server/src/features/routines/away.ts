@@ -70,7 +70,7 @@ export function createAway(
     });
     if (steps.length === 0) return;
     const source = { type: 'away', phase } as const;
-    await runs.startRun({ homeId, source, scenarioId: null, steps, startMs }, { transaction });
+    await runs.enqueueRun(transaction, { homeId, source, scenarioId: null, steps, startMs });
   }
 
   /** Brings the home in line with its Away period, and schedules the next change. Safe to repeat. */

@@ -7,6 +7,7 @@ import type { Runtime } from '../../runtime/runtime.ts';
 import type { OwedCommands } from './owed-commands.ts';
 import { deleteQueuedCommands, selectRuns, selectRunsInProgress } from './queries.ts';
 import type { RunExecutor } from './run-executor.ts';
+import { listRequestIds } from './run-rows.ts';
 import type { RunStatements } from './run-statements.ts';
 import { replaceSteps } from './run-transitions.ts';
 import type { RunRow } from './tables.ts';
@@ -24,7 +25,7 @@ async function withdrawQueuedSteps(
   nowMs: number,
 ): Promise<Step[]> {
   const { homeId, steps } = run;
-  const requestIds = steps.flatMap(({ delivery }) => delivery?.requestId ?? []);
+  const requestIds = listRequestIds(steps);
   const withdrawnIds = await deleteQueuedCommands(transaction, { homeId, requestIds, nowMs });
   return steps.map((step) => {
     const isWithdrawn = step.delivery && withdrawnIds.includes(step.delivery.requestId);

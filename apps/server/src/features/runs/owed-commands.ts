@@ -39,7 +39,7 @@ export function listNewlyOwedSteps(previousSteps: Step[], steps: Step[]): Step[]
 }
 
 /** A refusal means that the hub or the device has just gone, which the next check will see. */
-export function ignoreRefusal(error: unknown): void {
+export function ignoreRefusal(error: unknown): undefined {
   if (!(error instanceof ApiError)) throw error;
 }
 

@@ -53,15 +53,17 @@ export function createRunExecutor(runtime: Runtime, dependencies: Dependencies) 
   const { db, clock, supervisor } = runtime;
   const { statements, owedCommands, commands, notices, live } = dependencies;
 
-  async function relaySteps(run: RunRow, steps: Step[]) {
+  /** Logs the commands of `steps`, and returns a function that relays them in order. */
+  async function prepareSteps(run: RunRow, steps: Step[]): Promise<() => void> {
     const { id: runId, homeId, userId } = run;
     const cause = { ...toCommandCause(run), runId };
     const requests = steps.flatMap(({ action, delivery }) =>
       delivery ? [{ ...action, homeId, userId, cause, requestId: delivery.requestId }] : [],
     );
-    await Promise.all(
-      requests.map((request) => commands.sendCommand(request).catch(ignoreRefusal)),
+    const preparedCommands = await Promise.all(
+      requests.map((request) => commands.prepareCommand(request).catch(ignoreRefusal)),
     );
+    return () => preparedCommands.forEach((prepared) => prepared?.relayCommand());
   }
 
   /** Call it after each committed write of a run. */
@@ -111,7 +113,8 @@ export function createRunExecutor(runtime: Runtime, dependencies: Dependencies) 
     if (run.dueAt === stored.dueAt && isDeepStrictEqual(run.steps, stored.steps)) return;
     if (!(await storeTransition(stored, transition))) return applyNextTransition(id);
     announceRun(run, stored.status);
-    await relaySteps(run, stepsToRelay);
+    const relaySteps = await prepareSteps(run, stepsToRelay);
+    relaySteps();
   }
 
   const advanceRun = coalesceCalls((id) =>
@@ -129,7 +132,7 @@ export function createRunExecutor(runtime: Runtime, dependencies: Dependencies) 
 
   commands.onFinished(({ cause }) => cause.runId && advanceRun(cause.runId));
 
-  return { advanceRun, announceRun, relaySteps };
+  return { advanceRun, announceRun, prepareSteps };
 }
 
 export type RunExecutor = ReturnType<typeof createRunExecutor>;

@@ -58,3 +58,7 @@ export function toCommandCause({ source, automationChain }: RunRow): CommandCaus
   const sourceName = source.type === 'routine' ? source.time : source.name;
   return { type: source.type, sourceId: source.id, sourceName, automationChain };
 }
+
+export function listRequestIds(steps: Step[]): string[] {
+  return steps.flatMap(({ delivery }) => delivery?.requestId ?? []);
+}

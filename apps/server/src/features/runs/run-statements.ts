@@ -2,7 +2,6 @@ import type { CommandOutcome } from '@home-energy/core/api/commands';
 import { RUN_RESULTS, type RunResult } from '@home-energy/core/model/run';
 import type { GuardedDevice } from '@home-energy/core/rules/automations/holds';
 import { mirrorCoverState } from '@home-energy/core/rules/devices';
-import type { Database } from '../../db/database.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
 import type { RunRow } from './tables.ts';
 
@@ -105,12 +104,12 @@ export function defineRunStatements({ batchedStatements: { define } }: Runtime) 
     text: LOAD_SNAPSHOTS,
   });
 
-  async function loadSnapshot(
-    { homeId, steps }: Pick<RunRow, 'homeId' | 'steps'>,
-    db?: Database,
-  ): Promise<HomeSnapshot> {
+  async function loadSnapshot({
+    homeId,
+    steps,
+  }: Pick<RunRow, 'homeId' | 'steps'>): Promise<HomeSnapshot> {
     const deviceIds = steps.map(({ action }) => action.deviceId);
-    const row = await loadSnapshotRow({ homeId, deviceIds }, db);
+    const row = await loadSnapshotRow({ homeId, deviceIds });
     const devicesById = new Map<string, GuardedDevice>();
     for (const device of row?.devices ?? []) {
       if (device.isDeleted) continue;

@@ -36,34 +36,45 @@ export function applyAnswer(step: Step, outcomes: Outcomes): Step {
   return step;
 }
 
-function getLeaseEndMs({ status, delivery }: Step): number {
-  return status === 'sent' && delivery ? delivery.relayedAtMs + RELAY_LEASE_MS : Infinity;
+function getLeaseEndMs({ delivery }: Step): number {
+  return (delivery?.relayedAtMs ?? 0) + RELAY_LEASE_MS;
+}
+
+/** Repeating a step must not undo a cancellation, or a later step for the same device. */
+function canRepeatStep({ status, steps }: RunRow, index: number): boolean {
+  const deviceId = steps[index]?.action.deviceId;
+  const isSuperseded = steps
+    .slice(index + 1)
+    .some((step) => step.action.deviceId === deviceId && step.status === 'ok');
+  return status !== 'cancelled' && !isSuperseded;
 }
 
 /** An unanswered step waits again if an outage or a crash cut it off. Otherwise it times out. */
 function reviewUnansweredSteps(
-  { steps, status }: RunRow,
+  run: RunRow,
   outcomes: Outcomes,
   { connectionNumber }: HomeSnapshot,
   nowMs: number,
 ): Step[] {
-  return steps.map((step) => {
+  return run.steps.map((step, index) => {
     if (step.status !== 'sent') return step;
     const outcome = findOutcome(step, outcomes);
     const wasNeverLogged = !outcome && nowMs >= getLeaseEndMs(step);
     const wasInterrupted = wasNeverLogged || step.delivery?.connectionNumber !== connectionNumber;
-    if (wasInterrupted && status !== 'cancelled') return { ...step, status: 'waiting' };
+    if (wasInterrupted && canRepeatStep(run, index)) return { ...step, status: 'waiting' };
     const hasTimedOut = wasNeverLogged || outcome?.status === 'timeout';
     return hasTimedOut ? { ...step, status: 'failed', reason: 'timeout' } : step;
   });
 }
 
 function getNextCheckMs(step: Step, nowMs: number): number {
-  if (step.reason === 'hub-offline') return nowMs + OFFLINE_CHECK_INTERVAL_MS;
-  if (step.status !== 'waiting') return getLeaseEndMs(step);
-  // A step that is overdue and still waiting is behind one that waits for the hub.
-  const dueMs = step.dueAt ? Date.parse(step.dueAt) : Infinity;
-  return dueMs > nowMs ? dueMs : Infinity;
+  if (step.status === 'sent') {
+    return getLeaseEndMs(step) > nowMs ? getLeaseEndMs(step) : nowMs + RELAY_LEASE_MS;
+  }
+  if (step.status !== 'waiting' || !step.dueAt) return Infinity;
+  // Only an offline hub keeps a step waiting past its time.
+  const dueMs = Date.parse(step.dueAt);
+  return dueMs > nowMs ? dueMs : nowMs + OFFLINE_CHECK_INTERVAL_MS;
 }
 
 /** Gives `run` these steps, with the status and the due time that follow from them. */
@@ -96,7 +107,8 @@ export function planTransition(
   for (const [index, step] of steps.entries()) {
     if (step.status !== 'sent' || connectionNumber === null) continue;
     const wasWaiting = reviewedSteps[index]?.status === 'waiting';
-    if (!wasWaiting && nowMs < getLeaseEndMs(step)) continue;
+    const needsRepeat = nowMs >= getLeaseEndMs(step) && canRepeatStep(run, index);
+    if (!wasWaiting && !needsRepeat) continue;
 
     if (wasWaiting && step.delivery) interruptedRequestIds.push(step.delivery.requestId);
     const requestId = step.delivery?.requestId ?? randomUUID();
@@ -105,4 +117,15 @@ export function planTransition(
     stepsToRelay.push(relayedStep);
   }
   return { run: replaceSteps(run, steps, nowMs), stepsToRelay, interruptedRequestIds };
+}
+
+/** A run that fails at once stays due, so that the executor ends it together with its alert. */
+export function planFirstTransition(
+  run: RunRow,
+  snapshot: HomeSnapshot,
+  nowMs: number,
+): RunTransition {
+  const transition = planTransition(run, [], snapshot, nowMs);
+  if (transition.run.status !== 'failed') return transition;
+  return { ...transition, run: { ...transition.run, status: 'running', dueAt: run.startedAt } };
 }

@@ -19,6 +19,8 @@ async function launchActions(actions, prepareSystem = () => {}, devices = DEVICE
   return { ...system, scenario, run };
 }
 
+const dropAcks = ({ hub }) => hub.setDropsAcks(true);
+
 const HEAT_FOR_AN_HOUR = [
   ['Heater', 'on'],
   ['Heater', 'off', { delaySec: 3600 }],
@@ -50,9 +52,7 @@ describe('a run', () => {
   });
 
   test('fails when nothing confirms its only action', async () => {
-    const { clock, run, readRun } = await launchActions([['Lamp', 'on']], ({ hub }) =>
-      hub.setDropsAcks(true),
-    );
+    const { clock, run, readRun } = await launchActions([['Lamp', 'on']], dropAcks);
 
     await clock.advanceBy(10 * SECOND_MS);
 
@@ -96,7 +96,7 @@ describe('a run', () => {
   test('sends an action again when the link broke before it arrived', async () => {
     const { hub, clock, run, readRun, interruptHubLink, listReceived } = await launchActions(
       [['Lamp', 'on']],
-      (system) => system.hub.setDropsAcks(true),
+      dropAcks,
     );
     hub.setDropsAcks(false);
 
@@ -104,6 +104,43 @@ describe('a run', () => {
 
     expect(listReceived('Lamp')).toEqual(['12:02 on']);
     expect(await readRun(run)).toMatchObject({ status: 'ok' });
+  });
+
+  test('sends an action whose process died before logging it', async () => {
+    const { server, hub, clock, listReceived } = await launchActions([['Lamp', 'on']], dropAcks);
+    hub.setDropsAcks(false);
+
+    await server.getDb().deleteFrom('commands').execute();
+    await clock.advanceBy(MINUTE_MS);
+
+    expect(listReceived('Lamp')).toEqual(['12:00 on']);
+  });
+
+  test('does not repeat a lost "on" after its "off" has arrived', async () => {
+    const actions = [
+      ['Heater', 'on'],
+      ['Heater', 'off', { delaySec: 2 }],
+    ];
+    const { hub, clock, listReceived } = await launchActions(actions, dropAcks);
+    hub.setDropsAcks(false);
+
+    await clock.advanceBy(MINUTE_MS);
+
+    expect(listReceived('Heater')).toEqual(['12:00 off']);
+  });
+
+  test('does not repeat a lost action after it was cancelled', async () => {
+    const { call, hub, clock, run, interruptHubLink, listReceived } = await launchActions(
+      [['Lamp', 'on']],
+      dropAcks,
+    );
+    hub.setDropsAcks(false);
+
+    await call(cancelRun, { params: { runId: run.id } });
+    await interruptHubLink(() => clock.advanceBy(6 * SECOND_MS));
+    await clock.advanceBy(MINUTE_MS);
+
+    expect(listReceived('Lamp')).toEqual([]);
   });
 
   test('on cancel withdraws the RTS commands that wait for the radio', async () => {

@@ -2,6 +2,7 @@ import { ACTIVITY_RETENTION_DAYS } from '@home-energy/core/api/activity';
 import { DAY_MS } from '@home-energy/core/durations';
 import type { Condition } from '@home-energy/core/model/automation';
 import type { SkipReason } from '@home-energy/core/model/run';
+import { toTimestamp } from '@home-energy/core/rules/time';
 import type { Database } from '../../db/database.ts';
 import { runAfterCommit } from '../../db/transaction.ts';
 import { schedulePruning } from '../../runtime/pruning.ts';
@@ -12,11 +13,11 @@ import type { Live } from '../live/live.ts';
 import type { Notices } from '../notices/notices.ts';
 import { createCancellation } from './cancellation.ts';
 import { createOwedCommands } from './owed-commands.ts';
-import { selectRunsInProgress } from './queries.ts';
+import { deleteUnansweredCommands, selectRunsInProgress } from './queries.ts';
 import { createRunExecutor } from './run-executor.ts';
-import { buildRunRow, type RunRequest } from './run-rows.ts';
+import { buildRunRow, listRequestIds, type RunRequest } from './run-rows.ts';
 import { defineRunStatements, type HomeSnapshot } from './run-statements.ts';
-import { isUnsettled, planTransition, type RunTransition } from './run-transitions.ts';
+import { isUnsettled, planFirstTransition } from './run-transitions.ts';
 import type { RunRow } from './tables.ts';
 
 interface Dependencies {
@@ -24,12 +25,6 @@ interface Dependencies {
   devices: Devices;
   notices: Notices;
   live: Live;
-}
-
-interface StartOptions {
-  transaction?: Database;
-  /** Saves a query, for a caller that has the home in memory. */
-  snapshot?: HomeSnapshot;
 }
 
 function getNextStepDueMs(run: RunRow): number {
@@ -50,31 +45,41 @@ export function createRuns(runtime: Runtime, { commands, devices, notices, live 
   });
   schedulePruning(runtime, 'runs', 'startedAt', ACTIVITY_RETENTION_DAYS * DAY_MS);
 
-  async function executeFirstSteps({ run, stepsToRelay }: RunTransition) {
-    const relay = executor.relaySteps(run, stepsToRelay);
-    executor.announceRun(run);
-    await relay;
-    // The hub may have come back, and resumed its runs, just before this one was stored.
-    if (run.steps.some(({ reason }) => reason === 'hub-offline')) await executor.advanceRun(run.id);
-  }
-
-  /** Resolves to undefined if the same run is already in progress, or the home is being reset. */
+  /**
+   * Resolves to undefined if the same run is already in progress, or the home is being reset.
+   * A caller that has the home in memory saves a query by passing `snapshot`.
+   */
   async function startRun(
     request: RunRequest,
-    options: StartOptions = {},
+    snapshot?: HomeSnapshot,
   ): Promise<RunRow | undefined> {
-    const { transaction = db } = options;
-    const snapshot = options.snapshot ?? (await statements.loadSnapshot(request, transaction));
-    const transition = planTransition(buildRunRow(request), [], snapshot, clock.nowMs());
-    if (transition.run.status === 'failed') {
-      // Left for the executor to finish, which raises the alert in the same transaction.
-      transition.run = { ...transition.run, status: 'running', dueAt: transition.run.startedAt };
-    }
-    if (!(await statements.insertRun(transition.run, transaction))) return undefined;
-    runAfterCommit(transaction, () =>
-      supervisor.runInBackground('start run', () => executeFirstSteps(transition)),
+    snapshot ??= await statements.loadSnapshot(request);
+    const { run, stepsToRelay } = planFirstTransition(
+      buildRunRow(request),
+      snapshot,
+      clock.nowMs(),
     );
-    return transition.run;
+    // Both writes are under way at once, and nothing reaches the hub until both are committed.
+    const [insertedRow, relaySteps] = await Promise.all([
+      statements.insertRun(run),
+      executor.prepareSteps(run, stepsToRelay),
+    ]);
+    if (!insertedRow) {
+      await deleteUnansweredCommands(db, run.homeId, listRequestIds(stepsToRelay));
+      return undefined;
+    }
+    relaySteps();
+    executor.announceRun(run);
+    // The hub may have come back, and resumed its runs, just before this one was stored.
+    if (snapshot.connectionNumber === null) await executor.advanceRun(run.id);
+    return run;
+  }
+
+  /** For a run that must be stored with other changes. It starts once they are committed. */
+  async function enqueueRun(transaction: Database, request: RunRequest): Promise<void> {
+    const run = { ...buildRunRow(request), dueAt: toTimestamp(request.startMs) };
+    if (!(await statements.insertRun(run, transaction))) return;
+    runAfterCommit(transaction, () => executor.announceRun(run));
   }
 
   async function recordSkippedRun(
@@ -92,8 +97,8 @@ export function createRuns(runtime: Runtime, { commands, devices, notices, live 
     if (await statements.insertRun(run)) executor.announceRun(run);
   }
 
-  async function startRunOrRecordSkip(request: RunRequest, snapshot?: HomeSnapshot): Promise<void> {
-    const run = await startRun(request, { snapshot });
+  async function startRunOrRecordSkip(request: RunRequest): Promise<void> {
+    const run = await startRun(request);
     if (!run) await recordSkippedRun(request, 'already-running');
   }
 
@@ -112,6 +117,7 @@ export function createRuns(runtime: Runtime, { commands, devices, notices, live 
 
   return {
     startRun,
+    enqueueRun,
     startRunOrRecordSkip,
     recordSkippedRun,
     ...createCancellation(runtime, { statements, owedCommands, executor }),

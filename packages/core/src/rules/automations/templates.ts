@@ -45,7 +45,7 @@ export function createSurplusDrafts(
   ]);
 }
 
-/** One automation lowers the heating when a window opens, and another raises it on closing. */
+/** One automation lowers the heating when a window opens, and another restores it on closing. */
 export function createOpenWindowDrafts(
   names: { open: string; closed: string },
   contactId: string,
@@ -53,11 +53,11 @@ export function createOpenWindowDrafts(
   { frost, eco, comfort }: ModeSetpoints,
 ): AutomationDraft[] {
   const trigger = { type: 'device', deviceId: contactId };
-  const isLoweredConditions = thermostats.map(({ id }) => ({
+  const isLowered = {
     type: 'device',
-    deviceId: id,
+    deviceId: thermostats[0]?.id,
     state: { field: 'setpoint', comparison: 'below', threshold: eco },
-  }));
+  };
   return automationDraftSchema.array().parse([
     {
       name: names.open,
@@ -68,7 +68,8 @@ export function createOpenWindowDrafts(
       name: names.closed,
       trigger: { ...trigger, state: { field: 'open', equals: false } },
       // A window that closed again within the hold time lowered nothing.
-      conditions: [{ type: 'away', isAway: false }, ...isLoweredConditions.slice(0, 1)],
+      conditions: [isLowered],
+      followsCalendar: true,
       actions: thermostats.map((thermostat) => createSetpointAction(thermostat, comfort)),
     },
   ]);

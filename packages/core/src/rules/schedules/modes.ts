@@ -5,7 +5,7 @@ import type { Action } from '../../model/action.ts';
 import { SETPOINT_RANGE } from '../../model/command.ts';
 import type { ThermostatMode } from '../../model/schedule.ts';
 import { createStep, type Step } from '../automations/steps.ts';
-import { getAwayInstants, type CalendarContext } from './away.ts';
+import { getAwayInstants, isCalendarPaused, type CalendarContext } from './away.ts';
 import { iterateRoutineOccurrences, previewRoutine } from './routines.ts';
 
 /** A week, and a day to spare for a change of the clocks. */
@@ -38,6 +38,16 @@ export function findScheduledMode(
     }
   }
   return latestMode;
+}
+
+/** The mode that should hold at `instantMs`, Away included. */
+export function findCurrentMode(
+  thermostatId: string,
+  calendar: ModeCalendar,
+  instantMs: number,
+): ThermostatMode | null {
+  if (isCalendarPaused(calendar, instantMs)) return 'frost';
+  return findScheduledMode(thermostatId, calendar, instantMs);
 }
 
 /** When a mode set at `startMs` gives way to another slot or to Away, within a year. */
