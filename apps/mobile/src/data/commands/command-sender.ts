@@ -118,7 +118,9 @@ export function createCommandSender(dependencies: CommandSenderDependencies) {
   }
 
   function handleLiveMessage(message: LiveMessage): void {
-    if (message.type === 'command') applyResult(message.outcome);
+    if (message.type === 'command') {
+      applyResult({ ...message.outcome, deviceStatus: message.device });
+    }
     if (message.type === 'subscribed' && message.homeId && commandStore.listPending().length > 0) {
       void readOutcomes(message.homeId);
     }

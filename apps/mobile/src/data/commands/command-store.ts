@@ -1,10 +1,13 @@
 import type { CommandOutcome } from '@home-energy/core/api/commands';
+import type { DeviceStatus } from '@home-energy/core/api/devices';
 import type { DeviceCommand } from '@home-energy/core/model/command';
 import type { ApiFailure } from '../api-error.ts';
 
 export interface CommandResult extends CommandOutcome {
   /** Set when the server refused the request, or never answered it. */
   requestFailure?: ApiFailure;
+  /** What came with the hub's answer. */
+  deviceStatus?: DeviceStatus;
 }
 
 export interface TrackedCommand extends CommandResult {
@@ -31,14 +34,14 @@ export function createCommandStore() {
   }
 
   function applyResult(result: CommandResult): void {
-    const { deviceId, requestId, status, reason, requestFailure } = result;
+    const { deviceId, requestId, status, reason, requestFailure, deviceStatus } = result;
     const latest = commandsByDeviceId.get(deviceId);
     if (latest?.requestId !== requestId || status === 'sent') return;
     // A device can refuse an order that its gateway has acked.
     const isLateRefusal = latest.status === 'acked' && status === 'failed';
     if (latest.status !== 'sent' && !isLateRefusal) return;
 
-    setCommand({ ...latest, status, reason, requestFailure });
+    setCommand({ ...latest, status, reason, requestFailure, deviceStatus });
     if (status !== 'acked') latest.onFailure?.(result);
   }
 

@@ -13,6 +13,10 @@ export function useLatestCommand(deviceId: string): TrackedCommand | undefined {
 /** Overlays a pending command on the confirmed state, so that a rollback has nothing to undo. */
 export function useOptimisticDevice(device: Device): Device {
   const latest = useLatestCommand(device.id);
-  if (latest?.status !== 'sent') return device;
-  return { ...device, state: getExpectedState(device, latest.command) };
+  if (latest?.status === 'sent') {
+    return { ...device, state: getExpectedState(device, latest.command) };
+  }
+  // The query cache delivers the same status a frame later. Until then the old state would show.
+  const status = latest?.deviceStatus;
+  return status && status.statusVersion > device.statusVersion ? { ...device, ...status } : device;
 }

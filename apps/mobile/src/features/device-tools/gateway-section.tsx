@@ -1,63 +1,37 @@
-import type { Device } from '@home-energy/core/api/devices';
 import type { Gateway } from '@home-energy/core/model/gateway';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../app/navigation.ts';
 import { useConnection } from '../../data/index.ts';
 import { Badge, List, ListRow, Section, useFormat } from '../../ui/index.ts';
-import { DevicePicker } from '../devices/index.ts';
-import { DeleteSheet } from '../devices/settings/delete-sheet.tsx';
-import { InterviewSheet } from '../devices/settings/interview-sheet.tsx';
 import { KeySharingSheet } from './key-sharing-sheet.tsx';
 import { partitionTools, type ToolName } from './tools.ts';
-
-const DEVICE_SHEETS = { interview: InterviewSheet, remove: DeleteSheet };
-
-/** A tool for one device shows a picker until it has its `device`. */
-interface OpenTool {
-  name: Exclude<ToolName, 'map' | 'discovery'>;
-  device?: Device;
-}
-
-interface ToolSheetProps {
-  gatewayId: string;
-  tool: OpenTool;
-  onChange(tool: OpenTool | undefined): void;
-}
-
-function ToolSheet({ gatewayId, tool: { name, device }, onChange }: ToolSheetProps) {
-  const onClose = () => onChange(undefined);
-  if (name === 'give' || name === 'take') {
-    return <KeySharingSheet gatewayId={gatewayId} direction={name} onClose={onClose} />;
-  }
-  const DeviceSheet = DEVICE_SHEETS[name];
-  if (device) return <DeviceSheet device={device} onClose={onClose} />;
-  return (
-    <DevicePicker
-      filter={(candidate) => candidate.gatewayId === gatewayId}
-      onPick={(pickedDevice) => onChange({ name, device: pickedDevice })}
-      onClose={onClose}
-    />
-  );
-}
 
 export function GatewaySection({ gateway, name }: { gateway: Gateway; name: string }) {
   const { t } = useTranslation();
   const { formatList } = useFormat();
   const navigation = useAppNavigation();
   const { canControl } = useConnection();
-  const [openTool, setOpenTool] = useState<OpenTool>();
+  const [keyDirection, setKeyDirection] = useState<'give' | 'take'>();
   const { id: gatewayId, online } = gateway;
   const { availableTools, missingTools } = partitionTools(gateway);
   const missingTasks = new Set(
     missingTools.map((tool) => t(`deviceTools.tools.${tool.name}.task`)),
   );
 
-  function startTool(toolName: ToolName) {
-    if (toolName === 'map') navigation.navigate('NetworkMap', { gatewayId });
-    else if (toolName === 'discovery')
-      navigation.navigate('Pairing', { gatewayId, protocol: 'io' });
-    else setOpenTool({ name: toolName });
+  function openTool(tool: ToolName) {
+    switch (tool) {
+      case 'map':
+        return navigation.navigate('NetworkMap', { gatewayId });
+      case 'discovery':
+        return navigation.navigate('Pairing', { gatewayId, protocol: 'io' });
+      case 'interview':
+      case 'remove':
+        return navigation.navigate('DeviceChoice', { gatewayId, tool });
+      case 'give':
+      case 'take':
+        return setKeyDirection(tool);
+    }
   }
 
   function getFooter() {
@@ -82,12 +56,18 @@ export function GatewaySection({ gateway, name }: { gateway: Gateway; name: stri
               icon={tool.icon}
               title={t(`deviceTools.tools.${tool.name}.title`)}
               subtitle={t(`deviceTools.tools.${tool.name}.subtitle`)}
-              onPress={() => startTool(tool.name)}
+              onPress={() => openTool(tool.name)}
             />
           ))}
         </List>
       )}
-      {openTool && <ToolSheet gatewayId={gatewayId} tool={openTool} onChange={setOpenTool} />}
+      {keyDirection && (
+        <KeySharingSheet
+          gatewayId={gatewayId}
+          direction={keyDirection}
+          onClose={() => setKeyDirection(undefined)}
+        />
+      )}
     </Section>
   );
 }

@@ -8,6 +8,7 @@ export const deviceTools = defineLocale({
     online: 'Online',
     offline: 'Offline',
     elsewhere: 'For {{tasks}}, use the app that came with this gateway.',
+    noDevices: 'This gateway has no devices',
     noTools: 'This gateway needs no tools.',
     tools: {
       map: {
@@ -90,6 +91,7 @@ export const deviceTools = defineLocale({
     online: 'En ligne',
     offline: 'Hors ligne',
     elsewhere: 'Pour {{tasks}}, utilisez l’application fournie avec cette passerelle.',
+    noDevices: 'Cette passerelle n’a aucun appareil',
     noTools: 'Cette passerelle n’a besoin d’aucun outil.',
     tools: {
       map: {

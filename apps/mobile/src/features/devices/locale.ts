@@ -37,6 +37,7 @@ export const devices = defineLocale({
       estimated: 'estimated',
       setTo: 'Set to {{value}}',
       inRoom: '{{value}} in the room',
+      humidity: '{{value}} humidity',
       waiting: 'waiting for the device',
       alarm: 'Alarm',
       noAlarm: 'All clear',
@@ -92,8 +93,6 @@ export const devices = defineLocale({
       emptyMessage: 'Pair a light, a plug or a shutter to control it from anywhere.',
       emptyMemberMessage: 'Ask the owner or the installer to add some.',
       addFirst: 'Add your first device',
-      meterPromptTitle: 'What does {{name}} measure?',
-      meterPromptAction: 'Set its role',
     },
     starred: {
       title: 'Starred devices',
@@ -114,6 +113,7 @@ export const devices = defineLocale({
       leave: 'Go back',
     },
     cover: {
+      actualPosition: 'Position: {{position}}.',
       needsTravelTimes: 'The slider works once the travel times are set.',
       needsFullTravel: 'Open or close it fully to restore the estimate.',
       notPositionable: 'This motor can only open, stop and close.',
@@ -190,6 +190,7 @@ export const devices = defineLocale({
       estimated: 'estimation',
       setTo: 'Consigne {{value}}',
       inRoom: '{{value}} dans la pièce',
+      humidity: '{{value}} d’humidité',
       waiting: 'en attente de l’appareil',
       alarm: 'Alarme',
       noAlarm: 'Rien à signaler',
@@ -245,8 +246,6 @@ export const devices = defineLocale({
       emptyMessage: 'Associez une lampe, une prise ou un volet pour le piloter de partout.',
       emptyMemberMessage: 'Demandez au propriétaire ou à l’installateur d’en ajouter.',
       addFirst: 'Ajouter un premier appareil',
-      meterPromptTitle: 'Que mesure {{name}} ?',
-      meterPromptAction: 'Choisir son rôle',
     },
     starred: {
       title: 'Appareils épinglés',
@@ -267,6 +266,7 @@ export const devices = defineLocale({
       leave: 'Revenir',
     },
     cover: {
+      actualPosition: 'Position : {{position}}.',
       needsTravelTimes: 'Le curseur fonctionne une fois les temps de course renseignés.',
       needsFullTravel: 'Ouvrez-le ou fermez-le entièrement pour rétablir l’estimation.',
       notPositionable: 'Ce moteur sait seulement ouvrir, s’arrêter et fermer.',

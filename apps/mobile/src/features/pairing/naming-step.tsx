@@ -1,8 +1,7 @@
-import { deviceSettingsSchema, updateDevice, type Device } from '@home-energy/core/api/devices';
+import { deviceSettingsSchema, type Device } from '@home-energy/core/api/devices';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../app/navigation.ts';
-import { useHomeMutation } from '../../data/index.ts';
 import {
   Button,
   Column,
@@ -17,6 +16,7 @@ import { DeviceIcon, joinPhrases } from '../devices/index.ts';
 import { JobNotice } from '../devices/jobs/job-notice.tsx';
 import type { JobController } from '../devices/jobs/use-job.ts';
 import { IdentityFields } from '../devices/settings/device-fields.tsx';
+import { useUpdateDevice } from '../devices/settings/use-update-device.ts';
 
 const formSchema = deviceSettingsSchema.pick({ name: true, roomId: true, meterRole: true });
 
@@ -30,7 +30,7 @@ export function NamingStep({
 }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const updateMutation = useHomeMutation(updateDevice);
+  const updateDevice = useUpdateDevice();
   const [index, setIndex] = useState(0);
   const device = devices[index];
   const isLast = index === devices.length - 1;
@@ -53,9 +53,7 @@ export function NamingStep({
       key={device.id}
       schema={formSchema}
       initialValues={formSchema.parse(device)}
-      onSubmit={(body) =>
-        updateMutation.mutateAsync({ params: { deviceId: device.id }, body }).then(showNextStep)
-      }
+      onSubmit={(settings) => updateDevice(device.id, settings).then(showNextStep)}
     >
       <UnsavedChangesGuard />
       <Screen footer={footer}>

@@ -22,6 +22,7 @@ function isAlreadyThere({ state }: Device, command: CoverCommand): boolean {
   );
 }
 
+/** Why the slider cannot be used, if it cannot. */
 function getSliderHintKey(cover: Device) {
   if (!supportsCommand(cover, 'set-position')) {
     return cover.protocol === 'rts'
@@ -61,7 +62,9 @@ export function CoverControl(props: ControlProps) {
           estimated && isPositionKnown && t('devices.state.estimated'),
         ])}
       />
-      <SliderWithButtons slider={<CoverSlider {...props} />}>
+      <SliderWithButtons
+        slider={<CoverSlider {...props} disabled={disabled || hintKey !== undefined} />}
+      >
         {renderButton(opensDownward(device) ? 'close' : 'open', ChevronUp)}
         {renderButton('stop', Square)}
         {renderButton(opensDownward(device) ? 'open' : 'close', ChevronDown)}

@@ -4,11 +4,12 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getExpectedMotion, getTargetPosition, useLatestCommand } from '../../../data/index.ts';
-import { Icon, Text, useFormat } from '../../../ui/index.ts';
+import { useFormat, useTheme } from '../../../ui/index.ts';
 import { describePosition } from '../parts/describe-state.ts';
 import type { ControlProps } from './control-props.ts';
 import { ShutterDrawing } from './shutter-drawing.tsx';
-import { SliderLabel, toOffsetY, VerticalSlider } from './vertical-slider.tsx';
+import { SliderLabel, toOffsetY } from './slider-scale.tsx';
+import { VerticalSlider } from './vertical-slider.tsx';
 
 /** An awning opens by rolling out, so its fabric comes down as it opens. */
 export function opensDownward(cover: Device): boolean {
@@ -34,11 +35,11 @@ function useTargetPosition(cover: Device): number | undefined {
 export function CoverSlider({ device, disabled, sendCommand }: ControlProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { colors } = useTheme();
   const targetPosition = useTargetPosition(device);
   const { favouritePosition, state } = device;
   const position = state.position ?? undefined;
   const isInverted = opensDownward(device);
-  const isAdjustable = !disabled && supportsCommand(device, 'set-position');
   const findOffsetY = (percent?: number) =>
     percent === undefined ? undefined : toOffsetY(percent, isInverted);
 
@@ -48,7 +49,7 @@ export function CoverSlider({ device, disabled, sendCommand }: ControlProps) {
       value={targetPosition ?? position ?? 50}
       valueText={describePosition(targetPosition ?? position, t, format)}
       isInverted={isInverted}
-      disabled={!isAdjustable}
+      disabled={disabled}
       onChange={(value) => sendCommand({ command: 'set-position', value })}
     >
       {(draggedPosition) => (
@@ -58,14 +59,11 @@ export function CoverSlider({ device, disabled, sendCommand }: ControlProps) {
             targetY={findOffsetY(draggedPosition ?? targetPosition)}
             isDragging={draggedPosition !== undefined}
             isEstimated={state.estimated === true}
-            hasGrip={isAdjustable}
+            hasGrip={!disabled}
           />
           {favouritePosition !== null && supportsCommand(device, 'favourite') && (
             <SliderLabel offsetY={toOffsetY(favouritePosition, isInverted)}>
-              <Text variant="caption" color="secondary" tabular maxFontSizeMultiplier={1.2}>
-                {format.formatPercent(favouritePosition)}
-              </Text>
-              <Icon icon={Bookmark} color="cover" size={16} />
+              <Bookmark size={18} color={colors.cover} fill={colors.cover} />
             </SliderLabel>
           )}
         </>

@@ -7,7 +7,8 @@ import { createStyles, fills, radius, useFormat, useTransitionStyle } from '../.
 import { describeSwitch } from '../parts/describe-state.ts';
 import { ControlButton, SliderWithButtons, StateHeadline } from './control-layout.tsx';
 import type { ControlProps } from './control-props.ts';
-import { END_MARGIN, SLIDER_HEIGHT, toOffsetY, VerticalSlider } from './vertical-slider.tsx';
+import { END_MARGIN, SLIDER_HEIGHT, toOffsetY } from './slider-scale.tsx';
+import { VerticalSlider } from './vertical-slider.tsx';
 
 const GRIP_HEIGHT = 4;
 

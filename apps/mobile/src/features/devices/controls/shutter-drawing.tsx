@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { createStyles, fills, radius, spacing, useTransitionStyle } from '../../../ui/index.ts';
-import { END_MARGIN, SLIDER_HEIGHT } from './vertical-slider.tsx';
+import { END_MARGIN, SLIDER_HEIGHT } from './slider-scale.tsx';
 
 const SLAT_HEIGHT = 17;
 const SLAT_GAP = 3;

@@ -10,30 +10,15 @@ import {
   Text,
   useFormat,
 } from '../../../ui/index.ts';
-
-export const SLIDER_WIDTH = 136;
-export const SLIDER_HEIGHT = 300;
-/** Each end of the slider holds its extreme value over this distance, so that it is easy to hit. */
-export const END_MARGIN = 16;
-const TRAVEL_HEIGHT = SLIDER_HEIGHT - 2 * END_MARGIN;
-const LABEL_HEIGHT = 36;
-const LABEL_WIDTH = 80;
-const HAPTIC_STEP_PCT = 10;
-
-/** The distance of `percent` from the slider's top. */
-export function toOffsetY(percent: number, isInverted = false): number {
-  return END_MARGIN + (TRAVEL_HEIGHT * (isInverted ? percent : 100 - percent)) / 100;
-}
-
-function toPercent(offsetY: number, isInverted: boolean): number {
-  const fraction = Math.min(1, Math.max(0, (offsetY - END_MARGIN) / TRAVEL_HEIGHT));
-  return Math.round(100 * (isInverted ? fraction : 1 - fraction));
-}
-
-/** Sits to the left of the slider, level with `offsetY`. */
-export function SliderLabel({ offsetY, children }: { offsetY: number; children: ReactNode }) {
-  return <View style={[useStyles().label, { top: offsetY - LABEL_HEIGHT / 2 }]}>{children}</View>;
-}
+import {
+  crossesTick,
+  SLIDER_HEIGHT,
+  SLIDER_WIDTH,
+  SliderLabel,
+  SliderScale,
+  toOffsetY,
+  toPercent,
+} from './slider-scale.tsx';
 
 interface VerticalSliderProps {
   label: string;
@@ -63,9 +48,7 @@ export function VerticalSlider({
 
   function followFinger({ y }: { y: number }) {
     const nextValue = toPercent(y, isInverted);
-    const toStepIndex = (percent: number) => Math.floor(percent / HAPTIC_STEP_PCT);
-    if (toStepIndex(nextValue) !== toStepIndex(draggedValue ?? props.value))
-      playHaptic('selection');
+    if (crossesTick(draggedValue ?? props.value, nextValue)) playHaptic('selection');
     setDraggedValue(nextValue);
   }
 
@@ -84,6 +67,7 @@ export function VerticalSlider({
     <GestureDetector gesture={Gesture.Race(...gestures)}>
       <View {...getAdjustableViewProps({ ...props, ...range })} style={styles.slider}>
         <View aria-hidden style={[StyleSheet.absoluteFill, styles.drawing]}>
+          <SliderScale isInverted={isInverted} />
           {children(draggedValue)}
           {draggedValue !== undefined && (
             <SliderLabel offsetY={toOffsetY(draggedValue, isInverted)}>
@@ -103,16 +87,6 @@ export function VerticalSlider({
 const useStyles = createStyles(({ colors }) => ({
   slider: { width: SLIDER_WIDTH, height: SLIDER_HEIGHT, borderRadius: radius.card },
   drawing: { pointerEvents: 'none' },
-  label: {
-    position: 'absolute',
-    right: SLIDER_WIDTH + spacing.sm,
-    width: LABEL_WIDTH,
-    height: LABEL_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: spacing.xs,
-  },
   bubble: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,

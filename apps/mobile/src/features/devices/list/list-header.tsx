@@ -2,13 +2,12 @@ import type { Device } from '@home-energy/core/api/devices';
 import type { Zone } from '@home-energy/core/api/rooms';
 import { supportsCommand } from '@home-energy/core/rules/devices';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import Gauge from 'lucide-react-native/icons/gauge';
 import Plus from 'lucide-react-native/icons/plus';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../../app/navigation.ts';
 import { usePermission } from '../../../data/index.ts';
-import { Banner, ChipGroup, Column, IconButton, Input, List, ListRow } from '../../../ui/index.ts';
+import { ChipGroup, Column, IconButton, Input, List, ListRow } from '../../../ui/index.ts';
 import type { DeviceFilter } from './list-items.ts';
 
 const MAX_DEVICES_WITHOUT_SEARCH = 24;
@@ -33,25 +32,6 @@ export function HeaderActions() {
   );
 }
 
-function MeterRolePrompt({ devices }: { devices: Device[] }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const canManage = usePermission('devices.manage');
-  const meter = devices.find(({ kind, meterRole }) => kind === 'meter' && meterRole === null);
-  if (!meter || !canManage) return null;
-  return (
-    <Banner
-      icon={Gauge}
-      title={t('devices.list.meterPromptTitle', { name: meter.name })}
-      message={t('devices.meterRoleHints.none')}
-      action={{
-        label: t('devices.list.meterPromptAction'),
-        onPress: () => navigation.navigate('DeviceDetail', { deviceId: meter.id }),
-      }}
-    />
-  );
-}
-
 interface ListHeaderProps {
   devices: Device[];
   zones: Zone[];
@@ -65,7 +45,6 @@ export function ListHeader({ devices, zones, filter, onFilterChange }: ListHeade
   const zoneOptions = zones.map(({ id, name }) => ({ value: id, label: name }));
   return (
     <Column gap="sm">
-      <MeterRolePrompt devices={devices} />
       {(devices.length > MAX_DEVICES_WITHOUT_SEARCH || filter.searchText !== '') && (
         <Input
           label={t('common.search')}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useAppNavigation } from '../../../app/navigation.ts';
 import { useConnection, useHomeQuery, usePermission } from '../../../data/index.ts';
 import { List, ListRow, QueryView, Section } from '../../../ui/index.ts';
+import { joinPhrases } from '../parts/describe-state.ts';
 import { DeviceRow } from './device-row.tsx';
 
 function StarHint({ hasDevices }: { hasDevices: boolean }) {
@@ -29,12 +30,13 @@ export function StarredDevices() {
   const canStar = usePermission('favourites.edit');
   const query = useHomeQuery(listDevices);
   const starredDevices = query.data?.filter((device) => device.favourite) ?? [];
+  const showsOutage = !canControl && starredDevices.length > 0;
   if (starredDevices.length === 0 && !canStar) return null;
 
   return (
     <Section
       title={t('devices.starred.title')}
-      footer={starredDevices.length > 0 ? reason : undefined}
+      footer={showsOutage ? joinPhrases([t('common.hubUnreachable'), reason]) : undefined}
     >
       <QueryView compact query={query}>
         {(devices) => (

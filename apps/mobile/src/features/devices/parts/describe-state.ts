@@ -55,6 +55,8 @@ function describeThermostat(state: DeviceState, t: TFunction, { formatTemperatur
 export interface SensorReading {
   label: string;
   value: string;
+  /** Replaces `value` where it appears without `label`. */
+  phrase?: string;
 }
 
 export function listSensorReadings(
@@ -83,6 +85,7 @@ export function listSensorReadings(
     humidityPct !== undefined && {
       label: t('devices.readings.humidity'),
       value: format.formatPercent(humidityPct),
+      phrase: t('devices.state.humidity', { value: format.formatPercent(humidityPct) }),
     },
   ];
   return readings.filter((reading) => reading !== false);
@@ -100,7 +103,9 @@ function describeKindState({ kind, state, meterRole }: Device, t: TFunction, for
     case 'meter':
       return t(`devices.meterRoles.${meterRole ?? 'none'}`);
     case 'sensor':
-      return joinPhrases(listSensorReadings(state, t, format).map(({ value }) => value));
+      return joinPhrases(
+        listSensorReadings(state, t, format).map(({ phrase, value }) => phrase ?? value),
+      );
   }
 }
 

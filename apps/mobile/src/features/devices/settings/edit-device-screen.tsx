@@ -1,7 +1,6 @@
-import { deviceSettingsSchema, updateDevice } from '@home-energy/core/api/devices';
+import { deviceSettingsSchema } from '@home-energy/core/api/devices';
 import { useTranslation } from 'react-i18next';
 import { useGoBack, type ScreenProps } from '../../../app/navigation.ts';
-import { useHomeMutation } from '../../../data/index.ts';
 import {
   Form,
   List,
@@ -13,13 +12,14 @@ import {
 import { MissingDevice } from '../detail/missing-device.tsx';
 import { useDeviceQuery } from '../detail/use-device.ts';
 import { CoverFields, IdentityFields } from './device-fields.tsx';
+import { useUpdateDevice } from './use-update-device.ts';
 
 const formSchema = deviceSettingsSchema.omit({ favouritePosition: true });
 
 export function EditDeviceScreen({ route: { params } }: ScreenProps<'EditDevice'>) {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const updateMutation = useHomeMutation(updateDevice);
+  const updateDevice = useUpdateDevice();
   const query = useDeviceQuery(params.deviceId);
   const device = query.data;
 
@@ -34,7 +34,7 @@ export function EditDeviceScreen({ route: { params } }: ScreenProps<'EditDevice'
     <Form
       schema={formSchema}
       initialValues={formSchema.parse(device)}
-      onSubmit={(body) => updateMutation.mutateAsync({ params, body }).then(goBack)}
+      onSubmit={(settings) => updateDevice(device.id, settings).then(goBack)}
     >
       <UnsavedChangesGuard />
       <Screen footer={<SubmitButton />}>

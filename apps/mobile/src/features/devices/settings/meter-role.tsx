@@ -1,9 +1,8 @@
-import { updateDevice } from '@home-energy/core/api/devices';
 import { METER_ROLES, type MeterRole } from '@home-energy/core/model/device';
 import { useTranslation } from 'react-i18next';
-import { useHomeMutation } from '../../../data/index.ts';
-import { OptionSheet, type Option } from '../../../ui/index.ts';
+import { OptionSheet, showErrorToast, type Option } from '../../../ui/index.ts';
 import type { DeviceSheetProps } from './sheet-props.ts';
+import { useUpdateDevice } from './use-update-device.ts';
 
 export function useMeterRoleOptions(): Option<MeterRole | null>[] {
   const { t } = useTranslation();
@@ -17,11 +16,11 @@ export function useMeterRoleOptions(): Option<MeterRole | null>[] {
 export function MeterRoleSheet({ device, onClose }: DeviceSheetProps) {
   const { t } = useTranslation();
   const options = useMeterRoleOptions();
-  const { mutate } = useHomeMutation(updateDevice);
+  const updateDevice = useUpdateDevice();
 
   function saveRole(meterRole: MeterRole | null) {
     onClose();
-    mutate({ params: { deviceId: device.id }, body: { meterRole } });
+    updateDevice(device.id, { meterRole }).catch(showErrorToast);
   }
 
   return (

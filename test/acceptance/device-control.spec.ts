@@ -1,0 +1,226 @@
+import { LIVE_SOCKET_PATH } from '@home-energy/core/api/live';
+import { MINUTE_MS, SECOND_MS } from '@home-energy/core/durations';
+import { COMMAND_TIMEOUT_MS } from '@home-energy/core/model/command';
+import type { Page, WebSocketRoute } from '@playwright/test';
+import {
+  dragSliderTo,
+  getDeviceRow,
+  openDevice,
+  readCommandLog,
+  tapButton,
+} from './support/devices.ts';
+import { expect, test } from './support/fixtures.ts';
+
+const LAMP = { name: 'Lamp', model: 'switch' };
+const DIMMER = { name: 'Dimmer', model: 'dimmer' };
+
+/** Reloads the page with its live socket behind a proxy that can lose the server's messages. */
+async function interceptLiveSocket(page: Page) {
+  let currentSocket: WebSocketRoute;
+  let mutedSocket: WebSocketRoute;
+  await page.routeWebSocket(`**${LIVE_SOCKET_PATH}`, (socket) => {
+    socket.connectToServer().onMessage((message) => {
+      currentSocket = socket;
+      if (socket !== mutedSocket) socket.send(message);
+    });
+  });
+  await page.reload();
+  await expect.poll(() => currentSocket).toBeDefined();
+  return {
+    dropMessages: () => void (mutedSocket = currentSocket),
+    closeSocket: () => mutedSocket.close(),
+  };
+}
+
+test('check 3: a dimmer set to 40 shows 40, and its command is acked', async ({ startSystem }) => {
+  const system = await startSystem({ devices: [DIMMER] });
+  const page = await system.openApp();
+  await page.getByRole('tab', { name: 'Devices' }).click();
+  await getDeviceRow(page, 'Dimmer').click();
+
+  await dragSliderTo(page, 40);
+
+  await expect
+    .poll(() => readCommandLog(system))
+    .toMatchObject([{ command: 'set-level', value: 40, status: 'acked' }]);
+  expect(system.equipment.getDevice('Dimmer').getState()).toEqual({ on: true, level: 40 });
+  await expect(page.getByRole('slider', { name: 'Brightness' })).toHaveAttribute(
+    'aria-valuenow',
+    '40',
+  );
+  await expect(page.getByRole('status')).toHaveText('On · 40%');
+});
+
+test('check 4: without an ack, a switch reverts after 10 s with an error toast', async ({
+  startSystem,
+}) => {
+  const system = await startSystem({ devices: [LAMP] });
+  system.hub.setDropsAcks(true);
+  const page = await system.openApp({ path: '/devices' });
+  const toggle = page.getByRole('switch', { name: 'Lamp' });
+
+  await toggle.click();
+  await expect.poll(() => readCommandLog(system)).toHaveLength(1);
+  await system.clock.advanceBy(COMMAND_TIMEOUT_MS - 1);
+  await expect(toggle).toBeChecked();
+  await system.clock.advanceBy(1);
+
+  await expect(page.getByText('Lamp did not respond')).toBeVisible();
+  await expect(toggle).not.toBeChecked();
+  expect(await readCommandLog(system)).toMatchObject([{ status: 'timeout' }]);
+});
+
+test('an ack replaces the optimistic state without showing the old one', async ({
+  startSystem,
+}) => {
+  const system = await startSystem({ devices: [LAMP] });
+  const page = await system.openApp({ path: '/devices' });
+  const toggle = page.getByRole('switch', { name: 'Lamp' });
+  const shownValues = await toggle.evaluateHandle((element) => {
+    const values = [];
+    const observer = new MutationObserver(() => values.push(element.ariaChecked));
+    observer.observe(element, { attributeFilter: ['aria-checked'] });
+    return values;
+  });
+
+  await toggle.click();
+  await expect.poll(() => readCommandLog(system)).toMatchObject([{ status: 'acked' }]);
+  // This report follows the ack on the socket, so the app has handled both once it shows.
+  system.equipment.getDevice('Lamp').setUnplugged(true);
+  await expect(toggle).toBeDisabled();
+
+  expect(await shownValues.jsonValue()).toEqual(['true']);
+});
+
+test('the timeout of an earlier command does not roll back a later one', async ({
+  startSystem,
+}) => {
+  const system = await startSystem({ devices: [DIMMER] });
+  const page = await openDevice(system, 'Dimmer');
+  system.hub.setDropsAcks(true);
+  await dragSliderTo(page, 40);
+  await expect.poll(() => readCommandLog(system)).toHaveLength(1);
+  await system.clock.advanceBy(2 * SECOND_MS);
+  system.hub.setDropsAcks(false);
+  await dragSliderTo(page, 70);
+  await expect.poll(() => readCommandLog(system)).toHaveLength(2);
+
+  await system.clock.advanceBy(8 * SECOND_MS);
+  // This report follows the timeout on the socket, so the app has handled both once it shows.
+  system.equipment.getDevice('Dimmer').setState({ batteryPct: 55 });
+  await expect(page.getByText('55%')).toBeVisible();
+
+  expect(await readCommandLog(system)).toMatchObject([
+    { value: 70, status: 'acked' },
+    { value: 40, status: 'timeout' },
+  ]);
+  await expect(page.getByRole('status')).toHaveText('On · 70%');
+  expect(await page.getByText('did not respond').count()).toBe(0);
+});
+
+test('a sleeping valve shows that it is awaited until it wakes', async ({ startSystem }) => {
+  const system = await startSystem({ devices: [{ name: 'Valve', model: 'sleeping-valve' }] });
+  const page = await openDevice(system, 'Valve');
+  const waitingNotice = page.getByText('Waiting for the device', { exact: true });
+
+  for (let tapCount = 0; tapCount < 7; tapCount++) await tapButton(page, 'Warmer');
+  await expect
+    .poll(async () => (await readCommandLog(system))[0])
+    .toMatchObject({ value: 20.5, status: 'acked' });
+  await system.clock.advanceBy(4 * MINUTE_MS - 1);
+  await expect(waitingNotice).toBeVisible();
+  await system.clock.advanceBy(1);
+
+  await expect(waitingNotice).toBeHidden();
+  await expect(page.getByRole('status')).toContainText('20.5 °C');
+  expect(await page.getByText('did not respond').count()).toBe(0);
+});
+
+test('controls are disabled while the hub is unreachable', async ({ startSystem }) => {
+  const system = await startSystem({ devices: [{ ...DIMMER, state: { on: true, level: 60 } }] });
+  const page = await openDevice(system, 'Dimmer');
+  await expect(page.getByRole('slider')).toBeEnabled();
+
+  system.hub.cutLink();
+
+  await expect(page.getByRole('alert')).toHaveText(/Hub unreachable.*The hub is not connected/);
+  await expect(page.getByRole('slider')).toBeDisabled();
+  await expect(page.getByRole('button', { name: 'Turn off' })).toBeDisabled();
+  await expect(page.getByRole('status')).toHaveText('On · 60%');
+});
+
+test('a lamp switched off by hand during a hub outage shows off afterwards', async ({
+  startSystem,
+}) => {
+  const system = await startSystem({ devices: [{ ...LAMP, state: { on: true } }] });
+  const page = await system.openApp({ path: '/devices' });
+  const toggle = page.getByRole('switch', { name: 'Lamp' });
+  system.hub.cutLink();
+  await expect(toggle).toBeDisabled();
+  system.equipment.getDevice('Lamp').setState({ on: false });
+  await expect(toggle).toBeChecked();
+
+  await system.hub.restoreLink();
+
+  await expect(toggle).not.toBeChecked();
+  await expect(toggle).toBeEnabled();
+});
+
+test('a report missed during a socket break is recovered', async ({ startSystem }) => {
+  const system = await startSystem({ devices: [LAMP] });
+  const page = await system.openApp({ path: '/devices' });
+  const { dropMessages, closeSocket } = await interceptLiveSocket(page);
+  await expect(getDeviceRow(page, 'Lamp')).toContainText('Off');
+  dropMessages();
+  system.equipment.getDevice('Lamp').setState({ on: true });
+  await system.waitUntilIdle();
+
+  await closeSocket();
+
+  await expect(page.getByRole('switch', { name: 'Lamp' })).toBeChecked();
+});
+
+test('a refusal missed during a socket break is recovered', async ({ startSystem }) => {
+  const system = await startSystem({ devices: [LAMP] });
+  system.equipment.getDevice('Lamp').setRefusal('locked');
+  const page = await system.openApp({ path: '/devices' });
+  const { dropMessages, closeSocket } = await interceptLiveSocket(page);
+  dropMessages();
+  await page.getByRole('switch', { name: 'Lamp' }).click();
+  await expect.poll(() => readCommandLog(system)).toMatchObject([{ status: 'failed' }]);
+
+  await closeSocket();
+
+  await expect(page.getByText('It is locked')).toBeVisible();
+  await expect(page.getByRole('switch', { name: 'Lamp' })).not.toBeChecked();
+});
+
+test('a lost request is repeated with the same requestId', async ({ startSystem }) => {
+  const system = await startSystem({ devices: [LAMP] });
+  const page = await system.openApp({ path: '/devices' });
+  await page.route('**/send-command', (route) => route.abort(), { times: 1 });
+  const lostRequest = page.waitForRequest('**/send-command');
+
+  await page.getByRole('switch', { name: 'Lamp' }).click();
+
+  const { requestId } = (await lostRequest).postDataJSON();
+  await expect.poll(() => readCommandLog(system)).toMatchObject([{ requestId, status: 'acked' }]);
+});
+
+test('switching off a keep-on device asks first', async ({ startSystem }) => {
+  const system = await startSystem({
+    devices: [{ name: 'Freezer', model: 'freezer', settings: { keepOn: true } }],
+  });
+  const page = await system.openApp({ path: '/devices' });
+  const toggle = page.getByRole('switch', { name: 'Freezer' });
+
+  await toggle.click();
+  await tapButton(page, 'Cancel');
+  await expect(toggle).toBeChecked();
+  await toggle.click();
+  await tapButton(page, 'Turn off');
+
+  await expect
+    .poll(() => readCommandLog(system))
+    .toMatchObject([{ command: 'off', status: 'acked' }]);
+});
