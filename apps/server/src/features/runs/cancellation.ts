@@ -78,7 +78,9 @@ export function createCancellation({ db, clock }: Runtime, dependencies: Depende
   async function deleteRunsOfHome(transaction: Database, homeId: string) {
     const query = selectRunsInProgress(transaction, homeId).forUpdate();
     for (const run of await query.execute()) await cancelLockedRun(transaction, run);
-    await transaction.deleteFrom('runs').where('homeId', '=', homeId).execute();
+    // A run that was stored since the query above must stay, or its "off" would be lost.
+    const endedRuns = transaction.deleteFrom('runs').where('status', '<>', 'running');
+    await endedRuns.where('homeId', '=', homeId).execute();
     const owedModes = transaction.deleteFrom('owedCommands').where('expiresAt', 'is not', null);
     await owedModes.where('homeId', '=', homeId).execute();
     await transaction

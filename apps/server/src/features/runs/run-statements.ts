@@ -39,6 +39,7 @@ WITH input AS MATERIALIZED (
   SELECT id, "homeId", "userId", source, "scenarioId", "exclusionKey", "automationChain",
     status, "skipReason", "unmetCondition", steps, "startedAt", "dueAt"
   FROM input WHERE (SELECT status FROM homes WHERE id = "homeId") = 'active'
+    AND ("scenarioId" IS NULL OR (SELECT true FROM scenarios WHERE id = "scenarioId"))
   ON CONFLICT DO NOTHING
   RETURNING id
 )
@@ -120,7 +121,7 @@ export function defineRunStatements({ batchedStatements: { define } }: Runtime) 
   }
 
   return {
-    /** Yields no row if the id or the exclusion key is taken, or the home is being reset. */
+    /** Yields no row if the id or the exclusion key is taken, or a reset has overtaken the run. */
     insertRun: define<RunRow, object>({ name: 'insert-runs', text: INSERT_RUNS }),
     /** Yields no row unless the stored version is the one before `version`. */
     updateRun: define<RunRow, object>({ name: 'update-runs', text: UPDATE_RUNS }),

@@ -90,15 +90,14 @@ export function createScenarios(runtime: Runtime, { runs }: { runs: Runs }) {
     });
   }
 
-  /** The run that a concurrent launch started. It may have ended since. */
+  /** The run that a concurrent launch started. With none, a deletion or a reset came first. */
   async function getConflictingRun(homeId: string, id: string) {
     const run = await selectRuns(db, homeId)
       .where((eb) => eb.and({ scenarioId: id, exclusionKey: id }))
       .orderBy('sequence', 'desc')
       .limit(1)
       .executeTakeFirst();
-    if (!run) throw new ApiError('home-resetting', `Home ${homeId} is being reset`);
-    return run;
+    return requireFound(run, 'scenarioId');
   }
 
   async function launchScenario(homeId: string, id: string, userId: string): Promise<Run> {
