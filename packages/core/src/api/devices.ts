@@ -50,7 +50,8 @@ export const deviceSchema = z.object({
   address: z.string(),
   gatewayId: z.string(),
   kind: deviceKindSchema,
-  traits: deviceTraitsSchema,
+  /** Without the power rating, because devices are also listed to people without energy access. */
+  traits: deviceTraitsSchema.omit({ maxPowerW: true }),
   /** Starred for the dashboard. Unrelated to the RTS Favourite command. */
   favourite: z.boolean(),
 });
