@@ -1,0 +1,102 @@
+import { getProfile } from '@home-energy/core/api/accounts';
+import { listActivity } from '@home-energy/core/api/activity';
+import { deleteAccount, deleteHome } from '@home-energy/core/api/lifecycle';
+import { LIVE_CLOSE_CODES } from '@home-energy/core/api/live';
+import { createInvitation, leaveHome } from '@home-energy/core/api/people';
+import { afterAll, describe, expect, test } from 'vitest';
+import { createHousehold, listMailsTo, listRoles } from '../../../../../test/support/household.ts';
+import { createPopulatedHome } from '../../../../../test/support/populated-home.ts';
+import { startRuleSystem } from '../../../../../test/support/rule-system.ts';
+import { startTestServer } from '../../../../../test/support/test-server.ts';
+import { createTestUser, TEST_PASSWORD } from '../../../../../test/support/test-user.ts';
+
+const server = await startTestServer();
+afterAll(server.stop);
+
+function deleteAccountOf(user, currentPassword = TEST_PASSWORD) {
+  return user.call(deleteAccount, { body: { currentPassword } });
+}
+
+describe('deleting a home', () => {
+  test("needs the home's name", async () => {
+    const { params, owner } = await createHousehold(server);
+
+    const request = owner.call(deleteHome, { params, body: { homeName: 'Rose' } });
+    await expect(request).rejects.toMatchObject({ code: 'wrong-home-name' });
+  });
+
+  test('tells its members, in an open app and by mail', async () => {
+    const { homeId, params, owner, member, confirmation } = await createHousehold(server);
+    const socket = await member.openLiveSocket(homeId);
+    await owner.call(deleteHome, { params, body: confirmation });
+
+    expect(await socket.receive('subscribed')).toMatchObject({ homeId: null });
+    expect(await listMailsTo(server, member)).toMatchObject([
+      { subject: '“Rose Cottage” was deleted' },
+    ]);
+  });
+
+  test('first switches off what a running scenario had switched on', async () => {
+    const system = await startRuleSystem({ devices: [{ name: 'Heater', model: 'water-heater' }] });
+    const actions = [
+      system.buildAction('Heater', 'on'),
+      system.buildAction('Heater', 'off', { delaySec: 3600 }),
+    ];
+    await system.launchScenario(await system.addScenario(actions));
+
+    await system.call(deleteHome, { body: { homeName: 'Home' } });
+    await expect.poll(() => system.listReceived('Heater').at(-1)).toBe('12:00 off');
+  });
+});
+
+describe('deleting an account', () => {
+  test('needs its password', async () => {
+    const user = await createTestUser(server);
+
+    await expect(deleteAccountOf(user, 'wrong')).rejects.toMatchObject({ code: 'wrong-password' });
+  });
+
+  test('needs no password if it has none', async () => {
+    const user = await createTestUser(server, { passwordHash: null });
+    await user.call(deleteAccount, { body: {} });
+
+    await expect(user.call(getProfile)).rejects.toMatchObject({ code: 'unauthenticated' });
+  });
+
+  test('closes its websockets', async () => {
+    const { homeId, member } = await createHousehold(server);
+    const socket = await member.openLiveSocket(homeId);
+    await deleteAccountOf(member);
+
+    expect(await socket.closeCode).toBe(LIVE_CLOSE_CODES.unauthenticated);
+  });
+
+  test('is refused while it owns a home that has another member', async () => {
+    const { homeId, owner } = await createHousehold(server);
+
+    await expect(deleteAccountOf(owner)).rejects.toMatchObject({
+      code: 'owns-shared-home',
+      details: { homeName: 'Rose Cottage' },
+    });
+    expect(await listRoles(homeId, [owner])).toEqual(['owner']);
+  });
+
+  test('is blocked by neither an installer nor an open invitation', async () => {
+    const { homeId, params, owner, member, installer } = await createHousehold(server);
+    await member.call(leaveHome, { params });
+    await owner.call(createInvitation, { params, body: { email: member.email, role: 'member' } });
+    await deleteAccountOf(owner);
+
+    expect(await listRoles(homeId, [installer])).toEqual([null]);
+  });
+
+  test('leaves its actions in the log, without a name', async () => {
+    const { params, owner, member } = await createPopulatedHome(server);
+    const listUserNames = async () =>
+      (await owner.call(listActivity, { params })).entries.map(({ userName }) => userName);
+    expect(await listUserNames()).toEqual(['Sam', 'Sam']);
+
+    await deleteAccountOf(member);
+    expect(await listUserNames()).toEqual([null, null]);
+  });
+});

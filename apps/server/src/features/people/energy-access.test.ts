@@ -1,0 +1,59 @@
+import { exportAccountData } from '@home-energy/core/api/data-export';
+import { updateMember } from '@home-energy/core/api/people';
+import { strFromU8, unzipSync } from 'fflate';
+import { afterAll, expect, test } from 'vitest';
+import { createPopulatedHome } from '../../../../../test/support/populated-home.ts';
+import { startTestServer } from '../../../../../test/support/test-server.ts';
+
+/** Names carry their units, so this finds `loadW`, `consumedWh`, `pricePerKwh` and "(Wh)" alike. */
+const ENERGY_NAME = /"\w*(?:[a-z]Wh?|[kK]wh)(?:[A-Z]\w*)?":|\(Wh\)| (?:w|k?wh):/g;
+
+const QUERY = { unit: 'day', date: '2027-01-12', firstDate: '2026-01-01', lastDate: '2027-01-12' };
+
+const server = await startTestServer();
+afterAll(server.stop);
+
+/** The names of all energy figures that reach the installer, by the way in which they arrive. */
+async function findEnergyNames({ energyAccess }: { energyAccess: boolean }) {
+  const { homeId, owner, installer, hub, deviceIds } = await createPopulatedHome(server);
+  const params = { homeId, deviceId: deviceIds.Heater, userId: installer.id };
+  await owner.call(updateMember, { params, body: { energyAccess } });
+
+  const socket = await installer.openLiveSocket(homeId);
+  await owner.openLiveSocket(homeId);
+  const samples = [{ protocol: 'zigbee', address: 'Heater', powerW: 2400 }];
+  await hub.sendAndFlush({ type: 'power', samples });
+  await socket.flush();
+
+  const readEndpoints = server.getApp().endpoints.filter(({ method }) => method === 'GET');
+  const responses = await Promise.allSettled(
+    readEndpoints.map((endpoint) => installer.call(endpoint, { params, query: QUERY })),
+  );
+  const { zipBase64 } = await installer.call(exportAccountData);
+  const files = Object.values(unzipSync(Buffer.from(zipBase64, 'base64')));
+
+  return {
+    routes: JSON.stringify(responses).match(ENERGY_NAME),
+    messages: JSON.stringify(socket.messages).match(ENERGY_NAME),
+    download: files
+      .map((file) => strFromU8(file))
+      .join()
+      .match(ENERGY_NAME),
+  };
+}
+
+test('without energy access, no route, notice, message or download holds an energy figure', async () => {
+  expect(await findEnergyNames({ energyAccess: false })).toEqual({
+    routes: null,
+    messages: null,
+    download: null,
+  });
+});
+
+test('with energy access, all of them do', async () => {
+  expect(await findEnergyNames({ energyAccess: true })).toEqual({
+    routes: expect.arrayContaining(['"consumedWh":', '"pricePerKwh":', '(Wh)']),
+    messages: expect.arrayContaining(['"loadW":', '"powerWByDeviceId":']),
+    download: expect.arrayContaining(['(Wh)', ' kwh:']),
+  });
+});
