@@ -17,10 +17,10 @@ export const files: Files = {
       input.onchange = () => resolve(input.files?.[0] ? toPickedFile(input.files[0]) : null);
       input.click();
     }),
-  save({ name, mimeType, text }) {
+  save({ name, mimeType, content }) {
     const link = document.createElement('a');
     link.download = name;
-    link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+    link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
     link.click();
     URL.revokeObjectURL(link.href);
     return Promise.resolve();

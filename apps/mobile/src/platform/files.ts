@@ -11,10 +11,10 @@ export const files: Files = {
     const file = new File(asset.uri);
     return { name: asset.name, sizeBytes: file.size, readBytes: () => file.bytes() };
   },
-  async save({ name, mimeType, text }) {
+  async save({ name, mimeType, content }) {
     const file = new File(Paths.cache, name);
     file.create({ overwrite: true });
-    file.write(text);
+    file.write(content);
     await shareAsync(file.uri, { mimeType });
   },
 };

@@ -43,7 +43,11 @@ export interface Files {
   /** Resolves to null if the user cancels. */
   pick(): Promise<PickedFile | null>;
   /** Opens the share sheet on a phone, and downloads in a browser. */
-  save(file: { name: string; mimeType: string; text: string }): Promise<void>;
+  save(file: {
+    name: string;
+    mimeType: string;
+    content: string | Uint8Array<ArrayBuffer>;
+  }): Promise<void>;
 }
 
 export type HapticFeedback = 'selection' | 'success' | 'error';

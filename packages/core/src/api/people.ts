@@ -37,6 +37,12 @@ export const invitationSchema = memberAccessSchema.extend({
 });
 export type Invitation = z.infer<typeof invitationSchema>;
 
+const peopleSchema = z.object({
+  members: z.array(memberSchema),
+  invitations: z.array(invitationSchema),
+});
+export type People = z.infer<typeof peopleSchema>;
+
 /** All that the recipient of an invitation or a transfer learns of the home before accepting. */
 export const receivedOfferSchema = z.object({
   id: idSchema,
@@ -44,6 +50,7 @@ export const receivedOfferSchema = z.object({
   ownerName: z.string(),
   expiresAt: timestampSchema,
 });
+export type ReceivedOffer = z.infer<typeof receivedOfferSchema>;
 
 export const receivedInvitationSchema = receivedOfferSchema.extend(memberAccessSchema.shape);
 export type ReceivedInvitation = z.infer<typeof receivedInvitationSchema>;
@@ -55,7 +62,7 @@ export const listPeople = defineEndpoint({
   path: '/homes/:homeId/people',
   summary: 'List the members and the open invitations',
   access: 'home.administer',
-  response: z.object({ members: z.array(memberSchema), invitations: z.array(invitationSchema) }),
+  response: peopleSchema,
   topics: ['people'],
 });
 

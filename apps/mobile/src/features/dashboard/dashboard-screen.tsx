@@ -8,6 +8,8 @@ import { CarbonCard } from '../carbon/carbon-card.tsx';
 import { StarredDevices } from '../devices/index.ts';
 import { MeterRolePrompt } from '../energy/meter-role-prompt.tsx';
 import { TodayCard } from '../energy/today-card.tsx';
+import { OffersBanner } from '../offers/offers-banner.tsx';
+import { ResetBanner } from '../ownership/reset-banner.tsx';
 import { OfflineBanner } from './offline-banner.tsx';
 import { PowerCard } from './power-card.tsx';
 
@@ -36,6 +38,8 @@ export function DashboardScreen() {
   return (
     <Screen refreshable title={home.name} headerActions={<HeaderActions />}>
       <OfflineBanner />
+      <ResetBanner />
+      <OffersBanner />
       {canViewEnergy && <PowerCard />}
       {canViewEnergy && <TodayCard />}
       <MeterRolePrompt />

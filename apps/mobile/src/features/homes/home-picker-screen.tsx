@@ -17,6 +17,7 @@ import {
   Screen,
 } from '../../ui/index.ts';
 import { ConfirmEmailBanner } from '../accounts/confirm-email-banner.tsx';
+import { OfferCards } from '../offers/offer-cards.tsx';
 
 function HomeRow({ home }: { home: Home }) {
   const { t } = useTranslation();
@@ -59,6 +60,7 @@ export function HomePickerScreen() {
       }
     >
       <ConfirmEmailBanner />
+      <OfferCards />
       <QueryView query={homesQuery}>
         {(homes) =>
           homes.length === 0 ? (

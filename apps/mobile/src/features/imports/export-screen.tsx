@@ -32,7 +32,7 @@ function ExportForm({ history }: { history: ExportPeriod }) {
     const { rowCount, csv } = await exportMutation.mutateAsync({ query }, SLOW_REQUEST);
     if (rowCount === 0) return showErrorToast(t('imports.export.emptyPeriod'));
     const name = `${t('imports.export.fileName')}_${firstDate}_${lastDate}.csv`;
-    await files.save({ name, mimeType: 'text/csv', text: csv });
+    await files.save({ name, mimeType: 'text/csv', content: csv });
   }
 
   return (

@@ -7,6 +7,7 @@ import type { ScreenProps } from '../../app/navigation.ts';
 import { useUser } from '../../data/index.ts';
 import { Badge, List, ListRow, Screen } from '../../ui/index.ts';
 import { SignOutRows } from '../accounts/sign-out-rows.tsx';
+import { PrivacySection } from '../privacy/privacy-section.tsx';
 
 export function AccountSettingsScreen({ navigation }: ScreenProps<'AccountSettings'>) {
   const { t } = useTranslation();
@@ -33,6 +34,7 @@ export function AccountSettingsScreen({ navigation }: ScreenProps<'AccountSettin
           onPress={() => navigation.navigate('ChangePassword')}
         />
       </List>
+      <PrivacySection />
       <List>
         <ListRow
           icon={Info}

@@ -18,9 +18,9 @@ export function CreditsScreen() {
   }
 
   function saveTable() {
-    const text = serializeCarbonTable(carbonCredit);
+    const content = serializeCarbonTable(carbonCredit);
     files
-      .save({ name: 'carbon-intensity.json', mimeType: 'application/json', text })
+      .save({ name: 'carbon-intensity.json', mimeType: 'application/json', content })
       .catch(showErrorToast);
   }
 

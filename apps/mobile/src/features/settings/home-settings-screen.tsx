@@ -9,6 +9,9 @@ import { useAppNavigation } from '../../app/navigation.ts';
 import { useConnection, useHome, usePermission } from '../../data/index.ts';
 import { Badge, List, ListRow, Screen, useFormat } from '../../ui/index.ts';
 import { LocationSheet } from '../homes/location-sheet.tsx';
+import { OwnerSettings } from '../ownership/owner-settings.tsx';
+import { ResetBanner } from '../ownership/reset-banner.tsx';
+import { LeaveHomeRow } from '../people/leave-home-row.tsx';
 
 function LocationRow() {
   const { t } = useTranslation();
@@ -72,10 +75,15 @@ function HomeSummary() {
 
 export function HomeSettingsScreen() {
   const canEdit = usePermission('home.edit');
+  const canAdminister = usePermission('home.administer');
+  const canLeave = usePermission('home.leave');
   return (
     <Screen refreshable>
+      <ResetBanner />
       <HomeSummary />
       {canEdit && <EditableSettings />}
+      {canAdminister && <OwnerSettings />}
+      {canLeave && <LeaveHomeRow />}
     </Screen>
   );
 }
