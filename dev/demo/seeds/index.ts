@@ -1,5 +1,6 @@
 import type { Seed } from '../../dev-home.ts';
 import { seedLayout } from './layout.ts';
+import { seedNews } from './news.ts';
 import { seedPeople } from './people.ts';
 import { seedRules } from './rules.ts';
 import { seedTariff } from './tariff.ts';
@@ -10,4 +11,5 @@ export const DEMO_SEEDS: Record<string, Seed> = {
   people: seedPeople,
   tariff: seedTariff,
   rules: seedRules,
+  news: seedNews,
 };
