@@ -95,6 +95,25 @@ test('the slider shows its value during a drag, and sends it only on release', a
     .toMatchObject([{ command: 'set-position', value: 25 }]);
 });
 
+test('a touch that the system cancels sends nothing', async ({ startSystem }) => {
+  const system = await startSystem({ devices: [IO_SHUTTER] });
+  const page = await openDevice(system, 'Shutter', { hasTouch: true });
+  const { x, y, width, height } = await page.getByRole('slider').boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const dispatchTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await dispatchTouch('touchStart', [{ x: x + width / 2, y: y + height / 4 }]);
+  await dispatchTouch('touchMove', [{ x: x + width / 2, y: y + height / 3 }]);
+  await dispatchTouch('touchMove', [{ x: x + width / 2, y: y + height / 2 }]);
+  await expect(page.getByText('50%')).toBeVisible();
+
+  await dispatchTouch('touchCancel', []);
+  await expect(page.getByText('50%')).toBeHidden();
+  await tapButton(page, 'Close');
+
+  await expect.poll(() => readCommandLog(system)).toMatchObject([{ command: 'close' }]);
+});
+
 test('the slider moves in steps from the keyboard', async ({ startSystem }) => {
   const system = await startSystem({ devices: [IO_SHUTTER] });
   const page = await openDevice(system, 'Shutter');
@@ -120,6 +139,23 @@ test('a cover shows its travel, and stops where it is', async ({ startSystem }) 
   await system.clock.advanceBy(FULL_TRAVEL_MS);
 
   await expect(page.getByRole('status')).toHaveText('60% open');
+});
+
+test('a cover does not stay on "Closing" when the hub goes during its travel', async ({
+  startSystem,
+}) => {
+  const system = await startSystem({ devices: [IO_SHUTTER] });
+  const page = await openDevice(system, 'Shutter');
+  await system.sendCommand('Shutter', { command: 'close' });
+  await system.clock.advanceBy(8 * SECOND_MS);
+  await expect(page.getByRole('status')).toContainText('Closing');
+
+  system.hub.cutLink();
+  await expect(page.getByRole('status')).toHaveText('60% open');
+  await system.clock.advanceBy(FULL_TRAVEL_MS);
+  await system.hub.restoreLink();
+
+  await expect(page.getByRole('status')).toHaveText('Closed');
 });
 
 test('a window that never confirms returns from opening to closed', async ({ startSystem }) => {

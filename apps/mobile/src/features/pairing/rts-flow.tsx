@@ -6,6 +6,7 @@ import {
   Banner,
   Button,
   Column,
+  ConnectionBanner,
   Form,
   List,
   RadioRow,
@@ -101,6 +102,7 @@ function ProgSteps({ controller: { job, isAnswering, answerJob, cancelJob } }: F
   );
   return (
     <Screen footer={footer}>
+      <ConnectionBanner />
       {question ? (
         <QuestionText
           question={question}

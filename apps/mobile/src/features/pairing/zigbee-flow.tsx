@@ -9,6 +9,7 @@ import {
   Button,
   Card,
   Column,
+  ConnectionBanner,
   Figure,
   List,
   ListRow,
@@ -54,6 +55,7 @@ function OpenNetwork({ controller: { job, cancelJob }, foundDevices }: FlowProps
 
   return (
     <Screen footer={closeButton}>
+      <ConnectionBanner />
       <Card>
         <Countdown endsAtMs={endsAtMs} />
         <JobActivity

@@ -39,7 +39,7 @@ export function SliderWithButtons({
     <Row gap="md" align="stretch">
       <View style={styles.margin} />
       {slider}
-      <Column gap="sm" style={styles.margin}>
+      <Column gap="sm" style={styles.buttons}>
         {children}
       </Column>
     </Row>
@@ -66,6 +66,7 @@ export function ControlButton({ label, icon, disabled, onPress }: ControlButtonP
 
 const useStyles = createStyles(({ colors }) => ({
   margin: { flex: 1 },
+  buttons: { flex: 1, minWidth: 68 },
   button: {
     flex: 1,
     maxWidth: 96,

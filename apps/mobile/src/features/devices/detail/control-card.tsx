@@ -2,7 +2,7 @@ import type { Device } from '@home-energy/core/api/devices';
 import type { DeviceKind } from '@home-energy/core/model/device';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConnection, useOptimisticDevice } from '../../../data/index.ts';
+import { useConnection } from '../../../data/index.ts';
 import { Banner, Card, ConnectionBanner, useFormat } from '../../../ui/index.ts';
 import type { ControlProps } from '../controls/control-props.ts';
 import { CoverControl } from '../controls/cover-control.tsx';
@@ -11,6 +11,7 @@ import { MeterReading, SensorReadings } from '../controls/readings.tsx';
 import { SwitchControl } from '../controls/switch-control.tsx';
 import { ThermostatControl } from '../controls/thermostat-control.tsx';
 import { useGateway } from '../jobs/use-gateway.ts';
+import { useDisplayedDevice } from '../parts/use-displayed-device.ts';
 import { useSendCommand } from '../parts/use-send-command.ts';
 
 const CONTROLS: Record<DeviceKind, ComponentType<ControlProps>> = {
@@ -44,7 +45,7 @@ function UnreachableBanner({ device }: { device: Device }) {
 /** The controls for the device's kind, under the reason why they are disabled, if they are. */
 export function ControlCard({ device }: { device: Device }) {
   const { canControl } = useConnection();
-  const optimisticDevice = useOptimisticDevice(device);
+  const controlProps = useDisplayedDevice(device, canControl);
   const sendCommand = useSendCommand(device);
   const Control = CONTROLS[device.kind];
   return (
@@ -52,11 +53,7 @@ export function ControlCard({ device }: { device: Device }) {
       <ConnectionBanner />
       {canControl && !device.reachable && <UnreachableBanner device={device} />}
       <Card>
-        <Control
-          device={optimisticDevice}
-          disabled={!canControl || !device.reachable}
-          sendCommand={sendCommand}
-        />
+        <Control {...controlProps} sendCommand={sendCommand} />
       </Card>
     </>
   );

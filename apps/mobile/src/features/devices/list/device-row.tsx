@@ -4,10 +4,11 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../../app/navigation.ts';
-import { useLivePower, useOptimisticDevice } from '../../../data/index.ts';
+import { useLivePower } from '../../../data/index.ts';
 import { createStyles, Icon, ListSegment, spacing, Text, Touchable } from '../../../ui/index.ts';
 import { DeviceIcon, getActiveTint, getDeviceIcon } from '../parts/device-icon.tsx';
 import { DeviceStateLine } from '../parts/device-state-line.tsx';
+import { useDisplayedDevice } from '../parts/use-displayed-device.ts';
 import { useSendCommand } from '../parts/use-send-command.ts';
 
 const ICON_COLUMN_WIDTH = 64;
@@ -56,20 +57,14 @@ export const DeviceRow = memo(function DeviceRow(props: DeviceRowProps) {
   const { canControl, isFirst, isLast } = props;
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const device = useOptimisticDevice(props.device);
+  const { device, disabled } = useDisplayedDevice(props.device, canControl);
   const powerW = useLivePower((power) => power.powerWByDeviceId[device.id]);
   const quickCommand = getQuickCommand(device);
 
   return (
     <ListSegment isFirst={isFirst} isLast={isLast}>
       <View style={styles.row}>
-        {quickCommand && (
-          <QuickToggle
-            device={device}
-            command={quickCommand}
-            disabled={!canControl || !device.reachable}
-          />
-        )}
+        {quickCommand && <QuickToggle device={device} command={quickCommand} disabled={disabled} />}
         <Touchable
           onPress={() => navigation.navigate('DeviceDetail', { deviceId: device.id })}
           style={styles.content}
@@ -86,7 +81,7 @@ export const DeviceRow = memo(function DeviceRow(props: DeviceRowProps) {
           )}
           <View style={styles.text}>
             <Text variant="strong">{device.name}</Text>
-            <DeviceStateLine device={device} powerW={canControl ? powerW : undefined} />
+            <DeviceStateLine device={device} powerW={disabled ? undefined : powerW} />
           </View>
           <Icon icon={ChevronRight} color="outline" />
         </Touchable>

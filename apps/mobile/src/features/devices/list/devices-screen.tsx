@@ -84,7 +84,6 @@ export function DevicesScreen() {
       headerActions={HEADER_ACTIONS}
       header={
         <>
-          <ConnectionBanner />
           <CacheNotice query={query} />
           {devices.length > 0 && (
             <ListHeader
@@ -96,6 +95,8 @@ export function DevicesScreen() {
           )}
         </>
       }
+      // Outside the list, so that it explains the disabled rows at any scroll position.
+      footer={!canControl && <ConnectionBanner />}
       empty={renderEmptyState()}
       data={buildListItems(devices, rooms, filter)}
       keyExtractor={(item) => item.key}

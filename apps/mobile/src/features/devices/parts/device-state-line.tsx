@@ -12,7 +12,7 @@ function getLineColor({ reachable, state, keepOn }: Device): ColorName {
 export function DeviceStateLine({ device, powerW }: { device: Device; powerW?: number }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const showsPower = powerW !== undefined && device.reachable && device.state.on !== false;
+  const showsPower = powerW !== undefined && device.state.on !== false;
   return (
     <Text variant="caption" color={getLineColor(device)} tabular>
       {joinPhrases([describeState(device, t, format), showsPower && format.formatPower(powerW)])}
