@@ -12,8 +12,8 @@ const PROJECT_DIRECTORY = path.join(ROOT_DIRECTORY, 'apps/web');
 export const WEB_OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dist');
 const INPUT_HASH_FILE = path.join(WEB_OUTPUT_DIRECTORY, '.input-hash');
 
-// Higher qualities save a little more, and take over ten times as long.
-const BROTLI_OPTIONS = { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 9 } };
+// Quality 11 saves under 2% more, and takes over twice as long.
+const BROTLI_OPTIONS = { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 10 } };
 
 const INPUT_PATHS = [
   'apps/mobile/assets',
