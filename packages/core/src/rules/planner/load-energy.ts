@@ -19,13 +19,13 @@ export function isMeteredHour({ isSpan, basis }: EnergyReading): boolean {
   return !isSpan && basis !== 'devices' && basis !== 'production-only';
 }
 
-/** The ranges between each `on` and the next `off` of the sorted `commands`. */
+/** Each `on` of the sorted `commands` lasts until the next command, or else until `endMs`. */
 export function listRuns(
   commands: readonly { isOn: boolean; atMs: number }[],
-  nowMs: number,
+  endMs: number,
 ): TimeRange[] {
   return commands.flatMap(({ isOn, atMs }, index) =>
-    isOn ? { startMs: atMs, endMs: commands[index + 1]?.atMs ?? nowMs } : [],
+    isOn ? { startMs: atMs, endMs: commands[index + 1]?.atMs ?? endMs } : [],
   );
 }
 
