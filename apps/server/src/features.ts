@@ -20,11 +20,14 @@ import { createTransfers } from './features/ownership/transfers.ts';
 import { createInvitations } from './features/people/invitations.ts';
 import { createMembers } from './features/people/members.ts';
 import { createOffers } from './features/people/offers.ts';
+import { createFlexibleLoads } from './features/planner/flexible-loads.ts';
+import { createPlanner } from './features/planner/planner.ts';
 import { createPower } from './features/power/power.ts';
 import { handleReports } from './features/reports/reports.ts';
 import { createAway } from './features/routines/away.ts';
 import { createRoutines } from './features/routines/routines.ts';
 import { createRuns } from './features/runs/runs.ts';
+import { watchSavings } from './features/savings/alerts.ts';
 import { createScenarios } from './features/scenarios/scenarios.ts';
 import { createTariffs } from './features/tariffs/tariffs.ts';
 import type { AlertSender } from './ports/alert-sender.ts';
@@ -61,6 +64,10 @@ export function createFeatures(runtime: Runtime, createAlertSender: AlertSenderF
   const automations = createAutomations(runtime, { homes, devices, runs, scenarios, live });
   handleTriggers(runtime, { automations, away, commands, devices, hubs, notices, power, runs });
 
+  const planner = createPlanner(runtime, { hubLink, live, devices, power, tariffs, away });
+  const flexibleLoads = createFlexibleLoads(runtime, { devices, planner });
+  watchSavings(runtime, { energy, notices });
+
   const offers = createOffers(runtime, { live, notices });
   const members = createMembers(runtime, { live, offers });
   const invitations = createInvitations(runtime, { live, members, offers });
@@ -79,6 +86,7 @@ export function createFeatures(runtime: Runtime, createAlertSender: AlertSenderF
     deletions,
     devices,
     energy,
+    flexibleLoads,
     homes,
     hubs,
     imports,

@@ -11,9 +11,11 @@ import type { JobTables } from '../features/jobs/tables.ts';
 import type { NewsTables } from '../features/news/tables.ts';
 import type { NoticeTables } from '../features/notices/tables.ts';
 import type { OwnershipTables } from '../features/ownership/tables.ts';
+import type { PlannerTables } from '../features/planner/tables.ts';
 import type { RoomTables } from '../features/rooms/tables.ts';
 import type { RoutineTables } from '../features/routines/tables.ts';
 import type { RunTables } from '../features/runs/tables.ts';
+import type { SavingsTables } from '../features/savings/tables.ts';
 import type { ScenarioTables } from '../features/scenarios/tables.ts';
 import type { TariffTables } from '../features/tariffs/tables.ts';
 import type { RuntimeTables } from '../runtime/tables.ts';
@@ -34,9 +36,11 @@ export interface Tables
     NewsTables,
     NoticeTables,
     OwnershipTables,
+    PlannerTables,
     RoomTables,
     RoutineTables,
     RunTables,
     RuntimeTables,
+    SavingsTables,
     ScenarioTables,
     TariffTables {}

@@ -8,6 +8,7 @@ import automations from './0007-automations.ts';
 import jobs from './0008-jobs.ts';
 import household from './0009-household.ts';
 import news from './0010-news.ts';
+import planner from './0011-planner.ts';
 
 /** SQL by name, applied in this order. Never edit a released migration: add the next one. */
 export const MIGRATIONS: Record<string, string> = {
@@ -21,4 +22,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0008-jobs': jobs,
   '0009-household': household,
   '0010-news': news,
+  '0011-planner': planner,
 };

@@ -2,6 +2,7 @@ import { automationSchema } from '@home-energy/core/api/automations';
 import { getCalendar } from '@home-energy/core/api/calendar';
 import { deviceSchema } from '@home-energy/core/api/devices';
 import { homeSchema, type Home } from '@home-energy/core/api/homes';
+import { flexibleLoadSchema } from '@home-energy/core/api/planner';
 import { listRoomsAndZones } from '@home-energy/core/api/rooms';
 import { scenarioSchema } from '@home-energy/core/api/scenarios';
 import { hasPermission, type Permission } from '@home-energy/core/rules/permissions';
@@ -10,9 +11,12 @@ import type { Runtime } from '../../runtime/runtime.ts';
 import { selectAutomations, toAutomation } from '../automations/queries.ts';
 import { listDevices } from '../devices/queries.ts';
 import { listInvitations, listMembers } from '../people/queries.ts';
+import { findSupplyLimitW, listLoads } from '../planner/queries.ts';
 import { listRooms } from '../rooms/rooms.ts';
 import { listZones } from '../rooms/zones.ts';
 import { loadCalendar, toRoutine } from '../routines/queries.ts';
+import { listComparedTariffs } from '../savings/compared-tariffs.ts';
+import { findAlertSettings } from '../savings/queries.ts';
 import { listScenarios } from '../scenarios/queries.ts';
 import { listVersions } from '../tariffs/versions.ts';
 import { buildActivityCsv, buildEnergyFiles, type ExportRequest } from './csv-files.ts';
@@ -52,6 +56,16 @@ const readTariffs: ReadSection = async ({ db }, home) => ({
   tariffs: await listVersions(db, home.id),
 });
 
+const readScheduling: ReadSection = async ({ db }, home) => ({
+  flexibleLoads: flexibleLoadSchema
+    .pick({ name: true, definition: true })
+    .array()
+    .parse(await listLoads(db, home.id)),
+  supplyLimitW: await findSupplyLimitW(db, home.id),
+  comparedTariffs: await listComparedTariffs(db, home.id),
+  monthlyBudget: (await findAlertSettings(db, home.id))?.monthlyBudget ?? null,
+});
+
 const readDiagnoses: ReadSection = async ({ db }, home) => ({
   diagnoses: await db
     .selectFrom('diagnoses')
@@ -66,6 +80,7 @@ const SECTIONS: [Permission, ReadSection][] = [
   ['home.administer', readPeople],
   ['scenarios.launch', readRules],
   ['energy.view', readTariffs],
+  ['energy.view', readScheduling],
   ['energy.manage', readDiagnoses],
 ];
 

@@ -9,6 +9,10 @@ type ErasableTable = {
 export const RULE_TABLES = [
   'routines',
   'scenarios',
+  'flexibleLoads',
+  'plans',
+  'savingsAlerts',
+  'comparedTariffs',
   'transfers',
   'tasks',
 ] as const satisfies ErasableTable[];
@@ -31,6 +35,7 @@ export const TARIFF_TABLES = [
   'tariffVersions',
   'dayColours',
   'priceDays',
+  'supplyLimits',
 ] as const satisfies ErasableTable[];
 
 export async function eraseTables(db: Database, homeId: string, tables: readonly ErasableTable[]) {

@@ -45,7 +45,10 @@ export async function readPlanInput(
 ): Promise<Omit<HomePlanInput, 'live'> | undefined> {
   const home = await findHomeSettings(db, homeId);
   if (!home) return undefined;
-  const priceDates = toDateRange({ startMs: nowMs, endMs: nowMs + PRICE_HORIZON_MS }, home.timezone);
+  const priceDates = toDateRange(
+    { startMs: nowMs, endMs: nowMs + PRICE_HORIZON_MS },
+    home.timezone,
+  );
   return {
     nowMs,
     loads,

@@ -7,7 +7,11 @@ import type { FlexibleLoads } from './flexible-loads.ts';
 import { readUsageProfile } from './load-history.ts';
 import { readScheduling } from './queries.ts';
 
-export function registerPlannerRoutes(router: Router, { db, clock }: Runtime, loads: FlexibleLoads) {
+export function registerPlannerRoutes(
+  router: Router,
+  { db, clock }: Runtime,
+  loads: FlexibleLoads,
+) {
   router.handle(api.getScheduling, ({ home }) => readScheduling(db, home.id));
 
   router.handle(api.getUsageProfile, async ({ home, params: { deviceId } }) => {

@@ -57,7 +57,12 @@ export async function buildSavingsReport(
   { db, clock }: Runtime,
   home: EnergyHome,
 ): Promise<Savings> {
-  const { today, dates, days, pricing } = await readRecentDays(db, home, SAVINGS_DAYS, clock.nowMs());
+  const { today, dates, days, pricing } = await readRecentDays(
+    db,
+    home,
+    SAVINGS_DAYS,
+    clock.nowMs(),
+  );
   const loads = await listLoadsWithRecords(db, home, dates);
   const pricedHome = pricing && { pricing, timezone: home.timezone };
   const endedDays = days.filter(({ date }) => date < today);
@@ -68,7 +73,8 @@ export async function buildSavingsReport(
     scheduling: pricedHome && (await sumSchedulingSavings(endedDays, loads, pricedHome)),
     alwaysOn: alwaysOn && {
       ...alwaysOn,
-      costPerYear: pricedHome && (await estimateCostPerYear(endedDays, alwaysOn.powerW, pricedHome)),
+      costPerYear:
+        pricedHome && (await estimateCostPerYear(endedDays, alwaysOn.powerW, pricedHome)),
     },
     forecast: pricing && forecastBill(days, today, pricing),
     monthlyBudget: (await findAlertSettings(db, home.id))?.monthlyBudget ?? null,

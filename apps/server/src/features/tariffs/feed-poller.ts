@@ -17,10 +17,11 @@ export function createFeedPoller(runtime: Runtime, onPricesChanged: (homeId: str
   const { db, clock, log, settings } = runtime;
 
   function listSubscriptions() {
+    const columns = ['homeId', sql<string>`unnest(feed_ids)`.as('feedId')] as const;
     return db
       .selectFrom('tariffVersions')
-      .select(['homeId', sql<string>`unnest(feed_ids)`.as('feedId')])
-      .distinct()
+      .select(columns)
+      .union(db.selectFrom('comparedTariffs').select(columns))
       .execute();
   }
 
