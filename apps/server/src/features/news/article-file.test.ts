@@ -33,9 +33,11 @@ describe('an article', () => {
   test.each([
     ['Windows line ends', (text) => text.replaceAll('\n', '\r\n')],
     ['a byte order mark', (text) => `\uFEFF${text}`],
+    ['trailing spaces', (text) => text.replaceAll('\n', ' \n')],
+    ['a no-break space after "#"', (text) => text.replace('# ', '#\u00a0')],
     ['UTF-16', (text) => Buffer.from(`\uFEFF${text}`, 'utf16le')],
   ])('reads the same with %s', (_variant, encodeText) => {
-    const markdown = '---\nlanguage: fr\n---\n# Été\n\nUne ligne\ncoupée.\n';
+    const markdown = '---\nlanguage: fr\n---\n# Été\n\nUne ligne\ncoupée.\n\nFin.\n';
     expect(readTestArticle(encodeText(markdown))).toEqual(readTestArticle(markdown));
   });
 

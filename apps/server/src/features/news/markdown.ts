@@ -46,6 +46,11 @@ function toSpans(tokens: Token[], style: SpanStyle = {}): Span[] {
   });
 }
 
+/** Drops a single trailing space, and lets a no-break space follow a marker such as `#`. */
+function normalizeSpaces(markdown: string): string {
+  return markdown.replace(/(?<! ) $/gm, '').replace(/^( *(?:#+|[-*+>]|\d+\.))\u00a0/gm, '$1 ');
+}
+
 /** Flattens Markdown into the blocks that the app draws. */
 export function parseMarkdown(markdown: string, loadImage: LoadImage): Block[] {
   function convertParagraph(tokens: Token[]): Block[] {
@@ -101,5 +106,5 @@ export function parseMarkdown(markdown: string, loadImage: LoadImage): Block[] {
     return (tokens as MarkedToken[]).flatMap((token) => convertToken(token, depth));
   }
 
-  return convertTokens(lexer(markdown), 0);
+  return convertTokens(lexer(normalizeSpaces(markdown)), 0);
 }
