@@ -12,6 +12,7 @@ import type { Members } from '../people/members.ts';
 import { runAsOwner } from '../people/owner-transaction.ts';
 import { listMembers, type MemberKey } from '../people/queries.ts';
 import type { Runs } from '../runs/runs.ts';
+import { eraseTables, HISTORY_TABLES } from './erasure.ts';
 import { releaseHub } from './hub-replacement.ts';
 import { listConcernedUserIds } from './queries.ts';
 
@@ -67,6 +68,8 @@ export function createDeletions({ db }: Runtime, dependencies: Dependencies) {
     for (const userId of await listConcernedUserIds(transaction, home.id)) {
       live.recheckAccess(transaction, userId);
     }
+    // First, so that the cascade locks the devices only briefly: all homes' reports wait for them.
+    await eraseTables(transaction, home.id, HISTORY_TABLES);
     await releaseHub(transaction, hubs, home.hubSerial);
     await transaction.deleteFrom('homes').where('id', '=', home.id).execute();
   }
