@@ -3,10 +3,13 @@ import { createRoutine, setAway } from '@home-energy/core/api/calendar';
 import { runDiagnosis } from '@home-energy/core/api/diagnosis';
 import { startMoveOut } from '@home-energy/core/api/ownership';
 import { createInvitation } from '@home-energy/core/api/people';
+import { saveFlexibleLoad, setSupplyLimit } from '@home-energy/core/api/planner';
 import { createRoom, createZone } from '@home-energy/core/api/rooms';
+import { createComparedTariff, setBudget } from '@home-energy/core/api/savings';
 import { cancelRun, createScenario, launchScenario } from '@home-energy/core/api/scenarios';
 import { createTariffVersion } from '@home-energy/core/api/tariffs';
 import { createHour, OFF_PEAK_TARIFF } from './energy-fixtures.ts';
+import { buildDefinition } from './load-fixtures.ts';
 import { buildDailyFile, importFile, uploadFile } from './meter-files.ts';
 import { createConnectedHome, type ConnectedHome } from './test-home.ts';
 import type { TestServer } from './test-server.ts';
@@ -38,6 +41,15 @@ async function addEnergy(home: ConnectedHome) {
   const tariffVersion = { validFrom: '2027-01-01', tariff: OFF_PEAK_TARIFF };
   await owner.call(createTariffVersion, { params, body: tariffVersion });
   await owner.call(runDiagnosis, { params, body: DIAGNOSIS_ANSWERS });
+}
+
+async function addScheduling({ owner, params, deviceIds }: ConnectedHome) {
+  const loadParams = { ...params, deviceId: deviceIds.Heater };
+  await owner.call(saveFlexibleLoad, { params: loadParams, body: buildDefinition() });
+  await owner.call(setSupplyLimit, { params, body: { supplyLimitW: 6000 } });
+  await owner.call(setBudget, { params, body: { monthlyBudget: 100 } });
+  const offer = { name: 'Offer', tariff: OFF_PEAK_TARIFF };
+  await owner.call(createComparedTariff, { params, body: offer });
 }
 
 /** The scripted hub acks nothing, so the cancelled run leaves an owed "off". */
@@ -102,6 +114,7 @@ export async function createPopulatedHome(server: TestServer) {
   const zone = await owner.call(createZone, { params, body: { name: 'Upstairs' } });
   await owner.call(createRoom, { params, body: { name: 'Bathroom', zoneId: zone.id } });
   await addEnergy(home);
+  await addScheduling(home);
   await addRules(home, member);
   await insertRemainingRows(server, homeId);
   await owner.call(createInvitation, {
