@@ -21,7 +21,7 @@ export const privacy = defineLocale({
       account: {
         title: 'Account',
         details:
-          'Your name, email address and language. The owner of each home sees your name and address. Your password is stored in a form that nobody can read.',
+          'Your name, email address and language. The owner of each home sees your name and email. Your password is stored in a form that nobody can read.',
       },
       home: {
         title: 'Home',
@@ -61,7 +61,7 @@ export const privacy = defineLocale({
         deleted: 'This home is deleted, with all its data.',
         shared: 'It has other members. Transfer it to one of them first.',
       },
-      blocked: 'To do',
+      blocked: 'Shared',
       submit: 'Delete my account',
       confirmTitle: 'Delete your account?',
       confirmMessage: '{{email}} will be erased. This cannot be undone.',
@@ -88,7 +88,7 @@ export const privacy = defineLocale({
       account: {
         title: 'Compte',
         details:
-          'Votre nom, votre adresse e-mail et votre langue. Le propriétaire de chaque logement voit votre nom et votre adresse. Votre mot de passe est conservé sous une forme illisible.',
+          'Votre nom, votre adresse e-mail et votre langue. Le propriétaire de chaque logement voit votre nom et votre e-mail. Votre mot de passe est conservé sous une forme illisible.',
       },
       home: {
         title: 'Logement',
@@ -129,7 +129,7 @@ export const privacy = defineLocale({
         deleted: 'Ce logement est supprimé, avec toutes ses données.',
         shared: 'Il compte d’autres membres. Transférez-le d’abord à l’un d’eux.',
       },
-      blocked: 'À faire',
+      blocked: 'Partagé',
       submit: 'Supprimer mon compte',
       confirmTitle: 'Supprimer votre compte ?',
       confirmMessage: 'Le compte {{email}} sera effacé. Cette action est irréversible.',

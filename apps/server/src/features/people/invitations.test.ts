@@ -19,6 +19,8 @@ import {
 import { createTestHome } from '../../../../../test/support/test-home.ts';
 import { startTestServer } from '../../../../../test/support/test-server.ts';
 import { addTestMember, createTestUser } from '../../../../../test/support/test-user.ts';
+import appConfig from '../../../../mobile/app.json' with { type: 'json' };
+import { updateUser } from '../accounts/users.ts';
 import { OFFER_RATE_LIMIT } from './offers.ts';
 
 async function startHome() {
@@ -68,7 +70,7 @@ describe('an open invitation', () => {
     expect(mail.subject).toBe('Alex vous invite à rejoindre « Rose Cottage »');
     expect(mail.text.match(/\S+:\/\/\S+/g)).toEqual([
       'http://127.0.0.1/invitations',
-      'homeenergy://invitations',
+      `${appConfig.expo.scheme}://invitations`,
     ]);
   });
 
@@ -143,6 +145,16 @@ describe('answering', () => {
     await guest.call(acceptInvitation, await inviteUser(guest, terms));
 
     expect(await findHomeOf(guest, homeId)).toMatchObject({ role: terms.role, energyAccess });
+  });
+
+  test("accepting an invitation to one's own home changes no role", async () => {
+    const { server, homeId, owner, inviteUser } = await startHome();
+    const correctedAddress = { email: 'corrected@example.com' };
+    const invitation = await inviteUser(correctedAddress);
+    await updateUser(server.getDb(), owner.id, correctedAddress);
+    await owner.call(acceptInvitation, invitation);
+
+    expect(await listRoles(homeId, [owner])).toEqual(['owner']);
   });
 
   test('declining ends the invitation and tells the owner', async () => {

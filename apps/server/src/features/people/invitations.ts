@@ -15,6 +15,7 @@ import { lockReceivedOffer, type Offers } from './offers.ts';
 import { runAsOwner } from './owner-transaction.ts';
 import {
   deleteInvitation,
+  findMember,
   insertMember,
   listInvitations,
   listMembers,
@@ -81,7 +82,8 @@ export function createInvitations({ db, clock }: Runtime, { live, members, offer
         type: 'invitation-answered',
         isAccepted,
       });
-      if (isAccepted) {
+      // A member who corrects an unconfirmed address can find an invitation to their own home.
+      if (isAccepted && !(await findMember(transaction, recipient))) {
         await insertMember(transaction, { ...recipient, role, energyAccess }, clock.nowMs());
         live.recheckAccess(transaction, userId);
       }
