@@ -1,10 +1,17 @@
 import { DAY_MS, HOUR_MS, SECOND_MS } from '@home-energy/core/durations';
 import {
   READING_BASES,
+  type EnergyDay,
   type EnergyReading,
   type MeterMeasurement,
 } from '@home-energy/core/rules/energy/readings';
 import type { PackedMeasurement, PackedReading } from './tables.ts';
+
+export interface PackedDay {
+  date: string;
+  startMs: number;
+  readings: PackedReading[];
+}
 
 /** Keeps thousandths, so that the fractions of a file or a shared-out span still add up. */
 export function roundWh(energyWh: number): number {
@@ -41,7 +48,7 @@ export function packReading(reading: EnergyReading, dayStartMs: number): PackedR
   ];
 }
 
-export function unpackReading(packed: PackedReading, dayStartMs: number): EnergyReading {
+function unpackReading(packed: PackedReading, dayStartMs: number): EnergyReading {
   const [
     startHour,
     endHour,
@@ -66,4 +73,8 @@ export function unpackReading(packed: PackedReading, dayStartMs: number): Energy
     basis,
     isExportEstimated: isExportEstimated === 1,
   };
+}
+
+export function unpackDay({ date, startMs, readings }: PackedDay): EnergyDay {
+  return { date, readings: readings.map((packed) => unpackReading(packed, startMs)) };
 }

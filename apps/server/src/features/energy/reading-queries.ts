@@ -1,9 +1,11 @@
+import type { EnergyBreakdown } from '@home-energy/core/api/energy';
 import type { DerivedDay } from '@home-energy/core/rules/energy/derive';
 import type { DateRange } from '@home-energy/core/rules/energy/periods';
 import type { EnergyDay } from '@home-energy/core/rules/energy/readings';
 import type { LocalDate } from '@home-energy/core/rules/time';
+import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
-import { packReading, roundWh, unpackReading } from './packing.ts';
+import { packReading, roundWh, unpackDay } from './packing.ts';
 
 export async function writeHomeDays(db: Database, homeId: string, days: DerivedDay[]) {
   const rows = days
@@ -70,29 +72,21 @@ export async function deleteAllReadings(db: Database, homeId: string) {
   await db.deleteFrom('deviceReadingDays').where('homeId', '=', homeId).execute();
 }
 
-/** The days that have readings within any of `dateRanges`, oldest first. */
+/** The days within `dates` that have readings, oldest first. */
 export async function readEnergyDays(
   db: Database,
   homeId: string,
-  ...dateRanges: DateRange[]
+  dates: DateRange,
 ): Promise<EnergyDay[]> {
   const rows = await db
     .selectFrom('homeReadingDays')
     .select(['date', 'startMs', 'readings'])
     .where('homeId', '=', homeId)
-    .where((eb) =>
-      eb.or(
-        dateRanges.map(({ startDate, endDate }) =>
-          eb('date', '>=', startDate).and('date', '<', endDate),
-        ),
-      ),
-    )
+    .where('date', '>=', dates.startDate)
+    .where('date', '<', dates.endDate)
     .orderBy('date')
     .execute();
-  return rows.map(({ date, startMs, readings }) => ({
-    date,
-    readings: readings.map((packed) => unpackReading(packed, startMs)),
-  }));
+  return rows.map(unpackDay);
 }
 
 /** One appliance's days, oldest first. `hourlyWh` counts hours from local midnight. */
@@ -108,23 +102,17 @@ export function readDeviceDays(db: Database, homeId: string, deviceId: string, d
 }
 
 /** Each appliance's total, largest first. */
-export function sumDevices(db: Database, homeId: string, dates: DateRange) {
-  const totals = db
-    .selectFrom('deviceReadingDays')
-    .select((eb) => ['deviceId', eb.fn.sum<number>('consumedWh').as('consumedWh')])
-    .where('homeId', '=', homeId)
-    .where('date', '>=', dates.startDate)
-    .where('date', '<', dates.endDate)
-    .groupBy('deviceId');
-  return db
-    .selectFrom(totals.as('totals'))
-    .innerJoin('devices', 'devices.id', 'totals.deviceId')
-    .select(['deviceId', 'name', 'consumedWh'])
-    .select((eb) => eb('deletedAt', 'is not', null).$castTo<boolean>().as('isDeleted'))
-    .where('devices.homeId', '=', homeId)
-    .orderBy('consumedWh', 'desc')
-    .orderBy('name')
-    .execute();
+export async function sumDevices(db: Database, homeId: string, dates: DateRange) {
+  const { rows } = await sql<EnergyBreakdown['devices'][number]>`
+    SELECT device_id, name, consumed_wh, deleted_at IS NOT NULL AS is_deleted
+    FROM (
+      SELECT device_id, sum(consumed_wh) AS consumed_wh FROM device_reading_days
+      WHERE home_id = ${homeId} AND date >= ${dates.startDate} AND date < ${dates.endDate}
+      GROUP BY device_id
+    ) AS totals
+    JOIN devices ON id = device_id AND home_id = ${homeId}
+    ORDER BY consumed_wh DESC, name`.execute(db);
+  return rows;
 }
 
 /** The first and last days with readings, or null before the first reading. */

@@ -13,18 +13,26 @@ import {
   type PeriodSummary,
 } from '@home-energy/core/rules/energy/summary';
 import type { Runtime } from '../../runtime/runtime.ts';
-import { loadPricing } from '../tariffs/load-pricing.ts';
+import { loadVersionPricing } from '../tariffs/load-pricing.ts';
 import type { EnergyHome } from './derivation.ts';
-import { findHistoryDates, readEnergyDays, sumDevices } from './reading-queries.ts';
+import { sumDevices } from './reading-queries.ts';
+import { readReportInputs } from './report-query.ts';
 
 function selectDays(days: readonly EnergyDay[], period: Period): EnergyDay[] {
   const { startDate, endDate } = getPeriodDates(period);
   return days.filter(({ date }) => date >= startDate && date < endDate);
 }
 
+/** The current hour's reading holds only the quarter-hours that have ended. */
+function getReadingsEndMs(days: readonly EnergyDay[], nowMs: number): number {
+  const lastEndMs = days.at(-1)?.readings.at(-1)?.endMs ?? Infinity;
+  return Math.min(lastEndMs, nowMs - (nowMs % QUARTER_HOUR_MS));
+}
+
 function toComparison(period: ComparedPeriod, summary: PeriodSummary): EnergyComparison {
   return {
-    ...summary,
+    totals: summary.totals,
+    bill: summary.bill,
     kind: period.kind,
     startDate: period.startDate,
     buckets: summary.buckets.map(
@@ -37,46 +45,44 @@ function toComparison(period: ComparedPeriod, summary: PeriodSummary): EnergyCom
   };
 }
 
-/** Everything that the Energy tab shows for one period. */
-export async function buildEnergyReport(
-  { db, clock }: Runtime,
-  home: EnergyHome,
-  period: Period,
-): Promise<EnergyReport> {
+async function summarizeHome({ db, clock }: Runtime, home: EnergyHome, period: Period) {
   const { timezone } = home;
   const comparedPeriods = listComparedPeriods(period);
   const dateRanges = [period, ...comparedPeriods].map(getPeriodDates);
-  const [days, pricing, devices, history] = await Promise.all([
-    readEnergyDays(db, home.id, ...dateRanges),
-    loadPricing(db, home, ...dateRanges),
-    sumDevices(db, home.id, getPeriodDates(period)),
-    findHistoryDates(db, home.id),
-  ]);
+  const { days, versions, history } = await readReportInputs(db, home.id, dateRanges);
+  const pricing = await loadVersionPricing(db, home, versions, dateRanges);
+  const periodDays = selectDays(days, period);
 
   const nowMs = clock.nowMs();
   const { startMs, endMs } = toTimeRange(getPeriodDates(period), timezone);
-  const summary = summarizePeriod(period, selectDays(days, period), pricing, timezone);
   const isRunning = nowMs < endMs;
-  // Hubs report each quarter-hour once it has ended.
-  const reportedUntilMs = nowMs - (nowMs % QUARTER_HOUR_MS);
-  const context = { pricing, timezone, runningUntilMs: isRunning ? reportedUntilMs : null };
-  const hourPricing = period.unit === 'day' ? pricing : null;
+  const runningUntilMs = isRunning ? getReadingsEndMs(periodDays, nowMs) : null;
+  const context = { pricing, timezone, runningUntilMs };
   return {
-    ...summary,
     period,
     history,
     isRunning,
     elapsedHourCount: Math.max(0, Math.floor((Math.min(nowMs, endMs) - startMs) / HOUR_MS)),
     currency: pricing?.currency ?? null,
-    buckets: summary.buckets.map((bucket) => ({
-      ...bucket,
-      prices: hourPricing?.getMeanPrices(bucket) ?? null,
-    })),
     comparisons: comparedPeriods.flatMap((compared) => {
       const comparedDays = selectDays(days, compared);
       if (comparedDays.length === 0) return [];
       return toComparison(compared, summarizeComparedPeriod(compared, comparedDays, context));
     }),
-    breakdown: { devices, ...computeRemainder(summary.totals.consumedWh, devices) },
+    ...summarizePeriod(period, periodDays, pricing, timezone),
   };
+}
+
+/** Everything that the Energy tab shows for one period. */
+export async function buildEnergyReport(
+  runtime: Runtime,
+  home: EnergyHome,
+  period: Period,
+): Promise<EnergyReport> {
+  const [summary, devices] = await Promise.all([
+    summarizeHome(runtime, home, period),
+    sumDevices(runtime.db, home.id, getPeriodDates(period)),
+  ]);
+  const breakdown = { devices, ...computeRemainder(summary.totals.consumedWh, devices) };
+  return { breakdown, ...summary };
 }

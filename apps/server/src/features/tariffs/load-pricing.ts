@@ -49,13 +49,13 @@ export async function loadPublishedPrices(
   return { importSlots, exportSlots };
 }
 
-/** The home's pricing, valid within `dateRanges` only. Null if the home has no tariff. */
-export async function loadPricing(
+/** The pricing of `versions`, valid within `dateRanges` only. Null without a version. */
+export async function loadVersionPricing(
   db: Database,
   home: PricedHome,
-  ...dateRanges: DateRange[]
+  versions: readonly DatedTariff[],
+  dateRanges: readonly DateRange[],
 ): Promise<Pricing | null> {
-  const versions = await listVersions(db, home.id);
   const isInForce = (version: DatedTariff, { startDate, endDate }: DateRange) =>
     version === findVersion(versions, startDate) ||
     (version.validFrom > startDate && version.validFrom < endDate);
@@ -68,6 +68,11 @@ export async function loadPricing(
     loadedVersions.push({ ...version, ...published });
   }
   return loadedVersions.length > 0 ? createPricing(loadedVersions, home.timezone) : null;
+}
+
+/** The home's pricing, valid within `dates` only. Null if the home has no tariff. */
+export async function loadPricing(db: Database, home: PricedHome, dates: DateRange) {
+  return loadVersionPricing(db, home, await listVersions(db, home.id), [dates]);
 }
 
 /** The price, band and day colours at `nowMs`. Null if the home has no tariff. */

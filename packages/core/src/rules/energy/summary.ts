@@ -1,5 +1,5 @@
 import { computeBill, sumBills, type Bill } from '../tariff/bill.ts';
-import type { Pricing } from '../tariff/pricing.ts';
+import type { MeanPrices, Pricing } from '../tariff/pricing.ts';
 import { listBuckets, type Bucket, type Period } from './periods.ts';
 import type { EnergyDay } from './readings.ts';
 import { sumReadings, type EnergyTotals } from './totals.ts';
@@ -9,6 +9,8 @@ export interface BucketSummary extends Bucket {
   totals: EnergyTotals | null;
   /** Null in a gap or without a tariff. An hour's bill has no standing charge. */
   bill: Bill | null;
+  /** Given for the hours of a day, when there is a tariff. */
+  prices: MeanPrices | null;
 }
 
 export interface PeriodSummary {
@@ -18,23 +20,17 @@ export interface PeriodSummary {
   buckets: BucketSummary[];
 }
 
-function summarizeHour(bucket: Bucket, days: readonly EnergyDay[], pricing: Pricing | null) {
-  const reading = days[0]?.readings.find(
-    ({ startMs, isSpan }) => startMs === bucket.startMs && !isSpan,
-  );
-  if (!reading) return { ...bucket, totals: null, bill: null };
-  const hour = [{ date: bucket.date, readings: [reading] }];
-  const bill = pricing && computeBill(hour, pricing, { includesStandingCharge: false });
-  return { ...bucket, totals: sumReadings(hour), bill };
+/** The reading of the hour, unless only a span covers it. */
+function selectHour(days: readonly EnergyDay[], { date, startMs }: Bucket): EnergyDay[] {
+  const reading = days[0]?.readings.find((item) => item.startMs === startMs && !item.isSpan);
+  return reading ? [{ date, readings: [reading] }] : [];
 }
 
-function summarizeDays(bucket: Bucket, days: readonly EnergyDay[], pricing: Pricing | null) {
-  const bucketDays = days.filter(({ readings: [first] }) => {
-    return first && first.startMs >= bucket.startMs && first.startMs < bucket.endMs;
+function selectDays(days: readonly EnergyDay[], { startMs, endMs }: Bucket): EnergyDay[] {
+  return days.filter(({ readings }) => {
+    const first = readings[0];
+    return first && first.startMs >= startMs && first.startMs < endMs;
   });
-  if (bucketDays.length === 0) return { ...bucket, totals: null, bill: null };
-  const bill = pricing && computeBill(bucketDays, pricing);
-  return { ...bucket, totals: sumReadings(bucketDays), bill };
 }
 
 /** `days` are those of `period`, oldest first. Spans count in days and months, never in an hour. */
@@ -44,14 +40,25 @@ export function summarizePeriod(
   pricing: Pricing | null,
   timezone: string,
 ): PeriodSummary {
-  const totals = sumReadings(days);
-  const ranges = listBuckets(period, timezone);
-  if (period.unit === 'day') {
-    const buckets = ranges.map((bucket) => summarizeHour(bucket, days, pricing));
-    return { totals, bill: pricing && computeBill(days, pricing), buckets };
-  }
-  const buckets = ranges.map((bucket) => summarizeDays(bucket, days, pricing));
-  return { totals, bill: pricing && sumBills(buckets.flatMap(({ bill }) => bill ?? [])), buckets };
+  const isHourly = period.unit === 'day';
+  const buckets = listBuckets(period, timezone).map((bucket): BucketSummary => {
+    const selected = isHourly ? selectHour(days, bucket) : selectDays(days, bucket);
+    const isGap = selected.length === 0;
+    const billOptions = { includesStandingCharge: !isHourly };
+    return {
+      date: bucket.date,
+      startMs: bucket.startMs,
+      endMs: bucket.endMs,
+      totals: isGap ? null : sumReadings(selected),
+      bill: pricing && !isGap ? computeBill(selected, pricing, billOptions) : null,
+      prices: pricing && isHourly ? pricing.getMeanPrices(bucket) : null,
+    };
+  });
+
+  // Hours leave out spans and the standing charge, so a day is not the sum of its buckets.
+  const bucketBills = buckets.flatMap((bucket) => bucket.bill ?? []);
+  const bill = pricing && (isHourly ? computeBill(days, pricing) : sumBills(bucketBills));
+  return { totals: sumReadings(days), bill, buckets };
 }
 
 export interface Remainder {
