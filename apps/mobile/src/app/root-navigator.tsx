@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useTranslation } from 'react-i18next';
 import { useOptionalHome, useOptionalUser, useServices } from '../data/index.ts';
+import { AlertsProvider } from '../features/notices/alerts-provider.tsx';
 import { IconButton, typography, useTheme } from '../ui/index.ts';
 import type { Theme } from '../ui/theme.ts';
 import { useGoBack, type StackParamList } from './navigation.ts';
@@ -52,33 +53,35 @@ export function RootNavigator() {
       theme={toNavigationTheme(theme)}
       linking={createLinking(linkPrefixes, home !== undefined)}
     >
-      <Stack.Navigator
-        // Opens a link that needed a session once the user has signed in.
-        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
-        screenLayout={renderInErrorBoundary}
-        screenOptions={({ route }) => ({
-          headerLeft: route.name === firstScreen ? undefined : () => <BackButton />,
-          headerShadowVisible: false,
-          headerStyle: { backgroundColor: theme.colors.background },
-          headerTitleAlign: 'center',
-          headerTitleStyle: typography.heading,
-        })}
-      >
-        {/* Another user or home closes every screen. */}
-        <Stack.Group navigationKey={`${user?.id} ${home?.id}`}>
-          {home && (
-            <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
-          )}
-          {screens.map(({ name, component, title, headerShown = true }) => (
-            <Stack.Screen
-              key={name}
-              name={name}
-              component={component}
-              options={{ title: t(title), headerShown }}
-            />
-          ))}
-        </Stack.Group>
-      </Stack.Navigator>
+      <AlertsProvider>
+        <Stack.Navigator
+          // Opens a link that needed a session once the user has signed in.
+          UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+          screenLayout={renderInErrorBoundary}
+          screenOptions={({ route }) => ({
+            headerLeft: route.name === firstScreen ? undefined : () => <BackButton />,
+            headerShadowVisible: false,
+            headerStyle: { backgroundColor: theme.colors.background },
+            headerTitleAlign: 'center',
+            headerTitleStyle: typography.heading,
+          })}
+        >
+          {/* Another user or home closes every screen. */}
+          <Stack.Group navigationKey={`${user?.id} ${home?.id}`}>
+            {home && (
+              <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
+            )}
+            {screens.map(({ name, component, title, headerShown = true }) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={component}
+                options={{ title: t(title), headerShown }}
+              />
+            ))}
+          </Stack.Group>
+        </Stack.Navigator>
+      </AlertsProvider>
     </NavigationContainer>
   );
 }

@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { t } from 'i18next';
+import { Linking } from 'react-native';
 import type { NotificationPermission, SystemNotifications } from './services.ts';
 
 const CHANNEL_ID = 'alerts';
@@ -43,6 +44,7 @@ export function createSystemNotifications(): SystemNotifications {
         trigger: { channelId: CHANNEL_ID },
       });
     },
+    openSettings: () => void Linking.openSettings(),
     onPress(listener) {
       const subscription = Notifications.addNotificationResponseReceivedListener((response) =>
         listener(response.notification.request.identifier),

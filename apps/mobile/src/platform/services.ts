@@ -31,6 +31,8 @@ export interface SystemNotifications {
   show(notification: { id: string; title: string; body: string }): Promise<void>;
   /** Reports the `id` of each pressed notification. Returns a function that unsubscribes. */
   onPress?(listener: (id: string) => void): () => void;
+  /** Opens the system's settings, where a refused permission can be granted. */
+  openSettings?(): void;
 }
 
 export interface PickedFile {

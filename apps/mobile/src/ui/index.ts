@@ -29,7 +29,7 @@ export type { Formatters } from './formatters.ts';
 export { Icon, IconDisc } from './icon.tsx';
 export { Input, PickerButton } from './input.tsx';
 export { Column, Row } from './layout.tsx';
-export { ListRow } from './list-row.tsx';
+export { ListRow, type ListRowProps } from './list-row.tsx';
 export { useTransitionStyle } from './motion.ts';
 export { OptionSheet } from './option-sheet.tsx';
 export { toggleValue, type Option } from './option.ts';

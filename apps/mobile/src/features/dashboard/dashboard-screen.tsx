@@ -4,12 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../app/navigation.ts';
 import { useHome, usePermission } from '../../data/index.ts';
 import { IconButton, Screen } from '../../ui/index.ts';
+import { AwayBanner } from '../calendar/away/away-banner.tsx';
 import { CarbonCard } from '../carbon/carbon-card.tsx';
 import { StarredDevices } from '../devices/index.ts';
 import { MeterRolePrompt } from '../energy/meter-role-prompt.tsx';
 import { TodayCard } from '../energy/today-card.tsx';
+import { NoticesBell } from '../notices/notices-bell.tsx';
 import { OffersBanner } from '../offers/offers-banner.tsx';
 import { ResetBanner } from '../ownership/reset-banner.tsx';
+import { StarredScenarios } from '../scenarios/starred-scenarios.tsx';
 import { OfflineBanner } from './offline-banner.tsx';
 import { PowerCard } from './power-card.tsx';
 
@@ -23,6 +26,7 @@ function HeaderActions() {
         label={t('dashboard.switchHome')}
         onPress={() => navigation.navigate('HomePicker')}
       />
+      <NoticesBell />
       <IconButton
         icon={Settings}
         label={t('settings.title')}
@@ -35,15 +39,18 @@ function HeaderActions() {
 export function DashboardScreen() {
   const home = useHome();
   const canViewEnergy = usePermission('energy.view');
+  const canViewRules = usePermission('scenarios.launch');
   return (
     <Screen refreshable title={home.name} headerActions={<HeaderActions />}>
       <OfflineBanner />
+      {canViewRules && <AwayBanner />}
       <ResetBanner />
       <OffersBanner />
       {canViewEnergy && <PowerCard />}
       {canViewEnergy && <TodayCard />}
       <MeterRolePrompt />
       <StarredDevices />
+      {canViewRules && <StarredScenarios />}
       <CarbonCard />
     </Screen>
   );

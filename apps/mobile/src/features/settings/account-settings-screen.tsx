@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
@@ -43,6 +44,11 @@ export function AccountSettingsScreen({ navigation }: ScreenProps<'AccountSettin
         />
       </List>
       <List>
+        <ListRow
+          icon={Bell}
+          title={t('notices.settings.title')}
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
         <SignOutRows />
       </List>
     </Screen>

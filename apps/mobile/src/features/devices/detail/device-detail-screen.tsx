@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation, useGoBack, type ScreenProps } from '../../../app/navigation.ts';
 import { useHomeMutation, usePermission } from '../../../data/index.ts';
 import { CacheNotice, IconButton, Screen, StarButton } from '../../../ui/index.ts';
+import { RecentActivity } from '../../activity/recent-activity.tsx';
+import { isControllable } from '../parts/command-editor.tsx';
 import { DeleteSheet } from '../settings/delete-sheet.tsx';
 import { ControlCard } from './control-card.tsx';
 import { DeviceFacts } from './device-facts.tsx';
@@ -54,6 +56,7 @@ export function DeviceDetailScreen({ route }: ScreenProps<'DeviceDetail'>) {
         <>
           <CacheNotice query={query} />
           <ControlCard device={device} />
+          {isControllable(device) && <RecentActivity deviceId={device.id} />}
           <DeviceFacts device={device} />
           {canManage && <SetupSection device={device} onDelete={() => setDeviceToDelete(device)} />}
         </>

@@ -1,0 +1,49 @@
+import type { Run, RunStep } from '@home-energy/core/model/run';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState } from 'react';
+import { useLiveRun } from '../../data/index.ts';
+import { Icon, ListRow } from '../../ui/index.ts';
+import { usePhraseContext } from '../automate/parts/use-phrase-context.ts';
+import { joinPhrases } from '../devices/index.ts';
+import { describeRunCause, describeSkipReason, getSourceName } from './describe-run.ts';
+import { RunPanel } from './run-panel.tsx';
+import { RunStatusLine } from './run-status-line.tsx';
+
+/** What a collapsed row shows: the steps of one device, or else those that did not succeed. */
+function listNotableSteps({ status, steps }: Run, deviceId?: string): RunStep[] {
+  if (deviceId) return steps.filter(({ action }) => action.deviceId === deviceId);
+  return status === 'skipped' ? [] : steps.filter((step) => step.status !== 'ok');
+}
+
+interface RunRowProps {
+  run: Run;
+  userName: string | null;
+  timeText: string;
+  /** The device whose activity is shown. */
+  deviceId?: string;
+}
+
+export function RunRow({ userName, timeText, deviceId, ...props }: RunRowProps) {
+  const context = usePhraseContext();
+  const run = useLiveRun(props.run);
+  // An id rather than a boolean, because a virtualized list reuses this row for other runs.
+  const [expandedRunId, setExpandedRunId] = useState<string>();
+  const isExpanded = expandedRunId === run.id;
+  const steps = isExpanded ? run.steps : listNotableSteps(run, deviceId);
+
+  return (
+    <>
+      <ListRow
+        title={getSourceName(run.source, context)}
+        subtitle={joinPhrases([timeText, describeRunCause(run.source, userName, context)])}
+        aria-expanded={isExpanded}
+        accessory={<Icon icon={isExpanded ? ChevronUp : ChevronDown} color="outline" />}
+        onPress={() => setExpandedRunId(isExpanded ? undefined : run.id)}
+      >
+        <RunStatusLine status={run.status} detail={describeSkipReason(run, context)} />
+      </ListRow>
+      {steps.length > 0 && <RunPanel run={run} steps={steps} />}
+    </>
+  );
+}

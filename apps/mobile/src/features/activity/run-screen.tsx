@@ -1,0 +1,52 @@
+import { getRun } from '@home-energy/core/api/scenarios';
+import type { Run, RunSource } from '@home-energy/core/model/run';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation, type ScreenProps } from '../../app/navigation.ts';
+import { useHomeQuery, useLiveRun } from '../../data/index.ts';
+import { List, ListRow, QueryView, Screen } from '../../ui/index.ts';
+import { usePhraseContext } from '../automate/parts/use-phrase-context.ts';
+import { joinPhrases } from '../devices/index.ts';
+import { describeRunCause, describeSkipReason, getSourceName } from './describe-run.ts';
+import { RunPanel } from './run-panel.tsx';
+import { RunStatusLine } from './run-status-line.tsx';
+
+function SourceLink({ source }: { source: RunSource }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+
+  function openSource() {
+    if (source.type === 'scenario') navigation.navigate('Scenario', { scenarioId: source.id });
+    else if (source.type === 'automation')
+      navigation.navigate('Automation', { automationId: source.id });
+    else navigation.popTo('Tabs', { screen: 'Automate', params: { section: 'calendar' } });
+  }
+
+  return <ListRow title={t(`activity.openSource.${source.type}`)} onPress={openSource} />;
+}
+
+function RunDetails(props: { run: Run }) {
+  const context = usePhraseContext();
+  const run = useLiveRun(props.run);
+  const timeText = context.format.formatDateTime(run.startedAt);
+  return (
+    <List>
+      <ListRow
+        title={getSourceName(run.source, context)}
+        subtitle={joinPhrases([timeText, describeRunCause(run.source, null, context)])}
+      >
+        <RunStatusLine status={run.status} detail={describeSkipReason(run, context)} />
+      </ListRow>
+      <RunPanel run={run} />
+      <SourceLink source={run.source} />
+    </List>
+  );
+}
+
+export function RunScreen({ route }: ScreenProps<'Run'>) {
+  const query = useHomeQuery(getRun, { params: { runId: route.params.runId } });
+  return (
+    <Screen refreshable>
+      <QueryView query={query}>{(run) => <RunDetails run={run} />}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import { ALL_WEEKDAYS, type NextRun } from '@home-energy/core/model/schedule';
+import type { PhraseContext } from './phrase-context.ts';
+
+/** "on weekdays", "on Monday and Friday". `days` is sorted. */
+export function describeDays(days: readonly number[], { t, format }: PhraseContext): string {
+  if (days.length === ALL_WEEKDAYS.length) return t('automate.days.all');
+  if (days.join() === '1,2,3,4,5') return t('automate.days.weekdays');
+  if (days.join() === '6,7') return t('automate.days.weekend');
+  const names = days.map((day) => format.formatWeekday(day));
+  return t('automate.days.some', { days: format.formatList(names) });
+}
+
+export function describeNextRun({ at, reason }: NextRun, { t, format }: PhraseContext): string {
+  const sentences = [
+    reason && t(`automate.noRunReasons.${reason}`),
+    at && t('automate.nextRun', { time: format.formatDateTime(at) }),
+  ];
+  return sentences.filter(Boolean).join(' ');
+}

@@ -1,0 +1,43 @@
+import { POWER_QUANTITIES, type PowerQuantity } from '@home-energy/core/model/automation';
+import { isMetering } from '@home-energy/core/rules/devices';
+import { useTranslation } from 'react-i18next';
+import { NumberField, SelectField, useFormField } from '../../../ui/index.ts';
+import { useDeviceOptions } from '../../devices/index.ts';
+import { ComparisonField } from './comparison-field.tsx';
+
+/** Edits the power trigger or condition at the path `name`. */
+export function PowerFields({ name }: { name: string }) {
+  const { t } = useTranslation();
+  const quantity = useFormField<PowerQuantity>(`${name}.quantity`).value;
+  const meterOptions = useDeviceOptions(isMetering);
+  return (
+    <>
+      <SelectField
+        name={`${name}.quantity`}
+        label={t('automations.power.quantity')}
+        hint={meterOptions.length === 0 ? t('automations.power.noMeter') : undefined}
+        options={POWER_QUANTITIES.map((value) => ({
+          value,
+          label: t(`automations.quantities.${value}`),
+        }))}
+      />
+      {quantity === 'device' && (
+        <SelectField
+          name={`${name}.deviceId`}
+          label={t('automations.device')}
+          options={meterOptions}
+        />
+      )}
+      <ComparisonField name={`${name}.comparison`} />
+      <NumberField name={`${name}.thresholdW`} label={t('automations.threshold')} unit="W" />
+      {quantity === 'surplus' && (
+        <NumberField
+          name={`${name}.unmeteredLoadW`}
+          label={t('automations.power.unmeteredLoad')}
+          hint={t('automations.power.unmeteredLoadHint')}
+          unit="W"
+        />
+      )}
+    </>
+  );
+}

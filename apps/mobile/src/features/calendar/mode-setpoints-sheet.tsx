@@ -1,0 +1,68 @@
+import { updateModeSetpoints } from '@home-energy/core/api/calendar';
+import { SETPOINT_RANGE } from '@home-energy/core/model/command';
+import {
+  modeSetpointsSchema,
+  THERMOSTAT_MODES,
+  type ModeSetpoints,
+  type ThermostatMode,
+} from '@home-energy/core/model/schedule';
+import { useTranslation } from 'react-i18next';
+import { useHomeMutation } from '../../data/index.ts';
+import {
+  Field,
+  FormSheet,
+  Stepper,
+  SubmitButton,
+  Text,
+  useFormat,
+  useFormField,
+} from '../../ui/index.ts';
+
+function SetpointField({ mode }: { mode: ThermostatMode }) {
+  const { t } = useTranslation();
+  const { formatTemperature } = useFormat();
+  const { value, setValue } = useFormField<number>(mode);
+  const label = t(`calendar.modes.${mode}`);
+  const { minC, maxC, stepC } = SETPOINT_RANGE;
+  return (
+    <Field name={mode} label={label}>
+      <Stepper
+        label={label}
+        value={value}
+        min={minC}
+        max={maxC}
+        step={stepC}
+        formatValue={formatTemperature}
+        onChange={setValue}
+      />
+    </Field>
+  );
+}
+
+export function ModeSetpointsSheet({
+  modeSetpoints,
+  onClose,
+}: {
+  modeSetpoints: ModeSetpoints;
+  onClose(): void;
+}) {
+  const { t } = useTranslation();
+  const updateMutation = useHomeMutation(updateModeSetpoints);
+  return (
+    <FormSheet
+      title={t('calendar.setpoints')}
+      schema={modeSetpointsSchema}
+      initialValues={modeSetpoints}
+      onSubmit={(body) => updateMutation.mutateAsync({ body })}
+      onClose={onClose}
+    >
+      {THERMOSTAT_MODES.map((mode) => (
+        <SetpointField key={mode} mode={mode} />
+      ))}
+      <Text variant="caption" color="secondary">
+        {t('calendar.setpointsHint')}
+      </Text>
+      <SubmitButton />
+    </FormSheet>
+  );
+}
