@@ -56,9 +56,9 @@ export function DeviceDetailScreen({ route }: ScreenProps<'DeviceDetail'>) {
         <>
           <CacheNotice query={query} />
           <ControlCard device={device} />
-          {isControllable(device) && <RecentActivity deviceId={device.id} />}
           <DeviceFacts device={device} />
           {canManage && <SetupSection device={device} onDelete={() => setDeviceToDelete(device)} />}
+          {isControllable(device) && <RecentActivity deviceId={device.id} />}
         </>
       ) : (
         <MissingDevice query={query} />
