@@ -23,6 +23,10 @@ async function createHome() {
   return { ...home, lampIsOn, automation, scenario, draft: { ...draft, name: 'Other' } };
 }
 
+function buildLampReport(on) {
+  return { type: 'state', protocol: 'zigbee', address: 'Lamp', reachable: true, state: { on } };
+}
+
 const [home, otherHome] = await Promise.all([createHome(), createHome()]);
 const lampPower = { type: 'power', quantity: 'device', comparison: 'above', thresholdW: 5 };
 
@@ -72,13 +76,28 @@ test('an automation saved on another server fires on the one that has the hub', 
   const callOtherServer = createApiClient(otherServer.url, owner.getAccessToken);
   await callOtherServer(api.createAutomation, { params, body: { ...draft, trigger: lampIsOn } });
 
-  await hub.sendAndFlush({
-    type: 'state',
-    protocol: 'zigbee',
-    address: 'Lamp',
-    reachable: true,
-    state: { on: true },
-  });
+  await hub.sendAndFlush(buildLampReport(true));
 
   expect(hub.listCommands()).toMatchObject([{ command: 'off' }]);
+});
+
+test('a report on a connection that was replaced starts nothing', async () => {
+  const { hub, hubLogin, owner, params, draft, lampIsOn } = await createHome();
+  await owner.call(api.createAutomation, { params, body: { ...draft, trigger: lampIsOn } });
+  const hubUpdate = server.getDb().updateTable('hubs').where('serial', '=', hubLogin.serial);
+  await hubUpdate.set({ connectionNumber: 100 }).execute();
+
+  await hub.sendAndFlush(buildLampReport(true));
+
+  expect(hub.listCommands()).toEqual([]);
+});
+
+test('a burst of reports fires once for each change', async () => {
+  const { hub, owner, params, draft, lampIsOn } = await createHome();
+  await owner.call(api.createAutomation, { params, body: { ...draft, trigger: lampIsOn } });
+
+  for (const isOn of [true, false, true, true, false]) hub.send(buildLampReport(isOn));
+  await hub.flush();
+
+  expect(hub.listCommands()).toHaveLength(2);
 });

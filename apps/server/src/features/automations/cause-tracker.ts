@@ -1,10 +1,11 @@
+import type { DeviceStatus } from '@home-energy/core/api/devices';
 import type { DeviceCommand } from '@home-energy/core/model/command';
+import type { DeviceState } from '@home-energy/core/model/device';
 import {
   getMaxEffectDurationMs,
   isEffectComplete,
 } from '@home-energy/core/rules/automations/causes';
 import type { CommandRequest } from '../commands/log-statement.ts';
-import type { StatusReport } from '../devices/device-status.ts';
 
 interface PendingEffect {
   deviceId: string;
@@ -31,12 +32,12 @@ export class CauseTracker {
     });
   }
 
-  /** Returns the automations that led to the report. It is empty for a change made by a person. */
-  attributeReport({ previous, current }: StatusReport, nowMs: number): string[] {
-    const effect = this.ackedByDeviceId.get(current.id);
+  /** Returns the automations that led to `newState`: none, if a person made the change. */
+  attributeChange(device: DeviceStatus, newState: DeviceState, nowMs: number): string[] {
+    const effect = this.ackedByDeviceId.get(device.id);
     if (!effect || effect.expiresAtMs < nowMs) return [];
-    if (isEffectComplete(effect.command, previous.state, current.state)) {
-      this.ackedByDeviceId.delete(current.id);
+    if (isEffectComplete(effect.command, device.state, newState)) {
+      this.ackedByDeviceId.delete(device.id);
     }
     return effect.automationChain;
   }

@@ -1,7 +1,8 @@
 import type { Device } from '@home-energy/core/api/devices';
 import type { LivePower } from '@home-energy/core/api/live';
-import type { CancelTimer, Clock } from '@home-energy/core/clock';
+import type { CancelTimer } from '@home-energy/core/clock';
 import { SECOND_MS } from '@home-energy/core/durations';
+import type { DeviceReport } from '@home-energy/core/hub-protocol/from-hub';
 import type { StateTrigger } from '@home-energy/core/model/automation';
 import { COMMANDED_FIELDS } from '@home-energy/core/rules/automations/causes';
 import { observeReadings, type HomeReadings } from '@home-energy/core/rules/automations/readings';
@@ -11,7 +12,8 @@ import {
   type Firing,
   type TriggerState,
 } from '@home-energy/core/rules/automations/trigger-state';
-import type { StatusReport } from '../devices/device-status.ts';
+import { mirrorCoverState } from '@home-energy/core/rules/devices';
+import type { Runtime } from '../../runtime/runtime.ts';
 import type { HomeSnapshot } from '../runs/run-statements.ts';
 import { CauseTracker } from './cause-tracker.ts';
 import type { PhaseStore } from './phase-store.ts';
@@ -35,8 +37,7 @@ interface MonitoredTrigger {
   cancelHoldTimer?: CancelTimer;
 }
 
-export interface MonitorDependencies {
-  clock: Clock;
+export interface MonitorDependencies extends Pick<Runtime, 'clock' | 'supervisor'> {
   phases: PhaseStore;
   onFired(firing: TriggerFiring): Promise<void>;
 }
@@ -76,11 +77,25 @@ export class HomeMonitor implements HomeReadings, HomeSnapshot {
     }
   }
 
-  applyReport(report: StatusReport): void {
-    const device = this.devicesById.get(report.current.id);
+  /** Reacts without waiting for the database. The stored status then repeats it, to no effect. */
+  applyPreview({ protocol, address, state, reachable }: DeviceReport): void {
+    const device = [...this.devicesById.values()].find(
+      (candidate) => candidate.protocol === protocol && candidate.address === address,
+    );
     if (!device) return;
-    this.devicesById.set(device.id, { ...device, ...report.current });
-    const automationChain = this.causes.attributeReport(report, this.dependencies.clock.nowMs());
+    const { id, reversed } = device;
+    this.applyStatus({ id, reachable, state: reversed ? mirrorCoverState(state) : state });
+  }
+
+  applyStatus({ id, state, reachable }: Pick<Device, 'id' | 'state' | 'reachable'>): void {
+    const device = this.devicesById.get(id);
+    if (!device) return;
+    const automationChain = this.causes.attributeChange(
+      device,
+      state,
+      this.dependencies.clock.nowMs(),
+    );
+    this.devicesById.set(id, { ...device, state, reachable });
     for (const trigger of this.triggers) {
       const subject = trigger.automation.trigger;
       if (subject.type !== 'device' || subject.deviceId !== device.id) continue;
@@ -120,7 +135,7 @@ export class HomeMonitor implements HomeReadings, HomeSnapshot {
     trigger: MonitoredTrigger,
     automationChain: string[] = [],
   ): Promise<void> | undefined {
-    const { clock, phases, onFired } = this.dependencies;
+    const { clock, supervisor, phases } = this.dependencies;
     const { automation, state: previousState } = trigger;
     const nowMs = clock.nowMs();
     const holdMs = automation.trigger.holdSec * SECOND_MS;
@@ -136,6 +151,21 @@ export class HomeMonitor implements HomeReadings, HomeSnapshot {
       trigger.cancelHoldTimer = clock.setTimer(remainingMs, () => this.evaluateTrigger(trigger));
     }
     if (!firing) return undefined;
-    return onFired({ automation, firing, automationChain: trigger.automationChain, home: this });
+    return supervisor.runInBackground('fire trigger', () => this.fireTrigger(trigger, firing));
+  }
+
+  private async fireTrigger(trigger: MonitoredTrigger, firing: Firing): Promise<void> {
+    const { phases, onFired } = this.dependencies;
+    const { automation, automationChain } = trigger;
+    try {
+      await onFired({ automation, firing, automationChain, home: this });
+    } catch (error) {
+      // No run was stored, so the next reading catches up, as after any other outage.
+      trigger.state = restoreTriggerState('armed');
+      phases.setPhase(automation, 'armed');
+      throw error;
+    }
+    // Stored promptly, or a crash would make this firing look like a change during the outage.
+    phases.flushPhases();
   }
 }

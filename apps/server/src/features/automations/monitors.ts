@@ -14,7 +14,7 @@ import { selectRunnableAutomations } from './queries.ts';
 
 const LOAD_RETRY_DELAY_MS = 5 * SECOND_MS;
 
-interface Dependencies extends Omit<MonitorDependencies, 'clock'> {
+interface Dependencies extends Pick<MonitorDependencies, 'phases' | 'onFired'> {
   hubLink: HubLink;
   devices: Devices;
   commands: Commands;
@@ -73,7 +73,7 @@ export function createMonitors({ db, clock, supervisor }: Runtime, dependencies:
     const usedDevices = filterUsedDevices(await listDevices(db, homeId), automations);
     if (homesById.get(homeId) !== home) return;
 
-    home.monitor ??= new HomeMonitor({ clock, phases, onFired }, connectionNumber);
+    home.monitor ??= new HomeMonitor({ clock, supervisor, phases, onFired }, connectionNumber);
     home.monitor.replaceRules(automations, usedDevices);
     if (isReconnection) home.monitor.catchUp();
     await refreshPower(homeId, home.monitor);
@@ -104,8 +104,11 @@ export function createMonitors({ db, clock, supervisor }: Runtime, dependencies:
   });
 
   devices.onListChanged(({ homeId }) => reloadRules(homeId));
-  devices.onStatusReported((report) =>
-    updateMonitor(report.homeId, (monitor) => monitor.applyReport(report)),
+  devices.onStatePreviewed(({ homeId, report }) =>
+    updateMonitor(homeId, (monitor) => monitor.applyPreview(report)),
+  );
+  devices.onStatusReported(({ homeId, current }) =>
+    updateMonitor(homeId, (monitor) => monitor.applyStatus(current)),
   );
   power.onPowerReported(({ homeId }) => {
     // Loading the rules reads the latest power, so a home without a monitor need not queue it.

@@ -1,7 +1,9 @@
 import { createAutomation } from '@home-energy/core/api/automations';
 import { MINUTE_MS } from '@home-energy/core/durations';
 import { createSurplusDrafts } from '@home-energy/core/rules/automations/templates';
+import { sql } from 'kysely';
 import pg from 'pg';
+import { pino } from 'pino';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { startRuleSystem } from '../../../../../test/support/rule-system.ts';
 import { createConnectedHome } from '../../../../../test/support/test-home.ts';
@@ -51,6 +53,26 @@ test.each([
   await system.clock.advanceBy(3 * MINUTE_MS);
 
   expect(system.listReceived('Heater')).toEqual(['12:02 off']);
+});
+
+test('catches up with a switch-off that the database failed to store', async () => {
+  const system = await startRuleSystem({
+    devices: DEVICES,
+    server: { log: pino({ enabled: false }) },
+  });
+  await system.addAutomation({
+    trigger: HIGH_LOAD,
+    actions: [system.buildAction('Heater', 'off')],
+  });
+  const runsTable = system.server.getDb().schema.alterTable('runs');
+  await runsTable.addCheckConstraint('refuse_all', sql`false`).execute();
+  system.equipment.setAmbientPower({ baseLoadW: 3000 });
+  await system.clock.advanceBy(3 * MINUTE_MS);
+
+  await runsTable.dropConstraint('refuse_all').execute();
+  await system.clock.advanceBy(5 * MINUTE_MS);
+
+  expect(system.listReceived('Heater')).toEqual([expect.stringContaining('off')]);
 });
 
 test('keeps a load on although it uses up the surplus that started it', async () => {

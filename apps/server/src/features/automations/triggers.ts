@@ -14,7 +14,6 @@ import type { Runs } from '../runs/runs.ts';
 import { createScheduleWorker } from '../runs/schedule-worker.ts';
 import { createAutomationLauncher } from './automation-launcher.ts';
 import type { Automations } from './automations.ts';
-import type { TriggerFiring } from './home-monitor.ts';
 import { createMonitors } from './monitors.ts';
 import { createPhaseStore } from './phase-store.ts';
 import { findNextRun, selectRunnableAutomations, type RunnableAutomation } from './queries.ts';
@@ -32,19 +31,19 @@ interface Dependencies {
 
 /** Runs each automation in the process that owns its home, which alone knows the live power. */
 export function handleTriggers(runtime: Runtime, dependencies: Dependencies): void {
-  const { db, supervisor } = runtime;
+  const { db } = runtime;
   const { automations, away, commands, devices, hubs, power } = dependencies;
   const hubLink = hubs.link;
   const launcher = createAutomationLauncher(runtime, dependencies);
   const phases = createPhaseStore(runtime);
-  const monitors = createMonitors(runtime, { hubLink, devices, commands, power, phases, onFired });
-
-  function onFired(firing: TriggerFiring) {
-    // Stored promptly, or a crash would make this firing look like a change during the outage.
-    return supervisor.runInBackground('launch automation', () =>
-      launcher.launchOnChange(firing).finally(phases.flushPhases),
-    );
-  }
+  const monitors = createMonitors(runtime, {
+    hubLink,
+    devices,
+    commands,
+    power,
+    phases,
+    onFired: launcher.launchOnChange,
+  });
 
   /** The automations of an offline hub wait for its next owner, until they are too late to run. */
   function lockDueRules(transaction: Database, now: string, limit: number) {

@@ -1,4 +1,5 @@
 import type { DeviceStatus } from '@home-energy/core/api/devices';
+import type { DeviceReport } from '@home-energy/core/hub-protocol/from-hub';
 import { toTimestamp } from '@home-energy/core/rules/time';
 import { runTransaction } from '../../db/transaction.ts';
 import type { HubConnection, HubLink } from '../../ports/hub-link.ts';
@@ -29,6 +30,10 @@ export function createDeviceStatus(runtime: Runtime, dependencies: Dependencies)
   const { db, clock } = runtime;
   const { hubLink, live, announceListChange } = dependencies;
   const statusReported = createEvent<StatusReport>(runtime, 'device status reported');
+  const statePreviewed = createEvent<{ homeId: string; report: DeviceReport }>(
+    runtime,
+    'device state previewed',
+  );
   const hubSynchronized = createEvent<HubConnection>(runtime, 'hub synchronized');
   const synchronizedConnections = new WeakSet<HubConnection>();
 
@@ -59,6 +64,12 @@ export function createDeviceStatus(runtime: Runtime, dependencies: Dependencies)
     /** Fires in the process that owns the home. */
     onStatusReported: statusReported.subscribe,
     emitStatusReport: statusReported.emit,
+    /**
+     * Fires for a state report before it is stored, unless that would overtake an earlier report.
+     * `onStatusReported` follows in either case.
+     */
+    onStatePreviewed: statePreviewed.subscribe,
+    emitStatePreview: statePreviewed.emit,
     /** Fires in the process that owns the home, once a connection's first device list is stored. */
     onHubSynchronized: hubSynchronized.subscribe,
   };

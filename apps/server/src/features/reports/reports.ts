@@ -27,15 +27,21 @@ export function handleReports(
 ) {
   const { batchedStatements, clock } = runtime;
   const executeStatement = defineReportStatement(batchedStatements);
+  const unstoredCounts = new WeakMap<HubConnection, number>();
+  const countUnstored = (connection: HubConnection) => unstoredCounts.get(connection) ?? 0;
 
-  function storeReport(connection: HubConnection, message: HubMessageOf<'ack' | 'state'>) {
+  async function storeReport(connection: HubConnection, message: HubMessageOf<'ack' | 'state'>) {
     const { homeId, serial, connectionNumber } = connection;
     const ts = toTimestamp(clock.nowMs());
-    return executeStatement({ ...message, homeId, serial, connectionNumber, ts });
+    unstoredCounts.set(connection, countUnstored(connection) + 1);
+    const stored = await executeStatement({ ...message, homeId, serial, connectionNumber, ts });
+    unstoredCounts.set(connection, countUnstored(connection) - 1);
+    return stored;
   }
 
   hubLink.handleMessage('state', 'concurrent', async (connection, message) => {
     const { homeId } = connection;
+    if (countUnstored(connection) === 0) devices.emitStatePreview({ homeId, report: message });
     const stored = await storeReport(connection, message);
     if (!stored || stored.isDeleted) return;
     const change = toStatusChange(stored);

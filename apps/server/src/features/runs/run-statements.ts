@@ -26,12 +26,19 @@ interface SnapshotRow extends Pick<HomeSnapshot, 'connectionNumber'> {
 // A prepared plan may have been made for empty tables. `= ANY` and `IS NOT DISTINCT FROM` leave it
 // only one way to find a row: from the input, by its id.
 
+const CONNECTION_NUMBER = /* sql */ `(
+  SELECT connection_number FROM hubs
+  WHERE serial = (SELECT hub_serial FROM homes WHERE id = "homeId")
+    AND offline_since IS NULL AND is_synchronized
+)`;
+
 const INSERT_RUNS = /* sql */ `
 WITH input AS MATERIALIZED (
   SELECT * FROM json_to_recordset($1) AS input (
     index integer, id uuid, "homeId" uuid, "userId" uuid, source jsonb, "scenarioId" uuid,
     "exclusionKey" uuid, "automationChain" uuid[], status text, "skipReason" text,
-    "unmetCondition" jsonb, steps jsonb, "startedAt" timestamptz, "dueAt" timestamptz
+    "unmetCondition" jsonb, steps jsonb, "startedAt" timestamptz, "dueAt" timestamptz,
+    "connectionNumber" integer
   )
 ), inserted AS (
   INSERT INTO runs (id, home_id, user_id, source, scenario_id, exclusion_key, automation_chain,
@@ -39,6 +46,7 @@ WITH input AS MATERIALIZED (
   SELECT id, "homeId", "userId", source, "scenarioId", "exclusionKey", "automationChain",
     status, "skipReason", "unmetCondition", steps, "startedAt", "dueAt"
   FROM input WHERE (SELECT status FROM homes WHERE id = "homeId") = 'active'
+    AND ("connectionNumber" IS NULL OR "connectionNumber" = ${CONNECTION_NUMBER})
     AND ("scenarioId" IS NULL OR (SELECT true FROM scenarios WHERE id = "scenarioId"))
   ON CONFLICT DO NOTHING
   RETURNING id
@@ -79,11 +87,7 @@ JOIN runs run ON run.id = ANY (ARRAY[input.id])`;
 // A device comes with its door contact, whose state decides whether it may close.
 const LOAD_SNAPSHOTS = /* sql */ `
 SELECT input.index,
-  (
-    SELECT connection_number FROM hubs
-    WHERE serial = (SELECT hub_serial FROM homes WHERE id = "homeId")
-      AND offline_since IS NULL AND is_synchronized
-  ) AS "connectionNumber",
+  ${CONNECTION_NUMBER} AS "connectionNumber",
   to_json(ARRAY(
     SELECT json_build_object(
       'id', id, 'protocol', protocol, 'kind', kind, 'traits', traits, 'state', state,
@@ -121,8 +125,14 @@ export function defineRunStatements({ batchedStatements: { define } }: Runtime) 
   }
 
   return {
-    /** Yields no row if the id or the exclusion key is taken, or a reset has overtaken the run. */
-    insertRun: define<RunRow, object>({ name: 'insert-runs', text: INSERT_RUNS }),
+    /**
+     * Yields no row if the id or the exclusion key is taken, a reset has overtaken the run, or the
+     * hub connection `connectionNumber` has been replaced.
+     */
+    insertRun: define<RunRow & { connectionNumber?: number | null }, object>({
+      name: 'insert-runs',
+      text: INSERT_RUNS,
+    }),
     /** Yields no row unless the stored version is the one before `version`. */
     updateRun: define<RunRow, object>({ name: 'update-runs', text: UPDATE_RUNS }),
     loadProgress: define<{ id: string }, RunProgress>({ name: 'load-runs', text: LOAD_PROGRESS }),

@@ -47,13 +47,13 @@ export function createRuns(runtime: Runtime, { commands, devices, notices, live 
 
   /**
    * Resolves to undefined if the same run is already in progress, or the home is being reset.
-   * A caller that has the home in memory saves a query by passing `snapshot`.
+   * The owner of a home may pass `ownerSnapshot`, which counts only while it still has the hub.
    */
   async function startRun(
     request: RunRequest,
-    snapshot?: HomeSnapshot,
+    ownerSnapshot?: HomeSnapshot,
   ): Promise<RunRow | undefined> {
-    snapshot ??= await statements.loadSnapshot(request);
+    const snapshot = ownerSnapshot ?? (await statements.loadSnapshot(request));
     const { run, stepsToRelay } = planFirstTransition(
       buildRunRow(request),
       snapshot,
@@ -61,7 +61,7 @@ export function createRuns(runtime: Runtime, { commands, devices, notices, live 
     );
     // Both writes are under way at once, and nothing reaches the hub until both are committed.
     const [insertedRow, relaySteps] = await Promise.all([
-      statements.insertRun(run),
+      statements.insertRun({ ...run, connectionNumber: ownerSnapshot?.connectionNumber }),
       executor.prepareSteps(run, stepsToRelay),
     ]);
     if (!insertedRow) {
