@@ -50,8 +50,8 @@ export const deviceSchema = z.object({
   address: z.string(),
   gatewayId: z.string(),
   kind: deviceKindSchema,
-  /** Without the power rating, because devices are also listed to people without energy access. */
-  traits: deviceTraitsSchema.omit({ maxPowerW: true }),
+  /** `maxPowerW` needs energy access. */
+  traits: deviceTraitsSchema,
   /** Starred for the dashboard. Unrelated to the RTS Favourite command. */
   favourite: z.boolean(),
 });

@@ -9,7 +9,7 @@ import { hasPermission, type Permission } from '@home-energy/core/rules/permissi
 import type { Database } from '../../db/database.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
 import { selectAutomations, toAutomation } from '../automations/queries.ts';
-import { listDevices } from '../devices/queries.ts';
+import { listVisibleDevices } from '../devices/queries.ts';
 import { listInvitations, listMembers } from '../people/queries.ts';
 import { findSupplyLimitW, listLoads } from '../planner/queries.ts';
 import { listRooms } from '../rooms/rooms.ts';
@@ -31,7 +31,7 @@ const readEquipment: ReadSection = async ({ db }, home) => ({
     rooms: await listRooms(db, home.id),
     zones: await listZones(db, home.id),
   }),
-  devices: deviceSchema.array().parse(await listDevices(db, home.id)),
+  devices: deviceSchema.array().parse(await listVisibleDevices(db, home)),
 });
 
 const readPeople: ReadSection = async ({ db, clock }, home) => ({

@@ -1,5 +1,6 @@
 import type { Device, DeviceStatus } from '@home-energy/core/api/devices';
 import { mirrorCoverState } from '@home-energy/core/rules/devices';
+import { hasPermission, type HomeAccess } from '@home-energy/core/rules/permissions';
 import type { Database } from '../../db/database.ts';
 import type { DeviceRow } from './tables.ts';
 
@@ -17,6 +18,17 @@ export function toDevice({
   ...row
 }: DeviceRow): Device {
   return { ...row, ...toDeviceStatus(row) };
+}
+
+/** Someone without energy access sees no watts, not even a device's rating. */
+export function toVisibleDevice(device: Device, access: HomeAccess): Device {
+  if (hasPermission(access, 'energy.view')) return device;
+  const { maxPowerW, ...traits } = device.traits;
+  return { ...device, traits };
+}
+
+export async function listVisibleDevices(db: Database, home: HomeAccess & { id: string }) {
+  return (await listDevices(db, home.id)).map((device) => toVisibleDevice(device, home));
 }
 
 /** The devices of a home that are not deleted. */
