@@ -11,8 +11,8 @@ export function registerDeviceRoutes(router: Router, { db }: Runtime, devices: D
     toVisibleDevice(await devices.updateDevice(db, home.id, params.deviceId, body), home),
   );
 
-  router.handle(api.starDevice, async ({ home, params, body }) =>
-    toVisibleDevice(await devices.starDevice(home.id, params.deviceId, body.favourite), home),
+  router.handle(api.starDevice, ({ home, params, body }) =>
+    devices.starDevice(home.id, params.deviceId, body.favourite),
   );
 
   router.handle(api.deleteDevice, ({ home, params }) =>
