@@ -76,6 +76,7 @@ test('an ack replaces the optimistic state without showing the old one', async (
   const system = await startSystem({ devices: [LAMP] });
   const page = await system.openApp({ path: '/devices' });
   const toggle = page.getByRole('switch', { name: 'Lamp' });
+  await page.waitForLoadState('networkidle');
   const shownValues = await toggle.evaluateHandle((element) => {
     const values = [];
     const observer = new MutationObserver(() => values.push(element.ariaChecked));

@@ -15,7 +15,7 @@ import { persistPreferences } from './preferences-storage.ts';
 import { queryApi, type QueryDependencies } from './query-api.ts';
 import { createSessionManager, type SessionManager } from './session-manager.ts';
 import { userChanged } from './session-slice.ts';
-import { createStore, type AppStore } from './store.ts';
+import { createStore, reloadQueries, type AppStore } from './store.ts';
 
 /** The objects that live as long as the app. */
 export interface Runtime extends QueryDependencies {
@@ -72,6 +72,7 @@ export function createRuntime(services: Services): Runtime {
     apiClient: dependencies.apiClient,
     clock: createSystemClock(console.error),
     createUuid: services.createUuid,
+    reloadDevices: () => reloadQueries(store, ['devices']),
   });
 
   return {

@@ -18,7 +18,7 @@ const deviceId = 'lamp';
 const LOST_REPLY = new ApiError({ code: 'unreachable', message: 'No reply' });
 
 /** Each request stays open until the test resolves or rejects it. */
-function createSender() {
+function createSender({ reloadDevices = async () => {} } = {}) {
   const clock = createTestClock();
   const commandStore = createCommandStore();
   const posts = [];
@@ -33,6 +33,7 @@ function createSender() {
     clock,
     apiClient: { callEndpoint },
     createUuid: randomUUID,
+    reloadDevices,
   });
 
   return {
@@ -200,6 +201,20 @@ describe('outcomes', () => {
     await advanceClock(0);
 
     expect(getStatus()).toBe('acked');
+  });
+
+  test('a recovered ack waits for the device list that holds its state', async () => {
+    const reloadDevices = () => new Promise(() => {});
+    const { sendCommand, handleLiveMessage, logReads, advanceClock, getStatus } = createSender({
+      reloadDevices,
+    });
+    const outcome = await sendCommand('on');
+
+    handleLiveMessage({ type: 'subscribed', homeId });
+    logReads[0].resolve([{ ...outcome, status: 'acked' }]);
+    await advanceClock(0);
+
+    expect(getStatus()).toBe('sent');
   });
 
   test('a command times out when neither the socket nor the log answers', async () => {

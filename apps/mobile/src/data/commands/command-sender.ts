@@ -20,6 +20,7 @@ interface CommandSenderDependencies {
   apiClient: Pick<ApiClient, 'callEndpoint'>;
   clock: Clock;
   createUuid(): string;
+  reloadDevices(): Promise<void>;
 }
 
 type CommandIntent = Pick<TrackedCommand, 'homeId' | 'deviceId' | 'command' | 'onFailure'>;
@@ -29,7 +30,7 @@ export type CommandSender = ReturnType<typeof createCommandSender>;
 
 /** Posts commands, and gives each a result in the store whichever messages are lost. */
 export function createCommandSender(dependencies: CommandSenderDependencies) {
-  const { commandStore, apiClient, clock, createUuid } = dependencies;
+  const { commandStore, apiClient, clock, createUuid, reloadDevices } = dependencies;
   const { isPending, applyResult } = commandStore;
   const queueTailsByDeviceId = new Map<string, Promise<void>>();
   const delay = (delayMs: number) =>
@@ -67,6 +68,8 @@ export function createCommandSender(dependencies: CommandSenderDependencies) {
   async function readOutcomes(homeId: string): Promise<api.CommandOutcome[]> {
     const input = { params: { homeId }, query: { limit: 2 * api.MAX_GROUP_SIZE } };
     const outcomes = await apiClient.callEndpoint(api.listCommands, input).catch(() => []);
+    // The state was missed with the outcome, and must be there before the overlay goes.
+    if (outcomes.some(isPending)) await reloadDevices();
     outcomes.forEach(applyResult);
     return outcomes;
   }
