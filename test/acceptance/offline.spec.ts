@@ -3,6 +3,7 @@ import { removeMember, updateMember } from '@home-energy/core/api/people';
 import { MINUTE_MS } from '@home-energy/core/durations';
 import type { Page } from '@playwright/test';
 import { createHour } from '../support/energy-fixtures.ts';
+import { publishTestArticle } from '../support/news.ts';
 import { getButton, getHeading, submitForm } from './support/controls.ts';
 import { getCard, startMeteredSystem } from './support/energy.ts';
 import { expect, test } from './support/fixtures.ts';
@@ -36,6 +37,24 @@ async function reloadOffline(page: Page) {
   await page.context().setOffline(true);
   await page.reload();
 }
+
+test('check 12: without a network, News and Devices show cached items and controls are disabled', async ({
+  startSystem,
+}) => {
+  const system = await startSystem(LAMP_HOME);
+  await publishTestArticle(system.server, '# Warm for less\n\nClose the shutters at dusk.');
+  const page = await system.openApp({ serviceWorkers: 'allow' });
+  await waitUntilCached(page, 'Warm for less', 'Lamp', '/rooms');
+
+  await reloadOffline(page);
+
+  await openTab(page, 'Devices');
+  await expect(getLamp(page)).toBeDisabled();
+  await expect(page.getByRole('alert')).toContainText('Hub unreachable');
+  await openTab(page, 'News');
+  await getButton(page, /^Warm for less/).click();
+  await expect(getHeading(page, 'Warm for less')).toBeVisible();
+});
 
 test('a reload without a network shows the last reported state and its age', async ({
   startSystem,

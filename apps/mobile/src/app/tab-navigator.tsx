@@ -18,7 +18,7 @@ function TabHeader({ options }: BottomTabHeaderProps) {
   return (
     <SafeAreaView edges={['top', 'left', 'right']}>
       <Row justify="space-between" gap="xs" style={styles.header}>
-        <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {options.title}
         </Text>
         {options.headerRight?.({ canGoBack: false })}

@@ -2,7 +2,7 @@ import { getHubStatus } from '@home-energy/core/api/homes';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useTranslation } from 'react-i18next';
 import { useClock, useHomeQuery, useIsOnline } from '../../data/index.ts';
-import { Banner, ConnectionBanner, useFormat } from '../../ui/index.ts';
+import { Banner, CacheNotice, ConnectionBanner, useFormat } from '../../ui/index.ts';
 import { isPastGracePeriod } from './hub-outage.ts';
 
 /** Reports this phone's outage at once, and the hub's after its grace period. */
@@ -10,12 +10,20 @@ export function OfflineBanner() {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const isOnline = useIsOnline();
-  const offlineSince = useHomeQuery(getHubStatus).data?.offlineSince;
+  const statusQuery = useHomeQuery(getHubStatus);
+  const offlineSince = statusQuery.data?.offlineSince;
   const isLongOutage = useClock(
     (nowMs) => !!offlineSince && isPastGracePeriod(offlineSince, nowMs),
   );
 
-  if (!isOnline) return <ConnectionBanner />;
+  if (!isOnline) {
+    return (
+      <>
+        <ConnectionBanner />
+        <CacheNotice query={statusQuery} />
+      </>
+    );
+  }
   if (!offlineSince || !isLongOutage) return null;
   return (
     <Banner
