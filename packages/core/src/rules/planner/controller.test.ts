@@ -60,11 +60,11 @@ describe('solar surplus', () => {
   });
 
   it('keeps the minimum on and off times', () => {
-    const home = createSimulatedHome(createPlan({}, { minOffMs: 20 * MINUTE_MS }));
+    const home = createSimulatedHome(createPlan({}, { minOffMs: 40 * MINUTE_MS }));
     home.runUntil(3, -3000);
     home.runUntil(13);
-    home.runUntil(40, -3000);
-    expect(home.switches.map(([minute]) => minute)).toEqual([2, 12, 32]);
+    home.runUntil(55, -3000);
+    expect(home.switches.map(([minute]) => minute)).toEqual([2, 12, 52]);
   });
 
   it('exports a surplus that earns more than the scheduled energy costs', () => {
@@ -130,6 +130,26 @@ describe('without the server', () => {
     const home = createSimulatedHome(createPlan({}, { restingState: 'on' }));
     home.runUntil(1500);
     expect(home.switches).toEqual([...SCHEDULED_RUN, [1440, 'heater', 'on', 'resting']]);
+  });
+});
+
+describe("the hub's clock", () => {
+  function stepRunningHeater(nowMs: number) {
+    const plan = createPlan({
+      prices: buildPrices([0.1, 0.3]),
+      needs: [buildNeed({ window: buildWindow(-1, 2) })],
+    });
+    const sample = { nowMs: START_MS, gridW: 2000, relays: { heater: { isOn: true } } };
+    const { state } = stepController(plan, INITIAL_CONTROLLER_STATE, sample);
+    return stepController(plan, state, { ...sample, nowMs }).commands;
+  }
+
+  it('does not stop a run by lagging behind a new plan', () => {
+    expect(stepRunningHeater(START_MS - 50)).toEqual([]);
+  });
+
+  it('puts loads to rest when it has lost the date', () => {
+    expect(stepRunningHeater(Date.parse('2020-01-01'))).toMatchObject([{ reason: 'resting' }]);
   });
 });
 
@@ -225,6 +245,13 @@ describe('supply limit', () => {
     const home = startTwoLoads();
     home.runUntil(126, 5000);
     expect(home.onLoadIds.size).toBe(0);
+  });
+
+  it('does not shed on a reading that an earlier step has seen', () => {
+    const plan = createPlan({ supplyLimitW: 6000 }, { runNow: buildWindow(0, 1) });
+    const relays = { heater: { isOn: true } };
+    const sample = { nowMs: START_MS, gridW: 7000, isGridRepeated: true, relays };
+    expect(stepController(plan, INITIAL_CONTROLLER_STATE, sample).commands).toEqual([]);
   });
 
   it('does not shed a started cycle', () => {

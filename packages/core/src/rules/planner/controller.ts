@@ -57,6 +57,7 @@ function observeLoads(
   { nowMs, relays }: ControllerSample,
 ): ControlledLoad[] {
   const plannedLoads = listPlannedLoads(plan, nowMs);
+  const netting = plan?.nettingOriginMs ? 'hourly' : 'instant';
   const statesById = new Map(previousStates.map((state) => [state.settings.loadId, state]));
   for (const { settings } of plannedLoads) {
     const state =
@@ -73,7 +74,8 @@ function observeLoads(
       const task = tasks?.find((candidate) => isInRange(candidate, nowMs));
       const state = observeRelay(previous, task, relay, nowMs);
       const drawW = relay?.isOn ? (relay.powerW ?? powerW) : 0;
-      return { state, task, isPlanned: tasks !== undefined, drawW, decision: state.decision };
+      const isPlanned = tasks !== undefined;
+      return { state, task, isPlanned, netting, drawW, decision: state.decision };
     });
 }
 

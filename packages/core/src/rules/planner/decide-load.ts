@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../../durations.ts';
+import type { NettingMode } from '../tariff/tariff.ts';
 import type { Decision, LoadState } from './controller-state.ts';
 import type { Task, TaskSlot } from './hub-plan.ts';
 import { findOverride } from './overrides.ts';
@@ -7,7 +8,7 @@ import { computeSum, PRICE_EPSILON } from './quantities.ts';
 const SURPLUS_START_DELAY_MS = 2 * MINUTE_MS;
 const SURPLUS_STOP_DELAY_MS = 3 * MINUTE_MS;
 /** After a stop. Broken cloud would otherwise cycle a relay as often as its minimum times allow. */
-const SURPLUS_RESTART_DELAY_MS = 20 * MINUTE_MS;
+const SURPLUS_RESTART_DELAY_MS = 30 * MINUTE_MS;
 /** A running load tolerates a surplus down to this share of the one that starts it. */
 const SURPLUS_STOP_RATIO = 5 / 6;
 /** Covers the sampling interval, a staggered start and a repeated command. */
@@ -19,6 +20,7 @@ export interface LoadContext {
   task: Task | undefined;
   /** False once the plan has expired or no longer lists the load. */
   isPlanned: boolean;
+  netting: NettingMode;
 }
 
 /** The first slot also covers earlier instants, since the hub's clock can lag the server's. */
@@ -26,26 +28,32 @@ function findSlot(task: Task | undefined, nowMs: number): TaskSlot | undefined {
   return task?.slots.find((slot) => nowMs < slot.endMs);
 }
 
+/** With hourly netting a partial surplus is not lost, so the load waits until it is covered in full. */
+function getStartSurplusW({ state, task, netting }: LoadContext, nowMs: number): number {
+  const breakEvenW = findSlot(task, nowMs)?.startSurplusW ?? null;
+  if (breakEvenW === null) return Infinity;
+  return netting === 'hourly' ? state.settings.powerW : breakEvenW;
+}
+
 /** `surplusW` has the load's own draw added back, and is null without a meter reading. */
 export function observeSurplus(
-  { state, task }: LoadContext,
+  load: LoadContext,
   surplusW: number | null,
   nowMs: number,
 ): LoadState {
-  const startSurplusW = findSlot(task, nowMs)?.startSurplusW ?? Infinity;
-  const thresholdW = startSurplusW * (state.decision.isOn ? SURPLUS_STOP_RATIO : 1);
+  const { state } = load;
+  const thresholdW = getStartSurplusW(load, nowMs) * (state.decision.isOn ? SURPLUS_STOP_RATIO : 1);
   const isSufficient = surplusW !== null && surplusW >= thresholdW;
   if (isSufficient === state.surplus.isSufficient) return state;
   return { ...state, surplus: { isSufficient, sinceMs: nowMs } };
 }
 
-function shouldRunOnSurplus(
-  { surplus, decision, switchedAtMs }: LoadState,
-  nowMs: number,
-): boolean {
+function shouldRunOnSurplus({ state, netting }: LoadContext, nowMs: number): boolean {
+  const { surplus, decision, switchedAtMs } = state;
   const stableMs = nowMs - surplus.sinceMs;
-  const mayStart =
-    stableMs >= SURPLUS_START_DELAY_MS && nowMs - switchedAtMs >= SURPLUS_RESTART_DELAY_MS;
+  // An hour's balance already evens out the clouds.
+  const mayRestart = netting === 'hourly' || nowMs - switchedAtMs >= SURPLUS_RESTART_DELAY_MS;
+  const mayStart = stableMs >= SURPLUS_START_DELAY_MS && mayRestart;
   if (surplus.isSufficient) return decision.isOn || mayStart;
   return decision.reason === 'surplus' && stableMs < SURPLUS_STOP_DELAY_MS;
 }
@@ -78,20 +86,22 @@ function isBehindSchedule(
   return deficitMs > (isOn ? 0 : DEADLINE_MARGIN_MS);
 }
 
-function followTask(state: LoadState, task: Task, nowMs: number): Decision {
+function followTask(load: LoadContext, task: Task, nowMs: number): Decision {
+  const { state } = load;
   const remainingMs = task.requiredRunMs - (state.progress?.runMs ?? 0);
   if (remainingMs <= 0) return { isOn: false, reason: 'need-met' };
   const slot = findSlot(task, nowMs);
   if (slot?.isUnconditional && nowMs < slot.startMs + slot.plannedRunMs) {
     return { isOn: true, reason: 'scheduled' };
   }
-  if (shouldRunOnSurplus(state, nowMs)) return { isOn: true, reason: 'surplus' };
+  if (shouldRunOnSurplus(load, nowMs)) return { isOn: true, reason: 'surplus' };
   if (isBehindSchedule(state, task, remainingMs, nowMs)) return { isOn: true, reason: 'catch-up' };
   return { isOn: false, reason: 'waiting' };
 }
 
 /** What one load should do, before the supply limit and staggered starts are applied. */
-export function decideLoad({ state, task, isPlanned }: LoadContext, nowMs: number): Decision {
+export function decideLoad(load: LoadContext, nowMs: number): Decision {
+  const { state, task, isPlanned } = load;
   const { settings, decision: previous } = state;
   const dwellMs = previous.isOn ? settings.minOnMs : settings.minOffMs;
   // Absolute, so that a clock that was set back does not freeze the relay.
@@ -105,6 +115,6 @@ export function decideLoad({ state, task, isPlanned }: LoadContext, nowMs: numbe
 
   let decision: Decision = { isOn: false, reason: 'waiting' };
   if (!isPlanned) decision = { isOn: settings.restingState === 'on', reason: 'resting' };
-  else if (task) decision = followTask(state, task, nowMs);
+  else if (task) decision = followTask(load, task, nowMs);
   return isDwelling && decision.isOn !== previous.isOn ? previous : decision;
 }

@@ -1,7 +1,7 @@
 import type { FlexibleLoad } from '../../api/planner.ts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../durations.ts';
 import type { DeviceAddress } from '../../model/device.ts';
-import { getRequiredRunMs, LOAD_PRIORITIES } from '../../model/flexible-load.ts';
+import { getRequiredRunMs, getWindowLengthMs, LOAD_PRIORITIES } from '../../model/flexible-load.ts';
 import type { CalendarContext } from '../schedules/away.ts';
 import type { Pricing } from '../tariff/pricing.ts';
 import { getLocalHourStartMs, toLocalDateTime, type TimeRange } from '../time.ts';
@@ -44,7 +44,20 @@ export function findActiveOverride({ status }: FlexibleLoad, nowMs: number): Ove
   return status?.override && nowMs < status.override.endMs ? status.override : null;
 }
 
-function toLoadSettings(load: HomeLoad): LoadSettings {
+/**
+ * Lowest first: by the owner's priority, then by spare time in the window. The order does not change
+ * as loads run, so that two of them do not swap places at each new plan.
+ */
+function sortByPriority(loads: readonly HomeLoad[]): HomeLoad[] {
+  const getLevel = ({ definition }: HomeLoad) => LOAD_PRIORITIES.indexOf(definition.priority);
+  const getSlackMs = ({ definition }: HomeLoad) =>
+    getWindowLengthMs(definition.window) - getRequiredRunMs(definition);
+  return [...loads].sort(
+    (first, second) => getLevel(first) - getLevel(second) || getSlackMs(second) - getSlackMs(first),
+  );
+}
+
+function toLoadSettings(load: HomeLoad, priority: number): LoadSettings {
   const { deviceId, protocol, address, isMetered, runNow, definition } = load;
   return {
     loadId: deviceId,
@@ -54,7 +67,7 @@ function toLoadSettings(load: HomeLoad): LoadSettings {
     runNow,
     powerW: definition.powerW,
     interruptible: definition.mode === 'interruptible',
-    priority: LOAD_PRIORITIES.indexOf(definition.priority),
+    priority,
     minOnMs: definition.minOnMinutes * MINUTE_MS,
     minOffMs: definition.minOffMinutes * MINUTE_MS,
     restingState: definition.restingState,
@@ -86,11 +99,11 @@ function planSuggestions(input: HomePlanInput): Plan {
 
 function planSwitchedLoads(input: HomePlanInput) {
   const { nowMs, calendar, meters } = input;
-  const loads = input.loads.filter(isSwitchedByHub);
-  const needs = loads.flatMap((load) =>
+  const loads = sortByPriority(input.loads.filter(isSwitchedByHub));
+  const needs = loads.flatMap((load, priority) =>
     listLoadNeeds(load, calendar, nowMs).map((whole) => ({
       whole,
-      remaining: deductOverride(whole, findActiveOverride(load, nowMs), nowMs),
+      remaining: deductOverride({ ...whole, priority }, findActiveOverride(load, nowMs), nowMs),
     })),
   );
   const remainingNeeds = needs.map(({ remaining }) => remaining);

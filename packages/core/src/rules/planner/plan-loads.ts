@@ -6,8 +6,8 @@ import { ENERGY_EPSILON_WH, getRemainingWh, hasCycleStarted, toDurationMs } from
 import { buildSlotModels, getNettedPowerW, type Placement, type SlotModel } from './slot-model.ts';
 import type { LoadNeed, LoadSchedule, Plan, PlanRequest } from './types.ts';
 
-/** The least flexible need comes first: started cycles, other cycles, then by spare time. */
-function compareFlexibility(first: LoadNeed, second: LoadNeed, nowMs: number): number {
+/** Started cycles come first, then other cycles, then higher priorities, then less spare time. */
+function comparePlacementOrder(first: LoadNeed, second: LoadNeed, nowMs: number): number {
   const getSlackMs = (need: LoadNeed) =>
     need.window.endMs -
     Math.max(nowMs, need.window.startMs) -
@@ -15,6 +15,7 @@ function compareFlexibility(first: LoadNeed, second: LoadNeed, nowMs: number): n
   return (
     Number(hasCycleStarted(second)) - Number(hasCycleStarted(first)) ||
     Number(first.interruptible) - Number(second.interruptible) ||
+    (second.priority ?? 0) - (first.priority ?? 0) ||
     getSlackMs(first) - getSlackMs(second)
   );
 }
@@ -31,7 +32,7 @@ export function planLoads(request: PlanRequest, forecastSlot = createForecast(re
   const { nowMs, needs, supplyLimitW = null } = request;
   const models = buildSlotModels(request, forecastSlot);
   const sortedNeeds = [...needs.entries()].sort(([, first], [, second]) =>
-    compareFlexibility(first, second, nowMs),
+    comparePlacementOrder(first, second, nowMs),
   );
 
   const schedules: LoadSchedule[] = [];

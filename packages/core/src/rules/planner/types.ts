@@ -37,6 +37,8 @@ export interface LoadNeed {
   /** Above 0, the cycle of a load that is not interruptible has started. */
   deliveredWh: number;
   minOnMs: number;
+  /** Among the cycles, and among the other loads, a higher priority is placed first. */
+  priority?: number;
 }
 
 export interface PlanRequest {
