@@ -41,7 +41,7 @@ function roundDown(instantMs: number, stepMs: number): number {
 }
 
 /** Entries cover an hour each, which loads four times faster than quarter-hours. */
-function generateHistory(range: TimeRange): HistoryEntry[] {
+export function generateHistory(range: TimeRange): HistoryEntry[] {
   const entries: HistoryEntry[] = [];
   let { startMs } = range;
   while (startMs < range.endMs) {

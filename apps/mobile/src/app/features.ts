@@ -19,5 +19,7 @@ export { peopleFeature } from '../features/people/feature.ts';
 export { privacyFeature } from '../features/privacy/feature.ts';
 export { roomsFeature } from '../features/rooms/feature.ts';
 export { scenariosFeature } from '../features/scenarios/feature.ts';
+export { savingsFeature } from '../features/savings/feature.ts';
+export { schedulingFeature } from '../features/scheduling/feature.ts';
 export { settingsFeature } from '../features/settings/feature.ts';
 export { tariffsFeature } from '../features/tariffs/feature.ts';

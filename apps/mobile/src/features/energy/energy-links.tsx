@@ -1,7 +1,9 @@
 import { hasPermission } from '@home-energy/core/rules/permissions';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
+import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../app/navigation.ts';
@@ -10,6 +12,8 @@ import { List, ListRow, Section } from '../../ui/index.ts';
 
 const LINKS = [
   { screen: 'Tariff', title: 'tariffs.title', icon: ReceiptText, access: 'energy.view' },
+  { screen: 'Scheduling', title: 'scheduling.title', icon: CalendarClock, access: 'energy.view' },
+  { screen: 'Savings', title: 'savings.title', icon: PiggyBank, access: 'energy.view' },
   { screen: 'Diagnosis', title: 'diagnosis.title', icon: ClipboardCheck, access: 'energy.manage' },
   { screen: 'Imports', title: 'imports.title', icon: FileUp, access: 'energy.manage' },
   { screen: 'EnergyExport', title: 'imports.export.title', icon: FileDown, access: 'energy.view' },

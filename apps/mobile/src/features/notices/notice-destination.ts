@@ -28,12 +28,8 @@ export function getNoticeDestination(content: NoticeContent): Destination {
     case 'transfer-answered':
       return { name: 'People', params: undefined };
     case 'always-on-rise':
-      return { name: 'Tabs', params: { screen: 'Energy' } };
     case 'over-budget':
-      return {
-        name: 'Tabs',
-        params: { screen: 'Energy', params: { unit: 'month', date: content.monthStartDate } },
-      };
+      return { name: 'Savings' };
   }
 }
 

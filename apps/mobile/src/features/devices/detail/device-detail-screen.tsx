@@ -6,6 +6,7 @@ import { useAppNavigation, useGoBack, type ScreenProps } from '../../../app/navi
 import { useHomeMutation, usePermission } from '../../../data/index.ts';
 import { CacheNotice, IconButton, Screen, StarButton } from '../../../ui/index.ts';
 import { RecentActivity } from '../../activity/recent-activity.tsx';
+import { SchedulingLink } from '../../scheduling/device-link.tsx';
 import { isControllable } from '../parts/command-editor.tsx';
 import { DeleteSheet } from '../settings/delete-sheet.tsx';
 import { ControlCard } from './control-card.tsx';
@@ -56,6 +57,7 @@ export function DeviceDetailScreen({ route }: ScreenProps<'DeviceDetail'>) {
         <>
           <CacheNotice query={query} />
           <ControlCard device={device} />
+          <SchedulingLink device={device} />
           <DeviceFacts device={device} />
           {canManage && <SetupSection device={device} onDelete={() => setDeviceToDelete(device)} />}
           {isControllable(device) && <RecentActivity deviceId={device.id} />}

@@ -1,0 +1,29 @@
+import type { LoadPeriod } from '@home-energy/core/rules/planner/timeline';
+import { addDays, toLocalDateTime, type TimeRange } from '@home-energy/core/rules/time';
+import { useTranslation } from 'react-i18next';
+import { useHome, useToday } from '../../data/index.ts';
+import { useFormat } from '../../ui/index.ts';
+
+export function usePlanText() {
+  const { t } = useTranslation();
+  const { formatTime, formatDate } = useFormat();
+  const { timezone } = useHome();
+  const today = useToday();
+
+  /** "Today", "Tomorrow" or the date. */
+  function formatDay(instantMs: number): string {
+    const { date } = toLocalDateTime(instantMs, timezone);
+    if (date === today) return t('scheduling.today');
+    if (date === addDays(today, 1)) return t('scheduling.tomorrow');
+    return formatDate(date, 'weekdayDayMonth');
+  }
+
+  return {
+    formatDay,
+    formatRange: ({ startMs, endMs }: TimeRange) => `${formatTime(startMs)}–${formatTime(endMs)}`,
+    describePeriod: ({ isOn, reason }: LoadPeriod) =>
+      t(isOn ? 'scheduling.onBecause' : 'scheduling.offBecause', {
+        reason: t(`scheduling.reasons.${reason}`),
+      }),
+  };
+}
