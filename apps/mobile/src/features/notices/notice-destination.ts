@@ -29,7 +29,7 @@ export function getNoticeDestination(content: NoticeContent): Destination {
       return { name: 'People', params: undefined };
     case 'always-on-rise':
     case 'over-budget':
-      return { name: 'Savings' };
+      return { name: 'Savings', params: undefined };
   }
 }
 
