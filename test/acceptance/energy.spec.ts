@@ -107,7 +107,7 @@ test('a meter without a role counts once the owner gives it one', async ({ start
   const page = await (await startMeteredSystem(startSystem, { Clamp }, { devices })).openApp();
 
   await page.getByRole('button', { name: 'Choose its role' }).click();
-  await page.getByRole('radio', { name: 'The whole home' }).click();
+  await page.getByRole('radio', { name: 'Whole home' }).click();
 
   await expect(page.getByRole('button', { name: /^Today/ })).toContainText('Consumed1.5 kWh');
 });
