@@ -45,7 +45,7 @@ export const energy = defineLocale({
       missingHours_other: '{{hours}} hours have no reading and are not counted.',
       spans:
         '{{energy}} is known only as a total over several hours. It counts, at the average price of those hours, but has no hourly bars.',
-      devices: 'With no meter for the whole home, this is the sum of your devices.',
+      devices: 'On days without a meter for the whole home, your devices are added up.',
       'grid-only':
         'Your solar production is not measured, so the solar that you used at home is missing from consumption.',
       'production-only': 'For some hours, only production is known.',
@@ -147,7 +147,7 @@ export const energy = defineLocale({
       missingHours_other: '{{hours}} heures sans relevé ne sont pas comptées.',
       spans:
         '{{energy}} ne sont connus que par un total sur plusieurs heures. Ils comptent, au prix moyen de ces heures, mais sans barres horaires.',
-      devices: 'Sans compteur pour tout le logement, il s’agit de la somme de vos équipements.',
+      devices: 'Les jours sans compteur pour tout le logement, vos équipements sont additionnés.',
       'grid-only':
         'Votre production solaire n’est pas mesurée : le solaire utilisé sur place manque donc à la consommation.',
       'production-only': 'Pour certaines heures, seule la production est connue.',

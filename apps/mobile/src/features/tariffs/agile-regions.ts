@@ -1,7 +1,7 @@
-import type { AGILE_REGIONS } from '@home-energy/core/rules/tariff/tariff';
+import type { AgileRegion } from '@home-energy/core/rules/tariff/tariff';
 
 /** As they appear on a British bill, so they are not translated. */
-export const AGILE_REGION_NAMES: Record<(typeof AGILE_REGIONS)[number], string> = {
+export const AGILE_REGION_NAMES: Record<AgileRegion, string> = {
   A: 'Eastern England',
   B: 'East Midlands',
   C: 'London',

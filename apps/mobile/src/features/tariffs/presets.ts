@@ -1,11 +1,13 @@
-import type { Tariff } from '@home-energy/core/rules/tariff/tariff';
+import type { AgileRegion, Tariff } from '@home-energy/core/rules/tariff/tariff';
 
-/** `Value` while it is being typed: any number may still be empty. */
+/** `Value` while it is being typed: a number or the region may still be empty. */
 type Draft<Value> = Value extends number
   ? number | null
-  : Value extends object
-    ? { [Key in keyof Value]: Draft<Value[Key]> }
-    : Value;
+  : Value extends AgileRegion
+    ? Value | ''
+    : Value extends object
+      ? { [Key in keyof Value]: Draft<Value[Key]> }
+      : Value;
 
 export type TariffDraft = Draft<Tariff>;
 
@@ -49,7 +51,7 @@ const PRESETS = {
     ...OFF_PEAK_HOURS,
     usesFeed: true,
   },
-  agile: { kind: 'dynamic', currency: 'GBP', hasDynamicExport: false, agileRegion: 'C' },
+  agile: { kind: 'dynamic', currency: 'GBP', hasDynamicExport: false, agileRegion: '' },
   dynamic: { kind: 'dynamic', hasDynamicExport: false, agileRegion: null },
 } satisfies Record<string, Partial<TariffDraft>>;
 

@@ -8,7 +8,12 @@ import {
 } from '@home-energy/core/rules/energy/periods';
 import { addDays, type TimeRange } from '@home-energy/core/rules/time';
 import type { Database } from '../../db/database.ts';
-import { findMeasuredRange, readMeterRoles, readMeterSeries } from './measurement-queries.ts';
+import {
+  findMeasuredRange,
+  readMeterRoles,
+  readMeterSeries,
+  readServiceRanges,
+} from './measurement-queries.ts';
 import {
   deleteAllReadings,
   deleteDeviceDays,
@@ -46,10 +51,12 @@ export async function deriveRange(
   range: TimeRange,
   hasChanged: (deviceId: string) => boolean = () => false,
 ): Promise<void> {
+  const serviceRanges = await readServiceRanges(transaction, home.id);
+
   async function deriveStep(dates: DateRange, roles: ReadonlyMap<string, MeterRole>) {
     const stepRange = toTimeRange(dates, home.timezone);
     const series = await readMeterSeries(transaction, home.id, stepRange, roles);
-    const days = deriveDays(series, home.timezone, stepRange);
+    const days = deriveDays(series, home.timezone, stepRange, serviceRanges);
     await writeHomeDays(transaction, home.id, days);
     await writeDeviceDays(transaction, home.id, days);
     return days;
@@ -79,9 +86,13 @@ export async function replaceRange(
 }
 
 export async function applyRoleChange(transaction: Database, home: EnergyHome, deviceId: string) {
-  const range = await findMeasuredRange(transaction, { homeId: home.id, meterId: deviceId });
+  const meterRange = await findMeasuredRange(transaction, { homeId: home.id, meterId: deviceId });
+  const homeRange = await findMeasuredRange(transaction, { homeId: home.id });
+  if (!meterRange || !homeRange) return;
+  // A home meter also decides what the days after its last measurement show.
+  const range = { startMs: meterRange.startMs, endMs: homeRange.endMs };
   await deleteDeviceDays(transaction, home.id, deviceId);
-  if (range) await replaceRange(transaction, home, range, (id) => id === deviceId);
+  await replaceRange(transaction, home, range, (id) => id === deviceId);
 }
 
 export async function applyTimezoneChange(transaction: Database, home: EnergyHome) {

@@ -77,6 +77,16 @@ test('without a home meter, appliances from separate batches are summed', async 
   expect(await readTotals()).toMatchObject({ consumedWh: 2400, bases: ['devices'] });
 });
 
+test('appliances count for the days before a home meter, but not for a day that it missed', async () => {
+  const { sendMeasurements, readTotals } = await createHome();
+  await sendMeasurements({ House: [createHour('2027-01-10 10:00', 3000)] });
+
+  await sendMeasurements({ Plug: [createHour('2027-01-09 10:00', 400), createHour(HOUR, 400)] });
+
+  expect(await readTotals('2027-01-09')).toMatchObject({ hourCount: 1, consumedWh: 400 });
+  expect(await readTotals(DAY)).toMatchObject({ hourCount: 0, consumedWh: 0 });
+});
+
 test('a rise across a long outage still counts after a later batch', async () => {
   const { sendMeasurements, readReport } = await createHome();
 

@@ -43,6 +43,30 @@ export async function readMeterRoles(db: Database, homeId: string) {
   return new Map(devices.map(({ id, meterRole }) => [id, meterRole]));
 }
 
+/** For each grid or whole-load meter, the time from its first measured day until its deletion. */
+export async function readServiceRanges(db: Database, homeId: string): Promise<TimeRange[]> {
+  const meters = await db
+    .selectFrom('devices')
+    .select((eb) => [
+      'deletedAt',
+      eb
+        .selectFrom('measurementDays')
+        .select('utcDay')
+        .where('measurementDays.homeId', '=', homeId)
+        .whereRef('meterId', '=', 'devices.id')
+        .orderBy('utcDay')
+        .limit(1)
+        .as('firstDay'),
+    ])
+    .where('homeId', '=', homeId)
+    .where('meterRole', 'in', ['grid', 'load'])
+    .execute();
+  return meters.map(({ firstDay, deletedAt }) => ({
+    startMs: (firstDay ?? Infinity) * DAY_MS,
+    endMs: deletedAt === null ? Infinity : Date.parse(deletedAt),
+  }));
+}
+
 /** Replaces each of these rows whole. */
 export async function writeMeasurementDays(db: Database, homeId: string, days: MeasurementDay[]) {
   for (const chunk of splitIntoChunks(days, ROWS_PER_STATEMENT)) {

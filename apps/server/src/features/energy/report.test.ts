@@ -50,6 +50,15 @@ test('today is compared with yesterday up to the same time', async () => {
   expect(comparisons).toMatchObject([{ totals: { hourCount: 12, consumedWh: 1200 } }]);
 });
 
+test('a month whose readings stop early is compared up to its last reading', async () => {
+  const { sendMeasurements, readReport } = await createHome();
+  await sendMeasurements({ House: createHours('2026-12-01', '2027-01-03', 100) });
+
+  const { comparisons } = await readReport('month', '2027-01-12');
+
+  expect(comparisons).toMatchObject([{ totals: { hourCount: 48 } }]);
+});
+
 test('refuses a date outside the supported years', async () => {
   const { readReport } = await createHome();
 

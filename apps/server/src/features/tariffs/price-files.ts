@@ -1,16 +1,14 @@
-import type { PriceFiles } from '@home-energy/core/api/tariffs';
-import { DAY_MS } from '@home-energy/core/durations';
+import type { Coverage, PriceFiles } from '@home-energy/core/api/tariffs';
 import { getMaxPlausiblePrice } from '@home-energy/core/rules/tariff/plausibility';
 import type { PriceSlot, PublishedPrices } from '@home-energy/core/rules/tariff/rates';
 import { toLocalDateTime, type LocalDate } from '@home-energy/core/rules/time';
-import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { lockHome } from '../homes/queries.ts';
 import type { HomeRow } from '../homes/tables.ts';
 import { writeColours } from './day-colours.ts';
-import { writeSlots } from './price-slots.ts';
+import { findUploadedRange, writeSlots } from './price-slots.ts';
 import { listVersions } from './versions.ts';
 
 /** Spikes are real, but a file whose prices are mostly too high is in cents or per MWh. */
@@ -44,29 +42,26 @@ export function deletePriceFiles(db: Database, homeId: string): Promise<void> {
   });
 }
 
-export async function describePriceFiles(
-  db: Database,
-  home: Pick<HomeRow, 'id' | 'timezone'>,
-): Promise<PriceFiles> {
+async function findColourCoverage(db: Database, homeId: string): Promise<Coverage | null> {
   const { firstDate, lastDate } = await db
     .selectFrom('dayColours')
     .select((eb) => [
       eb.fn.min<LocalDate | null>('date').as('firstDate'),
       eb.fn.max('date').as('lastDate'),
     ])
-    .where('homeId', '=', home.id)
+    .where('homeId', '=', homeId)
     .executeTakeFirstOrThrow();
-  const { firstDay, lastDay } = await db
-    .selectFrom('priceDays')
-    // The start of the first and of the last slot, in fractional days.
-    .select(sql<number | null>`min(utc_day + (slots -> 0 ->> 0)::float / 1440)`.as('firstDay'))
-    .select(sql<number>`max(utc_day + (slots -> -1 ->> 0)::float / 1440)`.as('lastDay'))
-    .where('homeId', '=', home.id)
-    .executeTakeFirstOrThrow();
+  return firstDate === null ? null : { firstDate, lastDate };
+}
 
-  const toDate = (day: number) => toLocalDateTime(Math.round(day * DAY_MS), home.timezone).date;
+export async function describePriceFiles(
+  db: Database,
+  home: Pick<HomeRow, 'id' | 'timezone'>,
+): Promise<PriceFiles> {
+  const range = await findUploadedRange(db, home.id);
+  const toDate = (instantMs: number) => toLocalDateTime(instantMs, home.timezone).date;
   return {
-    colours: firstDate === null ? null : { firstDate, lastDate },
-    prices: firstDay === null ? null : { firstDate: toDate(firstDay), lastDate: toDate(lastDay) },
+    colours: await findColourCoverage(db, home.id),
+    prices: range && { firstDate: toDate(range.startMs), lastDate: toDate(range.endMs - 1) },
   };
 }

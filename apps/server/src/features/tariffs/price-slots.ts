@@ -27,6 +27,10 @@ function unpackSlot([startMinute, endMinute, price]: PackedSlot, utcDay: number)
   return { startMs: toInstantMs(startMinute), endMs: toInstantMs(endMinute), price };
 }
 
+function unpackRows(rows: { utcDay: number; slots: PackedSlot[] }[]): PriceSlot[] {
+  return rows.flatMap(({ utcDay, slots }) => slots.map((packed) => unpackSlot(packed, utcDay)));
+}
+
 /** The slots of the whole UTC days around `ranges`, oldest first. */
 export async function readSlots(
   db: Database,
@@ -47,7 +51,15 @@ export async function readSlots(
     )
     .orderBy('utcDay')
     .execute();
-  return rows.flatMap(({ utcDay, slots }) => slots.map((packed) => unpackSlot(packed, utcDay)));
+  return unpackRows(rows);
+}
+
+/** From the first to the last price that the home uploaded. */
+export async function findUploadedRange(db: Database, homeId: string): Promise<TimeRange | null> {
+  const query = db.selectFrom('priceDays').select(['utcDay', 'slots']).where('homeId', '=', homeId);
+  const firstSlot = unpackRows(await query.orderBy('utcDay').limit(1).execute()).at(0);
+  const lastSlot = unpackRows(await query.orderBy('utcDay', 'desc').limit(1).execute()).at(-1);
+  return firstSlot && lastSlot ? { startMs: firstSlot.startMs, endMs: lastSlot.endMs } : null;
 }
 
 /** Stores sorted `slots` over those of the same time. Returns whether any price changed. */

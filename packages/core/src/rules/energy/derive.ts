@@ -40,10 +40,14 @@ function mergeQuantity(
   ]);
 }
 
-function toHomeCells(series: readonly MeterSeries[], day: TimeRange): HomeCells {
+function toHomeCells(
+  series: readonly MeterSeries[],
+  day: TimeRange,
+  isMeterInService = false,
+): HomeCells {
   const imported = mergeQuantity(series, 'grid', getInWh, day);
   const load = mergeQuantity(series, 'load', getInWh, day);
-  const hasHomeMeter = imported.length > 0 || load.length > 0;
+  const hasHomeMeter = isMeterInService || imported.length > 0 || load.length > 0;
 
   // Grid figures decide an hour's load, so a file's must give way where the hub measured the load.
   const keepHubLoad = (gridCells: HourCells) =>
@@ -96,11 +100,13 @@ function groupByLocalDay(series: readonly MeterSeries[], timezone: string, range
  * Derives the readings of each local day that has measurements, oldest first. A correction takes
  * precedence over the hub, the hub over imports, and an import over those after it in `series`.
  * Days are independent of each other, so `range` can be any whole local days.
+ * Within `serviceRanges` the home had a meter, so appliances do not fill a day that it missed.
  */
 export function deriveDays(
   series: readonly MeterSeries[],
   timezone: string,
   range: TimeRange = ALL_TIME,
+  serviceRanges: readonly TimeRange[] = [],
 ): DerivedDay[] {
   const days = [...groupByLocalDay(series, timezone, range)].sort(([a], [b]) => a - b);
   return days.map(([dayIndex, daySeries]) => {
@@ -109,7 +115,10 @@ export function deriveDays(
     const corrected = daySeries.filter(({ source }) => source === 'correction');
     const metered = daySeries.filter(({ source }) => source !== 'correction');
     const corrections: HomeCells = { ...toHomeCells(corrected, day), loadBasis: 'correction' };
-    const cells = toHomeCells(metered, day);
+    const isMeterInService = serviceRanges.some(
+      ({ startMs, endMs }) => startMs <= day.startMs && endMs >= day.endMs,
+    );
+    const cells = toHomeCells(metered, day, isMeterInService);
     return {
       date,
       startMs: day.startMs,

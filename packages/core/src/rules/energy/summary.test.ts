@@ -8,6 +8,7 @@ import {
   PARIS,
 } from '../../../../../test/support/energy-fixtures.ts';
 import { createSingleTariffPricing } from '../tariff/pricing.ts';
+import { computeChangePct } from './comparison.ts';
 import { deriveDays } from './derive.ts';
 import { addMonths, getPeriod, getPeriodDates, toTimeRange, type PeriodUnit } from './periods.ts';
 import type { MeterSeries } from './readings.ts';
@@ -85,6 +86,17 @@ test.each([
 ])('devices of 2,400 Wh in a home of %i Wh leave %j', (homeWh, expected) => {
   expect(computeRemainder(homeWh, [{ consumedWh: 2000 }, { consumedWh: 400 }])).toEqual(expected);
 });
+
+test.each([
+  [744, 25],
+  [300, null],
+])(
+  'against an earlier period of %i hours, the change in 720 hours is %s',
+  (hourCount, expected) => {
+    const current = { hourCount: 720, consumedWh: 500 };
+    expect(computeChangePct(current, { hourCount, consumedWh: 400 })).toBe(expected);
+  },
+);
 
 test('a year before 29 February is 28 February', () => {
   expect(addMonths('2028-02-29', -12)).toBe('2027-02-28');

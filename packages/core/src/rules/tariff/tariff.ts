@@ -17,6 +17,7 @@ export type NettingMode = (typeof NETTING_MODES)[number];
 /** Great Britain's distribution regions, by the letter that ends an Octopus tariff code. */
 // prettier-ignore
 export const AGILE_REGIONS = ['A', 'B', 'C', 'D', 'E', 'F', 'G', 'H', 'J', 'K', 'L', 'M', 'N', 'P'] as const;
+export type AgileRegion = (typeof AGILE_REGIONS)[number];
 
 /** Per kWh, in the currency's main unit. Zero and negative prices are valid. */
 export const priceSchema = z.number().min(-100_000).max(100_000);
