@@ -1,10 +1,8 @@
 import { starDevice, type Device } from '@home-energy/core/api/devices';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useAppNavigation, useGoBack, type ScreenProps } from '../../../app/navigation.ts';
+import { useGoBack, type ScreenProps } from '../../../app/navigation.ts';
 import { useHomeMutation, usePermission } from '../../../data/index.ts';
-import { CacheNotice, IconButton, Screen, StarButton } from '../../../ui/index.ts';
+import { CacheNotice, Screen, StarButton } from '../../../ui/index.ts';
 import { RecentActivity } from '../../activity/recent-activity.tsx';
 import { SchedulingLink } from '../../scheduling/device-link.tsx';
 import { isControllable } from '../parts/command-editor.tsx';
@@ -15,36 +13,20 @@ import { MissingDevice } from './missing-device.tsx';
 import { SetupSection } from './setup-section.tsx';
 import { useDeviceQuery } from './use-device.ts';
 
-function HeaderActions({ device }: { device: Device }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const canStar = usePermission('favourites.edit');
-  const canManage = usePermission('devices.manage');
-  const starMutation = useHomeMutation(starDevice);
+function DeviceStar({ device: { id: deviceId, favourite } }: { device: Device }) {
+  const { mutate, isPending } = useHomeMutation(starDevice);
   return (
-    <>
-      {canStar && (
-        <StarButton
-          value={device.favourite}
-          loading={starMutation.isPending}
-          onChange={(favourite) =>
-            starMutation.mutate({ params: { deviceId: device.id }, body: { favourite } })
-          }
-        />
-      )}
-      {canManage && (
-        <IconButton
-          icon={Pencil}
-          label={t('deviceSettings.title')}
-          onPress={() => navigation.navigate('EditDevice', { deviceId: device.id })}
-        />
-      )}
-    </>
+    <StarButton
+      value={favourite}
+      loading={isPending}
+      onChange={(isStarred) => mutate({ params: { deviceId }, body: { favourite: isStarred } })}
+    />
   );
 }
 
 export function DeviceDetailScreen({ route }: ScreenProps<'DeviceDetail'>) {
   const goBack = useGoBack();
+  const canStar = usePermission('favourites.edit');
   const canManage = usePermission('devices.manage');
   const query = useDeviceQuery(route.params.deviceId);
   const device = query.data;
@@ -52,7 +34,10 @@ export function DeviceDetailScreen({ route }: ScreenProps<'DeviceDetail'>) {
   const [deviceToDelete, setDeviceToDelete] = useState<Device>();
 
   return (
-    <Screen title={device?.name} headerActions={device && <HeaderActions device={device} />}>
+    <Screen
+      title={device?.name}
+      headerActions={device && canStar && <DeviceStar device={device} />}
+    >
       {device ? (
         <>
           <CacheNotice query={query} />

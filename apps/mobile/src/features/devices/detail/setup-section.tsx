@@ -3,11 +3,13 @@ import { isMetering, supportsCommand } from '@home-energy/core/rules/devices';
 import { supportsDeviceJob } from '@home-energy/core/rules/gateways';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Gauge from 'lucide-react-native/icons/gauge';
+import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../../app/navigation.ts';
 import { useIsOnline } from '../../../data/index.ts';
 import { List, ListRow, Section, useFormat } from '../../../ui/index.ts';
 import { useGateway } from '../jobs/use-gateway.ts';
@@ -27,6 +29,7 @@ const SHEETS = {
 export function SetupSection({ device, onDelete }: { device: Device; onDelete(): void }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormat();
+  const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const gateway = useGateway(device.gatewayId);
   const [sheetName, setSheetName] = useState<keyof typeof SHEETS>();
@@ -42,6 +45,11 @@ export function SetupSection({ device, onDelete }: { device: Device; onDelete():
   return (
     <Section title={t('devices.detail.setup')}>
       <List>
+        <ListRow
+          icon={Pencil}
+          title={t('deviceSettings.title')}
+          onPress={() => navigation.navigate('EditDevice', { deviceId: device.id })}
+        />
         {isMetering(device) && (
           <ListRow
             {...getRowProps('meterRole')}
