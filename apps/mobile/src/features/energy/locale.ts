@@ -28,7 +28,6 @@ export const energy = defineLocale({
     solar: 'Solar',
     solarUsed: 'Solar used',
     selfConsumption: 'Self-consumption',
-    selfConsumptionLine: 'Self-consumption, 0 to 100%',
     noReading: 'No reading',
     exactFigures: 'Exact figures',
     hourCount: 'Hours with readings',
@@ -130,7 +129,6 @@ export const energy = defineLocale({
     solar: 'Solaire',
     solarUsed: 'Solaire utilisé',
     selfConsumption: 'Autoconsommation',
-    selfConsumptionLine: 'Autoconsommation, de 0 à 100 %',
     noReading: 'Aucun relevé',
     exactFigures: 'Chiffres exacts',
     hourCount: 'Heures relevées',
@@ -147,7 +145,7 @@ export const energy = defineLocale({
       missingHours_other: '{{hours}} heures sans relevé ne sont pas comptées.',
       spans:
         '{{energy}} ne sont connus que par un total sur plusieurs heures. Ils comptent, au prix moyen de ces heures, mais sans barres horaires.',
-      devices: 'Les jours sans compteur pour tout le logement, vos équipements sont additionnés.',
+      devices: 'Les jours sans compteur pour tout le logement, vos appareils sont additionnés.',
       'grid-only':
         'Votre production solaire n’est pas mesurée : le solaire utilisé sur place manque donc à la consommation.',
       'production-only': 'Pour certaines heures, seule la production est connue.',
@@ -184,13 +182,13 @@ export const energy = defineLocale({
       unpriced: '{{energy}} ne sont pas comptés, faute de prix ou de couleur dans le tarif.',
     },
     breakdown: {
-      title: 'Par équipement',
+      title: 'Par appareil',
       other: 'Autres',
       otherHint: '« Autres » regroupe tout ce qui n’a pas son propre compteur.',
       deleted: '{{name}} (supprimé)',
-      showAll: 'Afficher les {{deviceCount}} équipements',
+      showAll: 'Afficher les {{deviceCount}} appareils',
       excess:
-        'Vos équipements indiquent {{energy}} de plus que le logement entier. L’un est peut-être branché sur un autre, ou le compteur du logement a manqué des heures.',
+        'Vos appareils indiquent {{energy}} de plus que le logement entier. L’un est peut-être branché sur un autre, ou le compteur du logement a manqué des heures.',
     },
     correction: {
       title: 'Corriger cette heure',

@@ -10,7 +10,7 @@ import { useChartBars } from './use-chart-bars.ts';
 import { usePeriodNames } from './use-period-names.ts';
 
 const PLOT_HEIGHT = 120;
-const MIN_STEP_WH = 100;
+const MIN_STEP_WH = 10;
 
 function getLinePoint({ totals }: EnergyBucket) {
   return { linePct: totals?.selfConsumptionPct ?? undefined };

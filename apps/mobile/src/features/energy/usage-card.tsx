@@ -15,8 +15,8 @@ import { useChartBars } from './use-chart-bars.ts';
 import { usePeriodNames } from './use-period-names.ts';
 
 const PLOT_HEIGHT = 190;
-const MIN_STEP_WH = 100;
-const MIN_STEP_AMOUNT = 0.1;
+const MIN_STEP_WH = 10;
+const MIN_STEP_AMOUNT = 0.01;
 
 function SeriesValue({ color, label, text }: { color: SeriesColor; label: string; text: string }) {
   return (

@@ -1,5 +1,5 @@
 const MAX_SECTION_COUNT = 6;
-const ROUND_STEP_FACTORS = [1, 2, 2.5, 5, 10, 20];
+const ROUND_STEP_FACTORS = [1, 2, 5, 10, 20];
 
 export interface Axis {
   stepValue: number;

@@ -37,7 +37,7 @@ export function ChartKey({ bars, comparedLabel }: { bars: ChartBar[]; comparedLa
     },
     bars.some((bar) => bar.isGap) && { label: t('energy.noReading'), sample: { isGap: true } },
     bars.some((bar) => bar.linePct !== undefined) && {
-      label: t('energy.selfConsumptionLine'),
+      label: t('energy.selfConsumption'),
       sample: { linePct: 50 },
     },
     comparedLabel !== undefined && { label: comparedLabel, sample: { comparedValue: 1 } },
