@@ -1,8 +1,9 @@
 import { createBatchedStatements } from './db/batched-statements.ts';
 import { createDatabase } from './db/database.ts';
+import { createInstanceLock } from './db/instance-lock.ts';
 import { migrateDatabase } from './db/migrate.ts';
 import { createFeatures, type AlertSenderFactory } from './features.ts';
-import { createHttpServer } from './http/http-server.ts';
+import { closeHttpServer, createHttpServer, listenOn } from './http/http-server.ts';
 import { registerRoutes } from './routes.ts';
 import { schedulePruning } from './runtime/pruning.ts';
 import type { Runtime } from './runtime/runtime.ts';
@@ -14,12 +15,13 @@ export interface AppOptions extends Pick<Runtime, 'settings' | 'clock' | 'log' |
 
 /** Assembles the server from whatever it is handed. Nothing connects or runs before `start`. */
 export async function createApp({ createAlertSender, ...options }: AppOptions) {
-  const { settings, log } = options;
+  const { settings, log, bus } = options;
   const { databaseUrl } = settings;
   const db = createDatabase({ databaseUrl, maxConnections: settings.databasePoolSize }, log);
   const batchedStatements = createBatchedStatements(databaseUrl, log);
+  const instanceLock = createInstanceLock(databaseUrl, bus.namespace);
   const supervisor = createSupervisor(log);
-  const runtime: Runtime = { ...options, db, batchedStatements, supervisor };
+  const runtime: Runtime = { ...options, db, batchedStatements, instanceLock, supervisor };
 
   schedulePruning(runtime, 'rateLimits', 'expiresAt');
   const features = createFeatures(runtime, createAlertSender);
@@ -34,17 +36,19 @@ export async function createApp({ createAlertSender, ...options }: AppOptions) {
 
     /** Migrates, starts the workers and listens. Resolves to the server's URL. */
     async start(address: { host: string; port: number }): Promise<string> {
+      // First, so that a process that is refused has changed nothing.
+      await instanceLock.acquire();
       await migrateDatabase(db);
       await supervisor.start();
-      return http.listen(address);
+      return listenOn(http, address);
     },
 
     /** Finishes the requests and the background work in progress. */
     async stop(): Promise<void> {
       features.hubs.closeAllSockets();
-      await http.close();
+      await closeHttpServer(http);
       await supervisor.stop();
-      await Promise.all([db.destroy(), batchedStatements.close()]);
+      await Promise.all([db.destroy(), batchedStatements.close(), instanceLock.release()]);
     },
   };
 }

@@ -1,41 +1,61 @@
-import { fileURLToPath } from 'node:url';
 import { createSystemClock } from '@home-energy/core/clock';
-import { pino } from 'pino';
+import { SECOND_MS } from '@home-energy/core/durations';
 import { createInProcessBus } from './adapters/in-process-bus.ts';
 import { createLiveAlertSender } from './adapters/live-alert-sender.ts';
+import { createLogger } from './adapters/logger.ts';
 import { createSmtpMailer } from './adapters/smtp-mailer.ts';
-import { createApp } from './app.ts';
-import { readEnvironment, serverEnvironmentSchema } from './environment.ts';
-import { DEFAULT_POLL_INTERVAL_MS } from './runtime/runtime.ts';
+import { createApp, type App } from './app.ts';
+import { readEnvironment } from './environment.ts';
+import { listenOn } from './http/http-server.ts';
+import { StartupError } from './runtime/startup-error.ts';
+import { serverEnvironmentSchema, toAppSettings } from './settings.ts';
+
+const SHUTDOWN_TIMEOUT_MS = 9 * SECOND_MS;
 
 const environment = readEnvironment(serverEnvironmentSchema);
-const log = pino({ level: environment.LOG_LEVEL });
+const settings = toAppSettings(environment);
+const log = createLogger(environment.LOG_LEVEL);
 
+// NATS and the metrics are imported on demand, so that a server without them starts faster.
+async function connectNats() {
+  if (!environment.NATS_URL) return undefined;
+  const { connectNatsBus } = await import('./adapters/nats-bus.ts');
+  return connectNatsBus({ ...settings, natsUrl: environment.NATS_URL }, log);
+}
+
+async function serveMetrics(app: App) {
+  const { METRICS_HOST: host, METRICS_PORT: port } = environment;
+  if (port === undefined) return undefined;
+  const { createMetricsServer } = await import('./metrics.ts');
+  return listenOn(createMetricsServer(app), { host, port });
+}
+
+function exitOnError(err: Error): never {
+  if (err instanceof StartupError) console.error(err.message);
+  else log.fatal({ err }, 'Server failed');
+  process.exit(1);
+}
+
+// Node's own handler would print the error unredacted. This one also sees a failed `await` below.
+process.on('uncaughtException', exitOnError);
+
+const natsBus = await connectNats();
 const app = await createApp({
-  settings: {
-    databaseUrl: environment.DATABASE_URL,
-    databasePoolSize: environment.DATABASE_POOL_SIZE,
-    secret: environment.SECRET,
-    publicUrl: environment.PUBLIC_URL,
-    webDirectory: fileURLToPath(new URL('../../web/dist', import.meta.url)),
-    pollIntervalMs: DEFAULT_POLL_INTERVAL_MS,
-    newsFeedUrls: environment.NEWS_FEED_URLS,
-    priceFeeds: {
-      tempoUrl: environment.TEMPO_FEED_URL,
-      octopusUrl: environment.OCTOPUS_FEED_URL,
-      agileProductCodes: {
-        import: environment.AGILE_IMPORT_PRODUCT,
-        export: environment.AGILE_EXPORT_PRODUCT,
-      },
-    },
-  },
+  settings,
   log,
   clock: createSystemClock((err) => log.error({ err }, 'Timer callback failed')),
-  bus: createInProcessBus(),
+  bus: natsBus ?? createInProcessBus(),
   mailer: createSmtpMailer({ smtpUrl: environment.SMTP_URL, from: environment.MAIL_FROM }),
   createAlertSender: createLiveAlertSender,
 });
-
-for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.stop());
+const metricsUrl = await serveMetrics(app);
 const url = await app.start({ host: environment.HOST, port: environment.PORT });
-log.info({ url }, 'Server started');
+const stopSignal = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+log.info({ url, metricsUrl }, 'Server started');
+
+log.info({ signal: await stopSignal }, 'Server stopping');
+// Whatever is cut short is a row, which the next process takes up.
+setTimeout(() => exitOnError(new Error('Shutdown timed out')), SHUTDOWN_TIMEOUT_MS);
+await app.stop();
+await natsBus?.close();
+process.exit(0);

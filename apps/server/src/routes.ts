@@ -27,6 +27,7 @@ import { registerSavingsRoutes } from './features/savings/routes.ts';
 import { registerScenarioRoutes } from './features/scenarios/routes.ts';
 import { registerTariffRoutes } from './features/tariffs/routes.ts';
 import { registerUsageRoutes } from './features/usage/routes.ts';
+import { limitRequestRate } from './http/request-limits.ts';
 import { createRouter } from './http/router.ts';
 import type { Runtime } from './runtime/runtime.ts';
 
@@ -37,6 +38,7 @@ export function registerRoutes(
   features: Features,
 ): Endpoint[] {
   const { access, live } = features;
+  limitRequestRate(http, runtime, access);
   registerHubSocket(http, runtime, features.hubs);
   registerLiveSocket(http, runtime, { access, live, watchPower: features.power.watchPower });
 

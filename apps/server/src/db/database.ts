@@ -24,18 +24,31 @@ types.setTypeParser(builtins.NUMERIC, Number);
 types.setTypeParser(builtins.DATE, String);
 types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
 
+const SESSION_OPTIONS = [
+  // JIT compilation takes longer than any of our queries.
+  '-c jit=off',
+  // PostgreSQL frees the locks of a machine that has vanished after 25 s, instead of two hours.
+  '-c tcp_keepalives_idle=10 -c tcp_keepalives_interval=5 -c tcp_keepalives_count=3',
+];
+
+export function buildClientConfig(databaseUrl: string, options = ''): pg.ClientConfig {
+  return {
+    connectionString: databaseUrl,
+    options: [...SESSION_OPTIONS, options].join(' '),
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND_MS,
+    types,
+  };
+}
+
 export function createPool(settings: PoolSettings, log: Logger): pg.Pool {
   const pool = new pg.Pool({
-    connectionString: settings.databaseUrl,
+    ...buildClientConfig(settings.databaseUrl, settings.options),
     max: settings.maxConnections,
-    // JIT compilation takes longer than any of our queries.
-    options: `-c jit=off ${settings.options ?? ''}`,
     connectionTimeoutMillis: 30 * SECOND_MS,
-    keepAlive: true,
-    types,
   });
   // Without both listeners, a restart of PostgreSQL is an uncaught exception.
-  const logConnectionError = (err: Error) => log.warn(`Database connection lost: ${err.message}`);
+  const logConnectionError = (err: Error) => log.warn({ err }, 'Database connection lost');
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
   return pool;

@@ -13,6 +13,7 @@ import * as z from 'zod';
 import type { AccessControl, Authorization } from '../features/access/access-control.ts';
 import type { Caller } from '../features/accounts/access-tokens.ts';
 import type { Live } from '../features/live/live.ts';
+import { createUploadLimit } from './request-limits.ts';
 
 export type RouteContext<E extends Endpoint> = {
   params: EndpointParams<E>;
@@ -53,6 +54,7 @@ function buildSchema(endpoint: Endpoint): FastifySchema {
 /** Serves core's endpoints: checks access, validates, and announces the topics that changed. */
 export function createRouter(http: FastifyInstance, { access, live }: RouterDependencies) {
   const endpoints: Endpoint[] = [];
+  const admitUpload = createUploadLimit();
   http.decorateRequest('authorization');
 
   function announceChanges({ method, topics }: Endpoint, { caller, home }: Authorization) {
@@ -75,8 +77,12 @@ export function createRouter(http: FastifyInstance, { access, live }: RouterDepe
       config: { access: endpoint.access },
       schema: buildSchema(endpoint),
       // Before the body is read, so that a stranger cannot make us parse one.
-      async onRequest(request) {
-        request.setDecorator('authorization', await authorize(request));
+      async onRequest(request, reply) {
+        const authorization = await authorize(request);
+        request.setDecorator('authorization', authorization);
+        if (endpoint.body === fileBytesSchema) {
+          admitUpload(authorization.caller?.userId ?? request.ip, reply);
+        }
       },
       async handler(request, reply) {
         const authorization = request.getDecorator<Authorization>('authorization');

@@ -31,5 +31,5 @@ export function createTransactionHook<Payload>() {
 
 /** Runs `work` whenever bus messages may have been lost. */
 export function runOnBusReconnect({ bus, supervisor }: Runtime, name: string, work: () => unknown) {
-  supervisor.onStop(bus.onReconnect(() => void supervisor.runInBackground(name, work)));
+  supervisor.onStop(bus.onMessageLoss(() => void supervisor.runInBackground(name, work)));
 }

@@ -2,6 +2,7 @@ import type { Clock } from '@home-energy/core/clock';
 import type { Logger } from 'pino';
 import type { BatchedStatements } from '../db/batched-statements.ts';
 import type { Database } from '../db/database.ts';
+import type { InstanceLock } from '../db/instance-lock.ts';
 import type { Bus } from '../ports/bus.ts';
 import type { Mailer } from '../ports/mailer.ts';
 import type { Supervisor } from './supervisor.ts';
@@ -19,8 +20,17 @@ export interface AppSettings {
   databasePoolSize: number;
   /** Signs tokens and keys the hashes of mailed codes. */
   secret: string;
-  /** Where people open the app in a browser. Mailed links point there, and CORS allows it. */
+  /**
+   * Where people open the app in a browser. Mailed links point there, and CORS allows it. If it
+   * uses https, requests in clear text are refused beyond loopback.
+   */
   publicUrl: string;
+  /** In PEM, if this server terminates TLS itself. */
+  certificate?: { cert: string; key: string };
+  /** The addresses and ranges whose `X-Forwarded-*` headers are believed. */
+  trustedProxies?: string[];
+  /** For each user, and for each address's anonymous requests. */
+  maxRequestsPerMinute?: number;
   /** The exported web app, if this server is to serve it. */
   webDirectory?: string;
   /** How often to look for work that another process left behind. */
@@ -36,6 +46,7 @@ export interface Runtime {
   settings: AppSettings;
   db: Database;
   batchedStatements: BatchedStatements;
+  instanceLock: InstanceLock;
   bus: Bus;
   mailer: Mailer;
   clock: Clock;

@@ -11,6 +11,8 @@ export const LIVE_SOCKET_PATH = '/api/live';
 
 export const LIVE_CLOSE_CODES = {
   invalidMessage: 4000,
+  /** Too many messages on this socket, or too many sockets. */
+  rateLimited: 4004,
   /** The token is invalid or its session has ended. Refresh it before reconnecting. */
   unauthenticated: 4401,
 } as const;

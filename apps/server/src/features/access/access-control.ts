@@ -18,9 +18,13 @@ const homeParamsSchema = z.object({ homeId: idSchema });
 
 /** Sessions and memberships are read on every request, so that revoking one takes effect at once. */
 export function createAccessControl({ db }: Runtime, accessTokens: AccessTokens) {
+  async function findCaller(request: FastifyRequest): Promise<Caller | undefined> {
+    const token = request.headers.authorization?.match(/^Bearer (.+)/i)?.[1];
+    return token ? accessTokens.verifyToken(token) : undefined;
+  }
+
   async function identifyCaller(request: FastifyRequest): Promise<Caller> {
-    const token = request.headers.authorization?.replace(/^Bearer /i, '');
-    const caller = token && (await accessTokens.verifyToken(token));
+    const caller = await findCaller(request);
     if (!caller) throw new ApiError('unauthenticated', 'The access token is missing or invalid');
     return caller;
   }
@@ -62,6 +66,7 @@ export function createAccessControl({ db }: Runtime, accessTokens: AccessTokens)
   }
 
   return {
+    findCaller,
     identifyCaller,
     findHomeOfCaller,
     authorizeRequest,

@@ -1,5 +1,6 @@
 import * as api from '@home-energy/core/api/accounts';
 import { MINUTE_MS } from '@home-energy/core/durations';
+import { getClientNetwork } from '../../http/client-address.ts';
 import type { Router } from '../../http/router.ts';
 import { createRateLimit } from '../../runtime/rate-limit.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
@@ -16,32 +17,32 @@ export function registerAccountRoutes(router: Router, runtime: Runtime, accounts
   const ipLimit = createRateLimit(runtime, IP_RATE_LIMIT);
 
   router.handle(api.signUp, async ({ body, request, reply }) => {
-    await ipLimit.consumeAttempt(request.ip);
+    await ipLimit.consumeAttempt(getClientNetwork(request));
     return deliverSession(reply, await signIn.signUp(body), body.tokenDelivery);
   });
 
   router.handle(api.signIn, async ({ body, request, reply }) => {
-    await ipLimit.consumeAttempt(request.ip);
+    await ipLimit.consumeAttempt(getClientNetwork(request));
     return deliverSession(reply, await signIn.signInWithPassword(body), body.tokenDelivery);
   });
 
   router.handle(api.requestMagicLink, async ({ body, request }) => {
-    await ipLimit.consumeAttempt(request.ip);
+    await ipLimit.consumeAttempt(getClientNetwork(request));
     await challenges.requestChallenge({ ...body, purpose: 'magic-link' });
   });
 
   router.handle(api.redeemMagicLink, async ({ body, request, reply }) => {
-    await ipLimit.consumeAttempt(request.ip);
+    await ipLimit.consumeAttempt(getClientNetwork(request));
     return deliverSession(reply, await signIn.redeemMagicLink(body), body.tokenDelivery);
   });
 
   router.handle(api.requestPasswordReset, async ({ body, request }) => {
-    await ipLimit.consumeAttempt(request.ip);
+    await ipLimit.consumeAttempt(getClientNetwork(request));
     await challenges.requestChallenge({ ...body, language: 'en', purpose: 'password-reset' });
   });
 
   router.handle(api.redeemPasswordReset, async ({ body, request, reply }) => {
-    await ipLimit.consumeAttempt(request.ip);
+    await ipLimit.consumeAttempt(getClientNetwork(request));
     return deliverSession(reply, await signIn.redeemPasswordReset(body), body.tokenDelivery);
   });
 
@@ -64,7 +65,7 @@ export function registerAccountRoutes(router: Router, runtime: Runtime, accounts
   );
 
   router.handle(api.requestEmailConfirmation, async ({ body, caller, request }) => {
-    await ipLimit.consumeAttempt(request.ip);
+    await ipLimit.consumeAttempt(getClientNetwork(request));
     return toUser(await credentials.requestEmailConfirmation(caller.userId, body.email));
   });
 

@@ -12,6 +12,7 @@ import type { SessionRow, UserRow } from './tables.ts';
 import { getUser, toUser } from './users.ts';
 
 export const SESSION_LIFETIME_MS = 90 * DAY_MS;
+export const MAX_SESSIONS_PER_USER = 50;
 
 export type IssuedSession = Required<Session>;
 
@@ -46,7 +47,23 @@ export function createSessions(
     };
   }
 
+  /** Makes room for one more session, at the expense of those that were refreshed longest ago. */
+  async function endExcessSessions(transaction: Database, userId: string) {
+    const excessIds = transaction
+      .selectFrom('sessions')
+      .select('id')
+      .where('userId', '=', userId)
+      .orderBy('expiresAt', 'desc')
+      .offset(MAX_SESSIONS_PER_USER - 1);
+    const { numDeletedRows } = await transaction
+      .deleteFrom('sessions')
+      .where('id', 'in', excessIds)
+      .executeTakeFirstOrThrow();
+    if (numDeletedRows > 0n) live.recheckAccess(transaction, userId);
+  }
+
   async function startSession(transaction: Database, user: UserRow): Promise<IssuedSession> {
+    await endExcessSessions(transaction, user.id);
     const session = await transaction
       .insertInto('sessions')
       .values({ userId: user.id, expiresAt: toTimestamp(clock.nowMs() + SESSION_LIFETIME_MS) })

@@ -6,7 +6,7 @@ import type { Runtime } from '../../runtime/runtime.ts';
 import type { Accounts } from '../accounts/accounts.ts';
 import type { Hubs } from '../hubs/hubs.ts';
 import { createHubClaims, requireClaimCodeOfAnyHome } from './hub-claims.ts';
-import { lockHome } from './queries.ts';
+import { lockHome, requireMembershipCapacity } from './queries.ts';
 import type { HomeRow } from './tables.ts';
 
 type HomeDetails = Pick<HomeRow, 'name' | 'timezone' | 'gridZone' | 'coordinates'>;
@@ -28,6 +28,7 @@ export function createHomes(
   ): Promise<Home> {
     const { name, timezone, gridZone } = request;
     return claimHub(userId, request, async (transaction, hubSerial) => {
+      await requireMembershipCapacity(transaction, userId);
       const createdAt = toTimestamp(clock.nowMs());
       const home = await transaction
         .insertInto('homes')

@@ -1,8 +1,11 @@
 import { hasPermission, type Permission } from '@home-energy/core/rules/permissions';
 import type { Database } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
-import { requireBelowLimit, requireFound } from '../../http/api-error.ts';
+import { ApiError, requireBelowLimit, requireFound } from '../../http/api-error.ts';
 import type { HomeRow } from './tables.ts';
+
+/** Leaves room for an installer's customers. */
+export const MAX_HOMES_PER_USER = 500;
 
 export type HomeTableName = {
   [Name in keyof Tables]: Tables[Name] extends { homeId: string } ? Name : never;
@@ -43,6 +46,20 @@ export async function requireCapacity(
     .where('homeId', '=', homeId)
     .executeTakeFirstOrThrow();
   requireBelowLimit(rowCount, limit, table);
+}
+
+/** Throws `limit-reached` unless the user can belong to one more home. */
+export async function requireMembershipCapacity(db: Database, userId: string): Promise<void> {
+  const { homeCount } = await db
+    .selectFrom('memberships')
+    .select((eb) => eb.fn.countAll<number>().as('homeCount'))
+    .where('userId', '=', userId)
+    .where('state', '=', 'active')
+    .executeTakeFirstOrThrow();
+  if (homeCount < MAX_HOMES_PER_USER) return;
+  throw new ApiError('limit-reached', `A user can belong to at most ${MAX_HOMES_PER_USER} homes`, {
+    details: { limit: MAX_HOMES_PER_USER },
+  });
 }
 
 export async function listUserIdsWithPermission(

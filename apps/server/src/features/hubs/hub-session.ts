@@ -4,6 +4,7 @@ import type { WebSocket } from 'ws';
 import type { Bus, Unsubscribe } from '../../ports/bus.ts';
 import type { HubConnection } from '../../ports/hub-link.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
+import type { TokenBucket } from '../../runtime/token-bucket.ts';
 import type { ConnectionRegistry } from './connection-registry.ts';
 import { HubSocket, type HubSocketListener } from './hub-socket.ts';
 import type { Presence } from './presence.ts';
@@ -23,6 +24,7 @@ export function publishHubFence(bus: Bus, serial: string, { epoch, connectionNum
 interface HubSessionDependencies {
   presence: Presence;
   registry: ConnectionRegistry;
+  getMessageLimit(serial: string): TokenBucket;
   onClosed(session: HubSession, offlineSinceMs: number): Promise<void>;
 }
 
@@ -37,13 +39,14 @@ export class HubSession implements HubSocketListener {
   constructor(
     private readonly runtime: Runtime,
     private readonly dependencies: HubSessionDependencies,
-    private readonly serial: string,
+    readonly serial: string,
     webSocket: WebSocket,
   ) {
-    this.socket = new HubSocket(runtime, webSocket, this);
+    this.socket = new HubSocket(runtime, webSocket, dependencies.getMessageLimit(serial), this);
     // Subscribed before the handshake and applied after it, so that a claim in between is seen.
-    this.unsubscribeFromFences = runtime.bus.subscribe<HubFence>(`hub.${serial}`, (fence) =>
-      this.socket.enqueueHandler('concurrent', () => this.closeIfOutdated(fence)),
+    this.unsubscribeFromFences = runtime.bus.subscribe<HubFence>(
+      `hub.${serial}`,
+      (fence) => void this.socket.enqueueHandler('concurrent', () => this.closeIfOutdated(fence)),
     );
   }
 
@@ -70,10 +73,10 @@ export class HubSession implements HubSocketListener {
     this.dependencies.registry.addConnection(this.connection);
   }
 
-  onMessage(message: HubMessage): void {
+  async onMessage(message: HubMessage): Promise<void> {
     const route = this.dependencies.registry.findMessageRoute(message.type);
     if (!route) return;
-    this.socket.enqueueHandler(route.ordering, () => {
+    await this.socket.enqueueHandler(route.ordering, () => {
       // An unclaimed hub has no connection, so nothing that it says is recorded.
       return this.connection && route.handler(this.connection, message);
     });

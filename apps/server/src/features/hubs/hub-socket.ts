@@ -14,14 +14,19 @@ import type { WebSocket } from 'ws';
 import { CLOSE_INTERNAL_ERROR, receiveJson, sendJson } from '../../http/json-socket.ts';
 import type { MessageOrdering } from '../../ports/hub-link.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
+import type { TokenBucket } from '../../runtime/token-bucket.ts';
 import { Inbox } from './inbox.ts';
 
-/** More than a full device list's worth of reports means that the hub is faulty. */
-const MAX_UNHANDLED_MESSAGES = 5000;
+/** Reading pauses above this backlog, so that a hub cannot outrun the database and fill memory. */
+const MAX_UNHANDLED_MESSAGES = 500;
+/** An `acked`, and a `failed` if the device then refuses. */
+const MAX_ACKS_PER_COMMAND = 2;
 
 export interface HubSocketListener {
+  readonly serial: string;
   onHello(hello: HubMessageOf<'hello'>): Promise<void>;
-  onMessage(message: HubMessage): void;
+  /** Resolves once the message has been handled. */
+  onMessage(message: HubMessage): Promise<void>;
   /** Called once, after the handlers of all earlier messages have finished. */
   onClose(offlineSinceMs: number): Promise<void>;
 }
@@ -31,24 +36,30 @@ export class HubSocket {
   private readonly inbox = new Inbox();
   private hasReceivedHello = false;
   private isClosed = false;
+  private unhandledMessageCount = 0;
   private lastMessageAtMs: number;
   private cancelSilenceCheck: CancelTimer;
 
   constructor(
     private readonly runtime: Runtime,
     private readonly socket: WebSocket,
+    private readonly rateLimit: TokenBucket,
     private readonly listener: HubSocketListener,
   ) {
     this.lastMessageAtMs = runtime.clock.nowMs();
     this.cancelSilenceCheck = this.scheduleSilenceCheck();
     socket.on('close', () => this.finish(runtime.clock.nowMs()));
-    receiveJson(socket, hubMessageSchema, {
-      onMessage: (message) => this.receiveMessage(message),
+    receiveJson(socket, {
+      schema: hubMessageSchema,
+      rateLimit,
+      onMessage: (message, cost) => this.receiveMessage(message, cost),
       onInvalidMessage: (error) => this.rejectMessage(error),
+      onRateLimited: () => this.closeAsFaulty(HUB_CLOSE_CODES.rateLimited, 'Too many messages'),
     });
   }
 
   send(message: ServerMessage): void {
+    if (message.type === 'command') this.rateLimit.addTokens(MAX_ACKS_PER_COMMAND);
     sendJson(this.socket, message);
   }
 
@@ -58,26 +69,34 @@ export class HubSocket {
   }
 
   /** If `handler` fails the socket closes, and the hub resynchronises when it reconnects. */
-  enqueueHandler(ordering: MessageOrdering, handler: () => unknown): void {
+  enqueueHandler(ordering: MessageOrdering, handler: () => unknown): Promise<void> {
     const { supervisor, log } = this.runtime;
-    void supervisor.runInBackground('hub message', () =>
+    return supervisor.runInBackground('hub message', () =>
       this.inbox.enqueue(ordering, async () => {
         try {
           await handler();
         } catch (err) {
-          log.error({ err }, 'Hub message handler failed');
+          log.error({ err, serial: this.listener.serial }, 'Hub message handler failed');
           this.close(CLOSE_INTERNAL_ERROR);
         }
       }),
     );
   }
 
-  private receiveMessage(message: HubMessage) {
+  private receiveMessage(message: HubMessage, cost: number) {
     this.lastMessageAtMs = this.runtime.clock.nowMs();
     if (message.type === 'hello') this.receiveHello(message);
     else if (!this.hasReceivedHello) this.rejectMessage(`"${message.type}" came before "hello"`);
-    else if (message.type !== 'heartbeat') this.listener.onMessage(message);
+    else if (message.type !== 'heartbeat') void this.dispatchMessage(message, cost);
     else this.send({ type: 'heartbeat', serverTimeMs: this.lastMessageAtMs });
+  }
+
+  private async dispatchMessage(message: HubMessage, cost: number) {
+    this.unhandledMessageCount += cost;
+    if (this.unhandledMessageCount > MAX_UNHANDLED_MESSAGES) this.socket.pause();
+    await this.listener.onMessage(message);
+    this.unhandledMessageCount -= cost;
+    if (this.unhandledMessageCount === 0 && this.socket.isPaused) this.socket.resume();
   }
 
   private receiveHello(hello: HubMessageOf<'hello'>) {
@@ -86,12 +105,17 @@ export class HubSocket {
       return this.close(HUB_CLOSE_CODES.unsupportedVersion);
     }
     this.hasReceivedHello = true;
-    this.enqueueHandler('exclusive', () => this.listener.onHello(hello));
+    void this.enqueueHandler('exclusive', () => this.listener.onHello(hello));
   }
 
   private rejectMessage(error: string) {
-    this.runtime.log.warn({ error: error.slice(0, 500) }, 'Invalid hub message');
-    this.close(HUB_CLOSE_CODES.invalidMessage);
+    this.closeAsFaulty(HUB_CLOSE_CODES.invalidMessage, error.slice(0, 500));
+  }
+
+  private closeAsFaulty(code: number, reason: string) {
+    if (this.isClosed) return;
+    this.runtime.log.warn({ serial: this.listener.serial, reason }, 'Disconnected a faulty hub');
+    this.close(code);
   }
 
   // One timer a minute is cheaper than restarting a timer at each message.
@@ -112,6 +136,6 @@ export class HubSocket {
     if (this.isClosed) return;
     this.isClosed = true;
     this.cancelSilenceCheck();
-    this.enqueueHandler('exclusive', () => this.listener.onClose(offlineSinceMs));
+    void this.enqueueHandler('exclusive', () => this.listener.onClose(offlineSinceMs));
   }
 }

@@ -1,19 +1,27 @@
+import { HUB_CLOSE_CODES } from '@home-energy/core/hub-protocol/connection';
 import type { WebSocket } from 'ws';
 import type { Database } from '../../db/database.ts';
 import { runAfterCommit } from '../../db/transaction.ts';
 import { CLOSE_GOING_AWAY } from '../../http/json-socket.ts';
 import { runOnBusReconnect } from '../../runtime/event.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
+import { createTokenBuckets } from '../../runtime/token-bucket.ts';
 import type { Live } from '../live/live.ts';
 import { createConnectionRegistry } from './connection-registry.ts';
 import { HubSession, publishHubFence } from './hub-session.ts';
 import { createPresence } from './presence.ts';
 
+/** Twice what a sound hub can send. The count is by serial, so reconnecting does not reset it. */
+export const MAX_HUB_MESSAGES_PER_MINUTE = 15_000;
+export const MAX_HUB_CONNECTIONS_PER_MINUTE = 30;
+
 export function createHubs(runtime: Runtime, { live }: { live: Live }) {
   const presence = createPresence(runtime, live);
   const registry = createConnectionRegistry(runtime);
   const sessions = new Set<HubSession>();
-  const sessionDependencies = { presence, registry, onClosed: removeSession };
+  const getMessageLimit = createTokenBuckets(runtime.clock, MAX_HUB_MESSAGES_PER_MINUTE);
+  const getConnectionLimit = createTokenBuckets(runtime.clock, MAX_HUB_CONNECTIONS_PER_MINUTE);
+  const sessionDependencies = { presence, registry, getMessageLimit, onClosed: removeSession };
 
   async function removeSession(session: HubSession, offlineSinceMs: number) {
     const wasListed = sessions.delete(session);
@@ -30,16 +38,28 @@ export function createHubs(runtime: Runtime, { live }: { live: Live }) {
       else session.socket.close(CLOSE_GOING_AWAY);
     }
   }
-  runOnBusReconnect(runtime, 'check hub sessions', closeOutdatedSessions);
-  presence.onLockRegained(closeOutdatedSessions);
+
+  /** A handshake can commit although its reply is lost, which leaves a hub online with no socket. */
+  async function markOrphanedHubsOffline() {
+    const ownHubs = await presence.listOwnHubs();
+    const connectedSerials = new Set(Array.from(sessions, (session) => session.serial));
+    for (const hub of ownHubs) {
+      if (!connectedSerials.has(hub.serial)) await presence.markOffline(hub, runtime.clock.nowMs());
+    }
+  }
+
+  runOnBusReconnect(runtime, 'close outdated hub sessions', closeOutdatedSessions);
+  runOnBusReconnect(runtime, 'mark orphaned hubs offline', markOrphanedHubsOffline);
   registry.link.onConnected(({ homeId }) => live.publishChange(homeId, ['hub']));
 
   return {
     link: registry.link,
     /** This process, as `hubs.instance_id` names it. */
-    instanceId: presence.instanceId,
+    instanceId: runtime.instanceLock.instanceId,
 
     acceptSocket(serial: string, socket: WebSocket): void {
+      if (!getConnectionLimit(serial).tryConsume())
+        return socket.close(HUB_CLOSE_CODES.rateLimited);
       sessions.add(new HubSession(runtime, sessionDependencies, serial, socket));
     },
 

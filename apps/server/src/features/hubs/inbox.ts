@@ -5,10 +5,6 @@ export class Inbox {
   private readonly unfinishedWork = new Set<Promise<void>>();
   private lastExclusiveWork = Promise.resolve();
 
-  get size(): number {
-    return this.unfinishedWork.size;
-  }
-
   /** `work` must not reject. */
   enqueue(ordering: MessageOrdering, work: () => Promise<void>): Promise<void> {
     const isExclusive = ordering === 'exclusive';
@@ -16,8 +12,12 @@ export class Inbox {
     const promise: Promise<void> = predecessors
       .then(work)
       .then(() => void this.unfinishedWork.delete(promise));
+    if (isExclusive) {
+      // It finishes after all earlier work, so later work need only wait for this one.
+      this.unfinishedWork.clear();
+      this.lastExclusiveWork = promise;
+    }
     this.unfinishedWork.add(promise);
-    if (isExclusive) this.lastExclusiveWork = promise;
     return promise;
   }
 }

@@ -1,22 +1,23 @@
+import { listLiveInstanceIds } from '../../db/instance-lock.ts';
 import { createDueWorker } from '../../runtime/due-worker.ts';
-import { createEvent } from '../../runtime/event.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
 import type { Live } from '../live/live.ts';
-import { createInstanceLock, liveInstanceIds } from './instance-lock.ts';
 import {
   buildOfflineUpdate,
   listHubsOfInstance,
   markHubOnline,
+  markHubsOfDeadInstancesOffline,
   type OnlineHub,
 } from './queries.ts';
 
+type ConnectionKey = Pick<OnlineHub, 'serial' | 'connectionNumber'>;
+
 /** Keeps `hubs.offline_since` true, also when a server process or the database goes away. */
 export function createPresence(runtime: Runtime, live: Live) {
-  const { db, clock, settings, supervisor } = runtime;
-  const lock = createInstanceLock(settings.databaseUrl);
-  const lockRegained = createEvent<void>(runtime, 'instance lock regained');
+  const { db, bus, clock, supervisor, instanceLock: lock } = runtime;
   /** Disconnections that the database has not taken yet, with the time of each. */
-  const unsavedDisconnections = new Map<OnlineHub, number>();
+  const unsavedDisconnections = new Map<ConnectionKey, number>();
+  let knownInstanceIds: number[] = [];
 
   function announceHubs(hubs: { homeId: string | null }[]) {
     for (const { homeId } of hubs) if (homeId) live.publishChange(homeId, ['hub']);
@@ -27,7 +28,7 @@ export function createPresence(runtime: Runtime, live: Live) {
     return markHubOnline(db, serial, { instanceId: lock.instanceId, startedAtMs });
   }
 
-  async function markOffline(hub: OnlineHub, offlineSinceMs: number) {
+  async function markOffline(hub: ConnectionKey, offlineSinceMs: number) {
     unsavedDisconnections.set(hub, offlineSinceMs);
     const update = buildOfflineUpdate(db, offlineSinceMs)
       .where('serial', '=', hub.serial)
@@ -36,8 +37,6 @@ export function createPresence(runtime: Runtime, live: Live) {
     unsavedDisconnections.delete(hub);
   }
 
-  supervisor.onStart(lock.acquire);
-  supervisor.onStop(lock.release);
   supervisor.onStop(async () => {
     const update = buildOfflineUpdate(db, clock.nowMs()).where('instanceId', '=', lock.instanceId);
     announceHubs(await update.execute());
@@ -48,22 +47,20 @@ export function createPresence(runtime: Runtime, live: Live) {
     async runPass() {
       if (!lock.isHeld()) {
         await lock.acquire();
-        lockRegained.emit();
+        // A commit whose reply was lost published nothing, and our hubs may be marked offline.
+        bus.reportMessageLoss();
       }
       for (const [hub, sinceMs] of [...unsavedDisconnections]) await markOffline(hub, sinceMs);
-      const update = buildOfflineUpdate(db, clock.nowMs());
-      announceHubs(await update.where('instanceId', 'not in', liveInstanceIds).execute());
+      announceHubs(await markHubsOfDeadInstancesOffline(db, clock.nowMs()));
+
+      const liveInstanceIds = await listLiveInstanceIds(db);
+      // A process can die between a commit and the messages that should follow it.
+      if (knownInstanceIds.some((id) => !liveInstanceIds.includes(id))) bus.reportMessageLoss();
+      knownInstanceIds = liveInstanceIds;
     },
   });
 
-  return {
-    instanceId: lock.instanceId,
-    markOnline,
-    markOffline,
-    listOwnHubs: () => listHubsOfInstance(db, lock.instanceId),
-    /** Meanwhile, another process may have taken this one for dead and marked its hubs offline. */
-    onLockRegained: lockRegained.subscribe,
-  };
+  return { markOnline, markOffline, listOwnHubs: () => listHubsOfInstance(db, lock.instanceId) };
 }
 
 export type Presence = ReturnType<typeof createPresence>;

@@ -2,6 +2,7 @@ import type { HubStatus } from '@home-energy/core/api/homes';
 import { toTimestamp } from '@home-energy/core/rules/time';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
+import { isInstanceDead } from '../../db/instance-lock.ts';
 import { hashSecret } from '../../runtime/secrets.ts';
 
 const homeIdOfHub = sql<string | null>`(SELECT id FROM homes WHERE hub_serial = hubs.serial)`;
@@ -53,6 +54,15 @@ export function buildOfflineUpdate(db: Database, offlineSinceMs: number) {
     .set({ instanceId: null, offlineSince: toTimestamp(offlineSinceMs) })
     .where('instanceId', 'is not', null)
     .returning(homeIdOfHub.as('homeId'));
+}
+
+export function markHubsOfDeadInstancesOffline(db: Database, nowMs: number) {
+  const instances = db.selectFrom('hubs').select('instanceId').distinct().as('instances');
+  const deadInstanceIds = db
+    .selectFrom(instances)
+    .select('instances.instanceId')
+    .where(isInstanceDead('instances.instanceId'));
+  return buildOfflineUpdate(db, nowMs).where('instanceId', 'in', deadInstanceIds).execute();
 }
 
 export function listHubsOfInstance(db: Database, instanceId: number) {

@@ -13,16 +13,20 @@ import { ApiError } from '../../http/api-error.ts';
 import { CLOSE_INTERNAL_ERROR, receiveJson, sendJson } from '../../http/json-socket.ts';
 import type { Unsubscribe } from '../../ports/bus.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
+import { TokenBucket } from '../../runtime/token-bucket.ts';
 import type { AccessControl } from '../access/access-control.ts';
 import type { Caller } from '../accounts/access-tokens.ts';
 import type { Live } from './live.ts';
+import type { AdmitSocket } from './socket-limit.ts';
 
 const SUBSCRIBE_TIMEOUT_MS = 30 * SECOND_MS;
 const MAX_QUEUED_OPERATIONS = 20;
+export const MAX_APP_MESSAGES_PER_MINUTE = 300;
 
 export interface LiveSocketDependencies {
   access: AccessControl;
   live: Live;
+  admitSocket: AdmitSocket;
   /** Has the home's live power published until the returned function is called. */
   watchPower(homeId: string): Unsubscribe;
 }
@@ -30,7 +34,7 @@ export interface LiveSocketDependencies {
 /** Serves one app's socket, passing on only what its user may see at that moment. */
 export function serveLiveSocket(
   { bus, clock, supervisor }: Runtime,
-  { access, live, watchPower }: LiveSocketDependencies,
+  { access, live, admitSocket, watchPower }: LiveSocketDependencies,
   socket: WebSocket,
 ): void {
   const userSubscriptions: Unsubscribe[] = [];
@@ -74,6 +78,7 @@ export function serveLiveSocket(
     const caller = await access.verifyToken(accessToken);
     if (!caller) throw new ApiError('unauthenticated', 'accessToken is invalid');
     cancelSubscribeTimeout();
+    if (!admitSocket(socket, caller.userId)) return;
 
     const recheckAccess = () => {
       // Stop now rather than after the query, so that nothing more reaches a removed member.
@@ -82,7 +87,7 @@ export function serveLiveSocket(
     };
     unsubscribeAll(userSubscriptions);
     userSubscriptions.push(
-      bus.onReconnect(recheckAccess),
+      bus.onMessageLoss(recheckAccess),
       live.subscribeToUser(caller.userId, (message) =>
         message.type === 'recheck-access' ? recheckAccess() : sendMessage(message),
       ),
@@ -90,12 +95,15 @@ export function serveLiveSocket(
     await applyCurrentAccess(caller, homeId);
   }
 
-  receiveJson(socket, liveRequestSchema, {
+  receiveJson(socket, {
+    schema: liveRequestSchema,
+    rateLimit: new TokenBucket(clock, MAX_APP_MESSAGES_PER_MINUTE),
     onMessage(request) {
       if (request.type === 'ping') sendMessage({ type: 'pong', serverTimeMs: clock.nowMs() });
       else queueOperation(() => subscribe(request.accessToken, request.homeId ?? undefined));
     },
     onInvalidMessage: () => socket.close(LIVE_CLOSE_CODES.invalidMessage),
+    onRateLimited: () => socket.close(LIVE_CLOSE_CODES.rateLimited),
   });
 
   socket.on('close', () => {

@@ -1,60 +1,70 @@
-import { once } from 'node:events';
-import { Worker, type WorkerOptions } from 'node:worker_threads';
+import { fork, type Serializable } from 'node:child_process';
+import { totalmem } from 'node:os';
 import { MINUTE_MS } from '@home-energy/core/durations';
 import pLimit from 'p-limit';
 import { ApiError } from '../../http/api-error.ts';
 import type { WorkerReply } from './worker-reply.ts';
 
-const MAX_WORKERS = 2;
-/** Each waiting upload holds its bytes in memory. */
+/** Each waiting upload holds its bytes in memory, also after its client has gone. */
 const MAX_WAITING_UPLOADS = 8;
-const MAX_WORKER_HEAP_MB = 1536;
+const MAX_WORKER_HEAP_MIB = 1536;
 /** Real time, not the injected clock's, because it bounds computation. */
 const WORKER_TIMEOUT_MS = 2 * MINUTE_MS;
-const RESOURCE_ERROR_CODES = ['ERR_WORKER_OUT_OF_MEMORY', 'ABORT_ERR'];
+/** Node's exit code for an uncaught exception. Running out of memory aborts instead. */
+const UNCAUGHT_EXCEPTION_CODE = 1;
 
-function startWorker(entryUrl: URL, options: WorkerOptions): Worker {
-  const isBundled = !import.meta.url.endsWith('.ts');
-  if (isBundled) return new Worker(new URL(`${entryUrl.href}.mjs`), options);
+// Shared by every kind of file.
+const limitWorkers = pLimit(2);
 
-  // On Node 20, a worker does not inherit the loader that lets its parent run TypeScript.
-  const sourceUrl = JSON.stringify(`${entryUrl.href}.ts`);
-  const script = `import('tsx/esm/api').then((tsx) => tsx.register()).then(() => import(${sourceUrl}))`;
-  return new Worker(script, { ...options, eval: true });
+/** A fifth of the machine's or the container's memory, so that two workers leave room for us. */
+function getWorkerHeapMiB(): number {
+  const memoryBytes = Math.min(totalmem(), process.constrainedMemory() || Infinity);
+  return Math.min(MAX_WORKER_HEAP_MIB, Math.floor(memoryBytes / 2 ** 20 / 5));
 }
 
-async function runWorker<Result>(entryUrl: URL, upload: unknown): Promise<WorkerReply<Result>> {
-  const worker = startWorker(entryUrl, {
-    workerData: upload,
-    execArgv: [],
-    resourceLimits: { maxOldGenerationSizeMb: MAX_WORKER_HEAP_MB },
+function startWorker(entryUrl: URL, heapMiB: number) {
+  const isBundled = !import.meta.url.endsWith('.ts');
+  const loaderArguments = isBundled ? [] : ['--import', 'tsx'];
+  return fork(new URL(entryUrl.href + (isBundled ? '.mjs' : '.ts')), {
+    execArgv: [...loaderArguments, `--max-old-space-size=${heapMiB}`],
+    serialization: 'advanced',
+    // A crash report can quote the file.
+    stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+    timeout: WORKER_TIMEOUT_MS,
   });
-  try {
-    const signal = AbortSignal.timeout(WORKER_TIMEOUT_MS);
-    const [reply] = (await once(worker, 'message', { signal })) as [WorkerReply<Result>];
-    return reply;
-  } catch (error) {
-    const { code = '' } = error as NodeJS.ErrnoException;
-    if (!RESOURCE_ERROR_CODES.includes(code)) throw error;
-    throw new ApiError('file-too-large', 'Parsing the file exceeded its memory or time limit');
-  } finally {
-    await worker.terminate();
-  }
+}
+
+function runWorker<Result>(entryUrl: URL, heapMiB: number, upload: Serializable) {
+  const worker = startWorker(entryUrl, heapMiB);
+  const reply = new Promise<WorkerReply<Result>>((resolve, reject) => {
+    worker.on('message', resolve).on('error', reject);
+    worker.on('exit', (code) =>
+      reject(
+        code === UNCAUGHT_EXCEPTION_CODE
+          ? new Error(`Worker ${entryUrl.pathname} exited with code ${code}`)
+          : new ApiError('file-too-large', 'Parsing the file exceeded its memory or time limit'),
+      ),
+    );
+  });
+  worker.send(upload);
+  return reply.finally(() => worker.kill());
 }
 
 /**
- * Parses each upload in a worker thread of its own, so that commands are not held up.
- * `entryUrl` is the worker's entry file, without its extension.
+ * Parses each upload in a process of its own. Unlike a thread, it cannot end the server by running
+ * out of memory. `entryUrl` is the worker's entry file, without its extension.
  */
-export function createUploadParser<Upload, Result>(entryUrl: URL) {
-  const limit = pLimit(MAX_WORKERS);
-
+export function createUploadParser<Upload extends object, Result>(
+  entryUrl: URL,
+  heapMiB = getWorkerHeapMiB(),
+) {
   return async function parseInWorker(upload: Upload): Promise<Result> {
-    if (limit.pendingCount >= MAX_WAITING_UPLOADS) {
+    if (limitWorkers.pendingCount >= MAX_WAITING_UPLOADS) {
       throw new ApiError('rate-limited', `${MAX_WAITING_UPLOADS} uploads are already waiting`);
     }
-    const reply = await limit(() => runWorker<Result>(entryUrl, upload));
+    const reply = await limitWorkers(() => runWorker<Result>(entryUrl, heapMiB, upload));
     if ('result' in reply) return reply.result;
+    if ('error' in reply) throw reply.error;
     const { code, message, details } = reply.refusal;
     throw new ApiError(code, message, { details });
   };

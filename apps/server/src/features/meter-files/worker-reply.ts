@@ -1,18 +1,21 @@
-import { parentPort } from 'node:worker_threads';
 import type { ErrorBody } from '@home-energy/core/api/errors';
 import { ApiError } from '../../http/api-error.ts';
 import { MeterFileError } from './meter-file-error.ts';
 
-export type WorkerReply<Result> = { result: Result } | { refusal: ErrorBody };
+export type WorkerReply<Result> = { result: Result } | { refusal: ErrorBody } | { error: Error };
 
-function toRefusal(error: unknown): WorkerReply<never> {
+function toFailureReply(error: Error): WorkerReply<never> {
   if (error instanceof ApiError) return { refusal: error.body };
-  if (!(error instanceof MeterFileError)) throw error;
+  if (!(error instanceof MeterFileError)) return { error };
   const { code, message, position } = error;
   return { refusal: { code, message, details: position } };
 }
 
-/** Sends the outcome of a worker's one job to the main thread. */
-export async function postWorkerReply(parsing: Promise<unknown>): Promise<void> {
-  parentPort?.postMessage(await parsing.then((result) => ({ result }), toRefusal));
+/** Answers the server's upload. The listener keeps this process alive until the server ends it. */
+export function serveUpload<Upload>(parseUpload: (upload: Upload) => Promise<unknown>): void {
+  process.on('message', (upload: Upload) => {
+    void parseUpload(upload)
+      .then((result) => ({ result }), toFailureReply)
+      .then((reply) => process.send?.(reply));
+  });
 }

@@ -8,6 +8,7 @@ import type { HomeAccess } from '@home-energy/core/rules/permissions';
 import { toTimestamp } from '@home-energy/core/rules/time';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
+import { requireMembershipCapacity } from '../homes/queries.ts';
 
 export interface MemberKey {
   homeId: string;
@@ -54,6 +55,7 @@ export function getOwner(db: Database, homeId: string): Promise<Member> {
 }
 
 export async function insertMember(db: Database, member: MemberKey & HomeAccess, nowMs: number) {
+  await requireMembershipCapacity(db, member.userId);
   await db
     .insertInto('memberships')
     .values({ ...member, state: 'active', createdAt: toTimestamp(nowMs) })

@@ -1,6 +1,5 @@
-// The entry of the worker thread, which parses one price file and exits.
-import { workerData } from 'node:worker_threads';
-import { postWorkerReply } from '../meter-files/worker-reply.ts';
-import { readPriceFile, type PriceFileUpload } from './read-price-file.ts';
+// The entry of the worker process that parses one price file.
+import { serveUpload } from '../meter-files/worker-reply.ts';
+import { readPriceFile } from './read-price-file.ts';
 
-await postWorkerReply(readPriceFile(workerData as PriceFileUpload));
+serveUpload(readPriceFile);

@@ -1,0 +1,29 @@
+import { expect, test } from 'vitest';
+import { buildDailyFile, toBytes } from '../../../../../test/support/meter-files.ts';
+import { createUploadParser } from './worker-pool.ts';
+
+const HEAP_MIB = 64;
+const parseInWorker = createUploadParser(
+  new URL('../imports/parse-worker', import.meta.url),
+  HEAP_MIB,
+);
+
+function parseFile(content) {
+  const upload = { bytes: toBytes(content), options: { timezone: 'Europe/Paris' } };
+  return parseInWorker({ ...upload, nowMs: Date.parse('2027-01-12T11:00:00Z') });
+}
+
+test("parses a file that fits in the worker's memory", async () => {
+  const parsed = await parseFile(buildDailyFile('2026-12-01', 20, 40));
+
+  expect(parsed.parts).toHaveLength(1);
+});
+
+test("refuses a file that exhausts the worker's memory", async () => {
+  const parsing = parseFile(Array(2_000_000).fill('10;20;30'));
+
+  await expect(parsing).rejects.toMatchObject({
+    code: 'file-too-large',
+    message: expect.stringContaining('memory'),
+  });
+});
