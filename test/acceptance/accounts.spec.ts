@@ -166,7 +166,8 @@ test('the retry screen returns to the filled form by itself', async ({ startSyst
 test('a changed server address is remembered and receives the sign-in', async ({ startSystem }) => {
   const system = await startSystem();
   const otherServer = await system.server.addInstance();
-  const page = await system.openApp({ user: null });
+  // As on a phone. The web app's content security policy allows only its own server.
+  const page = await system.openApp({ user: null, bypassCSP: true });
   await getButton(page, /^Server/).click();
   await submitForm(page, { 'Server address': otherServer.url }, 'Save');
   await expect(getButton(page, `Server: ${new URL(otherServer.url).host}`)).toBeVisible();
