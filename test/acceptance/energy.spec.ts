@@ -15,7 +15,9 @@ async function tapHour(page, hour: number) {
   await getChart(page).click({ position: { x: (width * (hour + 0.5)) / 24, y: 50 } });
 }
 
-test('check 7: the day chart totals its 24 readings and prices them by the tariff', async ({ startSystem }) => {
+test('check 7: the day chart totals its 24 readings and prices them by the tariff', async ({
+  startSystem,
+}) => {
   // 100 Wh at midnight, rising by 100 each hour: 6.8 kWh off-peak and 23.2 kWh at peak.
   const House = STEADY_YESTERDAY.House.map((hour, index) => ({ ...hour, inWh: 100 * (index + 1) }));
   const system = await startMeteredSystem(startSystem, { House });
@@ -41,7 +43,11 @@ test('a new home shows zeros while it waits for its first reading', async ({ sta
 
 test("today is the home's day, wherever the phone is", async ({ startSystem }) => {
   const House = [createHour('2027-08-09 23:00', 5000), createHour('2027-08-10 00:00', 700)];
-  const system = await startMeteredSystem(startSystem, { House }, { startAt: '2027-08-09T23:30:00Z' });
+  const system = await startMeteredSystem(
+    startSystem,
+    { House },
+    { startAt: '2027-08-09T23:30:00Z' },
+  );
 
   const page = await system.openApp({ timezoneId: 'America/Martinique' });
 
@@ -60,10 +66,13 @@ test('the keyboard steps through the bars, and a gap is named as one', async ({ 
 
 test('the period sheet reaches a 25-hour day ten years back', async ({ startSystem }) => {
   const House = createHours('2016-10-30', '2016-10-31', 1000);
-  const page = await (await startMeteredSystem(startSystem, { House })).openApp({ path: '/energy' });
+  const page = await (
+    await startMeteredSystem(startSystem, { House })
+  ).openApp({ path: '/energy' });
 
   await page.getByRole('button', { name: 'Choose a day' }).click();
-  for (const name of ['2016', 'Oct', '30']) await page.getByRole('radio', { name, exact: true }).click();
+  for (const name of ['2016', 'Oct', '30'])
+    await page.getByRole('radio', { name, exact: true }).click();
 
   await expect(getChart(page)).toHaveAttribute('aria-valuemax', '25');
   await expect(getCard(page, 'Consumption')).toContainText('Consumed25 kWh');
@@ -84,12 +93,17 @@ test('the owner corrects a wrong hour', async ({ startSystem }) => {
 
 test('a member can neither correct an hour nor set the tariff', async ({ startSystem }) => {
   const system = await startMeteredSystem(startSystem, STEADY_YESTERDAY);
-  const page = await system.openApp({ user: await system.addMember('member'), path: YESTERDAY_PATH });
+  const page = await system.openApp({
+    user: await system.addMember('member'),
+    path: YESTERDAY_PATH,
+  });
 
   await tapHour(page, 10);
 
   await expect(page.getByRole('button', { name: 'Show the whole period' })).toBeVisible();
-  await expect(page.getByRole('button', { name: /Correct this hour|tariff yet|your tariff/ })).toHaveCount(0);
+  await expect(
+    page.getByRole('button', { name: /Correct this hour|tariff yet|your tariff/ }),
+  ).toHaveCount(0);
 });
 
 test('the breakdown lists what no device accounts for', async ({ startSystem }) => {
@@ -115,7 +129,11 @@ test('a meter without a role counts once the owner gives it one', async ({ start
 for (const colorScheme of ['light', 'dark']) {
   test(`the Energy tab passes the accessibility rules, ${colorScheme}`, async ({ startSystem }) => {
     const hours = createHours('2027-01-10', '2027-01-12', 1000);
-    const system = await startMeteredSystem(startSystem, { House: hours, Roof: hours, Heater: hours });
+    const system = await startMeteredSystem(startSystem, {
+      House: hours,
+      Roof: hours,
+      Heater: hours,
+    });
     const page = await system.openApp({ path: YESTERDAY_PATH, colorScheme });
     await expect(getCard(page, 'Solar')).toBeVisible();
 

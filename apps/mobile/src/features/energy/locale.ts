@@ -120,7 +120,7 @@ export const energy = defineLocale({
     consumption: 'Consommation',
     consumptionChart: 'Graphique de consommation',
     productionChart: 'Graphique de production',
-    productionDescription: '{{title}} : {{produced}} kWh produits, autoconsommation {{share}}',
+    productionDescription: '{{title}} : {{produced}} kWh produits, autoconsommation {{share}}',
     consumed: 'Consommé',
     produced: 'Produit',
     imported: 'Du réseau',
@@ -147,12 +147,12 @@ export const energy = defineLocale({
         '{{energy}} ne sont connus que par un total sur plusieurs heures. Ils comptent, au prix moyen de ces heures, mais sans barres horaires.',
       devices: 'Les jours sans compteur pour tout le logement, vos appareils sont additionnés.',
       'grid-only':
-        'Votre production solaire n’est pas mesurée : le solaire utilisé sur place manque donc à la consommation.',
+        'Votre production solaire n’est pas mesurée : le solaire utilisé sur place manque donc à la consommation.',
       'production-only': 'Pour certaines heures, seule la production est connue.',
-      unpriced: 'Certains prix sont inconnus : les montants sont incomplets.',
+      unpriced: 'Certains prix sont inconnus : les montants sont incomplets.',
       correction: 'Comprend des valeurs corrigées à la main.',
       exportEstimated:
-        'Aucun compteur ne mesure votre injection : elle est estimée heure par heure.',
+        'Aucun compteur ne mesure votre injection : elle est estimée heure par heure.',
     },
     comparison: {
       title: 'Comparaison',
@@ -184,7 +184,7 @@ export const energy = defineLocale({
     breakdown: {
       title: 'Par appareil',
       other: 'Autres',
-      otherHint: '« Autres » regroupe tout ce qui n’a pas son propre compteur.',
+      otherHint: '« Autres » regroupe tout ce qui n’a pas son propre compteur.',
       deleted: '{{name}} (supprimé)',
       showAll: 'Afficher les {{deviceCount}} appareils',
       excess:
@@ -196,7 +196,7 @@ export const energy = defineLocale({
       undo: 'Rétablir les mesures',
     },
     rolePrompt: {
-      question: 'Que mesure « {{name}} » ?',
+      question: 'Que mesure « {{name}} » ?',
       reason: 'Ses relevés sont conservés, mais ne comptent nulle part sans votre réponse.',
       action: 'Choisir son rôle',
     },

@@ -119,7 +119,7 @@ export const tariffs = defineLocale({
     colours: { blue: 'Jour bleu', white: 'Jour blanc', red: 'Jour rouge', unknown: 'Non annoncé' },
     versions: 'Vos prix',
     versionsHint:
-      'Quand votre fournisseur change ses prix, ajoutez les nouveaux : les jours passés gardent les leurs. Pour une faute de frappe, ouvrez les prix concernés.',
+      'Quand votre fournisseur change ses prix, ajoutez les nouveaux : les jours passés gardent les leurs. Pour une faute de frappe, ouvrez les prix concernés.',
     always: 'Pour toutes les dates',
     from: 'À partir du {{date}}',
     until: 'Jusqu’au {{date}}',
@@ -192,13 +192,13 @@ export const tariffs = defineLocale({
     dynamicExport: 'Mon prix de vente varie aussi',
     dynamicHint: 'Enregistrez, puis ajoutez le fichier de prix du fournisseur dans l’écran Tarif.',
     implausible: {
-      title: 'Vouliez-vous dire {{amounts}} ?',
+      title: 'Vouliez-vous dire {{amounts}} ?',
       message: 'C’est inhabituel pour de l’électricité. Un prix de 22 centimes s’écrit 0,22.',
       confirm: 'Enregistrer quand même',
     },
     files: {
       title: 'Prix et couleurs par fichier',
-      hint: 'Un fichier CSV ou Excel avec les colonnes « date » et « couleur », ou « début », « prix » et, au besoin, « injection ». Les prix sont TTC, par kWh.',
+      hint: 'Un fichier CSV ou Excel avec les colonnes « date » et « couleur », ou « début », « prix » et, au besoin, « injection ». Les prix sont TTC, par kWh.',
       colours: 'Couleurs des jours',
       prices: 'Prix horaires',
       add: 'Ajouter un fichier',
