@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { getExpectedState } from './expected-state.ts';
+import { getExpectedState, overlayCommand } from './expected-state.ts';
 
 test.each([
   [{ on: false, level: 60 }, 'on', null, { on: true, level: 60 }],
@@ -17,3 +17,16 @@ test.each([
     expectedState,
   );
 });
+
+test.each([
+  { listVersion: 1, expectedLevel: 40 },
+  { listVersion: 3, expectedLevel: 10 },
+])(
+  'the newer of an ack at version 2 and a list at version $listVersion wins',
+  ({ listVersion, expectedLevel }) => {
+    const device = { state: { level: 10 }, statusVersion: listVersion };
+    const latest = { status: 'acked', deviceStatus: { state: { level: 40 }, statusVersion: 2 } };
+
+    expect(overlayCommand(device, latest).state.level).toBe(expectedLevel);
+  },
+);

@@ -1,6 +1,7 @@
 import type { Device } from '@home-energy/core/api/devices';
 import type { DeviceCommand } from '@home-energy/core/model/command';
 import type { DeviceState } from '@home-energy/core/model/device';
+import type { TrackedCommand } from './command-store.ts';
 
 /** Undefined for a command that names no position, such as Stop. */
 export function getTargetPosition(cover: Device, command: DeviceCommand): number | undefined {
@@ -36,4 +37,13 @@ export function getExpectedState(device: Device, command: DeviceCommand): Device
     default:
       return { ...state, motion: getExpectedMotion(device, command) };
   }
+}
+
+export function overlayCommand(device: Device, latest: TrackedCommand | undefined): Device {
+  if (latest?.status === 'sent') {
+    return { ...device, state: getExpectedState(device, latest.command) };
+  }
+  // The query cache batches its notifications, so it can deliver this status a frame later.
+  const status = latest?.deviceStatus;
+  return status && status.statusVersion > device.statusVersion ? { ...device, ...status } : device;
 }
