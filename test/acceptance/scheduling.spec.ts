@@ -26,17 +26,17 @@ async function openHeaterForm(startSystem) {
 test('the owner sets up the demo water heater and sees its plan', async ({ startSystem }) => {
   const page = await openHeaterForm(startSystem);
   await expect(page.getByText('Filled in from this device’s last four weeks')).toBeVisible();
-  await expect(getField(page, 'Energy a day')).toHaveValue('7.2');
+  await expect(getField(page, 'Energy a day')).toHaveValue('6.6');
 
   await page.getByRole('checkbox', { name: 'I have checked this rating' }).click();
   await getButton(page, 'Save').click();
 
   const card = page.getByRole('group', { name: 'Water heater' });
-  await expect(card).toContainText(/Today\s*Lowest price\s*22:00–01:00/);
+  await expect(card).toContainText(/Today\s*Lowest price\s*22:00–00:45/);
   await expect(card).toContainText('Off · Waiting for its next run');
 });
 
-test('the form wants the rating confirmed, and a power within it', async ({ startSystem }) => {
+test('the form requires a confirmed rating, and a power within it', async ({ startSystem }) => {
   const page = await openHeaterForm(startSystem);
 
   await submitForm(page, { Power: '4000' }, 'Save');

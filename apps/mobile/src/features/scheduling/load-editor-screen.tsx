@@ -30,6 +30,7 @@ import {
   UnsavedChangesGuard,
   useConfirm,
 } from '../../ui/index.ts';
+import { MissingDevice } from '../devices/detail/missing-device.tsx';
 import { useDeviceQuery } from '../devices/detail/use-device.ts';
 import { APPLIANCE_ICONS } from './appliance-icons.ts';
 import {
@@ -132,15 +133,16 @@ function LoadEditor(props: EditorProps) {
 
 export function LoadEditorScreen({ route }: ScreenProps<'LoadEditor'>) {
   const { deviceId } = route.params;
+  const deviceQuery = useDeviceQuery(deviceId);
   const query = combineQueries({
-    device: useDeviceQuery(deviceId),
+    device: deviceQuery,
     scheduling: useHomeQuery(getScheduling),
     usage: useHomeQuery(getUsageProfile, { params: { deviceId } }),
   });
   if (!query.data?.device) {
     return (
       <Screen>
-        <QueryFallback query={query} />
+        {deviceQuery.data ? <QueryFallback query={query} /> : <MissingDevice query={deviceQuery} />}
       </Screen>
     );
   }

@@ -1,7 +1,11 @@
+import { MINUTE_MS } from '@home-energy/core/durations';
 import {
   APPLIANCE_TYPES,
+  getRequiredRunMs,
+  getWindowLengthMs,
   LOAD_MODES,
   LOAD_PRIORITIES,
+  loadFieldsSchema,
   type LoadDefinition,
   type UsageProfile,
 } from '@home-energy/core/model/flexible-load';
@@ -19,7 +23,9 @@ import {
   Select,
   SwitchField,
   SwitchRow,
+  Text,
   TimeField,
+  useFormat,
   WeekdaysField,
 } from '../../ui/index.ts';
 import { FieldPair } from '../tariffs/price-fields.tsx';
@@ -71,6 +77,30 @@ export function ApplianceFields({ profile }: { profile: UsageProfile | null }) {
   );
 }
 
+const demandSchema = loadFieldsSchema.pick({
+  mode: true,
+  powerW: true,
+  requiredKwh: true,
+  cycleMinutes: true,
+  window: true,
+});
+
+/** What the need comes to in time, once its fields are valid. */
+function RunTimeHint() {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormat();
+  const demand = demandSchema.safeParse(useLoadDraft().draft).data;
+  if (!demand) return null;
+  return (
+    <Text variant="caption" color="secondary">
+      {t('loadEditor.windowHint', {
+        run: formatDuration(Math.ceil(getRequiredRunMs(demand) / MINUTE_MS) * MINUTE_MS),
+        window: formatDuration(getWindowLengthMs(demand.window)),
+      })}
+    </Text>
+  );
+}
+
 export function NeedFields({ hasBaseline }: { hasBaseline: boolean }) {
   const { t } = useTranslation();
   const { draft } = useLoadDraft();
@@ -93,6 +123,7 @@ export function NeedFields({ hasBaseline }: { hasBaseline: boolean }) {
         <TimeField name="window.start" label={t('loadEditor.earliestStart')} />
         <TimeField name="window.end" label={t('loadEditor.deadline')} />
       </FieldPair>
+      <RunTimeHint />
       <WeekdaysField
         name="window.days"
         label={t('loadEditor.days')}

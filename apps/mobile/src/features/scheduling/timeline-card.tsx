@@ -38,11 +38,12 @@ function useSlotText({ timeline, loads }: TimelineCardProps) {
         ? t('scheduling.unknownPrice')
         : t('scheduling.price', { price: formatPrice(slot.importPrice, currency) });
     const sun = t('scheduling.expectedSun', { power: formatPower(slot.expectedProducedW) });
-    const lanes = loads.map(({ deviceId, name }) => {
+    const lanes = loads.map(({ deviceId, name, definition }) => {
       const periods = timeline.loads.find((load) => load.deviceId === deviceId)?.periods ?? [];
       const period = findSlotPeriod(periods, slot);
       const runs = periods.filter(({ isOn }) => isOn);
-      return { name, runs, state: period ? describePeriod(period) : '' };
+      const state = period ? describePeriod(period, definition.mode === 'suggestion') : '';
+      return { name, runs, state };
     });
     const title = `${formatDay(slot.startMs)}, ${formatRange(slot)}`;
     return { title, price, sun: hasSun ? sun : undefined, lanes };

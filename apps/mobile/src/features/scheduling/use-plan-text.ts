@@ -18,12 +18,18 @@ export function usePlanText() {
     return formatDate(date, 'weekdayDayMonth');
   }
 
+  function describePeriod(period: LoadPeriod, isSuggestion: boolean): string {
+    const reason = t(`scheduling.reasons.${period.reason}`);
+    if (isSuggestion)
+      return period.isOn
+        ? t('scheduling.suggestedBecause', { reason })
+        : t('scheduling.notSuggested');
+    return t(period.isOn ? 'scheduling.onBecause' : 'scheduling.offBecause', { reason });
+  }
+
   return {
+    describePeriod,
     formatDay,
     formatRange: ({ startMs, endMs }: TimeRange) => `${formatTime(startMs)}–${formatTime(endMs)}`,
-    describePeriod: ({ isOn, reason }: LoadPeriod) =>
-      t(isOn ? 'scheduling.onBecause' : 'scheduling.offBecause', {
-        reason: t(`scheduling.reasons.${reason}`),
-      }),
   };
 }

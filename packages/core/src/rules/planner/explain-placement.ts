@@ -31,7 +31,7 @@ export function explainPlacement(
   function getRunReason(model: SlotModel, energyWh: number): SlotReason {
     const { importPrice, exportPrice, isPriceEstimated } = model.slot;
     if (hasCycleStarted(need)) return 'cycle-in-progress';
-    const solarShare = computeSolarShare(model, getNettedPowerW(model, need.powerW, energyWh));
+    const solarShare = computeSolarShare(model, getNettedPowerW(model, need, energyWh));
     if (solarShare >= MIN_SOLAR_SHARE && exportPrice < importPrice) return 'solar-surplus';
     if (isPriceEstimated) return 'estimated-price';
     if (importPrice < 0) return 'negative-price';

@@ -1,5 +1,5 @@
 import type { FlexibleLoad, ReportedStatus } from '../../api/planner.ts';
-import { DAY_MS, MINUTE_MS } from '../../durations.ts';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../durations.ts';
 import {
   getRequiredRunMs,
   getRequiredWh,
@@ -15,7 +15,9 @@ import { listUpcomingWindows } from './replanning.ts';
 import type { LoadNeed } from './types.ts';
 
 /** Spare time in the window that reheats a tank before the return from Away. */
-const REHEAT_MARGIN_MS = 60 * MINUTE_MS;
+const REHEAT_MARGIN_MS = HOUR_MS;
+/** A deadline up to this long after the start of Away moves forward to the departure. */
+const EARLY_DEPARTURE_MS = 5 * HOUR_MS;
 
 /** The part of Away in which the load's daily windows do not apply. */
 export function findAwayPause(
@@ -27,14 +29,15 @@ export function findAwayPause(
   return { startMs, endMs: definition.applianceType === 'water-heater' ? returnMs : resumeMs };
 }
 
-/** Drops the windows whose deadline is in `pause`, and delays those that open in it. */
-function applyPause(windows: TimeRange[], pause: TimeRange): TimeRange[] {
-  return windows
-    .filter(({ endMs }) => endMs <= pause.startMs || endMs > pause.endMs)
-    .map(({ startMs, endMs }) => ({
-      startMs: startMs < pause.startMs ? startMs : Math.max(startMs, pause.endMs),
-      endMs,
-    }));
+/** Undefined for a window whose need falls away with `pause`. */
+function applyPause(window: TimeRange, pause: TimeRange): TimeRange | undefined {
+  const { startMs, endMs } = window;
+  const opensBeforePause = startMs < pause.startMs;
+  if (endMs > pause.endMs) {
+    return opensBeforePause ? window : { startMs: Math.max(startMs, pause.endMs), endMs };
+  }
+  const isNeededBeforeLeaving = opensBeforePause && endMs <= pause.startMs + EARLY_DEPARTURE_MS;
+  return isNeededBeforeLeaving ? { startMs, endMs: Math.min(endMs, pause.startMs) } : undefined;
 }
 
 function listWindows(definition: LoadDefinition, calendar: CalendarContext, nowMs: number) {
@@ -42,7 +45,9 @@ function listWindows(definition: LoadDefinition, calendar: CalendarContext, nowM
   const pause = findAwayPause(definition, calendar);
   if (!pause) return dailyWindows;
 
-  const windows = applyPause(dailyWindows, pause);
+  const windows = dailyWindows
+    .flatMap((window) => applyPause(window, pause) ?? [])
+    .filter(({ endMs }) => endMs > nowMs);
   const reheatMs = getRequiredRunMs(definition) + REHEAT_MARGIN_MS;
   const reheat = { startMs: Math.max(pause.startMs, pause.endMs - reheatMs), endMs: pause.endMs };
   const needsReheat =
@@ -53,7 +58,7 @@ function listWindows(definition: LoadDefinition, calendar: CalendarContext, nowM
 }
 
 /** The time switched on in `window`: what the hub last reported, and the time since then. */
-export function getRunMs(status: ReportedStatus | null, window: TimeRange, nowMs: number): number {
+function getRunMs(status: ReportedStatus | null, window: TimeRange, nowMs: number): number {
   if (!status) return 0;
   const reportedMs = status.progress?.deadlineMs === window.endMs ? status.progress.runMs : 0;
   const sinceReport = { startMs: status.reportedAtMs, endMs: nowMs };
@@ -71,6 +76,7 @@ export function listLoadNeeds(
   return listWindows(definition, calendar, nowMs).map((window) => ({
     loadId: deviceId,
     powerW,
+    peakPowerW: definition.powerW,
     interruptible,
     window,
     requiredWh: getRequiredWh(definition),

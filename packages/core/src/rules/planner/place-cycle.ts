@@ -24,7 +24,7 @@ function placeCycleAt(models: readonly SlotModel[], need: LoadNeed, startMs: num
     if (model.slot.startMs >= run.endMs) break;
     const energyWh = toEnergyWh(need.powerW, getOverlapMs(model.slot, run));
     if (energyWh <= ENERGY_EPSILON_WH) continue;
-    const addedW = getNettedPowerW(model, need.powerW, energyWh);
+    const addedW = getNettedPowerW(model, need, energyWh);
     meanPrice += (computeAddedPrice(model, model.placedW, addedW) * energyWh) / remainingWh;
     energyWhBySlot.set(model, energyWh);
   }

@@ -35,12 +35,12 @@ function getNextBlock(
   if (capacityWh <= ENERGY_EPSILON_WH) return { model, energyWh: 0, price: Infinity };
 
   // With instant netting, more energy lengthens the run and does not add to its power.
-  const ownW = model.netting === 'hourly' ? getNettedPowerW(model, powerW, placedWh) : 0;
+  const ownW = model.netting === 'hourly' ? getNettedPowerW(model, need, placedWh) : 0;
   const placedW = model.placedW + ownW;
   const minimumWh = toEnergyWh(powerW, need.minOnMs) - placedWh;
   const usefulWh = Math.min(remainingWh, getEnergyToPriceRiseWh(model, placedW));
   const energyWh = Math.min(capacityWh, Math.max(minimumWh, usefulWh));
-  const price = computeAddedPrice(model, placedW, getNettedPowerW(model, powerW, energyWh));
+  const price = computeAddedPrice(model, placedW, getNettedPowerW(model, need, energyWh));
   return { model, energyWh, price };
 }
 

@@ -61,6 +61,12 @@ describe('Away from 10 January until 18:00 on the 20th', () => {
     ]);
   });
 
+  it('is ready for a departure shortly before the deadline', () => {
+    const earlyCalendar = { ...calendar, away: { ...away, startTime: '05:00' } };
+    const { hubPlan } = planAt('2027-01-09 12:00', { calendar: earlyCalendar });
+    expect(hubPlan.loads[0].tasks).toMatchObject([{ endMs: toParisMs('2027-01-10 05:00') }]);
+  });
+
   it('reheats a water heater before the return', () => {
     expect(planAt('2027-01-19 19:00', { calendar }).runsByLoad[0][0]).toMatchObject(
       toParisRange('2027-01-20 15:00', '2027-01-20 17:00'),
@@ -91,6 +97,15 @@ it('gives the first cheap hours to the higher priority when only one load fits',
   expect(runsByLoad).toMatchObject([
     [toParisRange('2027-01-13 00:00', '2027-01-13 04:00')],
     [toParisRange('2027-01-12 22:00', '2027-01-13 00:00')],
+  ]);
+});
+
+it("suggests a start when the sun covers a cycle's peak, not only its mean", () => {
+  const dayWh = Array.from({ length: 24 }, (_value, hour) => ({ 9: 1000, 13: 2500 })[hour] ?? 0);
+  const history = { startMs: toParisMs('2027-06-14'), baseWh: [], producedWh: dayWh };
+  const loads = [buildLoad({ mode: 'suggestion', requiredKwh: 0.8, cycleMinutes: 60 })];
+  expect(planAt('2027-06-15 08:00', { history, loads }).runsByLoad[0]).toMatchObject([
+    { ...toParisRange('2027-06-15 13:00', '2027-06-15 14:00'), reason: 'solar-surplus' },
   ]);
 });
 

@@ -42,7 +42,7 @@ export function planLoads(request: PlanRequest, forecastSlot = createForecast(re
     const entries = explainPlacement(models, need, placement);
     schedules[needIndex] = { need, entries, marginalPrice, shortfallWh };
     for (const [model, energyWh] of energyWhBySlot) {
-      model.placedW += getNettedPowerW(model, need.powerW, energyWh);
+      model.placedW += getNettedPowerW(model, need, energyWh);
     }
   }
   return { createdAtMs: nowMs, supplyLimitW, slots: models.map(({ slot }) => slot), schedules };

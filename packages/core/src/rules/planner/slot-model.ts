@@ -2,7 +2,7 @@ import { HOUR_MS } from '../../durations.ts';
 import type { NettingMode } from '../tariff/tariff.ts';
 import type { Forecast } from './forecast.ts';
 import { computeMean, ENERGY_EPSILON_WH, toEnergyWh } from './quantities.ts';
-import type { PlanRequest, PlanSlot } from './types.ts';
+import type { LoadNeed, PlanRequest, PlanSlot } from './types.ts';
 
 /** Energy over the supply limit is costed at this multiple of the highest price. */
 const OVERLOAD_PRICE_FACTOR = 10;
@@ -59,9 +59,10 @@ export function buildSlotModels(request: PlanRequest, forecastSlot: Forecast): S
 }
 
 /** Instant netting sees a load's full power however briefly it runs; hourly netting, its mean. */
-export function getNettedPowerW(model: SlotModel, powerW: number, energyWh: number): number {
+export function getNettedPowerW(model: SlotModel, need: LoadNeed, energyWh: number): number {
+  if (model.netting === 'instant') return need.peakPowerW ?? need.powerW;
   const { startMs, endMs } = model.slot;
-  return model.netting === 'instant' ? powerW : (energyWh * HOUR_MS) / (endMs - startMs);
+  return (energyWh * HOUR_MS) / (endMs - startMs);
 }
 
 /** The expected cost per kWh of adding `addedW` to `placedW`: lost exports plus purchases. */

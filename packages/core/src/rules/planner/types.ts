@@ -27,7 +27,10 @@ export interface LivePower {
 /** The energy that a load needs in one window. The windows of one load must not overlap. */
 export interface LoadNeed {
   loadId: string;
+  /** The mean while it runs. */
   powerW: number;
+  /** Of a cycle that takes its energy in bursts. Defaults to `powerW`. */
+  peakPowerW?: number;
   /** False for a load that runs once, without a break. */
   interruptible: boolean;
   /** `endMs` is the deadline. */

@@ -69,6 +69,7 @@ export function computeDaySavings(
   const amounts = loads.map((load) => {
     if (!isScheduled(load)) return 0;
     const energiesWh = listLoadEnergiesWh(load, day, timezone);
+    // The mean rather than the peak gives the baseline more sun, and so errs against the saving.
     const powerW = getRunPowerW(load.definition);
     const previousTotal = bill.total;
     day = moveLoad(day, { energiesWh, powerW }, createBaselinePlacer(load, timezone));

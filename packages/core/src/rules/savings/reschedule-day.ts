@@ -50,6 +50,7 @@ function createHindsightPlacer({ definition }: ScheduledLoad, home: PricedHome):
         {
           loadId: 'load',
           powerW: getRunPowerW(definition),
+          peakPowerW: definition.powerW,
           interruptible: definition.mode === 'interruptible',
           window: { startMs: 0, endMs: getWindowLengthMs(definition.window) },
           requiredWh,
@@ -81,7 +82,7 @@ export function rescheduleDay(
   let day = livedDay;
   for (const load of loads) {
     const energiesWh = listLivedEnergiesWh(load, day, home.timezone);
-    const powerW = getRunPowerW(load.definition);
+    const { powerW } = load.definition;
     day = moveLoad(day, { energiesWh, powerW }, createHindsightPlacer(load, home));
   }
   return day;
