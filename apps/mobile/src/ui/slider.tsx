@@ -32,16 +32,16 @@ export function Slider({ tint, accessibilityStep, ...props }: SliderProps) {
             {formatValue(draggedValue ?? value)}
           </Text>
         </Row>
+        {/* It counts from `min`, because it draws a value of 0 at its left end in any range. */}
         <NativeSlider
-          value={value}
-          minimumValue={min}
-          maximumValue={max}
+          value={value - min}
+          maximumValue={max - min}
           step={step}
           disabled={disabled}
           tapToSeek
           onSlidingStart={() => setDraggedValue(value)}
-          onValueChange={(nextValue) => draggedValue !== undefined && setDraggedValue(nextValue)}
-          onSlidingComplete={finishDrag}
+          onValueChange={(offset) => draggedValue !== undefined && setDraggedValue(min + offset)}
+          onSlidingComplete={(offset) => finishDrag(min + offset)}
           minimumTrackTintColor={tint ? fills[tint] : colors.text}
           maximumTrackTintColor={colors.outline}
           thumbTintColor={colors.text}
