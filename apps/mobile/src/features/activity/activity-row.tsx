@@ -24,16 +24,17 @@ interface CommandRowProps {
 
 function CommandRow({ command, userName, timeText, deviceId }: CommandRowProps) {
   const { t, format, getDeviceName } = usePhraseContext();
-  const { type, sourceName } = command.cause;
   const status = RUN_STATUSES_BY_COMMAND_STATUS[command.status];
-  const cause = t(`activity.causes.${type}`, { userName: userName ?? t('activity.formerUser') });
+  const cause = t(`activity.causes.${command.cause.type}`, {
+    userName: userName ?? t('activity.formerUser'),
+  });
   return (
     <ListRow
       title={joinPhrases([
         !deviceId && getDeviceName(command.deviceId),
         describeCommand(command, t, format),
       ])}
-      subtitle={joinPhrases([timeText, cause, sourceName])}
+      subtitle={joinPhrases([timeText, cause])}
     >
       <RunStatusLine
         status={status}

@@ -8,7 +8,7 @@ import type { ScreenProps } from '../../app/navigation.ts';
 import { useServices } from '../../data/index.ts';
 import type { NotificationPermission } from '../../platform/services.ts';
 import { Banner, List, ListRow, Screen, SwitchRow, Text } from '../../ui/index.ts';
-import { useNotificationPreference } from './use-notification-preference.ts';
+import { useNotificationPreference } from './use-system-notifications.ts';
 
 function useNotificationPermission() {
   const { notifications } = useServices();

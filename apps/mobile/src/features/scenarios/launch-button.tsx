@@ -1,19 +1,19 @@
 import { launchScenario, type Scenario } from '@home-energy/core/api/scenarios';
 import type { Run } from '@home-energy/core/model/run';
 import { useTranslation } from 'react-i18next';
-import { useConnection, useHomeMutation, useServices } from '../../data/index.ts';
-import { Button } from '../../ui/index.ts';
+import { useConnection, useHomeMutation, useLiveRun, useServices } from '../../data/index.ts';
+import { Button, type ButtonProps } from '../../ui/index.ts';
 
-interface LaunchButtonProps {
+interface LaunchButtonProps extends Pick<ButtonProps, 'variant'> {
   scenario: Scenario;
-  disabled: boolean;
-  onLaunched(run: Run): void;
+  onLaunched?(run: Run): void;
 }
 
-export function LaunchButton({ scenario, disabled, onLaunched }: LaunchButtonProps) {
+export function LaunchButton({ scenario, variant, onLaunched }: LaunchButtonProps) {
   const { t } = useTranslation();
   const { playHaptic } = useServices();
   const { canControl } = useConnection();
+  const isRunning = useLiveRun(scenario.lastRun)?.status === 'running';
   const launchMutation = useHomeMutation(launchScenario);
 
   function handlePress() {
@@ -23,10 +23,10 @@ export function LaunchButton({ scenario, disabled, onLaunched }: LaunchButtonPro
 
   return (
     <Button
-      variant="secondary"
+      variant={variant}
       label={t('scenarios.launch')}
       accessibilityLabel={t('scenarios.launchNamed', { name: scenario.name })}
-      disabled={disabled || !canControl || launchMutation.isPending}
+      disabled={!canControl || isRunning || launchMutation.isPending}
       onPress={handlePress}
     />
   );

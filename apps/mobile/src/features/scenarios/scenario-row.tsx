@@ -10,20 +10,13 @@ import { LastRunLine } from '../activity/run-status-line.tsx';
 import { LaunchButton } from './launch-button.tsx';
 import { SCENARIO_GLYPHS } from './scenario-glyphs.ts';
 
-interface ScenarioRowProps {
-  scenario: Scenario;
-  /** Whether a press opens the scenario's screen. True by default. */
-  pressable?: boolean;
-}
-
 /** Shows the steps of any run in progress, and keeps those of a run launched here until closed. */
-export function ScenarioRow({ scenario, pressable = true }: ScenarioRowProps) {
+export function ScenarioRow({ scenario }: { scenario: Scenario }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const run = useLiveRun(scenario.lastRun);
   const [launchedRunId, setLaunchedRunId] = useState<string>();
   const isRunning = run?.status === 'running';
-  const openScenario = () => navigation.navigate('Scenario', { scenarioId: scenario.id });
 
   const closeButton = (
     <IconButton
@@ -43,11 +36,11 @@ export function ScenarioRow({ scenario, pressable = true }: ScenarioRowProps) {
         trailing={
           <LaunchButton
             scenario={scenario}
-            disabled={isRunning}
+            variant="secondary"
             onLaunched={({ id }) => setLaunchedRunId(id)}
           />
         }
-        onPress={pressable ? openScenario : undefined}
+        onPress={() => navigation.navigate('Scenario', { scenarioId: scenario.id })}
       >
         {run && <LastRunLine status={run.status} startedAt={run.startedAt} />}
       </ListRow>

@@ -9,15 +9,15 @@ import {
   CacheNotice,
   ConnectionBanner,
   IconButton,
-  List,
   Screen,
   StarButton,
 } from '../../ui/index.ts';
 import { RecentActivity } from '../activity/recent-activity.tsx';
+import { LastRunLine } from '../activity/run-status-line.tsx';
 import { MissingRuleScreen } from '../automate/parts/missing-rule-screen.tsx';
 import { ActionsSection } from './actions/actions-section.tsx';
 import { DeleteScenarioSheet } from './delete-scenario-sheet.tsx';
-import { ScenarioRow } from './scenario-row.tsx';
+import { LaunchButton } from './launch-button.tsx';
 
 function HeaderActions({ scenario }: { scenario: Scenario }) {
   const { t } = useTranslation();
@@ -53,13 +53,23 @@ export function ScenarioScreen({ route }: ScreenProps<'Scenario'>) {
   const scenario = query.data?.find(({ id }) => id === route.params.scenarioId);
   if (!scenario) return <MissingRuleScreen query={query} />;
 
+  const { name, lastRun } = scenario;
+  const footer = (
+    <>
+      {lastRun && <LastRunLine status={lastRun.status} startedAt={lastRun.startedAt} />}
+      <LaunchButton scenario={scenario} />
+    </>
+  );
+
   return (
-    <Screen refreshable headerActions={<HeaderActions scenario={scenario} />}>
+    <Screen
+      refreshable
+      title={name}
+      footer={footer}
+      headerActions={<HeaderActions scenario={scenario} />}
+    >
       <ConnectionBanner />
       <CacheNotice query={query} />
-      <List>
-        <ScenarioRow scenario={scenario} pressable={false} />
-      </List>
       <ActionsSection actions={scenario.actions} />
       <RecentActivity sourceId={scenario.id} />
       {canEdit && (

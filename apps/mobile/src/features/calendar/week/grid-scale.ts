@@ -1,6 +1,6 @@
 import { MINUTES_PER_DAY, type DaySpan } from './build-week.ts';
 
-export const GRID_HEIGHT = 288;
+export const GRID_HEIGHT = 240;
 
 /** The distance from the top of the grid. */
 export function toGridOffset(minuteOfDay: number): number {

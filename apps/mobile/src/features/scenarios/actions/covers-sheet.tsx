@@ -27,10 +27,6 @@ export function CoversSheet({
   const options = useDeviceOptions(({ kind }) => kind === 'cover');
   const [command, setCommand] = useState<CoverCommand>('open');
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const bulkIds = listBulkIds(options, command);
-  const bulkLabel = t(
-    bulkIds.length < options.length ? 'devices.group.allButWindows' : 'devices.group.all',
-  );
 
   function changeCommand(nextCommand: CoverCommand) {
     setCommand(nextCommand);
@@ -54,7 +50,7 @@ export function CoversSheet({
         options={options}
         selectedIds={selectedIds}
         onChange={setSelectedIds}
-        selectAll={{ label: bulkLabel, ids: bulkIds }}
+        bulkIds={listBulkIds(options, command)}
       />
       <Button label={t('common.add')} disabled={selectedIds.length === 0} onPress={addActions} />
     </Sheet>

@@ -10,6 +10,10 @@ function hasKnownState(device: Device): boolean {
   return device.reachable && createCurrentStateAction(device) !== null;
 }
 
+function isOpenWindow({ coverType, state }: Device): boolean {
+  return coverType === 'window' && state.position !== 0;
+}
+
 interface CurrentStatesSheetProps {
   onPick(devices: Device[]): void;
   onClose(): void;
@@ -37,7 +41,7 @@ export function CurrentStatesSheet({ onPick, onClose }: CurrentStatesSheetProps)
         options={options}
         selectedIds={selectedIds}
         onChange={setSelectedIds}
-        selectAll={{ label: t('devices.group.all'), ids: devices.map(({ id }) => id) }}
+        bulkIds={devices.filter((device) => !isOpenWindow(device)).map(({ id }) => id)}
       />
       <Button
         label={t('scenarios.states.confirm')}

@@ -6,26 +6,23 @@ interface DeviceChecklistProps {
   options: DeviceOption[];
   selectedIds: string[];
   onChange(selectedIds: string[]): void;
-  /** The first row, and the devices that it selects. */
-  selectAll: { label: string; ids: string[] };
+  /** What "Select all" selects: every option, except the windows that would open. */
+  bulkIds: string[];
 }
 
-export function DeviceChecklist({
-  options,
-  selectedIds,
-  onChange,
-  selectAll,
-}: DeviceChecklistProps) {
+export function DeviceChecklist({ options, selectedIds, onChange, bulkIds }: DeviceChecklistProps) {
   const { t } = useTranslation();
   if (options.length === 0) return <Text color="secondary">{t('common.noOptions')}</Text>;
 
   return (
     <List>
-      {selectAll.ids.length > 0 && (
+      {bulkIds.length > 0 && (
         <CheckboxRow
-          label={selectAll.label}
-          value={selectAll.ids.every((id) => selectedIds.includes(id))}
-          onChange={(isChecked) => onChange(isChecked ? selectAll.ids : [])}
+          label={t(
+            bulkIds.length < options.length ? 'devices.group.allButWindows' : 'devices.group.all',
+          )}
+          value={bulkIds.every((id) => selectedIds.includes(id))}
+          onChange={(isChecked) => onChange(isChecked ? bulkIds : [])}
         />
       )}
       {options.map(({ value: id, label, description, icon }) => (
