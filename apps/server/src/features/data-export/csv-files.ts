@@ -1,15 +1,16 @@
 import type { Home } from '@home-energy/core/api/homes';
-import { addDays } from '@home-energy/core/rules/time';
+import { addDays, type LocalDate } from '@home-energy/core/rules/time';
 import { sql } from 'kysely';
 import Papa from 'papaparse';
 import type { Database } from '../../db/database.ts';
 import { selectVisibleCommands } from '../commands/queries.ts';
-import { findHistoryDates, readDeviceDays, sumDevices } from '../energy/reading-queries.ts';
+import { findHistoryDates } from '../energy/reading-queries.ts';
 import { exportReadings } from '../imports/export-readings.ts';
 import { formatLocalTimestamp } from '../meter-files/export-csv.ts';
 
-/** Keeps each step to a few milliseconds, between which other requests are served. */
-export const COMMANDS_PER_PAGE = 2000;
+/** These keep each step to a few milliseconds, between which other requests are served. */
+export const COMMANDS_PER_PAGE = 200;
+const DEVICE_DAYS_PER_PAGE = 14;
 /** Without it, Excel does not read a CSV file as UTF-8. */
 const BYTE_ORDER_MARK = '\uFEFF';
 
@@ -60,21 +61,38 @@ export async function buildActivityCsv(db: Database, request: ExportRequest): Pr
   return csv;
 }
 
+async function buildDeviceCsv(
+  db: Database,
+  { home, separator }: ExportRequest,
+  { firstDate, lastDate }: { firstDate: LocalDate; lastDate: LocalDate },
+): Promise<string> {
+  let csv = BYTE_ORDER_MARK + formatRows([['Date', 'Device', 'Consumed (Wh)']], separator);
+  for (let start = firstDate; start <= lastDate; start = addDays(start, DEVICE_DAYS_PER_PAGE)) {
+    const days = await db
+      .selectFrom('deviceReadingDays as days')
+      .innerJoin('devices', 'devices.id', 'days.deviceId')
+      .select(['date', 'name', 'consumedWh'])
+      .where('days.homeId', '=', home.id)
+      .where('date', '>=', start)
+      .where('date', '<', addDays(start, DEVICE_DAYS_PER_PAGE))
+      .orderBy('date')
+      .orderBy('name')
+      .execute();
+    const rows = days.map(({ date, name, consumedWh }) => [date, name, Math.round(consumedWh)]);
+    csv += formatRows(rows, separator);
+  }
+  return csv;
+}
+
 /** By file name. A home without readings has no energy files. */
 export async function buildEnergyFiles(
   db: Database,
-  { home, separator }: ExportRequest,
+  request: ExportRequest,
 ): Promise<Record<string, string>> {
+  const { home, separator } = request;
   const history = await findHistoryDates(db, home.id);
   if (!history) return {};
 
-  const dates = { startDate: history.firstDate, endDate: addDays(history.lastDate, 1) };
-  let deviceCsv = BYTE_ORDER_MARK + formatRows([['Device', 'Date', 'Consumed (Wh)']], separator);
-  for (const { deviceId, name } of await sumDevices(db, home.id, dates)) {
-    const days = await readDeviceDays(db, home.id, deviceId, dates);
-    const rows = days.map(({ date, consumedWh }) => [name, date, Math.round(consumedWh)]);
-    deviceCsv += formatRows(rows, separator);
-  }
   const { csv } = await exportReadings(db, home, { ...history, separator });
-  return { 'energy.csv': csv, 'energy-by-device.csv': deviceCsv };
+  return { 'energy.csv': csv, 'energy-by-device.csv': await buildDeviceCsv(db, request, history) };
 }

@@ -1,4 +1,5 @@
 import { exportAccountData } from '@home-energy/core/api/data-export';
+import { updateDevice } from '@home-energy/core/api/devices';
 import { updateMember } from '@home-energy/core/api/people';
 import { strFromU8, unzipSync } from 'fflate';
 import { afterAll, expect, test } from 'vitest';
@@ -6,8 +7,9 @@ import { createPopulatedHome } from '../../../../../test/support/populated-home.
 import { startTestServer } from '../../../../../test/support/test-server.ts';
 
 /** Names carry their units, so this finds `loadW`, `consumedWh`, `pricePerKwh` and "(Wh)" alike. */
-const ENERGY_NAME = /"\w*(?:[a-z]Wh?|[kK]wh)(?:[A-Z]\w*)?":|\(Wh\)| (?:w|k?wh):/g;
+const ENERGY_NAME = /"\w*(?:[a-z]Wh?|[kK]wh)(?:[A-Z]\w*)?":|\(Wh\)| (?:W|k?Wh):/g;
 
+const ENERGY_NOTICE = { type: 'always-on-rise', powerW: 210, previousPowerW: 120 };
 const QUERY = { unit: 'day', date: '2027-01-12', firstDate: '2026-01-01', lastDate: '2027-01-12' };
 
 const server = await startTestServer();
@@ -17,18 +19,25 @@ afterAll(server.stop);
 async function findEnergyNames({ energyAccess }: { energyAccess: boolean }) {
   const { homeId, owner, installer, hub, deviceIds } = await createPopulatedHome(server);
   const params = { homeId, deviceId: deviceIds.Heater, userId: installer.id };
+  const raiseEnergyNotice = () =>
+    server.getApp().features.notices.alertHome(server.getDb(), homeId, ENERGY_NOTICE);
+  // A notice from when the installer did have energy access.
+  await owner.call(updateMember, { params, body: { energyAccess: true } });
+  await raiseEnergyNotice();
   await owner.call(updateMember, { params, body: { energyAccess } });
 
   const socket = await installer.openLiveSocket(homeId);
   await owner.openLiveSocket(homeId);
   const samples = [{ protocol: 'zigbee', address: 'Heater', powerW: 2400 }];
   await hub.sendAndFlush({ type: 'power', samples });
+  await raiseEnergyNotice();
   await socket.flush();
 
   const readEndpoints = server.getApp().endpoints.filter(({ method }) => method === 'GET');
-  const responses = await Promise.allSettled(
-    readEndpoints.map((endpoint) => installer.call(endpoint, { params, query: QUERY })),
-  );
+  const responses = await Promise.allSettled([
+    ...readEndpoints.map((endpoint) => installer.call(endpoint, { params, query: QUERY })),
+    installer.call(updateDevice, { params, body: { name: 'Tank' } }),
+  ]);
   const { zipBase64 } = await installer.call(exportAccountData);
   const files = Object.values(unzipSync(Buffer.from(zipBase64, 'base64')));
 
@@ -52,8 +61,13 @@ test('without energy access, no route, notice, message or download holds an ener
 
 test('with energy access, all of them do', async () => {
   expect(await findEnergyNames({ energyAccess: true })).toEqual({
-    routes: expect.arrayContaining(['"consumedWh":', '"pricePerKwh":', '(Wh)']),
-    messages: expect.arrayContaining(['"loadW":', '"powerWByDeviceId":']),
-    download: expect.arrayContaining(['(Wh)', ' kwh:']),
+    routes: expect.arrayContaining([
+      '"consumedWh":',
+      '"previousPowerW":',
+      '"pricePerKwh":',
+      '(Wh)',
+    ]),
+    messages: expect.arrayContaining(['"loadW":', '"previousPowerW":', '"powerWByDeviceId":']),
+    download: expect.arrayContaining(['(Wh)', ' kWh:']),
   });
 });
