@@ -5,7 +5,7 @@ import { findHistoryDates, readEnergyDays } from '../energy/reading-queries.ts';
 import { formatCsvHeader, formatCsvRows } from '../meter-files/export-csv.ts';
 
 /** Keeps each step to a few milliseconds, between which other requests are served. */
-const DAYS_PER_STEP = 90;
+const DAYS_PER_STEP = 14;
 
 interface ExportRequest {
   firstDate: LocalDate;
