@@ -3,8 +3,8 @@ import { expect, test } from './support/fixtures.ts';
 
 const MAX_FIRST_LOAD_BYTES = 900 * 1024;
 
-test('the first load transfers at most 900 KiB', async ({ startSystem }) => {
-  const page = await (await startSystem()).openApp({ user: null });
+test('the first load transfers at most 900 KiB', async ({ startSystem, page }) => {
+  await page.goto((await startSystem()).server.url);
   await expect(getButton(page, 'Sign in')).toBeVisible();
 
   const transferSizes = await page.evaluate(() =>
