@@ -18,6 +18,10 @@ type SequencedEntry = ActivityEntry & { sequence: number };
 
 const userName = sql<string | null>`(SELECT display_name FROM users WHERE users.id = user_id)`;
 
+function compareNewestFirst(first: SequencedEntry, second: SequencedEntry): number {
+  return Date.parse(second.ts) - Date.parse(first.ts) || second.sequence - first.sequence;
+}
+
 function isBeforeCursor(timestampColumn: string, cursor: string | undefined): Expression<SqlBool> {
   if (!cursor) return sql.lit(true);
   const [instantMs, sequence] = cursor.split('-');
@@ -27,7 +31,7 @@ function isBeforeCursor(timestampColumn: string, cursor: string | undefined): Ex
 async function listCommandEntries(
   db: Database,
   { home, userId }: Viewer,
-  { deviceId, sourceId, cursor, limit }: ActivityQuery,
+  { deviceId, sourceId, cursor, limit, earliestTs }: ActivityQuery & { earliestTs?: string },
 ): Promise<SequencedEntry[]> {
   if (sourceId) return [];
   let query = selectVisibleCommands(db, home, userId)
@@ -37,6 +41,7 @@ async function listCommandEntries(
     .where(isBeforeCursor('ts', cursor))
     .limit(limit);
   if (deviceId) query = query.where('deviceId', '=', deviceId);
+  if (earliestTs) query = query.where('ts', '>=', earliestTs);
 
   return (await query.execute()).map((row) => ({
     ...row,
@@ -82,16 +87,11 @@ export async function listActivity(
 ): Promise<ActivityPage> {
   // One more than a page shows whether another page follows.
   const widerQuery = { ...query, limit: query.limit + 1 };
-  const lists = await Promise.all([
-    listCommandEntries(db, viewer, widerQuery),
-    listRunEntries(db, viewer, widerQuery),
-  ]);
-  const candidates = lists
-    .flat()
-    .sort(
-      (first, second) =>
-        Date.parse(second.ts) - Date.parse(first.ts) || second.sequence - first.sequence,
-    );
+  const runEntries = await listRunEntries(db, viewer, widerQuery);
+  // A command that is older than a whole page of runs cannot be on this page.
+  const earliestTs = runEntries[query.limit]?.ts;
+  const commandEntries = await listCommandEntries(db, viewer, { ...widerQuery, earliestTs });
+  const candidates = [...runEntries, ...commandEntries].sort(compareNewestFirst);
 
   const entries = candidates.slice(0, query.limit);
   const lastEntry = candidates.length > query.limit ? entries.at(-1) : undefined;

@@ -33,7 +33,7 @@ function getNextStepDueMs(run: RunRow): number {
 
 /** Every launch of a scenario, automation or routine is a stored run with a result per step. */
 export function createRuns(runtime: Runtime, { commands, devices, notices, live }: Dependencies) {
-  const { db, clock, supervisor } = runtime;
+  const { db, clock } = runtime;
   const statements = defineRunStatements(runtime);
   const owedCommands = createOwedCommands(runtime, commands);
   const executor = createRunExecutor(runtime, {

@@ -10,6 +10,7 @@ import { iterateRoutineOccurrences, previewRoutine } from './routines.ts';
 
 /** A week, and a day to spare for a change of the clocks. */
 const LOOKBACK_MS = 8 * DAY_MS;
+/** For a thermostat with no further slot. */
 const MAX_SLOT_MS = 366 * DAY_MS;
 
 export interface ModeCalendar extends CalendarContext {
@@ -50,21 +51,22 @@ export function findCurrentMode(
   return findScheduledMode(thermostatId, calendar, instantMs);
 }
 
-/** When a mode set at `startMs` gives way to another slot or to Away, within a year. */
+/** When a mode set at `startMs` gives way to another slot or to Away. */
 export function findSlotEndMs(
   thermostatId: string,
   calendar: ModeCalendar,
   startMs: number,
 ): number {
-  const changesMs = listThermostatRoutines(thermostatId, calendar).flatMap((routine) => {
-    const { at } = previewRoutine(routine, calendar, startMs);
-    return at ? [Date.parse(at)] : [];
-  });
-  if (calendar.away) {
-    const away = getAwayInstants(calendar.away, calendar.timezone);
-    changesMs.push(...[away.startMs, away.resumeMs].filter((changeMs) => changeMs > startMs));
+  const away = calendar.away && getAwayInstants(calendar.away, calendar.timezone);
+  const awayChangesMs = away ? [away.startMs, away.resumeMs] : [];
+  let endMs = awayChangesMs.find((changeMs) => changeMs > startMs) ?? startMs + MAX_SLOT_MS;
+  for (const routine of listThermostatRoutines(thermostatId, calendar)) {
+    for (const { atMs, noRunReason } of iterateRoutineOccurrences(routine, calendar, startMs)) {
+      if (atMs >= endMs) break;
+      if (!noRunReason) endMs = atMs;
+    }
   }
-  return Math.min(startMs + MAX_SLOT_MS, ...changesMs);
+  return endMs;
 }
 
 /** Sets the nearest temperature that the thermostat accepts, since a mode serves the whole home. */
