@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   MAX_AUTOMATIONS_PER_HOME,
   type Automation,
@@ -189,7 +190,12 @@ export function createAutomations(
       if (watchesDevice(row, id)) await disableAutomation(transaction, row, 'device-deleted');
     }
   });
-  homes.onUpdate(async (transaction, { current: home }) => {
+  homes.onUpdate(async (transaction, { previous, current: home }) => {
+    const isSameLocation = isDeepStrictEqual(
+      [home.timezone, home.coordinates],
+      [previous.timezone, previous.coordinates],
+    );
+    if (isSameLocation) return;
     for (const row of await selectAutomations(transaction, home.id).execute()) {
       const dueAt = findNextRun(row, home, clock.nowMs())?.at ?? null;
       if (dueAt === row.dueAt) continue;

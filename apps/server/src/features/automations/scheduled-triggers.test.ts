@@ -44,6 +44,21 @@ describe('a time trigger', () => {
     },
   );
 
+  test("gives a thermostat the calendar's temperature if it follows the calendar", async () => {
+    const system = await startRuleSystem({ devices: [{ name: 'Radiator', model: 'thermostat' }] });
+    await system.addRoutine({
+      time: '08:30',
+      mode: 'eco',
+      thermostatIds: [system.deviceIds.Radiator],
+    });
+    const actions = [system.buildAction('Radiator', 'set-setpoint', { value: 22 })];
+    await system.addAutomation({ trigger, actions, followsCalendar: true });
+
+    await system.clock.advanceBy(5 * MINUTE_MS);
+
+    expect(system.listReceived('Radiator')).toEqual(['12:05 set-setpoint 17']);
+  });
+
   test('checks a power condition in the server that has the hub', async () => {
     const { server, addLampAutomation, restartServer, clock, listRuns } = await startLampSystem();
     await addLampAutomation({

@@ -65,8 +65,10 @@ export function handleTriggers(runtime: Runtime, dependencies: Dependencies): vo
       .execute();
   }
 
-  async function loadReadings({ homeId, conditions }: RunnableAutomation): Promise<HomeReadings> {
-    const needsReadings = conditions.some(({ type }) => type === 'device' || type === 'power');
+  async function loadReadings(automation: RunnableAutomation): Promise<HomeReadings> {
+    const { homeId, conditions, followsCalendar } = automation;
+    const needsReadings =
+      followsCalendar || conditions.some(({ type }) => type === 'device' || type === 'power');
     if (!needsReadings) return { devicesById: new Map(), power: null };
     const homeDevices = await listDevices(db, homeId);
     return {

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { MINUTE_MS } from '../../durations.ts';
 import { toTimestamp } from '../time.ts';
@@ -88,6 +89,36 @@ describe('cancelSteps', () => {
 
     expect(listOutcomes(cancelSteps(steps, MINUTE_MS))).toEqual(expected);
   });
+});
+
+it('never leaves on a device whose last action is "off", whatever the outages and cancellation', () => {
+  const heaterActions = fc.record({
+    deviceId: fc.constant('heater'),
+    command: fc.constantFrom('on', 'off'),
+    delaySec: fc.constantFrom(0, 60, 3600),
+  });
+  const actionLists = fc.array(fc.oneof(heaterActions, fc.constant(OPEN_WINDOW)));
+  const checkLists = fc.array(
+    fc.record({ gapMinutes: fc.constantFrom(0, 1, 6, 60, 90), isHubOnline: fc.boolean() }),
+  );
+
+  fc.assert(
+    fc.property(actionLists, checkLists, fc.boolean(), (actions, checks, isCancelled) => {
+      let steps = [...actions, HEATER_OFF_LATER].map(createStep);
+      let minute = 0;
+      for (const { gapMinutes, isHubOnline } of checks) {
+        minute += gapMinutes;
+        steps = advanceAt(steps, [minute], { isHubOnline });
+      }
+      steps = isCancelled ? cancelSteps(steps, minute * MINUTE_MS) : advanceAt(steps, [10_000]);
+
+      const lastSentStep = steps.findLast(
+        ({ action, sentAt }) => action.deviceId === 'heater' && sentAt,
+      );
+      expect(lastSentStep?.action.command).not.toBe('on');
+    }),
+    { numRuns: 500 },
+  );
 });
 
 describe('createCatchUpStep', () => {
