@@ -6,7 +6,7 @@ import { SETPOINT_RANGE } from '../../model/command.ts';
 import type { ThermostatMode } from '../../model/schedule.ts';
 import { createStep, type Step } from '../automations/steps.ts';
 import { getAwayInstants, isCalendarPaused, type CalendarContext } from './away.ts';
-import { iterateRoutineOccurrences, previewRoutine } from './routines.ts';
+import { iterateRoutineOccurrences } from './routines.ts';
 
 /** A week, and a day to spare for a change of the clocks. */
 const LOOKBACK_MS = 8 * DAY_MS;
