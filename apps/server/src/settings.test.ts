@@ -34,6 +34,8 @@ test.each([
   [{ PUBLIC_URL: 'home.example.org' }, 'such as https://'],
   [{ PUBLIC_URL: 'http://home.example.org' }, 'Must use https'],
   [{ PUBLIC_URL: 'https://example.org/home' }, 'no path'],
+  [{ IOS_APP_ID: 'app.homeenergycontrol' }, 'a team ID'],
+  [{ ANDROID_FINGERPRINTS: '14:6D:E9' }, 'SHA-256 fingerprint'],
   [{ HOST: '0.0.0.0' }, 'or TRUSTED_PROXIES'],
   [{ PUBLIC_URL: 'http://localhost', TRUSTED_PROXIES: '10.0.0.1' }, 'must use https'],
   [{ TRUSTED_PROXIES: 'true' }, 'an IP address or a range'],

@@ -47,6 +47,17 @@ const proxyAddressSchema = z.union(
   'Must be an IP address or a range such as 10.0.0.0/24',
 );
 
+const listSchema = z.string().transform((text) => text.split(/[,\s]+/).filter(Boolean));
+
+const iosAppIdSchema = z
+  .string()
+  .regex(/^[A-Z0-9]{10}\.[\w.-]+$/, 'Must be a team ID, a dot and a bundle identifier');
+
+const fingerprintSchema = z
+  .string()
+  .toUpperCase()
+  .regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/, 'Must be a SHA-256 fingerprint such as 14:6D:…:E5');
+
 const variablesSchema = z.object({
   DATABASE_URL: databaseEnvironmentSchema.shape.DATABASE_URL.refine(
     isLocalOrStatesSslMode,
@@ -61,16 +72,15 @@ const variablesSchema = z.object({
   PORT: portSchema.default(3000),
   TLS_CERTIFICATE_FILE: fileTextSchema.optional(),
   TLS_KEY_FILE: fileTextSchema.optional(),
-  TRUSTED_PROXIES: z
-    .string()
-    .transform((addresses) => addresses.split(/[,\s]+/).filter(Boolean))
-    .pipe(z.array(proxyAddressSchema).min(1))
-    .optional(),
+  TRUSTED_PROXIES: listSchema.pipe(z.array(proxyAddressSchema).min(1)).optional(),
   NATS_URL: createUrlSchema(/^(nats|tls)$/, 'nats://127.0.0.1:4222').optional(),
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: portSchema.optional(),
   MAX_REQUESTS_PER_MINUTE: z.coerce.number().int().min(60).optional(),
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug']).default('info'),
+  IOS_APP_ID: iosAppIdSchema.optional(),
+  ANDROID_PACKAGE: z.string().default('app.homeenergycontrol'),
+  ANDROID_FINGERPRINTS: listSchema.pipe(z.array(fingerprintSchema).min(1)).optional(),
   TEMPO_FEED_URL: feedUrlSchema.default('https://www.api-couleur-tempo.fr'),
   OCTOPUS_FEED_URL: feedUrlSchema.default('https://api.octopus.energy'),
   AGILE_IMPORT_PRODUCT: productCodeSchema.default('AGILE-24-10-01'),
@@ -122,6 +132,11 @@ export function toAppSettings(environment: ServerEnvironment): AppSettings {
     trustedProxies: environment.TRUSTED_PROXIES,
     maxRequestsPerMinute: environment.MAX_REQUESTS_PER_MINUTE,
     webDirectory: fileURLToPath(new URL('../../web/dist', import.meta.url)),
+    iosAppId: environment.IOS_APP_ID,
+    androidApp: environment.ANDROID_FINGERPRINTS && {
+      packageName: environment.ANDROID_PACKAGE,
+      fingerprints: environment.ANDROID_FINGERPRINTS,
+    },
     pollIntervalMs: DEFAULT_POLL_INTERVAL_MS,
     newsFeedUrls: environment.NEWS_FEED_URLS,
     priceFeeds: {

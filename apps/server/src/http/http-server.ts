@@ -18,6 +18,7 @@ import * as z from 'zod';
 import type { Runtime } from '../runtime/runtime.ts';
 import { StartupError } from '../runtime/startup-error.ts';
 import { ApiError } from './api-error.ts';
+import { registerAppLinkRoutes } from './app-links.ts';
 import { handleError, handleUnknownRoute } from './error-handler.ts';
 import { registerHealthRoutes } from './health.ts';
 import { requireEncryption } from './transport-security.ts';
@@ -111,6 +112,7 @@ export async function createHttpServer(runtime: Runtime): Promise<FastifyInstanc
 
   http.addHook('onRoute', requireDeclaredAccess);
   registerHealthRoutes(http, runtime);
+  registerAppLinkRoutes(http, settings);
   const documentOptions = { config: { access: 'public' }, schema: { hide: true } } as const;
   http.get(`${API_PREFIX}/openapi.json`, documentOptions, () => http.swagger());
   return http;

@@ -33,6 +33,9 @@ export interface AppSettings {
   maxRequestsPerMinute?: number;
   /** The exported web app, if this server is to serve it. */
   webDirectory?: string;
+  /** The phone apps that may open this server's links. */
+  iosAppId?: string;
+  androidApp?: { packageName: string; fingerprints: string[] };
   /** How often to look for work that another process left behind. */
   pollIntervalMs: number;
   /** Without it, no feed is polled. */
