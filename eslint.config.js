@@ -69,7 +69,7 @@ export default defineConfig(
     },
   },
   {
-    files: [...TEST_FILES, '**/*.{js,cjs,mjs}', '*.config.ts'],
+    files: [...TEST_FILES, '**/*.{js,cjs,mjs}', '**/*.config.ts'],
     extends: [tseslint.configs.disableTypeChecked],
     rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
   },

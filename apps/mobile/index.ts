@@ -12,11 +12,12 @@ import { createSystemNotifications } from './src/platform/notifications.ts';
 import { secureStore } from './src/platform/secure-store.ts';
 import { createSqlCacheStore } from './src/platform/sql-cache-store.ts';
 
-const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
+const serverSetting = process.env.EXPO_PUBLIC_SERVER_URL;
+const serverUrl = serverSetting ? new URL(serverSetting).origin : '';
 
 registerRootComponent(
   createApp({
-    defaultServerUrl: serverUrl ?? '',
+    defaultServerUrl: serverUrl,
     allowsCleartext: __DEV__,
     tokenDelivery: 'body',
     linkPrefixes: serverUrl ? [createURL(''), serverUrl] : [createURL('')],
