@@ -17,7 +17,7 @@ import { addTestMember, createTestUser, type TestUser } from './test-user.ts';
 
 export const HEATER_WH = 1873;
 
-const DIAGNOSIS_ANSWERS = {
+export const DIAGNOSIS_ANSWERS = {
   areaM2: 100,
   yearBuilt: 1970,
   heating: 'electric-heaters',
