@@ -1,7 +1,6 @@
 import { markNoticesRead, type Notice } from '@home-energy/core/api/notices';
-import { CommonActions } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef } from 'react';
-import { useAppNavigation } from '../../app/navigation.ts';
+import { CommonActions, NavigationContainerRefContext } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent, useRef } from 'react';
 import { useApiMutation, useIsOnline, useOpenHome, useOptionalHome } from '../../data/index.ts';
 import { DASHBOARD, getNoticeDestination, needsOpenHome } from './notice-destination.ts';
 
@@ -9,7 +8,7 @@ export type OpenNotice = (notice: Notice) => void;
 
 /** Its caller must outlive the screens, which all close when another home opens. */
 export function useNoticeNavigation(): OpenNotice {
-  const navigation = useAppNavigation();
+  const navigation = use(NavigationContainerRefContext);
   const isOnline = useIsOnline();
   const homeId = useOptionalHome()?.id;
   const openHome = useOpenHome();
@@ -19,9 +18,9 @@ export function useNoticeNavigation(): OpenNotice {
   function navigateToNotice({ content }: Notice) {
     const destination = getNoticeDestination(content);
     // The reader's role may have changed since, as it does when a transfer is accepted.
-    const isAvailable = navigation.getState().routeNames.includes(destination.name);
+    const isAvailable = navigation?.getRootState()?.routeNames.includes(destination.name);
     const { name, params } = isAvailable ? destination : DASHBOARD;
-    navigation.dispatch(CommonActions.navigate(name, params, { pop: true }));
+    navigation?.dispatch(CommonActions.navigate(name, params, { pop: true }));
   }
 
   const resumeNavigation = useEffectEvent(() => {
