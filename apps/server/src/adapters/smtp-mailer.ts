@@ -1,3 +1,4 @@
+import { urlToHttpOptions } from 'node:url';
 import { SECOND_MS } from '@home-energy/core/durations';
 import { isLoopbackHostname } from '@home-energy/core/loopback';
 import { createTransport } from 'nodemailer';
@@ -7,11 +8,14 @@ const SMTP_TIMEOUT_MS = 15 * SECOND_MS;
 
 export function createSmtpMailer({ smtpUrl, from }: { smtpUrl: string; from: string }): Mailer {
   const url = new URL(smtpUrl);
+  const isLoopback = isLoopbackHostname(url.hostname);
   const transport = createTransport({
-    host: url.hostname,
+    host: urlToHttpOptions(url).hostname ?? undefined,
     port: url.port ? Number(url.port) : undefined,
     secure: url.protocol === 'smtps:',
-    requireTLS: !isLoopbackHostname(url.hostname),
+    requireTLS: !isLoopback,
+    // A local relay usually offers STARTTLS with a self-signed certificate.
+    ignoreTLS: isLoopback && !url.username,
     auth: url.username
       ? { user: decodeURIComponent(url.username), pass: decodeURIComponent(url.password) }
       : undefined,

@@ -1,4 +1,5 @@
 import { Migrator, sql, type Migration } from 'kysely';
+import { StartupError } from '../runtime/startup-error.ts';
 import type { Database } from './database.ts';
 import { MIGRATIONS } from './migrations/index.ts';
 
@@ -15,5 +16,5 @@ export async function migrateDatabase(db: Database): Promise<void> {
 
   const provider = { getMigrations: () => Promise.resolve(migrations) };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (error) throw new Error('Database migration failed', { cause: error });
+  if (error) throw StartupError.fromCause('Database migration failed', error);
 }

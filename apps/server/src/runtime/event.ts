@@ -30,6 +30,6 @@ export function createTransactionHook<Payload>() {
 }
 
 /** Runs `work` whenever bus messages may have been lost. */
-export function runOnBusReconnect({ bus, supervisor }: Runtime, name: string, work: () => unknown) {
+export function runOnMessageLoss({ bus, supervisor }: Runtime, name: string, work: () => unknown) {
   supervisor.onStop(bus.onMessageLoss(() => void supervisor.runInBackground(name, work)));
 }

@@ -8,7 +8,7 @@ import type { Database } from '../../db/database.ts';
 import { runAfterCommit, runTransaction } from '../../db/transaction.ts';
 import { requireFound } from '../../http/api-error.ts';
 import type { HubLink } from '../../ports/hub-link.ts';
-import { createEvent, createTransactionHook, runOnBusReconnect } from '../../runtime/event.ts';
+import { createEvent, createTransactionHook, runOnMessageLoss } from '../../runtime/event.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
 import { lockHome } from '../homes/queries.ts';
 import type { Live } from '../live/live.ts';
@@ -39,7 +39,7 @@ export function createDevices(
   const deleteHook = createTransactionHook<Device>();
   const listChanged = createEvent<{ homeId: string }>(runtime, 'device list changed');
   const announceListChange = hubLink.defineOwnerChannel('device-list', listChanged.emit);
-  runOnBusReconnect(runtime, 'reload devices', () =>
+  runOnMessageLoss(runtime, 'reload devices', () =>
     hubLink.listConnections().forEach(listChanged.emit),
   );
 

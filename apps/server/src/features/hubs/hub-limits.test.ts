@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { listDevices } from '@home-energy/core/api/devices';
 import { MINUTE_MS } from '@home-energy/core/durations';
 import { HUB_CLOSE_CODES } from '@home-energy/core/hub-protocol/connection';
+import { MAX_UNCONFIRMED_SWITCHINGS } from '@home-energy/core/rules/planner/load-status';
 import { afterAll, expect, test } from 'vitest';
 import { connectScriptedHub, openHubSocket } from '../../../../../test/support/scripted-hub.ts';
 import { createConnectedHome, registerTestHub } from '../../../../../test/support/test-home.ts';
@@ -46,6 +48,23 @@ test('stores a minute of reports that a stalled network delivers at once', async
   await hub.sendAndFlush({ ...report, state: { on: true } });
 
   expect(await owner.call(listDevices, { params })).toMatchObject([{ state: { on: true } }]);
+});
+
+test('logs one full batch of switchings a minute', async () => {
+  const { hub, deviceIds } = await createConnectedHome(server, [{ name: 'Plug' }]);
+  const atMs = server.clock.nowMs();
+  const switching = { loadId: deviceIds.Plug, command: 'on', status: 'acked', atMs };
+  const buildBatch = () =>
+    Array.from({ length: MAX_UNCONFIRMED_SWITCHINGS }, () => ({
+      ...switching,
+      requestId: randomUUID(),
+    }));
+
+  await hub.sendAndFlush({ type: 'switchings', switchings: buildBatch() });
+  await hub.sendAndFlush({ type: 'switchings', switchings: buildBatch() });
+
+  const commands = await server.getDb().selectFrom('commands').select('requestId').execute();
+  expect(commands).toHaveLength(MAX_UNCONFIRMED_SWITCHINGS);
 });
 
 test('refuses a hub that reconnects too often', async () => {

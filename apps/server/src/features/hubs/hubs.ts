@@ -3,7 +3,7 @@ import type { WebSocket } from 'ws';
 import type { Database } from '../../db/database.ts';
 import { runAfterCommit } from '../../db/transaction.ts';
 import { CLOSE_GOING_AWAY } from '../../http/json-socket.ts';
-import { runOnBusReconnect } from '../../runtime/event.ts';
+import { runOnMessageLoss } from '../../runtime/event.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
 import { createTokenBuckets } from '../../runtime/token-bucket.ts';
 import type { Live } from '../live/live.ts';
@@ -48,8 +48,8 @@ export function createHubs(runtime: Runtime, { live }: { live: Live }) {
     }
   }
 
-  runOnBusReconnect(runtime, 'close outdated hub sessions', closeOutdatedSessions);
-  runOnBusReconnect(runtime, 'mark orphaned hubs offline', markOrphanedHubsOffline);
+  runOnMessageLoss(runtime, 'close outdated hub sessions', closeOutdatedSessions);
+  runOnMessageLoss(runtime, 'mark orphaned hubs offline', markOrphanedHubsOffline);
   registry.link.onConnected(({ homeId }) => live.publishChange(homeId, ['hub']));
 
   return {

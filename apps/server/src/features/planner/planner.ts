@@ -1,8 +1,10 @@
 import { startInterval } from '@home-energy/core/clock';
 import { MINUTE_MS } from '@home-energy/core/durations';
+import { MAX_UNCONFIRMED_SWITCHINGS } from '@home-energy/core/rules/planner/load-status';
 import type { HubLink } from '../../ports/hub-link.ts';
-import { runOnBusReconnect } from '../../runtime/event.ts';
+import { runOnMessageLoss } from '../../runtime/event.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
+import { createTokenBuckets } from '../../runtime/token-bucket.ts';
 import type { Devices } from '../devices/devices.ts';
 import type { Live } from '../live/live.ts';
 import type { Power } from '../power/power.ts';
@@ -54,7 +56,10 @@ export function createPlanner(runtime: Runtime, dependencies: Dependencies) {
     enqueueHome(homeId, 'background');
   });
 
+  const getSwitchingLimit = createTokenBuckets(clock, MAX_UNCONFIRMED_SWITCHINGS);
   hubLink.handleMessage('switchings', 'concurrent', async (connection, { switchings }) => {
+    // Keeps a faulty hub from filling the log. A sound one repeats whatever is unconfirmed.
+    if (!getSwitchingLimit(connection.serial).tryConsume(switchings.length)) return;
     await storeSwitchings(db, connection, switchings, clock.nowMs());
     const requestIds = switchings.map(({ requestId }) => requestId);
     connection.send({ type: 'switchings-stored', requestIds });
@@ -67,7 +72,7 @@ export function createPlanner(runtime: Runtime, dependencies: Dependencies) {
   away.onChanged(({ homeId }) => announceInputChange(homeId));
   devices.onListChanged(enqueueIfPlanned);
   devices.onHubSynchronized(({ homeId }) => enqueueHome(homeId, 'background'));
-  runOnBusReconnect(runtime, 'plan all homes', () => {
+  runOnMessageLoss(runtime, 'plan all homes', () => {
     for (const { homeId } of hubLink.listConnections()) enqueueHome(homeId, 'background');
   });
 
