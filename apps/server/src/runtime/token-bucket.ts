@@ -28,6 +28,13 @@ export class TokenBucket {
     return true;
   }
 
+  /** Admits any cost, even above a minute's tokens, and then nothing until the debt is refilled. */
+  tryOverdraw(cost: number): boolean {
+    if (!this.tryConsume(0)) return false;
+    this.tokenCount -= cost;
+    return true;
+  }
+
   addTokens(count: number): void {
     this.tokenCount += count;
   }

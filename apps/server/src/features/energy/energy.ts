@@ -1,12 +1,17 @@
-import type { HubLink } from '../../ports/hub-link.ts';
+import type { HubMessageOf } from '@home-energy/core/hub-protocol/from-hub';
+import type { HubConnection, HubLink } from '../../ports/hub-link.ts';
 import { createEvent } from '../../runtime/event.ts';
+import { createKeyedQueue } from '../../runtime/keyed-queue.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
+import { createTokenBuckets } from '../../runtime/token-bucket.ts';
 import type { Devices } from '../devices/devices.ts';
 import type { Homes } from '../homes/homes.ts';
 import { lockHome } from '../homes/queries.ts';
 import type { Live } from '../live/live.ts';
 import { applyRoleChange, applyTimezoneChange } from './derivation.ts';
-import { storeHubBatch } from './hub-measurements.ts';
+import { countSpanDays, storeHubBatch } from './hub-measurements.ts';
+
+const MAX_SPAN_DAYS_PER_MINUTE = 1000;
 
 interface EnergyDependencies {
   hubLink: HubLink;
@@ -21,13 +26,24 @@ export function createEnergy(
   { hubLink, live, homes, devices }: EnergyDependencies,
 ) {
   const measured = createEvent<{ homeId: string }>(runtime, 'measurements stored');
+  const getSpanLimit = createTokenBuckets(runtime.clock, MAX_SPAN_DAYS_PER_MINUTE);
+  const enqueueForHome = createKeyedQueue();
 
-  hubLink.handleMessage('measurements', 'concurrent', async (connection, message) => {
+  /** A batch that is skipped stays unconfirmed, so the hub sends it again. */
+  async function handleBatch(connection: HubConnection, message: HubMessageOf<'measurements'>) {
+    if (hubLink.findConnection(connection.homeId) !== connection) return;
+    const spanDayCount = countSpanDays(message.measurements, runtime.clock.nowMs());
+    if (spanDayCount > 0 && !getSpanLimit(connection.serial).tryOverdraw(spanDayCount)) return;
     if (!(await storeHubBatch(runtime, connection, message))) return;
     connection.send({ type: 'measurements-stored', batchId: message.batchId });
     live.publishChange(connection.homeId, ['energy']);
     measured.emit({ homeId: connection.homeId });
-  });
+  }
+
+  // Queued here, or each batch would hold a database connection while it waits for the home's lock.
+  hubLink.handleMessage('measurements', 'concurrent', (connection, message) =>
+    enqueueForHome(connection.homeId, () => handleBatch(connection, message)),
+  );
 
   devices.onUpdate(async (transaction, { previous, current }) => {
     if (previous.meterRole === current.meterRole) return;

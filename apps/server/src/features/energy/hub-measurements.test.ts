@@ -1,9 +1,11 @@
 import { deleteDevice, updateDevice } from '@home-energy/core/api/devices';
-import { updateHome } from '@home-energy/core/api/homes';
+import { listHomes, updateHome } from '@home-energy/core/api/homes';
+import { MINUTE_MS } from '@home-energy/core/durations';
 import { afterAll, expect, test } from 'vitest';
 import { createHour, createSpan } from '../../../../../test/support/energy-fixtures.ts';
 import { createMeteredHome } from '../../../../../test/support/metered-home.ts';
 import { startTestServer } from '../../../../../test/support/test-server.ts';
+import { lockHome } from '../homes/queries.ts';
 
 const server = await startTestServer();
 afterAll(server.stop);
@@ -157,4 +159,34 @@ test('a deleted device keeps its history', async () => {
   expect((await readReport('year', DAY)).breakdown.devices).toMatchObject([
     { name: 'Plug', isDeleted: true, consumedWh: 400 },
   ]);
+});
+
+test("a hub's waiting batches leave database connections for other requests", async () => {
+  const { hub, homeId, owner } = await createHome();
+  const batch = { type: 'measurements', epoch: hub.welcome.epoch, measurements: [] };
+
+  const homes = await server
+    .getDb()
+    .transaction()
+    .execute(async (transaction) => {
+      await lockHome(transaction, homeId);
+      for (let batchId = 1; batchId <= 20; batchId++) hub.send({ ...batch, batchId });
+      hub.send({ type: 'heartbeat' });
+      await hub.receive('heartbeat');
+      return owner.call(listHomes);
+    });
+
+  expect(homes).toHaveLength(1);
+});
+
+test('after a batch of very long spans, the next span is confirmed only later', async () => {
+  const { sendMeasurements, hub } = await createHome();
+  const year = [createSpan('2026-01-01 00:00', '2027-01-01 00:00', 1_000_000)];
+  await sendMeasurements({ House: year, Heater: year, Plug: year });
+
+  await sendMeasurements({ Clamp: year });
+  await server.clock.advanceBy(MINUTE_MS);
+  await sendMeasurements({ Clamp: year });
+
+  expect(hub.messages.flatMap(({ batchId }) => batchId ?? [])).toEqual([1, 3]);
 });

@@ -20,6 +20,13 @@ function hasValidTimes({ startMs, endMs }: Measurement, nowMs: number): boolean 
   return isAligned && isInRange && endMs - startMs <= MAX_SPAN_MS;
 }
 
+/** The whole days that the batch's outage spans cover. Each becomes a row of readings. */
+export function countSpanDays(measurements: Measurement[], nowMs: number): number {
+  return measurements
+    .filter((measurement) => hasValidTimes(measurement, nowMs))
+    .reduce((dayCount, { startMs, endMs }) => dayCount + Math.floor((endMs - startMs) / DAY_MS), 0);
+}
+
 async function readEpoch(db: Database, serial: string): Promise<number> {
   const query = db.selectFrom('hubs').select('epoch').where('serial', '=', serial);
   return (await query.executeTakeFirstOrThrow()).epoch;
