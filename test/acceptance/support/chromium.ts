@@ -4,11 +4,30 @@ import * as z from 'zod';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser'];
 
+// The address bar's popups cost a second of CPU for each browser context. Chromium keeps only the
+// last --disable-features, so this also repeats the part of Playwright's list that matters here.
+const DISABLED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 /** Playwright's options for `CHROMIUM_PATH`, else Chromium on the `PATH`, else Google Chrome. */
 export function findChromium() {
   const { CHROMIUM_PATH } = readEnvironment(z.object({ CHROMIUM_PATH: z.string().optional() }));
   const executablePath =
     CHROMIUM_PATH ??
-    EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
-  return executablePath ? { launchOptions: { executablePath } } : { channel: 'chrome' };
+    EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(
+      (path) => path !== null,
+    );
+  const launchOptions = {
+    executablePath,
+    args: [`--disable-features=${DISABLED_FEATURES.join()}`],
+  };
+  return { launchOptions, channel: executablePath ? undefined : 'chrome' };
 }
