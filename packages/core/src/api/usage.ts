@@ -15,6 +15,8 @@ export const usageSchema = z.object({
       willBeDisabled: z.boolean(),
     }),
   ),
+  /** The device is a flexible load. */
+  isScheduled: z.boolean().optional(),
 });
 export type Usage = z.infer<typeof usageSchema>;
 

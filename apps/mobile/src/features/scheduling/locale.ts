@@ -34,6 +34,7 @@ export const scheduling = defineLocale({
     noRuns: 'No run is needed in the next 24 hours.',
     pausedByAway: 'Paused while you are away.',
     shortfall: 'It is expected to be {{energy}} short at {{time}}.',
+    endsWithDevice: 'Will stop for this device',
     runNow: 'Run now',
     resumePlan: 'Back to the plan',
     reasons: {
@@ -111,6 +112,7 @@ export const scheduling = defineLocale({
     noRuns: 'Rien n’est nécessaire dans les prochaines 24 heures.',
     pausedByAway: 'En pause pendant votre absence.',
     shortfall: 'Il devrait lui manquer {{energy}} à {{time}}.',
+    endsWithDevice: 'S’arrêtera pour cet appareil',
     runNow: 'Lancer maintenant',
     resumePlan: 'Revenir au planning',
     reasons: {

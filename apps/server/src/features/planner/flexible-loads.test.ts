@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { listCommands } from '@home-energy/core/api/commands';
 import { deleteDevice, updateDevice } from '@home-energy/core/api/devices';
 import * as api from '@home-energy/core/api/planner';
+import { getDeviceUsage } from '@home-energy/core/api/usage';
 import type { LoadDefinition } from '@home-energy/core/model/flexible-load';
 import { afterAll, describe, expect, test } from 'vitest';
 import { buildDefinition } from '../../../../../test/support/load-fixtures.ts';
@@ -118,6 +119,12 @@ describe('a saved load', () => {
     const { setLimit } = await createHomeWithLoad();
 
     await expect(setLimit(2000)).rejects.toMatchObject({ code: 'below-load-power' });
+  });
+
+  test("is listed among its device's uses", async () => {
+    const { owner, params } = await createHomeWithLoad();
+
+    expect(await owner.call(getDeviceUsage, { params })).toMatchObject({ isScheduled: true });
   });
 
   test("leaves the hub's plan when its device is deleted", async () => {

@@ -5,6 +5,7 @@ import type { Database } from '../../db/database.ts';
 import { requireFound } from '../../http/api-error.ts';
 import { selectAutomations } from '../automations/queries.ts';
 import { findDevice } from '../devices/queries.ts';
+import { listLoads } from '../planner/queries.ts';
 import { listRoutineRows, listRoutinesNeedingDevice } from '../routines/queries.ts';
 import { getScenario, selectScenarios } from '../scenarios/queries.ts';
 
@@ -14,16 +15,18 @@ export async function getDeviceUsage(
   deviceId: string,
 ): Promise<Usage> {
   requireFound(await findDevice(db, homeId, deviceId), 'deviceId');
-  const [scenarios, automations, routines, dependentRoutines] = await Promise.all([
+  const [scenarios, automations, routines, dependentRoutines, loads] = await Promise.all([
     selectScenarios(db, homeId).selectAll().execute(),
     selectAutomations(db, homeId).execute(),
     listRoutineRows(db, homeId),
     listRoutinesNeedingDevice(db, homeId, deviceId),
+    listLoads(db, homeId),
   ]);
   const controlsDevice = ({ actions }: { actions: Action[] }) =>
     actions.some((action) => action.deviceId === deviceId);
 
   return {
+    isScheduled: loads.some((load) => load.deviceId === deviceId),
     scenarios: scenarios.filter(controlsDevice),
     automations: automations
       .map((automation) => ({ ...automation, willBeDisabled: watchesDevice(automation, deviceId) }))

@@ -109,6 +109,17 @@ it("suggests a start when the sun covers a cycle's peak, not only its mean", () 
   ]);
 });
 
+it('does not suggest the sun that a switched load will take', () => {
+  const dayWh = Array.from({ length: 24 }, (_value, hour) => ({ 12: 2500, 14: 1800 })[hour] ?? 0);
+  const history = { startMs: toParisMs('2027-06-14'), baseWh: [], producedWh: dayWh };
+  const dishwasher = { mode: 'suggestion', requiredKwh: 0.8, cycleMinutes: 60 } as const;
+  const loads = [buildLoad({ requiredKwh: 2.4 }), buildLoad(dishwasher, 1)];
+  expect(planAt('2027-06-15 07:00', { history, loads }).runsByLoad).toMatchObject([
+    [toParisRange('2027-06-15 12:00', '2027-06-15 13:00')],
+    [toParisRange('2027-06-15 14:00', '2027-06-15 15:00')],
+  ]);
+});
+
 it('reports the energy that no longer fits before the deadline', () => {
   expect(planAt('2027-01-12 06:00').timeline.loads[0].shortfall).toEqual({
     deadlineMs: toParisMs('2027-01-12 07:00'),

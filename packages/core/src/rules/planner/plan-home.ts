@@ -6,11 +6,13 @@ import type { CalendarContext } from '../schedules/away.ts';
 import type { Pricing } from '../tariff/pricing.ts';
 import { getLocalHourStartMs, toLocalDateTime, type TimeRange } from '../time.ts';
 import { buildHubPlan } from './build-hub-plan.ts';
+import { createForecast, type Forecast } from './forecast.ts';
 import type { HomeMeter, HubPlan, LoadSettings } from './hub-plan.ts';
 import { deductOverride, findAwayPause, listLoadNeeds } from './load-needs.ts';
 import type { Override } from './overrides.ts';
 import { planLoads } from './plan-loads.ts';
 import { buildPriceSeries } from './price-series.ts';
+import { computeSum } from './quantities.ts';
 import { buildLoadTimeline, listTimelineSlots, type Timeline } from './timeline.ts';
 import type { HourlyHistory, LivePower, LoadNeed, Plan, PlanRequest } from './types.ts';
 
@@ -86,15 +88,31 @@ function buildRequest(input: HomePlanInput, needs: LoadNeed[]): PlanRequest {
   return { nowMs, needs, prices, history, live, netting, supplyLimitW: supplyLimitW ?? undefined };
 }
 
-/** Planned apart from the other loads, which must not wait for a run that nobody may start. */
-function planSuggestions(input: HomePlanInput): Plan {
+/** The forecast with the runs of `plan` added to consumption. */
+function addPlannedRuns(forecastSlot: Forecast, plan: Plan): Forecast {
+  return (startMs) => {
+    const forecast = forecastSlot(startMs);
+    const index = plan.slots.findIndex((slot) => slot.startMs === startMs);
+    const running = plan.schedules.filter(({ entries }) => (entries[index]?.energyWh ?? 0) > 0);
+    const runningW = computeSum(running.map(({ need }) => need.powerW));
+    return {
+      ...forecast,
+      expectedBaseW: forecast.expectedBaseW + runningW,
+      netScenariosW: forecast.netScenariosW.map((scenarioW) => scenarioW + runningW),
+    };
+  };
+}
+
+/** Planned after the other loads, which must not wait for a run that nobody may start. */
+function planSuggestions(input: HomePlanInput, switchedPlan: Plan): Plan {
   const { nowMs, loads, calendar } = input;
   const findNextNeed = (load: HomeLoad) =>
     listLoadNeeds(load, calendar, nowMs).find(
       ({ window }) => window.endMs - nowMs >= getRequiredRunMs(load.definition),
     );
   const needs = loads.flatMap((load) => (isSwitchedByHub(load) ? [] : (findNextNeed(load) ?? [])));
-  return planLoads(buildRequest(input, needs));
+  const request = buildRequest(input, needs);
+  return planLoads(request, addPlannedRuns(createForecast(request), switchedPlan));
 }
 
 function planSwitchedLoads(input: HomePlanInput) {
@@ -130,7 +148,7 @@ export function planHome(input: HomePlanInput): {
 } {
   const { nowMs, loads, calendar, pricing } = input;
   const { plan, hubPlan, slotMs } = planSwitchedLoads(input);
-  const suggestionPlan = loads.every(isSwitchedByHub) ? plan : planSuggestions(input);
+  const suggestionPlan = loads.every(isSwitchedByHub) ? plan : planSuggestions(input, plan);
   const timeline = {
     createdAtMs: nowMs,
     currency: pricing?.currency ?? null,

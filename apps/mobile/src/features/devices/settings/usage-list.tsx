@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { List, ListRow, useFormat } from '../../../ui/index.ts';
 import { joinPhrases } from '../parts/describe-state.ts';
 
-export function isUsed({ scenarios, automations, routines }: Usage): boolean {
-  return scenarios.length + automations.length + routines.length > 0;
+export function isUsed({ scenarios, automations, routines, isScheduled = false }: Usage): boolean {
+  return isScheduled || scenarios.length + automations.length + routines.length > 0;
 }
 
 /** The rules that use something about to be deleted, and what will become of each. */
@@ -22,6 +22,13 @@ export function UsageList({ usage }: { usage: Usage }) {
 
   return (
     <List>
+      {usage.isScheduled && (
+        <ListRow
+          icon={CalendarClock}
+          title={t('scheduling.title')}
+          subtitle={t('scheduling.endsWithDevice')}
+        />
+      )}
       {usage.scenarios.map(({ id, name }) => (
         <ListRow key={id} icon={Play} title={name} subtitle={describeEffect('scenario')} />
       ))}
