@@ -27,6 +27,8 @@ function startWorker(entryUrl: URL, heapMiB: number) {
   const loaderArguments = isBundled ? [] : ['--import', 'tsx'];
   return fork(new URL(entryUrl.href + (isBundled ? '.mjs' : '.ts')), {
     execArgv: [...loaderArguments, `--max-old-space-size=${heapMiB}`],
+    // A parser needs none of the server's secrets.
+    env: {},
     serialization: 'advanced',
     // A crash report can quote the file.
     stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
