@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { MINUTE_MS, SECOND_MS } from '../durations.ts';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../durations.ts';
 import { advanceCounter, type CounterState } from './counter.ts';
 
 /** Of a 3,680 W plug. */
@@ -35,6 +35,13 @@ describe('advanceCounter', () => {
     ['undoes a reset when the old count returns', [55_000, 0, 0, 0, 55_400, 55_500], 500],
   ])('%s', (_behaviour, valuesWh, expectedWh) => {
     expect(sumRisesWh(valuesWh)).toBe(expectedWh);
+  });
+
+  it.each([
+    ['a false zero', [55_000, 0, 0, 0, 55_400], 400],
+    ['a rollback to a saved value', [55_000, 54_000, 54_050, 54_120], 120],
+  ])('does not book the whole counter after %s in a long outage', (_fault, valuesWh, expectedWh) => {
+    expect(sumRisesWh(valuesWh, DAY_MS)).toBe(expectedWh);
   });
 
   it('books the hourly step of a counter that is repeated from a cache every 10 seconds', () => {

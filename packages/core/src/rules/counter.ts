@@ -9,6 +9,8 @@ const MAX_RESOLUTION_WH = 100;
 const MAX_REPORTING_LAG_MS = HOUR_MS;
 /** A rating is nominal: high mains voltage and short overloads exceed it. */
 const OVERLOAD_FACTOR = 1.25;
+/** A counter that keeps this share of its value went back to a saved one, not to zero. */
+const MIN_ROLLBACK_RATIO = 0.9;
 
 export const counterStateSchema = z.object({
   /** The last trusted value, when it was last seen, and when it was first seen. */
@@ -73,20 +75,24 @@ export function advanceCounter(
   const isPlausible = (riseWh: number) => riseWh >= 0 && riseWh <= maxRiseWh;
   const differenceWh = valueWh - state.valueWh;
   const { glitchOffsetWh } = state;
+  const hasReturned = glitchOffsetWh !== undefined && isPlausible(differenceWh - glitchOffsetWh);
 
+  // After a long outage, even the jump from a false zero to the old count looks plausible.
+  if (hasReturned && (state.valueWh === 0 || !isPlausible(differenceWh))) {
+    return { state: baseline, riseWh: differenceWh - glitchOffsetWh };
+  }
   if (isPlausible(differenceWh)) {
     const changedAtMs = differenceWh === 0 ? state.changedAtMs : atMs;
     return { state: { ...baseline, changedAtMs, glitchOffsetWh }, riseWh: differenceWh };
-  }
-  if (glitchOffsetWh !== undefined && isPlausible(differenceWh - glitchOffsetWh)) {
-    return { state: baseline, riseWh: differenceWh - glitchOffsetWh };
   }
 
   const suspectRun = extendSuspectRun(state, valueWh);
   if (suspectRun.count < CONFIRMATION_COUNT) {
     return { state: { ...state, suspectRun }, riseWh: null };
   }
-  // A reset counts from zero. A replaced meter counts from the first of its samples.
-  const riseWh = [valueWh, valueWh - suspectRun.firstWh].find(isPlausible) ?? 0;
+  // A reset counts from zero. A rollback or a replaced meter counts from the first of its samples.
+  const isRollback = suspectRun.firstWh > state.valueWh * MIN_ROLLBACK_RATIO;
+  const originsWh = isRollback ? [suspectRun.firstWh] : [0, suspectRun.firstWh];
+  const riseWh = originsWh.map((originWh) => valueWh - originWh).find(isPlausible) ?? 0;
   return { state: { ...baseline, glitchOffsetWh: riseWh - differenceWh }, riseWh };
 }
