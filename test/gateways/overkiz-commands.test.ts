@@ -19,7 +19,7 @@ const createHeater = (operatingMode: string) =>
     'io/1',
     'HeatingSystem',
     ['setTargetTemperature/1', 'setDerogatedTargetTemperature/1'],
-    { OperatingMode: operatingMode },
+    { OperatingMode: operatingMode, TargetTemperature: 21, 'io:EffectiveTemperatureSetpoint': 17 },
   );
 
 describe('the command on the wire', () => {
@@ -151,6 +151,17 @@ describe('an assumed state', () => {
       expect(hub.getState(VALVE)).not.toHaveProperty('pendingSetpoint');
     },
   );
+
+  it('ends when a heater that follows its program applies the setpoint', async () => {
+    const heater = createHeater('prog');
+    const { box, hub, fetchEvents } = await connectBox([heater]);
+    await hub.sendCommand(heater, { command: 'set-setpoint', value: 19 });
+
+    box.changeStates(heater, { 'io:EffectiveTemperatureSetpoint': 19 });
+    await fetchEvents();
+
+    expect(hub.getState(heater)).toEqual({ setpoint: 19 });
+  });
 
   it('shows an RTS light as on', async () => {
     const { hub } = await connectBox();

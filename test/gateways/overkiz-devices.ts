@@ -3,8 +3,10 @@ export const OVERKIZ_PIN = '2001-4455-9087';
 export type OverkizFixture = ReturnType<typeof createOverkizDevice>;
 type States = Record<string, unknown>;
 
+/** A name without a namespace is in `core`. */
 export function toStateList(states: States) {
-  return Object.entries(states).map(([name, value]) => ({ name: `core:${name}State`, value }));
+  return Object.entries(states).map(([name, value]) => ({
+ name: name.includes(':') ? `${name}State` : `core:${name}State`, value }));
 }
 
 /** A command is "name", "name/1" with its parameter count, or "name/*" with an optional one. */

@@ -189,6 +189,15 @@ describe('events', () => {
     expect(hub.getDevice(DIMMER)!.reachable).toBe(false);
   });
 
+  it('make a device reachable by its status alone', async () => {
+    const { box, hub, fetchEvents } = await connectBox([{ ...DIMMER, available: false }]);
+
+    box.changeStates(DIMMER, { Status: 'available' });
+    await fetchEvents();
+
+    expect(hub.getDevice(DIMMER)!.reachable).toBe(true);
+  });
+
   it('update the list when a device is removed', async () => {
     const { box, hub } = await connectBox();
 

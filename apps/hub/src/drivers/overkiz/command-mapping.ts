@@ -1,6 +1,7 @@
 import type { DeviceCommand } from '@home-energy/core/model/command';
 import type { DeviceState } from '@home-energy/core/model/device';
 import { hasCommand, isAwning, isRts } from './device-mapping.ts';
+import { isFollowingProgram } from './device-states.ts';
 import type { OverkizCommand, OverkizDevice } from './messages.ts';
 
 /** Without it, an RTS movement blocks the device's later commands, Stop included, for 30 s. */
@@ -16,9 +17,7 @@ function listSetpointCandidates(device: OverkizDevice, setpointC: number): Candi
   if (hasCommand(device, 'setDerogation')) {
     return { names: ['setDerogation'], parameters: [setpointC, 'further_notice'] };
   }
-  const operatingMode = device.states.get('core:OperatingModeState');
-  const isFollowingProgram = ['auto', 'internal', 'external'].includes(String(operatingMode));
-  const names = isFollowingProgram
+  const names = isFollowingProgram(device)
     ? ['setDerogatedTargetTemperature', 'setTargetTemperature']
     : ['setTargetTemperature'];
   return { names, parameters: [setpointC] };

@@ -1,18 +1,20 @@
 import { SETPOINT_RANGE } from '@home-energy/core/model/command';
 import type { CoverType, DeviceState, DeviceTraits } from '@home-energy/core/model/device';
 import type { DriverDevice } from '../driver.ts';
+import { omitUnknownFields } from '../shared/device-report.ts';
 import {
+  isReachable,
   readCoverState,
   readFlag,
   readNumber,
   readPercent,
   readSensorState,
+  readSetpointC,
   readTemperatureC,
 } from './device-states.ts';
 import type { OverkizDevice, Setup } from './messages.ts';
 
 export const ENERGY_COUNTER_STATE = 'core:ElectricEnergyConsumptionState';
-export const SETPOINT_STATE = 'core:TargetTemperatureState';
 
 /** Gates and garage doors are left out, so that "open all covers" cannot open the house. */
 const COVER_TYPES_BY_CLASS = new Map<string, CoverType>([
@@ -83,7 +85,7 @@ function describeThermostat(device: OverkizDevice, setup: Setup): Description {
   return {
     kind: 'thermostat',
     state: {
-      setpoint: readNumber(device, SETPOINT_STATE),
+      setpoint: readSetpointC(device),
       tempC: readTemperatureC(device) ?? (sensor && readTemperatureC(sensor)),
     },
     traits: isNarrower ? { setpointRange: { ...SETPOINT_RANGE, minC, maxC } } : {},
@@ -114,10 +116,6 @@ function describeDevice(device: OverkizDevice, setup: Setup): Description | unde
   return device.states.has(ENERGY_COUNTER_STATE) ? { kind: 'meter', state: {} } : undefined;
 }
 
-function omitUnknownFields(state: DeviceState): DeviceState {
-  return Object.fromEntries(Object.entries(state).filter(([, value]) => value !== undefined));
-}
-
 /** Returns nothing for a device that the product has no kind for. */
 export function mapDevice(device: OverkizDevice, setup: Setup): DriverDevice | undefined {
   const description = describeDevice(device, setup);
@@ -128,7 +126,7 @@ export function mapDevice(device: OverkizDevice, setup: Setup): DriverDevice | u
     address: device.deviceURL,
     name: device.label,
     kind: description.kind,
-    reachable: device.available,
+    reachable: isReachable(device),
     state: omitUnknownFields({
       ...description.state,
       ...(isRts(device) && { estimated: true }),

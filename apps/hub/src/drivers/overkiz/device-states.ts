@@ -7,6 +7,8 @@ const FALLBACK_STATES_BY_CLOSURE = new Map([
   [124, 'core:TargetClosureState'], // Unknown.
 ]);
 
+const PROGRAM_MODES = ['auto', 'prog', 'internal', 'external'];
+
 /** Some firmware sends numbers as text. */
 export function readNumber(device: OverkizDevice, stateName: string): number | undefined {
   const number = Number.parseFloat(String(device.states.get(stateName)));
@@ -26,6 +28,22 @@ export function readFlag(device: OverkizDevice, stateName: string, trueValue: st
 export function readTemperatureC(device: OverkizDevice): number | undefined {
   const tempC = readNumber(device, 'core:TemperatureState');
   return tempC === undefined ? undefined : Math.round(tempC * 10) / 10;
+}
+
+/** The local API can leave `available` false on a device that works. */
+export function isReachable(device: OverkizDevice): boolean {
+  return device.available || readFlag(device, 'core:StatusState', 'available') === true;
+}
+
+export function isFollowingProgram(device: OverkizDevice): boolean {
+  return PROGRAM_MODES.includes(String(device.states.get('core:OperatingModeState')));
+}
+
+/** While a heater follows a program, its target state stays at the comfort temperature. */
+export function readSetpointC(device: OverkizDevice): number | undefined {
+  const targetC = readNumber(device, 'core:TargetTemperatureState');
+  if (!isFollowingProgram(device)) return targetC;
+  return readNumber(device, 'io:EffectiveTemperatureSetpointState') ?? targetC;
 }
 
 /** Ignores `core:OpenClosedState`, which can say "open" for a closed shutter. */

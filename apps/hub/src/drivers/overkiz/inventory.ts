@@ -5,9 +5,8 @@ import {
   ENERGY_COUNTER_STATE,
   getSiblingUrl,
   mapDevice,
-  SETPOINT_STATE,
 } from './device-mapping.ts';
-import { readNumber } from './device-states.ts';
+import { isReachable, readNumber, readSetpointC } from './device-states.ts';
 import type { OverkizDevice, Setup } from './messages.ts';
 import { isRtsCover, type RtsCovers } from './rts-covers.ts';
 
@@ -51,7 +50,7 @@ export function createInventory(listener: DriverListener, rtsCovers: RtsCovers) 
 
   function reportCounter(device: OverkizDevice) {
     const inCounterWh = readNumber(device, ENERGY_COUNTER_STATE);
-    if (inCounterWh === undefined || !device.available) return;
+    if (inCounterWh === undefined || !isReachable(device)) return;
     listener.onMeterSample({ protocol: 'io', address: device.deviceURL, inCounterWh });
   }
 
@@ -76,10 +75,10 @@ export function createInventory(listener: DriverListener, rtsCovers: RtsCovers) 
     updateStates(deviceUrl: string, changedStates: OverkizDevice['states']) {
       const device = setup.get(deviceUrl);
       if (!device) return;
-      const previousSetpoint = readNumber(device, SETPOINT_STATE);
+      const previousSetpoint = readSetpointC(device);
       for (const [name, value] of changedStates) device.states.set(name, value);
       // The newest report wins, also when someone has turned the valve to another setpoint.
-      if (readNumber(device, SETPOINT_STATE) !== previousSetpoint) assumedStates.delete(deviceUrl);
+      if (readSetpointC(device) !== previousSetpoint) assumedStates.delete(deviceUrl);
       reportDevice(deviceUrl);
       if (changedStates.has('core:TemperatureState')) reportDevice(getSiblingUrl(deviceUrl, -1));
       if (changedStates.has(ENERGY_COUNTER_STATE)) reportCounter(device);

@@ -1,4 +1,5 @@
 import type { DeviceState } from '@home-energy/core/model/device';
+import { omitUnknownFields } from '../shared/device-report.ts';
 import { readBoolean, readNumber, type Feature, type Values } from './exposes.ts';
 
 const MAX_BRIGHTNESS = 254;
@@ -44,7 +45,7 @@ function readPosition({ movement, position }: ChannelFeatures, values: Values) {
 
 /** A missing or impossible value is left out. */
 export function readChannelState(features: ChannelFeatures, values: Values): DeviceState {
-  const state: DeviceState = {
+  return omitUnknownFields({
     on: readBoolean(values, features.onOff),
     level: toLevel(readNumber(values, features.brightness)),
     position: readPosition(features, values),
@@ -56,6 +57,5 @@ export function readChannelState(features: ChannelFeatures, values: Values): Dev
     occupied: readBoolean(values, features.occupancy),
     alarm: readBoolean(values, features.alarm),
     batteryPct: toPercent(readNumber(values, features.battery)),
-  };
-  return Object.fromEntries(Object.entries(state).filter(([, value]) => value !== undefined));
+  });
 }

@@ -2,6 +2,7 @@ import { setMaxListeners } from 'node:events';
 import { MINUTE_MS } from '@home-energy/core/durations';
 import type { DriverDevice, DriverListener } from '../driver.ts';
 import type { ConnectionScope } from '../shared/connection-scope.ts';
+import { toDeviceReport } from '../shared/device-report.ts';
 import { createBridgeOfflineError, readBridgeState, waitForBridge } from './bridge.ts';
 import type { Broker } from './broker.ts';
 import { readChannelState } from './channel-state.ts';
@@ -41,9 +42,7 @@ export async function openSession(dependencies: SessionDependencies): Promise<Se
 
   function reportDevice(deviceAddress: string) {
     const target = network.findTarget(deviceAddress);
-    if (!target) return;
-    const { kind, name, traits, ...report } = applyOverlay(network.describeDevice(target));
-    listener.onDeviceReport(report);
+    if (target) listener.onDeviceReport(toDeviceReport(applyOverlay(network.describeDevice(target))));
   }
 
   function reportValues(unit: Unit, _messageValues: Values, isRetained: boolean) {
