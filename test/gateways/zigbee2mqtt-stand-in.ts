@@ -119,7 +119,7 @@ export async function startZigbee2mqttStandIn(initialUnits: StandInUnit[]) {
     gateway: {
       id: 'zigbee2mqtt',
       createDriver: (context: DriverContext) =>
-        zigbee2mqttGatewayType.createDriver(broker.settings, context),
+        zigbee2mqttGatewayType.createDriver({ ...broker.settings, tls: false }, context),
     },
     publishUnits,
     publishEvent,

@@ -1,8 +1,14 @@
+import { connect, createServer } from 'node:net';
+import { pipeline } from 'node:stream';
+import { createServer as createTlsServer } from 'node:tls';
 import { SECOND_MS } from '@home-energy/core/durations';
 import { zigbee2mqttGatewayType } from '@home-energy/hub/drivers/zigbee2mqtt/zigbee2mqtt';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { describeDriverContract } from './driver-contract.ts';
+import { createCertificates } from './overkiz-certificates.ts';
+import { checkConnection } from './driver-harness.ts';
+import { listenOnLoopback, LOOPBACK_HOST } from './loopback.ts';
 import { connectUnits, startBridge } from './zigbee2mqtt-harness.ts';
 import { createUnit, exposeNumber, toDeviceAddress } from './zigbee2mqtt-units.ts';
 
@@ -23,6 +29,43 @@ describeDriverContract({
       countCommands: () => bridge.listWrites().length,
     };
   },
+});
+
+describe('the broker', () => {
+  async function startTlsBridge() {
+    const { settings } = await startBridge(createUnit('bulb'));
+    const { authorityFile, ...certificate } = await createCertificates('localhost');
+    const tlsProxy = createTlsServer(certificate, (client) =>
+      pipeline(client, connect(settings.port, settings.host), client, () => undefined),
+    );
+    const port = await listenOnLoopback(tlsProxy);
+    return { settings: { ...settings, host: 'localhost', port }, authorityFile };
+  }
+
+  it('is reached over TLS with its authority file', async () => {
+    const { settings, authorityFile } = await startTlsBridge();
+
+    const devices = await checkConnection(zigbee2mqttGatewayType, { ...settings, authorityFile });
+
+    expect(devices).toHaveLength(1);
+  });
+
+  it('is refused when no trusted authority signed its certificate', async () => {
+    const { settings } = await startTlsBridge();
+
+    const check = checkConnection(zigbee2mqttGatewayType, { ...settings, tls: true });
+
+    await expect(check).rejects.toThrow('Check "authorityFile"');
+  });
+
+  it("is not said to refuse the password when the port is a web page's", async () => {
+    const webServer = createServer((socket) => socket.write('HTTP/1.1 400 Bad Request\r\n\r\n'));
+    const port = await listenOnLoopback(webServer);
+
+    const check = checkConnection(zigbee2mqttGatewayType, { host: LOOPBACK_HOST, port });
+
+    await expect(check).rejects.toThrow('Check "host" and the port');
+  });
 });
 
 describe('state', () => {

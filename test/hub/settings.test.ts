@@ -12,7 +12,7 @@ gateways:
     host: localhost
 `;
 
-function writeSettings(text: string): string {
+function writeSettings(text: string | Buffer): string {
   const path = join(createTemporaryDirectory(), 'hub.yaml');
   writeFileSync(path, text);
   return path;
@@ -30,6 +30,7 @@ it('fills in defaults, with paths relative to the settings file', () => {
 
 it.each([
   ['a byte-order mark and Windows line ends', `\uFEFF${VALID_TEXT.replaceAll('\n', '\r\n')}`],
+  ['UTF-16', Buffer.from(`\uFEFF${VALID_TEXT}`, 'utf16le')],
   ["a type in the product's own spelling", VALID_TEXT.replace('zigbee2mqtt', 'Zigbee2MQTT')],
   ['an optional setting left empty', `authorityFile:\n${VALID_TEXT}    password:\n`],
   ['a port in quotes', `${VALID_TEXT}    port: "1883"\n`],
@@ -58,9 +59,24 @@ it.each([
   expect(() => readSettings(writeSettings(text))).toThrow(expectedMessage);
 });
 
-it('gives the line of a syntax error without quoting it', () => {
-  const path = writeSettings(VALID_TEXT.replace('top-secret', 'top-secret: x'));
+it.each(['123456789012', '1234 5678 9012'])('reads the Overkiz PIN %s', (pin) => {
+  const entry = `  - { type: overkiz, pin: ${pin}, token: abc, authorityFile: ca.crt }\n`;
 
-  expect(() => readSettings(path)).toThrow('at line 3');
-  expect(() => readSettings(path)).not.toThrow('top-secret');
+  const { gateways } = readSettings(writeSettings(VALID_TEXT + entry));
+
+  expect(gateways[1].settings.pin).toBe('1234-5678-9012');
 });
+
+it('says what to do about a missing file', () => {
+  expect(() => readSettings(join(createTemporaryDirectory(), 'hub.yaml'))).toThrow('--settings');
+});
+
+it.each(['top-secret: x', '*top-secret', '!top-secret', '@top-secret'])(
+  'asks for quotes around %s without printing it',
+  (secret) => {
+    const path = writeSettings(VALID_TEXT.replace('top-secret', secret));
+
+    expect(() => readSettings(path)).toThrow(/at line 3.*quotes/);
+    expect(() => readSettings(path)).not.toThrow('top-secret');
+  },
+);

@@ -1,8 +1,10 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
-import { isScalar, LineCounter, parseDocument, type Document } from 'yaml';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { isAlias, isScalar, LineCounter, parseDocument, visit, type Document } from 'yaml';
 import * as z from 'zod';
 import { GATEWAY_TYPES } from './drivers/gateway-types.ts';
+import { createExistingPathSchema, createPathSchema } from './drivers/shared/schemas.ts';
 import { isSecureServerUrl } from './link/socket-url.ts';
 
 const MAX_GATEWAY_COUNT = 50;
@@ -32,7 +34,6 @@ function createGatewaySchema(settingsDirectory: string) {
 }
 
 function createSettingsSchema(settingsDirectory: string) {
-  const pathSchema = z.string().transform((path) => resolve(settingsDirectory, path));
   return z.strictObject({
     serverUrl: z
       .url({
@@ -43,10 +44,8 @@ function createSettingsSchema(settingsDirectory: string) {
       .refine(isSecureServerUrl, 'Expected https: clear text is allowed only to localhost'),
     serial: z.string().trim().min(1),
     secret: z.string().trim().min(1),
-    authorityFile: pathSchema
-      .refine(existsSync, 'Expected the path of an existing file')
-      .optional(),
-    stateDirectory: pathSchema.prefault('hub-state'),
+    authorityFile: createExistingPathSchema(settingsDirectory).optional(),
+    stateDirectory: createPathSchema(settingsDirectory).prefault('hub-state'),
     logLevel: z.string().toLowerCase().pipe(z.enum(LOG_LEVELS)).default('info'),
     gateways: z
       .array(createGatewaySchema(settingsDirectory))
@@ -67,13 +66,27 @@ function describeMissingValue({ input }: { input?: unknown }): string | undefine
 }
 
 function parseYaml(path: string): Document {
+  if (!existsSync(path)) {
+    throw new Error(`${resolve(path)} does not exist. Create it, or name another with --settings.`);
+  }
   const lineCounter = new LineCounter();
-  // A pretty error quotes its line, which may hold a secret.
-  const document = parseDocument(readFileSync(path, 'utf8'), { lineCounter, prettyErrors: false });
-  const [error] = document.errors;
-  if (!error) return document;
-  const { line } = lineCounter.linePos(error.pos[0]);
-  throw new Error(`${path} is not valid YAML at line ${line}: ${error.message}`);
+  const document = parseDocument(legacyHookDecode(readFileSync(path)), { lineCounter });
+  // The parser's own messages can quote a secret, so only their codes are shown.
+  function createSyntaxError(offset: number, code: string) {
+    return new Error(
+      `${path} is not valid YAML at line ${lineCounter.linePos(offset).line} (${code}). ` +
+        'Indent with spaces, and put single quotes around a value that holds punctuation.',
+    );
+  }
+
+  const [error] = [...document.errors, ...document.warnings];
+  if (error) throw createSyntaxError(error.pos[0], error.code);
+  visit(document, (_key, node) => {
+    if (isAlias(node) && !node.resolve(document)) {
+      throw createSyntaxError(node.range?.[0] ?? 0, 'BAD_ALIAS');
+    }
+  });
+  return document;
 }
 
 /** Reads `password: 012345` as text, `port: "1883"` as a number, and an empty value as absent. */

@@ -3,7 +3,7 @@ import { checkServerIdentity } from 'node:tls';
 import { parseJson } from '@home-energy/core/parse-json';
 import * as z from 'zod';
 import type { ConnectionScope } from '../shared/connection-scope.ts';
-import { GatewayError } from '../shared/gateway-error.ts';
+import { GatewayError, isCertificateError } from '../shared/gateway-error.ts';
 import { createHttpClient, parseReply, type HttpRequest } from '../shared/http-client.ts';
 import { createFilteredArraySchema } from '../shared/schemas.ts';
 import { eventsSchema, setupSchema, type OverkizCommand } from './messages.ts';
@@ -28,14 +28,15 @@ export interface Refusal {
 
 export type OverkizApi = Awaited<ReturnType<typeof createOverkizApi>>;
 
-function explainCertificateError({ host, pin }: OverkizSettings, code = '') {
+function explainCertificateError({ host, pin }: OverkizSettings, error: NodeJS.ErrnoException) {
+  if (!isCertificateError(error)) return undefined;
+  const { code = '' } = error;
   if (code === 'ERR_TLS_CERT_ALTNAME_INVALID') {
     return new GatewayError(
       'gateway-error',
       `The certificate of ${host} is not that of box ${pin}. Check "pin" and "host".`,
     );
   }
-  if (!/CERT|SIGNATURE/.test(code)) return undefined;
   const advice = /EXPIRED|NOT_YET_VALID/.test(code)
     ? "Check this computer's date."
     : AUTHORITY_ADVICE;
@@ -62,7 +63,7 @@ async function createHttpsClient(settings: OverkizSettings, scope: ConnectionSco
         checkServerIdentity(servername, certificate) &&
         checkServerIdentity(`${pin}.local`, certificate),
     },
-    explainError: ({ code }) => explainCertificateError(settings, code),
+    explainError: (error) => explainCertificateError(settings, error),
   });
 }
 

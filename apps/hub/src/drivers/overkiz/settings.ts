@@ -1,12 +1,12 @@
-import { resolve } from 'node:path';
 import * as z from 'zod';
-import { hostSchema, portSchema } from '../shared/schemas.ts';
+import { createPathSchema, hostSchema, portSchema } from '../shared/schemas.ts';
 
 export function createSettingsSchema(settingsDirectory: string) {
   return z
     .strictObject({
       pin: z
         .string()
+        .overwrite((pin) => pin.replace(/^(\d{4}) ?(\d{4}) ?(\d{4})$/, '$1-$2-$3'))
         .regex(/^\d{4}-\d{4}-\d{4}$/, 'Expected the PIN on the box, like 1234-5678-9012'),
       host: hostSchema.optional(),
       port: portSchema.default(8443),
@@ -14,7 +14,7 @@ export function createSettingsSchema(settingsDirectory: string) {
         .string()
         .trim()
         .regex(/^[!-~]+$/, 'Expected the token alone, without spaces'),
-      authorityFile: z.string().transform((path) => resolve(settingsDirectory, path)),
+      authorityFile: createPathSchema(settingsDirectory),
     })
     .transform((settings) => ({
       ...settings,

@@ -23,6 +23,10 @@ export function createNetworkError({ host, port }: Endpoint, cause: NodeJS.Errno
   );
 }
 
+export function isCertificateError({ code }: NodeJS.ErrnoException): boolean {
+  return /CERT|SIGNATURE/.test(code ?? '');
+}
+
 export function getErrorMessage(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }

@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
 import * as z from 'zod';
 
 export const hostSchema = z.union([z.hostname(), z.ipv6()], {
@@ -5,6 +7,17 @@ export const hostSchema = z.union([z.hostname(), z.ipv6()], {
 });
 
 export const portSchema = z.int().min(1).max(65535);
+
+export function createPathSchema(settingsDirectory: string) {
+  return z.string().transform((path) => resolve(settingsDirectory, path));
+}
+
+export function createExistingPathSchema(settingsDirectory: string) {
+  return createPathSchema(settingsDirectory).refine(
+    existsSync,
+    'Expected the path of an existing file',
+  );
+}
 
 const MAX_LABEL_LENGTH = 100;
 

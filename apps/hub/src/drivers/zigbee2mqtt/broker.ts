@@ -1,8 +1,10 @@
-import { connect } from 'node:net';
+import { readFileSync } from 'node:fs';
+import { connect as connectTcp, isIP } from 'node:net';
+import { connect as connectTls } from 'node:tls';
 import { SECOND_MS } from '@home-energy/core/durations';
 import { ErrorWithReasonCode, MqttClient, type Packet } from 'mqtt';
 import type { ConnectionScope } from '../shared/connection-scope.ts';
-import { createNetworkError, GatewayError } from '../shared/gateway-error.ts';
+import { createNetworkError, GatewayError, isCertificateError } from '../shared/gateway-error.ts';
 import { createMessageStream, type MessageStream } from '../shared/message-stream.ts';
 import type { Zigbee2mqttSettings } from './settings.ts';
 
@@ -10,6 +12,8 @@ const REPLY_TIMEOUT_MS = 8 * SECOND_MS;
 const PING_INTERVAL_MS = 20 * SECOND_MS;
 /** The largest message is the device list, at about 8 kB a device. */
 const MAX_PAYLOAD_BYTES = 16 * 1024 * 1024;
+/** CONNACK's "bad user name or password" and "not authorised". */
+const CREDENTIAL_ERROR_CODES = [4, 5];
 
 export interface BrokerMessage {
   /** Without the base topic. */
@@ -28,11 +32,25 @@ export interface Broker {
 }
 
 function explainError(settings: Zigbee2mqttSettings, error: Error): GatewayError {
-  if (!(error instanceof ErrorWithReasonCode)) return createNetworkError(settings, error);
+  if (isCertificateError(error)) {
+    return new GatewayError(
+      'gateway-error',
+      `The MQTT broker's certificate is not trusted (${error.message}). Check "authorityFile" and "host".`,
+    );
+  }
+  const isRefused =
+    error instanceof ErrorWithReasonCode && CREDENTIAL_ERROR_CODES.includes(error.code);
+  if (!isRefused) return createNetworkError(settings, error);
   return new GatewayError(
     'gateway-error',
     `The MQTT broker answered "${error.message}". Check "username" and "password".`,
   );
+}
+
+function openSocket({ host, port, tls, authorityFile }: Zigbee2mqttSettings) {
+  if (!tls) return connectTcp({ host, port });
+  const servername = isIP(host) ? undefined : host;
+  return connectTls({ host, port, servername, ca: authorityFile && readFileSync(authorityFile) });
 }
 
 /** Opens one MQTT connection, which closes `scope` when it fails or falls silent. */
@@ -40,9 +58,9 @@ export async function connectToBroker(
   settings: Zigbee2mqttSettings,
   scope: ConnectionScope,
 ): Promise<Broker> {
-  const { host, port, username, password, baseTopic } = settings;
-  // Without `noDelay`, a command that follows another waits up to 40 ms for a TCP acknowledgement.
-  const client = new MqttClient(() => connect({ host, port, noDelay: true }), {
+  const { username, password, baseTopic } = settings;
+  // By default, a command that follows another waits up to 40 ms for a TCP acknowledgement.
+  const client = new MqttClient(() => openSocket(settings).setNoDelay(), {
     username,
     password,
     reconnectPeriod: 0,

@@ -12,7 +12,7 @@ import { createNetwork } from './network.ts';
 import { pairUnits } from './pairing.ts';
 import { unitListSchema } from './payloads.ts';
 import { openSession } from './session.ts';
-import { zigbee2mqttSettingsSchema, type Zigbee2mqttSettings } from './settings.ts';
+import { createSettingsSchema, type Zigbee2mqttSettings } from './settings.ts';
 import { createUnit } from './unit.ts';
 
 const CHECK_TIMEOUT_MS = 5 * SECOND_MS;
@@ -49,7 +49,7 @@ function createDriver(settings: Zigbee2mqttSettings, context: DriverContext): Dr
 }
 
 export const zigbee2mqttGatewayType: GatewayType<Zigbee2mqttSettings> = {
-  createSettingsSchema: () => zigbee2mqttSettingsSchema,
+  createSettingsSchema,
   createDriver,
   checkConnection: (settings, signal) =>
     runInTemporaryScope(signal, async (scope) => {
