@@ -8,9 +8,8 @@ export function createIoJobs(gateway: SimulatedGateway): JobHandlers {
   }
 
   function discoverDevices(): JobResult {
-    const devices = gateway.listDiscoverableDevices();
-    for (const device of devices) device.setPaired(true);
-    const found = devices.map(({ address }) => address);
+    for (const device of gateway.listDiscoverableDevices()) device.setPaired(true);
+    const found = gateway.listPairedDevices().map(({ address }) => address);
     return { status: 'succeeded', found, partial: hasUnpluggedDevice() };
   }
 

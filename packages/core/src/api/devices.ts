@@ -5,7 +5,7 @@ import {
   deviceStateSchema,
   deviceTraitsSchema,
   linkQualitySchema,
-  meterRoleSchema,
+  METER_ROLES,
   percentSchema,
   protocolSchema,
 } from '../model/device.ts';
@@ -29,8 +29,8 @@ export type DeviceStatus = z.infer<typeof deviceStatusSchema>;
 export const deviceSettingsSchema = z.object({
   name: nameSchema,
   roomId: idSchema.nullable(),
-  /** A meter without a role counts nowhere. */
-  meterRole: meterRoleSchema.nullable(),
+  /** Null until someone chooses. Both that and `none` count nowhere. */
+  meterRole: z.enum([...METER_ROLES, 'none']).nullable(),
   /** Nothing automatic turns this switch off, and its going off raises an alert. */
   keepOn: z.boolean(),
   coverType: coverTypeSchema.nullable(),

@@ -15,7 +15,12 @@ const deviceTarget = z.object({ deviceId: idSchema });
 
 /** A `JobRequest` as the household sees it: with a device's id, and before `reversed` applies. */
 export const jobDraftSchema = z.discriminatedUnion('type', [
-  gatewayTarget.extend({ type: z.enum(['zigbee-pairing', 'network-map', 'discovery', 'rescan']) }),
+  gatewayTarget.extend({ type: z.enum(['zigbee-pairing', 'network-map']) }),
+  gatewayTarget.extend({
+    type: z.enum(['discovery', 'rescan']),
+    /** Also revives the devices that were deleted without being unpaired. */
+    includesDeleted: z.boolean().optional(),
+  }),
   gatewayTarget.extend({ type: z.literal('key-sharing'), direction: z.enum(['give', 'take']) }),
   gatewayTarget.extend({ type: z.literal('rts-pairing'), coverType: coverTypeSchema }),
   deviceTarget.extend({ type: z.literal('interview') }),
@@ -49,7 +54,7 @@ export const listJobs = defineEndpoint({
   ...jobAccess,
   method: 'GET',
   path: '/homes/:homeId/jobs',
-  summary: 'List the latest job of each type on each gateway, newest first',
+  summary: 'List the latest job of each type on each gateway, and its last network map',
   response: z.array(jobSchema),
 });
 

@@ -6,6 +6,8 @@ export const MAX_NAME_LENGTH = 40;
 // Control characters and lone surrogates, which PostgreSQL and mail headers cannot hold.
 const UNPRINTABLE_CHARACTERS = /[\p{Cc}\p{Cs}]/gu;
 
+const NAME_COLLATOR = new Intl.Collator('en', { numeric: true });
+
 function countCharacters(text: string): number {
   return Array.from(text).length;
 }
@@ -28,6 +30,11 @@ export const nameSchema = z
 /** Names with equal keys are duplicates. Stored, because SQL's `lower` depends on the locale. */
 export function toNameKey(name: string): string {
   return name.trim().normalize('NFC').toLowerCase();
+}
+
+/** Puts "Shutter 2" before "Shutter 10", and "Étage" before "Garage". */
+export function compareByName(first: { name: string }, second: { name: string }): number {
+  return NAME_COLLATOR.compare(first.name, second.name);
 }
 
 /** Turns a gateway's label into a valid name, numbered if it is taken: "Shutter 2". */

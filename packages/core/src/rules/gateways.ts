@@ -18,6 +18,11 @@ export function isPairingJob(type: JobType): type is PairingJobType {
   return PAIRING_JOB_TYPES.some((pairingType) => pairingType === type);
 }
 
+/** A search finds everything that the gateway holds, not only what is new. */
+export function isSearchJob(type: JobType): boolean {
+  return type === 'discovery' || type === 'rescan';
+}
+
 /** The job by which `gateway` adds devices of `protocol`, if it declares one. */
 export function findPairingJob(gateway: Gateway, protocol: Protocol): PairingJobType | undefined {
   if (!gateway.protocols.includes(protocol)) return undefined;

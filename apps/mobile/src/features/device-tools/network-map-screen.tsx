@@ -25,13 +25,16 @@ import { NetworkOverview } from './network-overview.tsx';
 import { NetworkRow } from './network-row.tsx';
 import { buildNetworkTree, type TreeNode } from './network-tree.ts';
 
-/** The gateway's latest scan, with the household's names in place of the gateway's. */
+/** The gateway's last successful scan, with the household's names in place of the gateway's. */
 function useNetwork(gatewayId: string) {
   const { t } = useTranslation();
   const { formatList } = useFormat();
   const jobsQuery = useHomeQuery(listJobs);
   const scan = jobsQuery.data?.find(
-    (job) => job.gatewayId === gatewayId && job.draft.type === 'network-map',
+    (job) =>
+      job.gatewayId === gatewayId &&
+      job.draft.type === 'network-map' &&
+      job.result?.status === 'succeeded',
   );
   const scannedNodes = (scan?.result?.status === 'succeeded' && scan.result.network) || [];
 

@@ -1,5 +1,6 @@
 import { appendToGroup } from '@home-energy/core/append-to-group';
 import type { NetworkNode } from '@home-energy/core/model/gateway';
+import { compareByName } from '@home-energy/core/model/names';
 
 export interface TreeNode extends NetworkNode {
   /** Undefined for the coordinator, and for a node whose parent the scan did not find. */
@@ -16,7 +17,7 @@ const ROLE_ORDER: NetworkNode['role'][] = ['coordinator', 'end-device', 'router'
 
 function compareNodes(first: NetworkNode, second: NetworkNode): number {
   const roleDifference = ROLE_ORDER.indexOf(first.role) - ROLE_ORDER.indexOf(second.role);
-  return roleDifference || first.name.localeCompare(second.name);
+  return roleDifference || compareByName(first, second);
 }
 
 /** Every node once, in depth-first order from the coordinator. Stale tables can report a cycle. */

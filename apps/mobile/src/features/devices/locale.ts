@@ -17,6 +17,7 @@ export const devices = defineLocale({
       load: 'Whole home',
       appliance: 'Appliance',
       none: 'Not counted',
+      unset: 'No role yet',
     },
     meterRoleHints: {
       grid: 'What you buy from the grid and sell to it',
@@ -170,6 +171,7 @@ export const devices = defineLocale({
       load: 'Tout le logement',
       appliance: 'Équipement',
       none: 'Non compté',
+      unset: 'Rôle à choisir',
     },
     meterRoleHints: {
       grid: 'Ce que vous achetez et vendez au réseau',

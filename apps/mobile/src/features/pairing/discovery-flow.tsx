@@ -1,5 +1,6 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Screen } from '../../ui/index.ts';
+import { Banner, List, Screen, SwitchRow } from '../../ui/index.ts';
 import { JobButton } from '../devices/jobs/job-button.tsx';
 import { JobNotice } from '../devices/jobs/job-notice.tsx';
 import type { FlowProps } from './flow-props.ts';
@@ -11,12 +12,13 @@ const STEP_KEYS = ['step1', 'step2', 'step3'] as const;
 export function DiscoveryFlow(props: FlowProps & { type: 'discovery' | 'rescan' }) {
   const { type, gateway, controller, hasFoundNothing } = props;
   const { t } = useTranslation();
+  const [includesDeleted, setIncludesDeleted] = useState(false);
   const searchButton = (
     <JobButton
       controller={controller}
       label={t('pairing.search')}
       runningLabel={t('pairing.searching')}
-      onPress={() => controller.startJob({ type, gatewayId: gateway.id })}
+      onPress={() => controller.startJob({ type, gatewayId: gateway.id, includesDeleted })}
     />
   );
 
@@ -32,6 +34,14 @@ export function DiscoveryFlow(props: FlowProps & { type: 'discovery' | 'rescan' 
           t(`pairing.${type}.${key}`, { replace: { gateway: gateway.label } }),
         )}
       />
+      <List>
+        <SwitchRow
+          label={t('pairing.includeDeleted')}
+          value={includesDeleted}
+          disabled={controller.isRunning}
+          onChange={setIncludesDeleted}
+        />
+      </List>
     </Screen>
   );
 }

@@ -34,6 +34,7 @@ export const pairing = defineLocale({
     start: 'Start pairing',
     search: 'Find devices',
     searching: 'Looking for devices…',
+    includeDeleted: 'Also bring back deleted devices',
     paired: 'Paired',
     nothingFound: 'No new device found',
     zigbee: {
@@ -132,6 +133,7 @@ export const pairing = defineLocale({
     start: 'Lancer l’association',
     search: 'Rechercher des appareils',
     searching: 'Recherche en cours…',
+    includeDeleted: 'Rétablir aussi les appareils supprimés',
     paired: 'Associé',
     nothingFound: 'Aucun nouvel appareil',
     zigbee: {

@@ -3,7 +3,7 @@ import { getHubStatus } from '@home-energy/core/api/homes';
 import { listFoundAddresses } from '@home-energy/core/api/jobs';
 import { toAddressKey } from '@home-energy/core/model/device';
 import type { Gateway } from '@home-energy/core/model/gateway';
-import { findPairingJob, type PairingJobType } from '@home-energy/core/rules/gateways';
+import { findPairingJob, isSearchJob, type PairingJobType } from '@home-energy/core/rules/gateways';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../app/navigation.ts';
@@ -34,9 +34,8 @@ function Pairing({ gateway, type, devices, isListLoading }: PairingProps) {
 
   const foundKeys = new Set(job && listFoundAddresses(job).map(toAddressKey));
   const listedFinds = devices.filter((device) => foundKeys.has(toAddressKey(device)));
-  // A rescan reports everything that the gateway holds, not only what is new.
   const isSetUp = ({ id, roomId }: Device) =>
-    type === 'rescan' && initialIds.has(id) && roomId !== null;
+    isSearchJob(type) && initialIds.has(id) && roomId !== null;
   const foundDevices = listedFinds.filter((device) => !isSetUp(device));
   const isComplete =
     Boolean(job) && !isRunning && !isListLoading && listedFinds.length === foundKeys.size;

@@ -26,6 +26,7 @@ CREATE TABLE devices (
   favourite_position integer,
   door_contact_id uuid,
   deleted_at timestamptz,
+  was_unpaired boolean NOT NULL DEFAULT false,
   UNIQUE (id, home_id),
   UNIQUE (home_id, protocol, address),
   CONSTRAINT devices_room FOREIGN KEY (home_id, room_id) REFERENCES rooms (home_id, id)

@@ -9,8 +9,8 @@ CREATE TABLE jobs (
   draft jsonb NOT NULL,
   progress jsonb NOT NULL DEFAULT '{}',
   result jsonb,
-  started_at timestamptz NOT NULL,
-  UNIQUE (home_id, gateway_id, type)
+  started_at timestamptz NOT NULL
 );
+CREATE INDEX ON jobs (home_id);
 CREATE UNIQUE INDEX jobs_running ON jobs (home_id, gateway_id) WHERE result IS NULL;
 `;

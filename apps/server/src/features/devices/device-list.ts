@@ -15,29 +15,44 @@ export interface StoredChange {
   current: DeviceRow;
 }
 
-const REPORTED_COLUMNS = ['gatewayId', 'kind', 'traits', 'state', 'reachable'] as const;
+type ReportedDevice = HubDevice & Pick<DeviceRow, 'wasUnpaired'>;
+
+const REPORTED_COLUMNS = [
+  'gatewayId',
+  'kind',
+  'traits',
+  'state',
+  'reachable',
+  'wasUnpaired',
+] as const;
 
 /** A device that is missing from the list is unreachable. One with no state yet keeps its last. */
-function completeList(listedDevices: HubDevice[], rowsByKey: Map<string, DeviceRow>): HubDevice[] {
-  const devicesByKey = new Map<string, HubDevice>();
+function completeList(
+  { gateways, devices }: HubMessageOf<'devices'>,
+  rowsByKey: Map<string, DeviceRow>,
+): ReportedDevice[] {
+  const onlineGatewayIds = new Set(gateways.filter(({ online }) => online).map(({ id }) => id));
+  const devicesByKey = new Map<string, ReportedDevice>();
   for (const [key, row] of rowsByKey) {
-    devicesByKey.set(key, { ...row, reachable: false, linkQuality: undefined });
+    const wasUnpaired = row.wasUnpaired || onlineGatewayIds.has(row.gatewayId);
+    devicesByKey.set(key, { ...row, reachable: false, linkQuality: undefined, wasUnpaired });
   }
-  for (const device of listedDevices) {
+  for (const device of devices) {
     const key = toAddressKey(device);
-    const hasState = Object.keys(device.state).length > 0;
-    const state = hasState ? device.state : (rowsByKey.get(key)?.state ?? {});
-    devicesByKey.set(key, { ...device, state });
+    const row = rowsByKey.get(key);
+    const state = Object.keys(device.state).length > 0 ? device.state : (row?.state ?? {});
+    const wasUnpaired = row?.deletedAt ? row.wasUnpaired : false;
+    devicesByKey.set(key, { ...device, state, wasUnpaired });
   }
   return [...devicesByKey.values()].slice(0, MAX_DEVICES_PER_HOME);
 }
 
-function needsWrite(device: HubDevice, row: DeviceRow | undefined): boolean {
+function needsWrite(device: ReportedDevice, row: DeviceRow | undefined): boolean {
   return !row || REPORTED_COLUMNS.some((column) => !isDeepStrictEqual(device[column], row[column]));
 }
 
-function buildRow(device: HubDevice, name: string, homeId: string, now: string) {
-  const { protocol, address, gatewayId, kind, traits, reachable } = device;
+function buildRow(device: ReportedDevice, name: string, homeId: string, now: string) {
+  const { protocol, address, gatewayId, kind, traits, reachable, wasUnpaired } = device;
   return {
     homeId,
     protocol,
@@ -48,6 +63,7 @@ function buildRow(device: HubDevice, name: string, homeId: string, now: string) 
     supportedCommands: listSupportedCommands(device),
     state: JSON.stringify(device.state),
     reachable,
+    wasUnpaired,
     lastSeen: reachable ? now : null,
     linkQuality: device.linkQuality ?? null,
     name,
@@ -70,6 +86,7 @@ function upsertRows(transaction: Database, rows: ReturnType<typeof buildRow>[]) 
         supportedCommands: sql`excluded.supported_commands`,
         state: sql`excluded.state`,
         reachable: sql`excluded.reachable`,
+        wasUnpaired: sql`excluded.was_unpaired`,
         lastSeen: sql`coalesce(excluded.last_seen, devices.last_seen)`,
         linkQuality: sql`coalesce(excluded.link_quality, devices.link_quality)`,
         statusVersion: sql`devices.status_version + 1`,
@@ -99,7 +116,7 @@ export async function storeDeviceList(
   const nameKeys = new Set(storedRows.filter((row) => !row.deletedAt).map((row) => row.nameKey));
 
   const changedRows = [];
-  for (const device of completeList(message.devices, rowsByKey)) {
+  for (const device of completeList(message, rowsByKey)) {
     const storedRow = rowsByKey.get(toAddressKey(device));
     if (!needsWrite(device, storedRow)) continue;
     const name = storedRow?.name ?? createUniqueName(device.name, nameKeys);

@@ -2,6 +2,22 @@ import { toAddressKey, type DeviceAddress } from '@home-energy/core/model/device
 import { createUniqueName, toNameKey } from '@home-energy/core/model/names';
 import type { Database } from '../../db/database.ts';
 
+/** Leaves out the devices that were deleted here and have stayed paired with their gateway. */
+export async function omitDismissedDevices(
+  db: Database,
+  homeId: string,
+  addresses: DeviceAddress[],
+): Promise<DeviceAddress[]> {
+  const rows = await db
+    .selectFrom('devices')
+    .select(['protocol', 'address'])
+    .where((eb) => eb.and({ homeId, wasUnpaired: false }))
+    .where('deletedAt', 'is not', null)
+    .execute();
+  const dismissedKeys = new Set(rows.map(toAddressKey));
+  return addresses.filter((address) => !dismissedKeys.has(toAddressKey(address)));
+}
+
 /** Undoes the deletion of the devices at `addresses`, numbering a name that was taken meanwhile. */
 export async function restoreDeletedRows(
   transaction: Database,
@@ -19,7 +35,7 @@ export async function restoreDeletedRows(
     nameKeys.add(toNameKey(name));
     await transaction
       .updateTable('devices')
-      .set({ deletedAt: null, name, nameKey: toNameKey(name) })
+      .set({ deletedAt: null, wasUnpaired: false, name, nameKey: toNameKey(name) })
       .where('id', '=', row.id)
       .execute();
   }

@@ -43,6 +43,12 @@ describe('the list from the hub', () => {
     ]);
   });
 
+  test('is sorted with numbers by value and accents ignored', async () => {
+    const home = await createHome(['Shutter 10', 'Shutter 2', 'Étage'].map((name) => ({ name })));
+
+    expect(await home.readNames()).toEqual(['Étage', 'Shutter 2', 'Shutter 10']);
+  });
+
   test('numbers duplicate names without regard to case', async () => {
     const names = ['Shutter', 'shutter', 'Shutter'];
 

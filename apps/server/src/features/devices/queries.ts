@@ -1,4 +1,5 @@
 import type { Device, DeviceStatus } from '@home-energy/core/api/devices';
+import { compareByName } from '@home-energy/core/model/names';
 import { mirrorCoverState } from '@home-energy/core/rules/devices';
 import { hasPermission, type HomeAccess } from '@home-energy/core/rules/permissions';
 import type { Database } from '../../db/database.ts';
@@ -15,6 +16,7 @@ export function toDevice({
   supportedCommands,
   offAlertSent,
   deletedAt,
+  wasUnpaired,
   ...row
 }: DeviceRow): Device {
   return { ...row, ...toDeviceStatus(row) };
@@ -37,8 +39,8 @@ export function selectDevices(db: Database, homeId: string) {
 }
 
 export async function listDevices(db: Database, homeId: string): Promise<Device[]> {
-  const rows = await selectDevices(db, homeId).selectAll().orderBy('nameKey').execute();
-  return rows.map(toDevice);
+  const rows = await selectDevices(db, homeId).selectAll().execute();
+  return rows.map(toDevice).sort(compareByName);
 }
 
 export async function findDevice(db: Database, homeId: string, deviceId: string) {

@@ -31,7 +31,7 @@ export interface DeviceTables {
     nameKey: string;
     roomId: string | null;
     favourite: Generated<boolean>;
-    meterRole: MeterRole | null;
+    meterRole: MeterRole | 'none' | null;
     keepOn: Generated<boolean>;
     /** From the alert that a "keep on" switch is off until the notice that it is on again. */
     offAlertSent: Generated<boolean>;
@@ -40,6 +40,8 @@ export interface DeviceTables {
     favouritePosition: number | null;
     doorContactId: string | null;
     deletedAt: string | null;
+    /** It left its gateway's list. For a deleted device, this holds until it is revived. */
+    wasUnpaired: Generated<boolean>;
   };
 }
 

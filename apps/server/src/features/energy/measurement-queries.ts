@@ -1,4 +1,4 @@
-import type { MeterRole } from '@home-energy/core/model/device';
+import { METER_ROLES, type MeterRole } from '@home-energy/core/model/device';
 import type {
   MeasurementSource,
   MeterMeasurement,
@@ -37,7 +37,7 @@ export async function readMeterRoles(db: Database, homeId: string) {
     .selectFrom('devices')
     .select(['id', 'meterRole'])
     .where('homeId', '=', homeId)
-    .where('meterRole', 'is not', null)
+    .where('meterRole', 'in', METER_ROLES)
     .$narrowType<{ meterRole: MeterRole }>()
     .execute();
   return new Map(devices.map(({ id, meterRole }) => [id, meterRole]));

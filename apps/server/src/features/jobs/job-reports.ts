@@ -1,16 +1,17 @@
 import { listFoundAddresses, type DeviceJobDraft } from '@home-energy/core/api/jobs';
 import { toAddressKey, type DeviceAddress } from '@home-energy/core/model/device';
 import type { JobProgress, JobResult } from '@home-energy/core/model/gateway';
-import { isPairingJob, listUnitChannels } from '@home-energy/core/rules/gateways';
+import { isPairingJob, isSearchJob, listUnitChannels } from '@home-energy/core/rules/gateways';
 import type { Database } from '../../db/database.ts';
 import { runAfterCommit, runTransaction } from '../../db/transaction.ts';
 import type { HubConnection, HubLink } from '../../ports/hub-link.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
+import { omitDismissedDevices } from '../devices/device-revival.ts';
 import type { Devices } from '../devices/devices.ts';
 import { findDevice, listDevices } from '../devices/queries.ts';
 import { lockHome } from '../homes/queries.ts';
 import type { Live } from '../live/live.ts';
-import { selectJobs } from './queries.ts';
+import { buildJobDeletion, selectJobs } from './queries.ts';
 import type { JobRow } from './tables.ts';
 
 export interface JobDependencies {
@@ -25,6 +26,15 @@ type JobReport = { progress: JobProgress } | { result: JobResult };
 function listNewAddresses(previous: JobRow, current: JobRow): DeviceAddress[] {
   const previousKeys = new Set(listFoundAddresses(previous).map(toAddressKey));
   return listFoundAddresses(current).filter((address) => !previousKeys.has(toAddressKey(address)));
+}
+
+/** Adding one device must not bring back every other that the household has deleted. */
+async function filterSearchResult(db: Database, { homeId, draft }: JobRow, report: JobReport) {
+  const includesDeleted = 'includesDeleted' in draft && draft.includesDeleted;
+  if (!isSearchJob(draft.type) || includesDeleted) return report;
+  if (!('result' in report) || report.result.status !== 'succeeded') return report;
+  const found = await omitDismissedDevices(db, homeId, report.result.found ?? []);
+  return { result: { ...report.result, found } };
 }
 
 /** Stores the hub's progress and results, with their effects on the home's devices. */
@@ -52,7 +62,7 @@ export function handleJobReports({ db }: Runtime, { hubLink, live, devices }: Jo
         .executeTakeFirst();
       if (!previous || previous.result?.status === 'succeeded') return;
 
-      const current = { ...previous, ...report };
+      const current = { ...previous, ...(await filterSearchResult(transaction, previous, report)) };
       const { draft, progress, result } = current;
       await transaction
         .updateTable('jobs')
@@ -60,6 +70,9 @@ export function handleJobReports({ db }: Runtime, { hubLink, live, devices }: Jo
         .where('id', '=', jobId)
         .execute();
 
+      if (result?.status === 'succeeded') {
+        await buildJobDeletion(transaction, current).where('id', '!=', jobId).execute();
+      }
       if (isPairingJob(draft.type)) {
         await devices.reviveDevices(transaction, homeId, listNewAddresses(previous, current));
       } else if ('deviceId' in draft && result?.status === 'succeeded') {

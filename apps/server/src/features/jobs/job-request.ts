@@ -1,6 +1,6 @@
 import type { Device } from '@home-energy/core/api/devices';
 import type { DeviceJobDraft, JobDraft } from '@home-energy/core/api/jobs';
-import type { Gateway, JobRequest } from '@home-energy/core/model/gateway';
+import { jobRequestSchema, type Gateway, type JobRequest } from '@home-energy/core/model/gateway';
 import { mirrorTravelTimes, supportsDeviceJob } from '@home-energy/core/rules/gateways';
 import type { Database } from '../../db/database.ts';
 import { ApiError, requireFound } from '../../http/api-error.ts';
@@ -36,10 +36,9 @@ export async function resolveJobDraft(
   draft: JobDraft,
 ): Promise<{ gatewayId: string; request: JobRequest }> {
   if ('gatewayId' in draft) {
-    const { gatewayId, ...request } = draft;
-    const gateway = requireOnlineGateway(gateways, gatewayId);
+    const gateway = requireOnlineGateway(gateways, draft.gatewayId);
     requireSupport(gateway.jobTypes.includes(draft.type), draft);
-    return { gatewayId, request };
+    return { gatewayId: gateway.id, request: jobRequestSchema.parse(draft) };
   }
   const device = requireFound(await findDevice(db, homeId, draft.deviceId), 'deviceId');
   const gateway = requireOnlineGateway(gateways, device.gatewayId);

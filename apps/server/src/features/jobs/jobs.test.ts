@@ -16,6 +16,7 @@ const GATEWAY = {
   jobTypes: [
     'zigbee-pairing',
     'rts-pairing',
+    'rescan',
     'network-map',
     'interview',
     'remove',
@@ -267,6 +268,70 @@ describe('pairing again', () => {
     );
 
     expect(await home.readDeviceNames()).not.toContain('Right relay');
+  });
+});
+
+describe('a search that finds a deleted device', () => {
+  const RESCAN = { type: 'rescan', gatewayId: GATEWAY.id };
+  const RESULT = { status: 'succeeded', found: [PLUG_ADDRESS] };
+
+  test('leaves it out of the list and of the result', async () => {
+    const home = await createHome();
+    await home.deleteDevice('Plug');
+
+    await home.runJob(RESCAN, RESULT);
+
+    expect(await home.readDeviceNames()).not.toContain('Plug');
+    expect(await home.readJobs()).toMatchObject([{ result: { found: [] } }]);
+  });
+
+  test('revives it on request', async () => {
+    const home = await createHome();
+    await home.deleteDevice('Plug');
+
+    await home.runJob({ ...RESCAN, includesDeleted: true }, RESULT);
+
+    expect(await home.readDeviceNames()).toContain('Plug');
+  });
+
+  test.each([
+    ['revives it if it had left its gateway', true],
+    ['does not take an outage of its gateway for unpairing', false],
+  ])('%s', async (_behaviour, online) => {
+    const home = await createHome();
+    await home.deleteDevice('Plug');
+    const sendList = (gateway, devices) =>
+      home.hub.sendAndFlush({ type: 'devices', gateways: [gateway], devices });
+    await sendList({ ...GATEWAY, online }, []);
+    await sendList(GATEWAY, DEVICES.map(buildHubDevice));
+
+    await home.runJob(RESCAN, RESULT);
+
+    expect((await home.readDeviceNames()).includes('Plug')).toBe(online);
+  });
+});
+
+describe('the network map', () => {
+  const SCAN = { type: 'network-map', gatewayId: GATEWAY.id };
+  const RESULT = { status: 'succeeded', network: [] };
+
+  test('stays after a scan that fails', async () => {
+    const home = await createHome();
+    await home.runJob(SCAN, RESULT);
+
+    await home.runJob(SCAN, { status: 'failed', reason: 'timeout' });
+
+    expect((await home.readJobs()).map(({ result }) => result)).toContainEqual(RESULT);
+  });
+
+  test('is replaced by a scan that succeeds', async () => {
+    const home = await createHome();
+    await home.runJob(SCAN, RESULT);
+    const job = await home.startJob(SCAN);
+
+    await home.reportResult(job, RESULT);
+
+    expect(await home.readJobs()).toMatchObject([{ id: job.id }]);
   });
 });
 

@@ -2,6 +2,7 @@ import type { Job, JobDraft } from '@home-energy/core/api/jobs';
 import type { ServerMessageOf } from '@home-energy/core/hub-protocol/to-hub';
 import type { JobAnswer } from '@home-energy/core/model/gateway';
 import { toTimestamp } from '@home-energy/core/rules/time';
+import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { runAfterCommit, runTransaction } from '../../db/transaction.ts';
 import { ApiError, requireFound } from '../../http/api-error.ts';
@@ -10,7 +11,13 @@ import { lockHome } from '../homes/queries.ts';
 import { createJobMonitor } from './job-monitor.ts';
 import { handleJobReports, type JobDependencies } from './job-reports.ts';
 import { resolveJobDraft } from './job-request.ts';
-import { buildResultUpdate, findJob, selectJobs, selectOnlineHubs } from './queries.ts';
+import {
+  buildJobDeletion,
+  buildResultUpdate,
+  findJob,
+  selectJobs,
+  selectOnlineHubs,
+} from './queries.ts';
 import type { JobRow } from './tables.ts';
 
 interface JobDispatch {
@@ -29,9 +36,9 @@ async function insertJob(transaction: Database, job: NewJob): Promise<JobRow> {
   if (runningJob) {
     throw new ApiError('gateway-busy', `Gateway "${gatewayId}" is running "${runningJob.type}"`);
   }
-  await transaction
-    .deleteFrom('jobs')
-    .where((eb) => eb.and({ homeId, gatewayId, type: draft.type }))
+  // A network map stays until another scan succeeds.
+  await buildJobDeletion(transaction, job)
+    .where(sql`result->'network'`, 'is', null)
     .execute();
   return transaction
     .insertInto('jobs')

@@ -1,5 +1,6 @@
 import type { JobResult } from '@home-energy/core/model/gateway';
 import type { Database } from '../../db/database.ts';
+import type { JobRow } from './tables.ts';
 
 export function selectJobs(db: Database, homeId: string) {
   return db.selectFrom('jobs').selectAll().where('homeId', '=', homeId);
@@ -16,6 +17,14 @@ export function buildResultUpdate(db: Database, result: JobResult) {
     .set('result', JSON.stringify(result))
     .where('result', 'is', null)
     .returning('homeId');
+}
+
+/** Deletes the jobs of the same type on the same gateway. */
+export function buildJobDeletion(
+  db: Database,
+  { homeId, gatewayId, draft }: Pick<JobRow, 'homeId' | 'gatewayId' | 'draft'>,
+) {
+  return db.deleteFrom('jobs').where((eb) => eb.and({ homeId, gatewayId, type: draft.type }));
 }
 
 export function selectOnlineHubs(db: Database) {

@@ -26,7 +26,7 @@ async function loadMeters(db: Database, homeId: string) {
     .execute();
   return devices.filter(isMetering).map((device) => ({
     deviceId: device.id,
-    role: device.meterRole,
+    role: device.meterRole === 'none' ? null : device.meterRole,
     addressKey: toAddressKey(device),
   }));
 }

@@ -14,14 +14,6 @@ import { CoverSlider, opensDownward } from './cover-slider.tsx';
 
 type CoverCommand = 'open' | 'stop' | 'close' | 'favourite';
 
-/** An estimate may be wrong, so it never disables a button. */
-function isAlreadyThere({ state }: Device, command: CoverCommand): boolean {
-  if (state.estimated || state.motion) return false;
-  return (
-    (command === 'open' && state.position === 100) || (command === 'close' && state.position === 0)
-  );
-}
-
 /** Why the slider cannot be used, if it cannot. */
 function getSliderHintKey(cover: Device) {
   if (!supportsCommand(cover, 'set-position')) {
@@ -42,11 +34,12 @@ export function CoverControl(props: ControlProps) {
   const isPositionKnown = typeof position === 'number';
   const hintKey = getSliderHintKey(device);
 
+  // The position disables no button: it can be an estimate, or stale after a move by hand.
   const renderButton = (command: CoverCommand, icon: LucideIcon) => (
     <ControlButton
       label={t(`devices.commands.${command}`)}
       icon={icon}
-      disabled={disabled || isAlreadyThere(device, command)}
+      disabled={disabled}
       onPress={() => sendCommand({ command })}
     />
   );

@@ -54,7 +54,7 @@ export function SetupSection({ device, onDelete }: { device: Device; onDelete():
           <ListRow
             {...getRowProps('meterRole')}
             icon={Gauge}
-            value={t(`devices.meterRoles.${meterRole ?? 'none'}`)}
+            value={t(`devices.meterRoles.${meterRole ?? 'unset'}`)}
           />
         )}
         {supportsCommand(device, 'favourite') && (

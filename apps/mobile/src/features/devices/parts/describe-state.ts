@@ -101,7 +101,7 @@ function describeKindState({ kind, state, meterRole }: Device, t: TFunction, for
     case 'thermostat':
       return describeThermostat(state, t, format);
     case 'meter':
-      return t(`devices.meterRoles.${meterRole ?? 'none'}`);
+      return t(`devices.meterRoles.${meterRole ?? 'unset'}`);
     case 'sensor':
       return joinPhrases(
         listSensorReadings(state, t, format).map(({ phrase, value }) => phrase ?? value),

@@ -26,11 +26,12 @@ export const COVER_ICONS: Record<CoverType, LucideIcon> = {
   window: Grid2x2,
 };
 
-const METER_ICONS: Record<MeterRole, LucideIcon> = {
+const METER_ICONS: Record<MeterRole | 'none', LucideIcon> = {
   grid: UtilityPole,
   solar: Sun,
   load: Gauge,
   appliance: Gauge,
+  none: Gauge,
 };
 
 function getSensorIcon({ state, traits }: Device): LucideIcon {
@@ -50,7 +51,7 @@ export function getDeviceIcon(device: Device): LucideIcon {
     case 'thermostat':
       return Heater;
     case 'meter':
-      return METER_ICONS[device.meterRole ?? 'load'];
+      return METER_ICONS[device.meterRole ?? 'none'];
     case 'sensor':
       return getSensorIcon(device);
   }

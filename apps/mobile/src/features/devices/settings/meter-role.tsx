@@ -4,12 +4,12 @@ import { OptionSheet, showErrorToast, type Option } from '../../../ui/index.ts';
 import type { DeviceSheetProps } from './sheet-props.ts';
 import { useUpdateDevice } from './use-update-device.ts';
 
-export function useMeterRoleOptions(): Option<MeterRole | null>[] {
+export function useMeterRoleOptions(): Option<MeterRole | 'none'>[] {
   const { t } = useTranslation();
-  return [...METER_ROLES, null].map((role) => ({
+  return [...METER_ROLES, 'none' as const].map((role) => ({
     value: role,
-    label: t(`devices.meterRoles.${role ?? 'none'}`),
-    description: t(`devices.meterRoleHints.${role ?? 'none'}`),
+    label: t(`devices.meterRoles.${role}`),
+    description: t(`devices.meterRoleHints.${role}`),
   }));
 }
 
@@ -18,7 +18,7 @@ export function MeterRoleSheet({ device, onClose }: DeviceSheetProps) {
   const options = useMeterRoleOptions();
   const updateDevice = useUpdateDevice();
 
-  function saveRole(meterRole: MeterRole | null) {
+  function saveRole(meterRole: MeterRole | 'none') {
     onClose();
     updateDevice(device.id, { meterRole }).catch(showErrorToast);
   }
@@ -27,7 +27,7 @@ export function MeterRoleSheet({ device, onClose }: DeviceSheetProps) {
     <OptionSheet
       title={t('deviceSettings.meterRole.title')}
       options={options}
-      selectedValues={[device.meterRole]}
+      selectedValues={device.meterRole ? [device.meterRole] : []}
       onPressOption={saveRole}
       onClose={onClose}
     />
