@@ -18,6 +18,8 @@ const MAIL_FROM = 'Home Energy Control <server@example.com>';
 interface DevSystemOptions extends Pick<AppOptions, 'clock' | 'log' | 'createAlertSender'> {
   databaseUrl: string;
   appUrl: string;
+  /** The exported app, for the server to serve in place of Expo. */
+  webDirectory?: string;
   serverAddress: { host: string; port: number };
   controlPort: number;
   household?: Household;
@@ -32,7 +34,15 @@ async function ensureSecret(store: DevStore): Promise<string> {
 
 /** The real server with every stand-in: the mailbox, the fake hubs and their control page. */
 export async function startDevSystem(options: DevSystemOptions) {
-  const { databaseUrl, appUrl, serverAddress, controlPort, household, ...appOptions } = options;
+  const {
+    databaseUrl,
+    appUrl,
+    webDirectory,
+    serverAddress,
+    controlPort,
+    household,
+    ...appOptions
+  } = options;
   const mailbox = await startMailbox();
   const storeDb = createDatabase({ databaseUrl, maxConnections: 1 }, options.log);
   const store = await openDevStore(storeDb);
@@ -45,6 +55,7 @@ export async function startDevSystem(options: DevSystemOptions) {
       databasePoolSize: 5,
       secret: await ensureSecret(store),
       publicUrl: appUrl,
+      webDirectory,
       pollIntervalMs: DEFAULT_POLL_INTERVAL_MS,
     },
   });
