@@ -1,7 +1,6 @@
 import { urlToHttpOptions } from 'node:url';
 import { SECOND_MS } from '@home-energy/core/durations';
 import { isLoopbackHostname } from '@home-energy/core/loopback';
-import { createTransport } from 'nodemailer';
 import type { Mailer } from '../ports/mailer.ts';
 
 const SMTP_TIMEOUT_MS = 15 * SECOND_MS;
@@ -9,7 +8,7 @@ const SMTP_TIMEOUT_MS = 15 * SECOND_MS;
 export function createSmtpMailer({ smtpUrl, from }: { smtpUrl: string; from: string }): Mailer {
   const url = new URL(smtpUrl);
   const isLoopback = isLoopbackHostname(url.hostname);
-  const transport = createTransport({
+  const options = {
     host: urlToHttpOptions(url).hostname ?? undefined,
     port: url.port ? Number(url.port) : undefined,
     secure: url.protocol === 'smtps:',
@@ -22,11 +21,13 @@ export function createSmtpMailer({ smtpUrl, from }: { smtpUrl: string; from: str
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
-  });
+  };
 
   return {
     async send(mail) {
-      await transport.sendMail({ from, ...mail });
+      // Imported on demand, so that the server starts faster.
+      const { createTransport } = await import('nodemailer');
+      await createTransport(options).sendMail({ from, ...mail });
     },
   };
 }

@@ -11,6 +11,7 @@ import {
   LogController,
   type FastifyBaseLogger,
   type FastifyInstance,
+  type FastifyServerOptions,
   type RouteOptions,
 } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
@@ -39,12 +40,20 @@ const CORS_MAX_AGE_SECONDS = 7200;
 const SOCKET_OPTIONS = { maxPayload: MAX_HUB_MESSAGE_BYTES, closeTimeout: 2 * SECOND_MS };
 const DEFAULT_HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
 
-function validateInput(schema: z.ZodType, input: unknown) {
-  const result = schema.safeParse(input);
-  if (result.success) return { value: result.data };
-  const fields = toFieldErrors(result.error);
-  return { error: new ApiError('invalid-input', z.prettifyError(result.error), { fields }) };
+function compileValidator({ schema }: { schema: z.ZodType }) {
+  return function validateInput(input: unknown) {
+    const result = schema.safeParse(input);
+    if (result.success) return { value: result.data };
+    const fields = toFieldErrors(result.error);
+    return { error: new ApiError('invalid-input', z.prettifyError(result.error), { fields }) };
+  };
 }
+
+/** As factories, so that Fastify does not load Ajv and its own serializer, which its types assume. */
+const ZOD_COMPILERS = {
+  buildValidator: () => compileValidator,
+  buildSerializer: () => serializerCompiler,
+} as unknown as NonNullable<FastifyServerOptions['schemaController']>['compilersFactory'];
 
 function requireDeclaredAccess(route: RouteOptions) {
   if (!route.config?.access) {
@@ -59,12 +68,13 @@ function createFastify({ settings, log }: Runtime): FastifyInstance {
     loggerInstance: log as FastifyBaseLogger,
     // Request lines hold IP addresses and the secrets of mailed links.
     logController: new LogController({ disableRequestLogging: true }),
+    // A logger for each request would stay in memory for as long as its websocket.
+    childLoggerFactory: (logger) => logger,
+    schemaController: { compilersFactory: ZOD_COMPILERS },
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: (error, request, reply) => void handleError(error, request, reply),
   });
-  http.setValidatorCompiler<z.ZodType>(({ schema }) => validateInput.bind(null, schema));
-  http.setSerializerCompiler(serializerCompiler);
   http.setErrorHandler(handleError);
   http.addContentTypeParser(
     'application/octet-stream',

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { createDueWorker } from '../../runtime/due-worker.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
-import { parseFeedItems, type FeedItem } from './parse-feed.ts';
+import type { FeedItem } from './parse-feed.ts';
 
 export const NEWS_POLL_INTERVAL_MS = HOUR_MS;
 export const MAX_FEED_BYTES = 2 * 1024 * 1024;
@@ -56,6 +56,8 @@ export function pollNewsFeeds(runtime: Runtime): void {
 
   async function pollFeed(feedUrl: string) {
     try {
+      // Imported on demand, since the parsers are large and most servers have no feed.
+      const { parseFeedItems } = await import('./parse-feed.ts');
       const items = parseFeedItems(await fetchFeed(feedUrl), feedUrl);
       await replaceFeedItems(db, feedUrl, items, clock.nowMs());
     } catch (err) {
