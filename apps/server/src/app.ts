@@ -1,5 +1,6 @@
 import { createBatchedStatements } from './db/batched-statements.ts';
 import { createDatabase } from './db/database.ts';
+import { defineHomeRowCheck } from './db/home-rows.ts';
 import { createInstanceLock } from './db/instance-lock.ts';
 import { migrateDatabase } from './db/migrate.ts';
 import { createFeatures, type AlertSenderFactory } from './features.ts';
@@ -19,9 +20,17 @@ export async function createApp({ createAlertSender, ...options }: AppOptions) {
   const { databaseUrl } = settings;
   const db = createDatabase({ databaseUrl, maxConnections: settings.databasePoolSize }, log);
   const batchedStatements = createBatchedStatements(databaseUrl, log);
+  const hasHomeRows = defineHomeRowCheck(batchedStatements);
   const instanceLock = createInstanceLock(databaseUrl, bus.namespace);
   const supervisor = createSupervisor(log);
-  const runtime: Runtime = { ...options, db, batchedStatements, instanceLock, supervisor };
+  const runtime: Runtime = {
+    ...options,
+    db,
+    batchedStatements,
+    hasHomeRows,
+    instanceLock,
+    supervisor,
+  };
 
   schedulePruning(runtime, 'rateLimits', 'expiresAt');
   const features = createFeatures(runtime, createAlertSender);

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { CompiledQuery } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
@@ -43,7 +44,10 @@ function createBatchedStatement<Input, Row>(pool: pg.Pool, statement: Statement)
 
   async function drainCalls() {
     isDraining = true;
-    while (waitingCalls.length > 0) await executeBatch(waitingCalls.splice(0, MAX_BATCH_SIZE));
+    while (waitingCalls.length > 0) {
+      await setImmediate();
+      await executeBatch(waitingCalls.splice(0, MAX_BATCH_SIZE));
+    }
     isDraining = false;
   }
 
@@ -63,9 +67,9 @@ function createBatchedStatement<Input, Row>(pool: pg.Pool, statement: Statement)
 }
 
 /**
- * Prepared statements for the command path, on connections that no slow query can occupy. A call
- * goes out at once when its statement is idle. Calls that arrive meanwhile share the next round
- * trip and commit, in order.
+ * Prepared statements for the command path, on connections that no slow query can occupy. The calls
+ * of one turn of the event loop go out together at its end. Those that arrive while the statement
+ * runs share its next round trip and commit, in order.
  */
 export function createBatchedStatements(databaseUrl: string, log: Logger) {
   const pool = createPool({ databaseUrl, maxConnections: 3, options: INDEX_ONLY_PLANS }, log);

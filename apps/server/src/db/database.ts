@@ -14,6 +14,8 @@ export interface PoolSettings {
   options?: string;
 }
 
+const MIN_CONNECTIONS = 2;
+
 const { builtins } = pg.types;
 const parseTimestamp = pg.types.getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date;
 
@@ -45,6 +47,8 @@ export function createPool(settings: PoolSettings, log: Logger): pg.Pool {
   const pool = new pg.Pool({
     ...buildClientConfig(settings.databaseUrl, settings.options),
     max: settings.maxConnections,
+    // Or the first request after 10 idle seconds would wait for a connection and a new plan.
+    min: MIN_CONNECTIONS,
     connectionTimeoutMillis: 30 * SECOND_MS,
   });
   // Without both listeners, a restart of PostgreSQL is an uncaught exception.

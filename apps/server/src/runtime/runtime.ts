@@ -2,6 +2,7 @@ import type { Clock } from '@home-energy/core/clock';
 import type { Logger } from 'pino';
 import type { BatchedStatements } from '../db/batched-statements.ts';
 import type { Database } from '../db/database.ts';
+import type { HomeRowCheck } from '../db/home-rows.ts';
 import type { InstanceLock } from '../db/instance-lock.ts';
 import type { Bus } from '../ports/bus.ts';
 import type { Mailer } from '../ports/mailer.ts';
@@ -49,6 +50,7 @@ export interface Runtime {
   settings: AppSettings;
   db: Database;
   batchedStatements: BatchedStatements;
+  hasHomeRows: HomeRowCheck;
   instanceLock: InstanceLock;
   bus: Bus;
   mailer: Mailer;

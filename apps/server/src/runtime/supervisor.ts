@@ -8,19 +8,28 @@ export function createSupervisor(log: Logger) {
   const stopCallbacks: Work[] = [];
   const runningWork = new Set<Promise<void>>();
 
-  async function runAndLogFailure(name: string, work: Work) {
-    try {
-      await work();
-    } catch (err) {
-      log.error({ err }, `Background work "${name}" failed`);
-    }
+  function logFailure(name: string, err: unknown) {
+    log.error({ err }, `Background work "${name}" failed`);
+  }
+
+  function trackWork(name: string, work: Promise<unknown>): Promise<void> {
+    const promise: Promise<void> = work
+      .catch((err: unknown) => logFailure(name, err))
+      .then(() => void runningWork.delete(promise));
+    runningWork.add(promise);
+    return promise;
   }
 
   /** Starts `work` at once. The promise never rejects, so it may be ignored. */
   function runInBackground(name: string, work: Work): Promise<void> {
-    const promise = runAndLogFailure(name, work).finally(() => runningWork.delete(promise));
-    runningWork.add(promise);
-    return promise;
+    try {
+      const result = work();
+      // Most listeners return at once, and tracking them would cost more than they do.
+      if (result instanceof Promise) return trackWork(name, result);
+    } catch (err) {
+      logFailure(name, err);
+    }
+    return Promise.resolve();
   }
 
   async function waitUntilIdle() {
@@ -37,7 +46,7 @@ export function createSupervisor(log: Logger) {
       for (const callback of startCallbacks) await callback();
     },
     async stop() {
-      for (const callback of stopCallbacks) await runAndLogFailure('stop', callback);
+      for (const callback of stopCallbacks) await runInBackground('stop', callback);
       await waitUntilIdle();
     },
   };

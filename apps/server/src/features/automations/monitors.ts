@@ -2,7 +2,6 @@ import type { Device } from '@home-energy/core/api/devices';
 import { SECOND_MS } from '@home-energy/core/durations';
 import { getWatchedDeviceId } from '@home-energy/core/rules/automations/readings';
 import { isSchedule } from '@home-energy/core/rules/schedules/occurrences';
-import type { Database } from '../../db/database.ts';
 import type { HubConnection, HubLink } from '../../ports/hub-link.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
 import type { Commands } from '../commands/commands.ts';
@@ -30,7 +29,11 @@ interface OwnedHome {
   cancelLoadRetry?: () => void;
 }
 
-async function listStateAutomations(db: Database, homeId: string): Promise<StateAutomation[]> {
+async function listStateAutomations(
+  { db, hasHomeRows }: Runtime,
+  homeId: string,
+): Promise<StateAutomation[]> {
+  if (!(await hasHomeRows(homeId, 'automations'))) return [];
   const query = selectRunnableAutomations(db).where('automations.homeId', '=', homeId);
   const automations = await query.orderBy('automations.nameKey').execute();
   return automations.filter((row): row is StateAutomation => !isSchedule(row.trigger));
@@ -48,7 +51,8 @@ function filterUsedDevices(devices: Device[], automations: StateAutomation[]): D
 }
 
 /** Keeps a monitor for each home that this process owns, and feeds it the hub's reports in order. */
-export function createMonitors({ db, clock, supervisor }: Runtime, dependencies: Dependencies) {
+export function createMonitors(runtime: Runtime, dependencies: Dependencies) {
+  const { db, clock, supervisor } = runtime;
   const { hubLink, devices, commands, power, phases, onFired } = dependencies;
   const homesById = new Map<string, OwnedHome>();
 
@@ -68,7 +72,7 @@ export function createMonitors({ db, clock, supervisor }: Runtime, dependencies:
 
   async function loadRules(home: OwnedHome, isReconnection: boolean) {
     const { homeId, connectionNumber } = home.connection;
-    const automations = await listStateAutomations(db, homeId);
+    const automations = await listStateAutomations(runtime, homeId);
     if (automations.length === 0) return home.monitor?.stop();
     const usedDevices = filterUsedDevices(await listDevices(db, homeId), automations);
     if (homesById.get(homeId) !== home) return;

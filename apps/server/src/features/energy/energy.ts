@@ -1,4 +1,5 @@
 import type { HubMessageOf } from '@home-energy/core/hub-protocol/from-hub';
+import pLimit from 'p-limit';
 import type { HubConnection, HubLink } from '../../ports/hub-link.ts';
 import { createEvent } from '../../runtime/event.ts';
 import { createKeyedQueue } from '../../runtime/keyed-queue.ts';
@@ -28,6 +29,8 @@ export function createEnergy(
   const measured = createEvent<{ homeId: string }>(runtime, 'measurements stored');
   const getSpanLimit = createTokenBuckets(runtime.clock, MAX_SPAN_DAYS_PER_MINUTE);
   const enqueueForHome = createKeyedQueue();
+  // Every hub uploads in the same minute, and must leave connections for people's requests.
+  const limitConcurrency = pLimit(Math.floor(runtime.settings.databasePoolSize / 2));
 
   /** A batch that is skipped stays unconfirmed, so the hub sends it again. */
   async function handleBatch(connection: HubConnection, message: HubMessageOf<'measurements'>) {
@@ -42,7 +45,7 @@ export function createEnergy(
 
   // Queued here, or each batch would hold a database connection while it waits for the home's lock.
   hubLink.handleMessage('measurements', 'concurrent', (connection, message) =>
-    enqueueForHome(connection.homeId, () => handleBatch(connection, message)),
+    enqueueForHome(connection.homeId, () => limitConcurrency(handleBatch, connection, message)),
   );
 
   devices.onUpdate(async (transaction, { previous, current }) => {

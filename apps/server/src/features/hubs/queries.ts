@@ -1,20 +1,24 @@
 import type { HubStatus } from '@home-energy/core/api/homes';
 import { toTimestamp } from '@home-energy/core/rules/time';
 import { sql } from 'kysely';
+import type { BatchedStatements } from '../../db/batched-statements.ts';
 import type { Database } from '../../db/database.ts';
 import { isInstanceDead } from '../../db/instance-lock.ts';
 import { hashSecret } from '../../runtime/secrets.ts';
 
 const homeIdOfHub = sql<string | null>`(SELECT id FROM homes WHERE hub_serial = hubs.serial)`;
 
-export async function isHubSecretValid(db: Database, serial: string, secret: string) {
-  const hub = await db
-    .selectFrom('hubs')
-    .select('serial')
-    .where('serial', '=', serial)
-    .where('secretHash', '=', hashSecret(secret))
-    .executeTakeFirst();
-  return hub !== undefined;
+const CHECK_SECRETS = /* sql */ `
+SELECT index FROM json_to_recordset($1) AS login (index integer, serial text, "secretHash" text)
+WHERE "secretHash" = (SELECT secret_hash FROM hubs WHERE serial = login.serial)`;
+
+export function defineSecretCheck(statements: BatchedStatements) {
+  const findLogin = statements.define<{ serial: string; secretHash: string }, object>({
+    name: 'check-hub-secrets',
+    text: CHECK_SECRETS,
+  });
+  return async (serial: string, secret: string) =>
+    (await findLogin({ serial, secretHash: hashSecret(secret) })) !== undefined;
 }
 
 export function getHubStatus(db: Database, homeId: string): Promise<HubStatus> {

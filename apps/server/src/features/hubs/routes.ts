@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { ApiError } from '../../http/api-error.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
 import type { Hubs } from './hubs.ts';
-import { isHubSecretValid } from './queries.ts';
+import { defineSecretCheck } from './queries.ts';
 
 function readCredentials(request: FastifyRequest) {
   const encoded = request.headers.authorization?.replace(/^Basic /i, '') ?? '';
@@ -12,10 +12,12 @@ function readCredentials(request: FastifyRequest) {
   return { serial, secret };
 }
 
-export function registerHubSocket(http: FastifyInstance, { db }: Runtime, hubs: Hubs) {
+export function registerHubSocket(http: FastifyInstance, runtime: Runtime, hubs: Hubs) {
+  const isSecretValid = defineSecretCheck(runtime.batchedStatements);
+
   async function authenticateHub(request: FastifyRequest) {
     const { serial, secret } = readCredentials(request);
-    if (!(await isHubSecretValid(db, serial, secret))) {
+    if (!(await isSecretValid(serial, secret))) {
       throw new ApiError('unauthenticated', 'The serial or the secret is wrong');
     }
   }

@@ -27,7 +27,7 @@ interface Dependencies {
 
 /** Decides when the process that owns a home plans it again. */
 export function createPlanner(runtime: Runtime, dependencies: Dependencies) {
-  const { db, clock, supervisor } = runtime;
+  const { db, clock, supervisor, hasHomeRows } = runtime;
   const { hubLink, live, devices, power, tariffs, away } = dependencies;
   const plans = createHomePlans(runtime, { hubLink, live, power });
   const enqueueHome = createPlanQueue(supervisor, (homeId) => {
@@ -71,7 +71,11 @@ export function createPlanner(runtime: Runtime, dependencies: Dependencies) {
   // Also fires when the home's time zone changes.
   away.onChanged(({ homeId }) => announceInputChange(homeId));
   devices.onListChanged(enqueueIfPlanned);
-  devices.onHubSynchronized(({ homeId }) => enqueueHome(homeId, 'background'));
+  devices.onHubSynchronized(async ({ homeId }) => {
+    // After a failed check the home is queued too, because a failed plan is retried.
+    const hasLoads = await hasHomeRows(homeId, 'flexibleLoads').catch(() => true);
+    if (hasLoads) enqueueHome(homeId, 'background');
+  });
   runOnMessageLoss(runtime, 'plan all homes', () => {
     for (const { homeId } of hubLink.listConnections()) enqueueHome(homeId, 'background');
   });

@@ -33,7 +33,7 @@ function getNextStepDueMs(run: RunRow): number {
 
 /** Every launch of a scenario, automation or routine is a stored run with a result per step. */
 export function createRuns(runtime: Runtime, { commands, devices, notices, live }: Dependencies) {
-  const { db, clock } = runtime;
+  const { db, clock, hasHomeRows } = runtime;
   const statements = defineRunStatements(runtime);
   const owedCommands = createOwedCommands(runtime, commands);
   const executor = createRunExecutor(runtime, {
@@ -104,7 +104,12 @@ export function createRuns(runtime: Runtime, { commands, devices, notices, live 
 
   // Oldest first, so that each device ends in the state that it would have had without the outage.
   devices.onHubSynchronized(async ({ homeId }) => {
-    await owedCommands.retryCommands({ homeId });
+    const [hasOwedCommands, hasRuns] = await Promise.all([
+      hasHomeRows(homeId, 'owedCommands'),
+      hasHomeRows(homeId, 'runsInProgress'),
+    ]);
+    if (hasOwedCommands) await owedCommands.retryCommands({ homeId });
+    if (!hasRuns) return;
     const runs = await selectRunsInProgress(db, homeId).execute();
     runs.sort((first, second) => getNextStepDueMs(first) - getNextStepDueMs(second));
     for (const run of runs) await executor.advanceRun(run.id);
