@@ -35,7 +35,7 @@ async function saveScreenshots(page: Page) {
   await page.getByText('Calendar', { exact: true }).click();
   await saveScreenshot(page, 'calendar', 'Comfort');
   await openTab('Devices');
-  await getButton(page, /^Terrace shutter/).click();
+  await getButton(page, /^Office blind/).click();
   await saveScreenshot(page, 'shutter', 'Connection');
 }
 
