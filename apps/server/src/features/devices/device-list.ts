@@ -6,6 +6,7 @@ import { createUniqueName, toNameKey } from '@home-energy/core/model/names';
 import { listSupportedCommands } from '@home-energy/core/rules/devices';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
+import { runTransaction } from '../../db/transaction.ts';
 import type { HubConnection } from '../../ports/hub-link.ts';
 import type { DeviceRow } from './tables.ts';
 
@@ -96,26 +97,34 @@ function upsertRows(transaction: Database, rows: ReturnType<typeof buildRow>[]) 
     .execute();
 }
 
+/** Returns false if the connection has been replaced. */
+async function markHubSynchronized(
+  db: Database,
+  { serial, connectionNumber, epoch }: HubConnection,
+  { gateways }: HubMessageOf<'devices'>,
+): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable('hubs')
+    .set({ gateways: JSON.stringify(gateways), isSynchronized: true })
+    .where((eb) => eb.and({ serial, connectionNumber, epoch }))
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0n;
+}
+
 /** Stores the hub's list of gateways and devices, and returns the devices that it changed. */
 export async function storeDeviceList(
-  transaction: Database,
-  { homeId, serial, connectionNumber, epoch }: HubConnection,
+  db: Database,
+  connection: HubConnection,
   message: HubMessageOf<'devices'>,
   now: string,
 ): Promise<StoredChange[]> {
-  const { numUpdatedRows } = await transaction
-    .updateTable('hubs')
-    .set({ gateways: JSON.stringify(message.gateways), isSynchronized: true })
-    .where((eb) => eb.and({ serial, connectionNumber, epoch }))
-    .executeTakeFirstOrThrow();
-  if (numUpdatedRows === 0n) return [];
-
-  const query = transaction.selectFrom('devices').selectAll().where('homeId', '=', homeId);
+  const { homeId } = connection;
+  const query = db.selectFrom('devices').selectAll().where('homeId', '=', homeId);
   const storedRows = await query.execute();
   const rowsByKey = new Map(storedRows.map((row) => [toAddressKey(row), row]));
   const nameKeys = new Set(storedRows.filter((row) => !row.deletedAt).map((row) => row.nameKey));
 
-  const changedRows = [];
+  const changedRows: ReturnType<typeof buildRow>[] = [];
   for (const device of completeList(message, rowsByKey)) {
     const storedRow = rowsByKey.get(toAddressKey(device));
     if (!needsWrite(device, storedRow)) continue;
@@ -123,9 +132,15 @@ export async function storeDeviceList(
     if (!storedRow) nameKeys.add(toNameKey(name));
     changedRows.push(buildRow(device, name, homeId, now));
   }
-  if (changedRows.length === 0) return [];
+  if (changedRows.length === 0) {
+    await markHubSynchronized(db, connection, message);
+    return [];
+  }
 
-  const currentRows = await upsertRows(transaction, changedRows);
+  const currentRows = await runTransaction(db, async (transaction) => {
+    const isCurrent = await markHubSynchronized(transaction, connection, message);
+    return isCurrent ? upsertRows(transaction, changedRows) : [];
+  });
   return currentRows.map((current) => ({
     previous: rowsByKey.get(toAddressKey(current)),
     current,

@@ -1,7 +1,6 @@
 import type { DeviceStatus } from '@home-energy/core/api/devices';
 import type { DeviceReport } from '@home-energy/core/hub-protocol/from-hub';
 import { toTimestamp } from '@home-energy/core/rules/time';
-import { runTransaction } from '../../db/transaction.ts';
 import type { HubConnection, HubLink } from '../../ports/hub-link.ts';
 import { createEvent } from '../../runtime/event.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
@@ -39,9 +38,7 @@ export function createDeviceStatus(runtime: Runtime, dependencies: Dependencies)
 
   hubLink.handleMessage('devices', 'exclusive', async (connection, message) => {
     const { homeId } = connection;
-    const changes = await runTransaction(db, (transaction) =>
-      storeDeviceList(transaction, connection, message, toTimestamp(clock.nowMs())),
-    );
+    const changes = await storeDeviceList(db, connection, message, toTimestamp(clock.nowMs()));
     live.publishChange(homeId, changes.length > 0 ? ['hub', 'devices'] : ['hub']);
     if (changes.length > 0) announceListChange(homeId);
 
