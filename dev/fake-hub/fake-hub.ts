@@ -68,6 +68,7 @@ export function createFakeHub(options: FakeHubOptions) {
   });
 
   return {
+    stateDirectory,
     /** Every message on the link, also a command that is then dropped. */
     events: network.events,
     getFaults: () => ({ ...network.faults }),
