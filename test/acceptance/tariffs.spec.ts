@@ -32,6 +32,15 @@ test('the simple form prices the past, and takes a decimal comma', async ({ star
   await expect(getCard(page, 'Cost')).toContainText('Total€8.80');
 });
 
+test("the header's menu leads to the price in force", async ({ startSystem }) => {
+  const page = await openMonth(startSystem, OFF_PEAK_TARIFF);
+
+  await getButton(page, 'More').click();
+  await getButton(page.getByRole('dialog'), 'Tariff').click();
+
+  await expect(getCard(page, 'Price now')).toContainText('€0.20');
+});
+
 test('a standing charge turns the cost into an itemised bill', async ({ startSystem }) => {
   const page = await openMonth(startSystem, { ...OFF_PEAK_TARIFF, standingChargePerDay: 0.6 });
 

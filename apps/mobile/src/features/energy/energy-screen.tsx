@@ -1,6 +1,6 @@
 import { getPeriod } from '@home-energy/core/rules/energy/periods';
 import { QueryView, Screen } from '../../ui/index.ts';
-import { EnergyLinks } from './energy-links.tsx';
+import { EnergyLinks, EnergyMenu } from './energy-links.tsx';
 import { MeterRolePrompt } from './meter-role-prompt.tsx';
 import { PeriodPicker } from './period-picker.tsx';
 import { ReportView } from './report-view.tsx';
@@ -12,7 +12,7 @@ export function EnergyScreen() {
   const reportQuery = useReport(period);
 
   return (
-    <Screen refreshable>
+    <Screen refreshable headerActions={<EnergyMenu />}>
       <MeterRolePrompt />
       <PeriodPicker
         period={period}
