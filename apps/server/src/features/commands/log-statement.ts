@@ -35,11 +35,11 @@ export interface LoggedCommand extends DeviceAddress {
 const controllingRoles = ROLES.filter((role) => PERMISSIONS['devices.control'][role]);
 
 /**
- * SQL that finds the command of an input's `requestId` and `homeId`. No index can serve
- * `IS NOT DISTINCT FROM`, so a plan made on an empty table cannot scan the home's whole log.
+ * SQL that finds the command of an input's `requestId` and `homeId`. `= ANY` and `IS NOT DISTINCT
+ * FROM` leave only the look-up by id, also to a plan that is made while the table is empty.
  */
 export function buildCommandMatch(alias: string): string {
-  return `${alias}.request_id = "requestId" AND ${alias}.home_id IS NOT DISTINCT FROM "homeId"`;
+  return `${alias}.request_id = ANY (ARRAY["requestId"]) AND ${alias}.home_id IS NOT DISTINCT FROM "homeId"`;
 }
 
 // One round trip checks access, recognises a repeated request and writes the log.
@@ -62,7 +62,8 @@ WITH checked AS MATERIALIZED (
       WHEN earlier.status <> 'sent' THEN NULL
       WHEN device.id IS NULL OR device.deleted_at IS NOT NULL THEN 'not-found'
       WHEN request.command <> ALL (device.supported_commands) THEN 'unsupported-command'
-      WHEN earlier.status IS NULL AND hub.offline_since IS NOT NULL THEN 'hub-unreachable'
+      WHEN earlier.status IS NULL
+        AND (SELECT offline_since FROM hubs WHERE serial = home.hub_serial) IS NOT NULL THEN 'hub-unreachable'
     END AS refusal
   FROM json_to_recordset($1) AS request (
     index integer, "homeId" uuid, "deviceId" uuid, "requestId" uuid, "userId" uuid,
@@ -72,7 +73,6 @@ WITH checked AS MATERIALIZED (
   LEFT JOIN memberships membership
     ON membership.home_id = "homeId" AND membership.user_id = "userId" AND membership.state = 'active'
   LEFT JOIN homes home ON home.id = "homeId"
-  LEFT JOIN hubs hub ON hub.serial = home.hub_serial
   LEFT JOIN devices device ON device.id = "deviceId" AND device.home_id IS NOT DISTINCT FROM "homeId"
   LEFT JOIN commands earlier ON ${buildCommandMatch('earlier')}
 ), inserted AS (

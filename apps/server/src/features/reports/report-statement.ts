@@ -38,12 +38,12 @@ WITH resolved AS MATERIALIZED (
     "requestId" uuid, status text, reason text,
     protocol text, address text, state jsonb, reachable boolean, "linkQuality" integer
   )
-  JOIN hubs hub ON hub.serial = report.serial AND hub.connection_number = "connectionNumber"
   LEFT JOIN commands command ON ${buildCommandMatch('command')}
-  JOIN devices device ON device.id = coalesce(command.device_id, (
+  JOIN devices device ON device.id = ANY (ARRAY[coalesce(command.device_id, (
     SELECT id FROM devices
     WHERE home_id = "homeId" AND protocol = report.protocol AND address = report.address
-  ))
+  ))])
+  WHERE "connectionNumber" = (SELECT connection_number FROM hubs WHERE serial = report.serial)
 ), sequenced AS MATERIALIZED (
   SELECT *,
     status_version + row_number() OVER of_device AS new_version,
@@ -54,7 +54,8 @@ WITH resolved AS MATERIALIZED (
 ), updated_devices AS (
   UPDATE devices SET state = last.state, reachable = last.reachable, last_seen = last.last_seen,
     link_quality = last.link_quality, status_version = last.new_version
-  FROM sequenced last WHERE devices.id = last.id AND last.is_last AND last.state IS NOT NULL
+  FROM sequenced last
+  WHERE devices.id = ANY (ARRAY[last.id]) AND last.is_last AND last.state IS NOT NULL
 ), updated_commands AS (
   UPDATE commands SET status = ack.command_status, reason = ack.reason
   FROM (
