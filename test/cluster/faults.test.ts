@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { startFaultSystem, type FaultSystem } from './support/fault-system.ts';
 import { injectFaults } from './support/faults.ts';
-import { createRandom } from './support/random.ts';
+import { createRandom } from '../support/random.ts';
 import { startWorkload, type WorkloadRecord } from './support/workload.ts';
 
 const FAULT_COUNT = Number(process.env.FAULT_COUNT ?? 20);

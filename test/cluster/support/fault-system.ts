@@ -7,7 +7,7 @@ import { onTestFinished } from 'vitest';
 import { createCluster, type Cluster, type ClusterServer } from './cluster.ts';
 import { createHubProcess } from './hub-process.ts';
 import { startLinkProxy } from './link-proxy.ts';
-import type { Random } from './random.ts';
+import type { Random } from '../../support/random.ts';
 
 const SERVER_COUNT = 3;
 const HOME_COUNT = 3;

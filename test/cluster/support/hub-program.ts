@@ -1,9 +1,14 @@
 // The real hub in a process that can be killed, with a driver that records every movement on disk.
 import { appendFileSync } from 'node:fs';
 import { createSystemClock, type Clock } from '@home-energy/core/clock';
+import { COMMAND_TIMEOUT_MS } from '@home-energy/core/model/command';
 import type { Driver, DriverContext } from '@home-energy/hub/drivers/driver';
 import { createHub } from '@home-energy/hub/hub';
-import { openWebSocketConnection, type OpenConnection } from '@home-energy/hub/link/connection';
+import {
+  openWebSocketConnection,
+  type ConnectionListener,
+  type OpenConnection,
+} from '@home-energy/hub/link/connection';
 import { pino } from 'pino';
 
 /** Shortens the back-off, which would otherwise keep the hub offline through most of the faults. */
@@ -21,11 +26,24 @@ const clock: Clock = {
     systemClock.setTimer(isConnected ? delayMs : delayMs / OFFLINE_TIMER_SPEEDUP, callback),
 };
 
+let currentListener: ConnectionListener;
 /** A driver is not told the request id, but the hub calls it while it handles this message. */
 let currentMessage;
 
-const openConnection: OpenConnection = (request, listener) =>
-  openWebSocketConnection(request, {
+function deliverMessage(message) {
+  currentMessage = message;
+  currentListener.onMessage(JSON.stringify(message));
+}
+
+/** One command in sixteen is held up on its way, and arrives after it has expired. */
+function getDeliveryDelayMs({ type, requestId }): number {
+  if (type === 'measurements-stored') return confirmationDelayMs;
+  return type === 'command' && requestId.startsWith('0') ? 1.2 * COMMAND_TIMEOUT_MS : 0;
+}
+
+const openConnection: OpenConnection = (request, listener) => {
+  currentListener = listener;
+  return openWebSocketConnection(request, {
     onOpen() {
       isConnected = true;
       listener.onOpen();
@@ -35,11 +53,13 @@ const openConnection: OpenConnection = (request, listener) =>
       listener.onClose(details);
     },
     onMessage(text) {
-      currentMessage = JSON.parse(text);
-      if (currentMessage.type !== 'measurements-stored') listener.onMessage(text);
-      else setTimeout(listener.onMessage, confirmationDelayMs, text);
+      const message = JSON.parse(text);
+      const delayMs = getDeliveryDelayMs(message);
+      if (delayMs > 0) setTimeout(deliverMessage, delayMs, message);
+      else deliverMessage(message);
     },
   });
+};
 
 function createDriver({ listener }: DriverContext): Driver {
   return {

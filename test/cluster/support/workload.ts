@@ -4,7 +4,7 @@ import { requestMagicLink } from '@home-energy/core/api/accounts';
 import { sendCommand } from '@home-energy/core/api/commands';
 import { launchScenario } from '@home-energy/core/api/scenarios';
 import type { FaultSystem } from './fault-system.ts';
-import type { Random } from './random.ts';
+import type { Random } from '../../support/random.ts';
 
 const MAX_ATTEMPTS = 3;
 
@@ -38,6 +38,8 @@ export function startWorkload({ db, homes, servers }: FaultSystem, random: Rando
     record.attemptedRequestIds.add(requestId);
     const result = await callWithRetries(home, sendCommand, { body });
     if (result) record.acceptedRequestIds.add(requestId);
+    // As if the reply had been lost on its way to the phone.
+    if (random.drawChance(25)) await callWithRetries(home, sendCommand, { body });
   }
 
   async function launchHomeScenario(home) {

@@ -11,6 +11,7 @@ export function createRandom(seed: string) {
 
   return {
     drawInteger,
+    drawChance: (probabilityPct: number) => drawInteger(1, 100) <= probabilityPct,
     pickItem: <Item>(items: Item[]) => items[drawInteger(0, items.length - 1)],
   };
 }
