@@ -54,6 +54,7 @@ export const ERROR_STATUSES = {
   'gateway-busy': 409,
 
   // Scenarios, automations and the calendar
+  'scenario-running': 409,
   'no-actions': 400,
   'too-many-actions': 400,
   'delay-too-long': 400,

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { idSchema, timestampSchema } from '../model/fields.ts';
 import { runSchema } from '../model/run.ts';
+import { canViewRun } from '../rules/automations/visibility.ts';
 import { hasPermission, type HomeAccess, type Permission } from '../rules/permissions.ts';
 import { commandOutcomeSchema } from './commands.ts';
 import { deviceStatusSchema } from './devices.ts';
@@ -48,7 +49,8 @@ const changedMessageSchema = z.object({
 
 /** Messages for the subscribers of a home. */
 const homeMessageSchema = z.discriminatedUnion('type', [
-  changedMessageSchema,
+  /** With `revealsPower`, the time of the change is energy data. */
+  changedMessageSchema.extend({ revealsPower: z.boolean().optional() }),
   z.object({ type: z.literal('device'), device: deviceStatusSchema }),
   /** `device` comes with an ack, so that the confirmed state replaces the optimistic one at once. */
   z.object({
@@ -72,7 +74,9 @@ export const HOME_MESSAGE_PERMISSIONS: Record<HomeMessage['type'], Permission> =
 /** The part of a message that a subscriber may receive, if any. */
 export function filterHomeMessage(message: HomeMessage, access: HomeAccess): HomeMessage | null {
   if (!hasPermission(access, HOME_MESSAGE_PERMISSIONS[message.type])) return null;
+  if (message.type === 'run' && !canViewRun(access, message.run)) return null;
   if (message.type !== 'changed') return message;
+  if (message.revealsPower && !hasPermission(access, 'energy.view')) return null;
   const topics = message.topics.filter((topic) => hasPermission(access, TOPIC_PERMISSIONS[topic]));
   return topics.length > 0 ? { type: 'changed', topics } : null;
 }

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { idSchema, localDateSchema, timestampSchema } from '../model/fields.ts';
 import { runSourceSchema } from '../model/run.ts';
+import { canViewRun } from '../rules/automations/visibility.ts';
 import { hasPermission, type HomeAccess, type Permission } from '../rules/permissions.ts';
 import { defineEndpoint } from './endpoint.ts';
 import { transferKindSchema } from './ownership.ts';
@@ -60,7 +61,7 @@ export type NoticeContent = z.infer<typeof noticeContentSchema>;
 export type HomeNotice = Exclude<NoticeContent, OfferNotice>;
 
 /** Who in a home receives each type. Losing the permission also hides earlier notices. */
-export const NOTICE_PERMISSIONS: Record<HomeNotice['type'], Permission> = {
+const NOTICE_PERMISSIONS: Record<HomeNotice['type'], Permission> = {
   'hub-offline': 'activity.view-automatic',
   'hub-online': 'activity.view-automatic',
   'keep-on-off': 'activity.view-automatic',
@@ -79,7 +80,8 @@ export const NOTICE_PERMISSIONS: Record<HomeNotice['type'], Permission> = {
 /** `access` is undefined for a reader who does not belong to the notice's home. */
 export function canReadNotice(content: NoticeContent, access: HomeAccess | undefined): boolean {
   if (content.type === 'invitation' || content.type === 'transfer-request') return true;
-  return access !== undefined && hasPermission(access, NOTICE_PERMISSIONS[content.type]);
+  if (!access || !hasPermission(access, NOTICE_PERMISSIONS[content.type])) return false;
+  return !('source' in content) || canViewRun(access, content);
 }
 
 export const noticeSchema = z.object({

@@ -77,5 +77,7 @@ export const commandCauseSchema = z.object({
   runId: z.uuid().optional(),
   /** The automations that led here, oldest first. None of them may run again in this chain. */
   automationChain: z.array(z.uuid()).optional(),
+  /** Its automation reads power. */
+  revealsPower: z.boolean().optional(),
 });
 export type CommandCause = z.infer<typeof commandCauseSchema>;

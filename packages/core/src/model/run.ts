@@ -49,6 +49,8 @@ export const runSourceSchema = z.discriminatedUnion('type', [
     id: idSchema,
     name: z.string(),
     trigger: triggerSchema,
+    /** Its trigger or one of its conditions reads power. */
+    revealsPower: z.boolean().optional(),
   }),
   z.object({
     type: z.literal('routine'),

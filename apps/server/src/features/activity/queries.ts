@@ -6,7 +6,7 @@ import { toTimestamp } from '@home-energy/core/rules/time';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { selectVisibleCommands } from '../commands/queries.ts';
-import { selectRuns } from '../runs/queries.ts';
+import { selectVisibleRuns } from '../runs/queries.ts';
 import { toRun } from '../runs/run-rows.ts';
 
 interface Viewer {
@@ -57,7 +57,7 @@ async function listRunEntries(
   { deviceId, sourceId, cursor, limit }: ActivityQuery,
 ): Promise<SequencedEntry[]> {
   if (!hasPermission(home, 'activity.view-automatic')) return [];
-  let query = selectRuns(db, home.id)
+  let query = selectVisibleRuns(db, home)
     .select(userName.as('userName'))
     .where(isBeforeCursor('startedAt', cursor))
     .orderBy('startedAt', 'desc')

@@ -6,6 +6,7 @@ import { listLoopMembers } from '@home-energy/core/rules/automations/causes';
 import { findUnmetCondition } from '@home-energy/core/rules/automations/conditions';
 import type { HomeReadings } from '@home-energy/core/rules/automations/readings';
 import { createCatchUpStep, createStep } from '@home-energy/core/rules/automations/steps';
+import { readsPower } from '@home-energy/core/rules/automations/visibility';
 import { createSetpointAction, findCurrentMode } from '@home-energy/core/rules/schedules/modes';
 import type { Runtime } from '../../runtime/runtime.ts';
 import type { Notices } from '../notices/notices.ts';
@@ -66,7 +67,9 @@ function buildRunRequest(
   fields: Pick<RunRequest, 'id' | 'steps' | 'startMs' | 'automationChain'>,
 ): RunRequest {
   const { id, homeId, name, trigger, scenarioId } = automation;
-  return { homeId, scenarioId, source: { type: 'automation', id, name, trigger }, ...fields };
+  const revealsPower = readsPower(automation);
+  const source = { type: 'automation', id, name, trigger, revealsPower } as const;
+  return { homeId, scenarioId, source, ...fields };
 }
 
 /** Turns a trigger that has fired into a run, or into a skip with its reason. */

@@ -1,6 +1,8 @@
 import type { Automation } from '@home-energy/core/api/automations';
+import type { Home } from '@home-energy/core/api/homes';
 import { RUN_RESULTS, type RunResult } from '@home-energy/core/model/run';
 import type { NextRun } from '@home-energy/core/model/schedule';
+import { canViewAutomation } from '@home-energy/core/rules/automations/visibility';
 import {
   isSchedule,
   previewSchedule,
@@ -47,6 +49,13 @@ export function toAutomation(
   nowMs: number,
 ): Automation {
   return { ...row, nextRun: findNextRun(row, location, nowMs) };
+}
+
+export async function listVisibleAutomations(db: Database, home: Home, nowMs: number) {
+  const rows = await selectAutomations(db, home.id).execute();
+  return rows
+    .filter((row) => canViewAutomation(home, row))
+    .map((row) => toAutomation(row, home, nowMs));
 }
 
 /** Enabled automations with what running one needs: its scenario's actions and its home's details. */

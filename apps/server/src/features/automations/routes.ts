@@ -2,17 +2,14 @@ import * as api from '@home-energy/core/api/automations';
 import type { Router } from '../../http/router.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
 import type { Automations } from './automations.ts';
-import { selectAutomations, toAutomation } from './queries.ts';
+import { listVisibleAutomations } from './queries.ts';
 
 export function registerAutomationRoutes(
   router: Router,
   { db, clock }: Runtime,
   automations: Automations,
 ) {
-  router.handle(api.listAutomations, async ({ home }) => {
-    const rows = await selectAutomations(db, home.id).execute();
-    return rows.map((row) => toAutomation(row, home, clock.nowMs()));
-  });
+  router.handle(api.listAutomations, ({ home }) => listVisibleAutomations(db, home, clock.nowMs()));
   router.handle(api.createAutomation, ({ home, body }) =>
     automations.createAutomation(home.id, body),
   );

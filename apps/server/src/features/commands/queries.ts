@@ -3,6 +3,9 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 
 const isAutomatic = sql<boolean>`commands.cause->>'type' NOT IN ('user', 'group', 'scenario')`;
+/** The planner follows the solar surplus. */
+const revealsPower = sql<boolean>`
+  (commands.cause->>'type' = 'planner' OR commands.cause @> '{"revealsPower": true}')`;
 
 /** The part of a home's command log that a user may see, newest first. */
 export function selectVisibleCommands(
@@ -13,6 +16,7 @@ export function selectVisibleCommands(
   const query = db
     .selectFrom('commands')
     .where('commands.homeId', '=', home.id)
+    .$if(!hasPermission(home, 'energy.view'), (qb) => qb.where((eb) => eb.not(revealsPower)))
     .orderBy('commands.ts', 'desc')
     .orderBy('commands.sequence', 'desc');
   if (hasPermission(home, 'activity.view-all')) return query;

@@ -8,7 +8,7 @@ import { scenarioSchema } from '@home-energy/core/api/scenarios';
 import { hasPermission, type Permission } from '@home-energy/core/rules/permissions';
 import type { Database } from '../../db/database.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
-import { selectAutomations, toAutomation } from '../automations/queries.ts';
+import { listVisibleAutomations } from '../automations/queries.ts';
 import { listVisibleDevices } from '../devices/queries.ts';
 import { listInvitations, listMembers } from '../people/queries.ts';
 import { findSupplyLimitW, listLoads } from '../planner/queries.ts';
@@ -40,14 +40,13 @@ const readPeople: ReadSection = async ({ db, clock }, home) => ({
 });
 
 const readRules: ReadSection = async ({ db, clock }, home) => {
-  const automations = await selectAutomations(db, home.id).execute();
   const calendar = await loadCalendar(db, home);
   const routines = calendar.routines.map((row) => toRoutine(row, calendar, clock.nowMs()));
   return {
-    scenarios: scenarioSchema.array().parse(await listScenarios(db, home.id)),
-    automations: automations.map((row) =>
-      automationSchema.parse(toAutomation(row, home, clock.nowMs())),
-    ),
+    scenarios: scenarioSchema.array().parse(await listScenarios(db, home)),
+    automations: automationSchema
+      .array()
+      .parse(await listVisibleAutomations(db, home, clock.nowMs())),
     calendar: getCalendar.response.parse({ ...calendar, routines }),
   };
 };

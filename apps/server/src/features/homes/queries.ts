@@ -1,4 +1,3 @@
-import { hasPermission, type Permission } from '@home-energy/core/rules/permissions';
 import type { Database } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
 import { ApiError, requireBelowLimit, requireFound } from '../../http/api-error.ts';
@@ -62,17 +61,12 @@ export async function requireMembershipCapacity(db: Database, userId: string): P
   });
 }
 
-export async function listUserIdsWithPermission(
-  db: Database,
-  homeId: string,
-  permission: Permission,
-): Promise<string[]> {
-  const members = await db
+export function listActiveMemberships(db: Database, homeId: string) {
+  return db
     .selectFrom('memberships')
     .select(['userId', 'role', 'energyAccess'])
     .where('homeId', '=', homeId)
     .where('state', '=', 'active')
     .$narrowType<{ userId: string }>()
     .execute();
-  return members.filter((member) => hasPermission(member, permission)).map(({ userId }) => userId);
 }

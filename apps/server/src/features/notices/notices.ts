@@ -1,10 +1,10 @@
-import { NOTICE_PERMISSIONS, type HomeNotice } from '@home-energy/core/api/notices';
+import { canReadNotice, type HomeNotice } from '@home-energy/core/api/notices';
 import { DAY_MS } from '@home-energy/core/durations';
 import type { Database } from '../../db/database.ts';
 import type { AlertSender } from '../../ports/alert-sender.ts';
 import { schedulePruning } from '../../runtime/pruning.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
-import { listUserIdsWithPermission } from '../homes/queries.ts';
+import { listActiveMemberships } from '../homes/queries.ts';
 
 const NOTICE_RETENTION_MS = 90 * DAY_MS;
 
@@ -16,8 +16,8 @@ export function createNotices(runtime: Runtime, { alertSender }: { alertSender: 
 
     /** Alerts everyone in the home who may know of this type of notice. */
     async alertHome(transaction: Database, homeId: string, content: HomeNotice): Promise<void> {
-      const permission = NOTICE_PERMISSIONS[content.type];
-      for (const userId of await listUserIdsWithPermission(transaction, homeId, permission)) {
+      const memberships = await listActiveMemberships(transaction, homeId);
+      for (const { userId } of memberships.filter((access) => canReadNotice(content, access))) {
         await alertSender.send(transaction, userId, { homeId, content });
       }
     },

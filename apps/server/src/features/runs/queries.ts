@@ -1,10 +1,22 @@
+import type { Home } from '@home-energy/core/api/homes';
 import { COMMAND_TIMEOUT_MS } from '@home-energy/core/model/command';
+import { hasPermission, type HomeAccess } from '@home-energy/core/rules/permissions';
 import { toTimestamp } from '@home-energy/core/rules/time';
-import { sql } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../../db/database.ts';
 
 export function selectRuns(db: Database, homeId: string) {
   return db.selectFrom('runs').selectAll('runs').where('runs.homeId', '=', homeId);
+}
+
+/** `canViewRun` in SQL. */
+export function isRunVisible(access: HomeAccess): Expression<SqlBool> {
+  if (hasPermission(access, 'energy.view')) return sql.lit(true);
+  return sql`NOT runs.source @> '{"revealsPower": true}'`;
+}
+
+export function selectVisibleRuns(db: Database, home: Home) {
+  return selectRuns(db, home.id).where(isRunVisible(home));
 }
 
 export function selectRunsInProgress(db: Database, homeId: string) {

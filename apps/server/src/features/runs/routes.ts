@@ -1,18 +1,23 @@
+import type { Home } from '@home-energy/core/api/homes';
 import * as api from '@home-energy/core/api/scenarios';
+import type { Database } from '../../db/database.ts';
 import { requireFound } from '../../http/api-error.ts';
 import type { Router } from '../../http/router.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
-import { selectRuns } from './queries.ts';
+import { selectVisibleRuns } from './queries.ts';
 import { toRun } from './run-rows.ts';
 import type { Runs } from './runs.ts';
 
-export function registerRunRoutes(router: Router, { db }: Runtime, runs: Runs) {
-  router.handle(api.getRun, async ({ home, params }) => {
-    const query = selectRuns(db, home.id).where('id', '=', params.runId);
-    return toRun(requireFound(await query.executeTakeFirst(), 'runId'));
-  });
+async function getVisibleRun(db: Database, home: Home, runId: string) {
+  const query = selectVisibleRuns(db, home).where('id', '=', runId);
+  return toRun(requireFound(await query.executeTakeFirst(), 'runId'));
+}
 
-  router.handle(api.cancelRun, async ({ home, params }) =>
-    toRun(await runs.cancelRun(home.id, params.runId)),
-  );
+export function registerRunRoutes(router: Router, { db }: Runtime, runs: Runs) {
+  router.handle(api.getRun, ({ home, params }) => getVisibleRun(db, home, params.runId));
+
+  router.handle(api.cancelRun, async ({ home, params }) => {
+    const { id } = await getVisibleRun(db, home, params.runId);
+    return toRun(await runs.cancelRun(home.id, id));
+  });
 }

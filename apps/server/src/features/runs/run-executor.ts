@@ -4,6 +4,7 @@ import type { Topic } from '@home-energy/core/api/topics';
 import { SECOND_MS } from '@home-energy/core/durations';
 import type { RunStatus } from '@home-energy/core/model/run';
 import type { Step } from '@home-energy/core/rules/automations/steps';
+import { revealsPower } from '@home-energy/core/rules/automations/visibility';
 import { runTransaction } from '../../db/transaction.ts';
 import { createDueWorker } from '../../runtime/due-worker.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
@@ -75,7 +76,11 @@ export function createRunExecutor(runtime: Runtime, dependencies: Dependencies) 
     if (run.scenarioId) topics.push('scenarios');
     if (run.source.type === 'automation') topics.push('automations');
     if (run.source.type === 'routine') topics.push('calendar');
-    live.publishChange(run.homeId, topics);
+    live.publishToHome(run.homeId, {
+      type: 'changed',
+      topics,
+      revealsPower: revealsPower(run.source),
+    });
   }
 
   /** Resolves to false if the run has changed since `stored` was read. */

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { CommandCause } from '@home-energy/core/model/command';
 import type { Run, RunSource } from '@home-energy/core/model/run';
 import type { Step } from '@home-energy/core/rules/automations/steps';
+import { revealsPower } from '@home-energy/core/rules/automations/visibility';
 import { toTimestamp } from '@home-energy/core/rules/time';
 import type { RunRow } from './tables.ts';
 
@@ -56,7 +57,13 @@ export function toRun(row: RunRow): Run {
 export function toCommandCause({ source, automationChain }: RunRow): CommandCause {
   if (source.type === 'away') return { type: 'away' };
   const sourceName = source.type === 'routine' ? source.time : source.name;
-  return { type: source.type, sourceId: source.id, sourceName, automationChain };
+  return {
+    type: source.type,
+    sourceId: source.id,
+    sourceName,
+    automationChain,
+    revealsPower: revealsPower(source),
+  };
 }
 
 export function listRequestIds(steps: Step[]): string[] {
