@@ -28,6 +28,7 @@ export async function bundleServer(): Promise<string> {
   const entryPoints = {
     main: 'apps/server/src/main.ts',
     admin: 'apps/server/src/admin/main.ts',
+    'export-worker': 'apps/server/src/features/data-export/export-worker.ts',
     'parse-worker': 'apps/server/src/features/imports/parse-worker.ts',
     'price-file-worker': 'apps/server/src/features/tariffs/price-file-worker.ts',
   };

@@ -11,25 +11,37 @@ import { createPopulatedHome, HEATER_WH } from '../../../../../test/support/popu
 import { createConnectedHome, registerTestHub } from '../../../../../test/support/test-home.ts';
 import { startTestServer } from '../../../../../test/support/test-server.ts';
 import { createTestUser } from '../../../../../test/support/test-user.ts';
+import { buildAccountArchive } from './archive.ts';
 import { COMMANDS_PER_PAGE } from './csv-files.ts';
 
 const server = await startTestServer();
 afterAll(server.stop);
 
-async function downloadFiles(user): Promise<Record<string, string>> {
-  const { zipBase64 } = await user.call(exportAccountData);
-  const entries = Object.entries(unzipSync(Buffer.from(zipBase64, 'base64')));
+function unzipTexts(archive: Buffer): Record<string, string> {
+  const entries = Object.entries(unzipSync(archive));
   return Object.fromEntries(entries.map(([name, bytes]) => [name, strFromU8(bytes)]));
+}
+
+async function buildFiles(user) {
+  return unzipTexts(await buildAccountArchive(server.getDb(), user.id, server.clock.nowMs()));
 }
 
 function parseCsv(csv: string) {
   return Papa.parse(csv, { header: true, skipEmptyLines: true }).data;
 }
 
+test("the route returns the caller's archive from a worker", async () => {
+  const { owner } = await createPopulatedHome(server);
+
+  const { zipBase64 } = await owner.call(exportAccountData);
+
+  expect(unzipTexts(Buffer.from(zipBase64, 'base64'))).toEqual(await buildFiles(owner));
+});
+
 test("the owner's download describes the home in labels and names", async () => {
   const { owner } = await createPopulatedHome(server);
 
-  expect(parseYaml((await downloadFiles(owner))['Home/home.txt'])).toMatchObject({
+  expect(parseYaml((await buildFiles(owner))['Home/home.txt'])).toMatchObject({
     Rooms: [{ Name: 'Bathroom', Zone: 'Upstairs' }],
     People: [{ Role: 'owner' }, { 'Display name': 'Nadia' }, { 'Display name': 'Sam' }],
     Scenarios: [{ Name: 'Boost', Actions: [{ Device: 'Heater' }, { 'Delay sec': 3600 }] }],
@@ -41,7 +53,7 @@ test("the owner's download describes the home in labels and names", async () => 
 });
 
 test('it holds the energy of the home and of each device', async () => {
-  const files = await downloadFiles((await createPopulatedHome(server)).owner);
+  const files = await buildFiles((await createPopulatedHome(server)).owner);
 
   const consumption = { 'Consumed (Wh)': String(HEATER_WH) };
   expect(parseCsv(files['Home/energy.csv']).at(-1)).toMatchObject(consumption);
@@ -52,7 +64,7 @@ test('it holds the energy of the home and of each device', async () => {
 
 test('it holds the profile without the password hash', async () => {
   const user = await createTestUser(server);
-  const accountText = (await downloadFiles(user))['account.txt'];
+  const accountText = (await buildFiles(user))['account.txt'];
 
   expect(accountText).toContain(`Email: ${user.email}`);
   expect(accountText).not.toContain('argon2');
@@ -64,7 +76,7 @@ test("a member without energy access gets no energy, tariff or other person's ad
     params: { homeId, userId: member.id },
     body: { energyAccess: false },
   });
-  const files = await downloadFiles(member);
+  const files = await buildFiles(member);
 
   expect(Object.keys(files)).toEqual([
     'README.txt',
@@ -78,7 +90,7 @@ test("a member without energy access gets no energy, tariff or other person's ad
 test("an installer's activity leaves out other people's commands", async () => {
   const { installer } = await createPopulatedHome(server);
 
-  expect(parseCsv((await downloadFiles(installer))['Home/activity.csv'])).toEqual([]);
+  expect(parseCsv((await buildFiles(installer))['Home/activity.csv'])).toEqual([]);
 });
 
 test('a name that looks like a formula stays text in a spreadsheet', async () => {
@@ -88,7 +100,7 @@ test('a name that looks like a formula stays text in a spreadsheet', async () =>
     body: { name: '=1+1' },
   });
 
-  const [entry] = parseCsv((await downloadFiles(owner))['Home/activity.csv']);
+  const [entry] = parseCsv((await buildFiles(owner))['Home/activity.csv']);
   expect(entry.Device).toBe("'=1+1");
 });
 
@@ -101,7 +113,7 @@ test('a long log is exported whole', async () => {
       '2027-01-12', '2027-01-12'
     FROM generate_series(1, ${commandCount})`.execute(server.getDb());
 
-  expect(parseCsv((await downloadFiles(owner))['Home/activity.csv'])).toHaveLength(commandCount);
+  expect(parseCsv((await buildFiles(owner))['Home/activity.csv'])).toHaveLength(commandCount);
 });
 
 test('each home gets a directory of its own, whatever its name', async () => {
@@ -111,6 +123,6 @@ test('each home gets a directory of its own, whatever its name', async () => {
     await user.call(claimHome, { body: { name, hubSerial, claimCode, timezone: 'UTC' } });
   }
 
-  const paths = Object.keys(await downloadFiles(user)).filter((path) => path.endsWith('home.txt'));
+  const paths = Object.keys(await buildFiles(user)).filter((path) => path.endsWith('home.txt'));
   expect(paths.sort()).toEqual(['Flat 2/home.txt', 'Flat/home.txt', 'Home/home.txt']);
 });

@@ -1,10 +1,8 @@
-import { promisify } from 'node:util';
 import { noticeSchema } from '@home-energy/core/api/notices';
 import type { Language } from '@home-energy/core/model/fields';
 import { createUniqueName, toNameKey } from '@home-energy/core/model/names';
-import { zip, type AsyncZippable } from 'fflate';
+import { zipSync, type Zippable } from 'fflate';
 import type { Database } from '../../db/database.ts';
-import type { Runtime } from '../../runtime/runtime.ts';
 import type { UserRow } from '../accounts/tables.ts';
 import { getUser, toUser } from '../accounts/users.ts';
 import { selectHomesOfUser } from '../homes/queries.ts';
@@ -15,9 +13,6 @@ import { README_TEXTS } from './readme-texts.ts';
 
 /** The separator that a spreadsheet in that language expects. */
 const CSV_SEPARATORS: Record<Language, string> = { en: ',', fr: ';' };
-
-/** Compresses large files on worker threads. */
-const createZip = promisify<AsyncZippable, Uint8Array>(zip);
 
 async function buildAccountText(db: Database, user: UserRow): Promise<string> {
   const sessionsQuery = db.selectFrom('sessions').select('expiresAt').where('userId', '=', user.id);
@@ -34,11 +29,14 @@ function toDirectoryName(homeName: string, takenNameKeys: ReadonlySet<string>): 
   return createUniqueName(safeName || 'Home', takenNameKeys);
 }
 
-export async function buildAccountArchive(runtime: Runtime, userId: string): Promise<Buffer> {
-  const { db } = runtime;
+export async function buildAccountArchive(
+  db: Database,
+  userId: string,
+  nowMs: number,
+): Promise<Buffer> {
   const user = await getUser(db, userId);
   const separator = CSV_SEPARATORS[user.language];
-  const files: AsyncZippable = {
+  const files: Zippable = {
     'README.txt': Buffer.from(README_TEXTS[user.language]),
     'account.txt': Buffer.from(await buildAccountText(db, user)),
   };
@@ -47,10 +45,10 @@ export async function buildAccountArchive(runtime: Runtime, userId: string): Pro
   for (const home of await selectHomesOfUser(db, userId).orderBy('homes.createdAt').execute()) {
     const directoryName = toDirectoryName(home.name, takenNameKeys);
     takenNameKeys.add(toNameKey(directoryName));
-    const textsByName = await buildHomeFiles(runtime, { home, userId, separator });
+    const textsByName = await buildHomeFiles(db, { home, userId, separator, nowMs });
     for (const [name, text] of Object.entries(textsByName)) {
       files[`${directoryName}/${name}`] = Buffer.from(text);
     }
   }
-  return Buffer.from(await createZip(files));
+  return Buffer.from(zipSync(files));
 }

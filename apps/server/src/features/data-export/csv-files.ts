@@ -8,9 +8,9 @@ import { findHistoryDates } from '../energy/reading-queries.ts';
 import { exportReadings } from '../imports/export-readings.ts';
 import { formatLocalTimestamp } from '../meter-files/export-csv.ts';
 
-/** These keep each step to a few milliseconds, between which other requests are served. */
-export const COMMANDS_PER_PAGE = 200;
-const DEVICE_DAYS_PER_PAGE = 14;
+/** These bound the rows in memory. */
+export const COMMANDS_PER_PAGE = 5000;
+const DEVICE_DAYS_PER_PAGE = 100;
 /** Without it, Excel does not read a CSV file as UTF-8. */
 const BYTE_ORDER_MARK = '\uFEFF';
 
@@ -18,6 +18,7 @@ export interface ExportRequest {
   home: Home;
   userId: string;
   separator: string;
+  nowMs: number;
 }
 
 function formatRows(rows: unknown[][], separator: string): string {

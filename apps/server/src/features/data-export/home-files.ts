@@ -1,13 +1,12 @@
 import { automationSchema } from '@home-energy/core/api/automations';
 import { getCalendar } from '@home-energy/core/api/calendar';
 import { deviceSchema } from '@home-energy/core/api/devices';
-import { homeSchema, type Home } from '@home-energy/core/api/homes';
+import { homeSchema } from '@home-energy/core/api/homes';
 import { flexibleLoadSchema } from '@home-energy/core/api/planner';
 import { listRoomsAndZones } from '@home-energy/core/api/rooms';
 import { scenarioSchema } from '@home-energy/core/api/scenarios';
 import { hasPermission, type Permission } from '@home-energy/core/rules/permissions';
 import type { Database } from '../../db/database.ts';
-import type { Runtime } from '../../runtime/runtime.ts';
 import { listVisibleAutomations } from '../automations/queries.ts';
 import { listVisibleDevices } from '../devices/queries.ts';
 import { listInvitations, listMembers } from '../people/queries.ts';
@@ -22,10 +21,10 @@ import { listVersions } from '../tariffs/versions.ts';
 import { buildActivityCsv, buildEnergyFiles, type ExportRequest } from './csv-files.ts';
 import { formatReadableText } from './readable-text.ts';
 
-type ReadSection = (runtime: Runtime, home: Home) => Promise<object>;
+type ReadSection = (db: Database, request: ExportRequest) => Promise<object>;
 
 // The API's schemas drop the columns that only the server uses.
-const readEquipment: ReadSection = async ({ db }, home) => ({
+const readEquipment: ReadSection = async (db, { home }) => ({
   home: homeSchema.parse(home),
   ...listRoomsAndZones.response.parse({
     rooms: await listRooms(db, home.id),
@@ -34,28 +33,26 @@ const readEquipment: ReadSection = async ({ db }, home) => ({
   devices: deviceSchema.array().parse(await listVisibleDevices(db, home)),
 });
 
-const readPeople: ReadSection = async ({ db, clock }, home) => ({
+const readPeople: ReadSection = async (db, { home, nowMs }) => ({
   people: (await listMembers(db, home.id)).map(({ userId, ...member }) => member),
-  invitations: await listInvitations(db, home.id, clock.nowMs()),
+  invitations: await listInvitations(db, home.id, nowMs),
 });
 
-const readRules: ReadSection = async ({ db, clock }, home) => {
+const readRules: ReadSection = async (db, { home, nowMs }) => {
   const calendar = await loadCalendar(db, home);
-  const routines = calendar.routines.map((row) => toRoutine(row, calendar, clock.nowMs()));
+  const routines = calendar.routines.map((row) => toRoutine(row, calendar, nowMs));
   return {
     scenarios: scenarioSchema.array().parse(await listScenarios(db, home)),
-    automations: automationSchema
-      .array()
-      .parse(await listVisibleAutomations(db, home, clock.nowMs())),
+    automations: automationSchema.array().parse(await listVisibleAutomations(db, home, nowMs)),
     calendar: getCalendar.response.parse({ ...calendar, routines }),
   };
 };
 
-const readTariffs: ReadSection = async ({ db }, home) => ({
+const readTariffs: ReadSection = async (db, { home }) => ({
   tariffs: await listVersions(db, home.id),
 });
 
-const readScheduling: ReadSection = async ({ db }, home) => ({
+const readScheduling: ReadSection = async (db, { home }) => ({
   flexibleLoads: flexibleLoadSchema
     .pick({ name: true, definition: true })
     .array()
@@ -65,7 +62,7 @@ const readScheduling: ReadSection = async ({ db }, home) => ({
   monthlyBudget: (await findAlertSettings(db, home.id))?.monthlyBudget ?? null,
 });
 
-const readDiagnoses: ReadSection = async ({ db }, home) => ({
+const readDiagnoses: ReadSection = async (db, { home }) => ({
   diagnoses: await db
     .selectFrom('diagnoses')
     .select(['createdAt', 'answers', 'result'])
@@ -94,12 +91,11 @@ async function listNamedItems(db: Database, homeId: string) {
 }
 
 /** The texts of one home's files by name, holding only what the user may see in the app. */
-export async function buildHomeFiles(runtime: Runtime, request: ExportRequest) {
-  const { db } = runtime;
+export async function buildHomeFiles(db: Database, request: ExportRequest) {
   const { home } = request;
   const settings = {};
   for (const [permission, readSection] of SECTIONS) {
-    if (hasPermission(home, permission)) Object.assign(settings, await readSection(runtime, home));
+    if (hasPermission(home, permission)) Object.assign(settings, await readSection(db, request));
   }
   return {
     'home.txt': formatReadableText(settings, await listNamedItems(db, home.id)),

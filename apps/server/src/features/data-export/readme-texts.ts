@@ -17,11 +17,11 @@ Programs can read the .txt files as YAML. Times that end in Z are in UTC.
 `,
   fr: `Vos données dans Home Energy Control
 
-account.txt           Votre profil, vos connexions et vos notifications
+account.txt           Votre profil, vos connexions et vos alertes
 
 Chaque logement a son dossier, avec ce que votre rôle vous permet de voir :
 
-home.txt              Pièces, appareils, personnes, scénarios, automatisations, calendrier, tarifs, diagnostics
+home.txt              Pièces, appareils, personnes, scénarios, automatisations, agenda, tarifs, diagnostics
 activity.csv          Les commandes des 90 derniers jours
 energy.csv            La consommation et la production, heure par heure. L’application peut le réimporter.
 energy-by-device.csv  La consommation de chaque appareil, jour par jour

@@ -4,17 +4,24 @@ import { toLocalDateTime } from '@home-energy/core/rules/time';
 import type { Router } from '../../http/router.ts';
 import { createRateLimit } from '../../runtime/rate-limit.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
-import { buildAccountArchive } from './archive.ts';
+import { createWorkerRunner } from '../../runtime/worker-pool.ts';
+import type { ArchiveRequest } from './export-worker.ts';
 
 const EXPORT_RATE_LIMIT = { name: 'data export', maxAttempts: 10, windowMs: HOUR_MS };
 
 export function registerDataExportRoutes(router: Router, runtime: Runtime) {
   const exportLimit = createRateLimit(runtime, EXPORT_RATE_LIMIT);
+  const { databaseUrl } = runtime.settings;
+  // Years of readings take seconds of computation, which would delay other homes' commands.
+  const buildArchive = createWorkerRunner<ArchiveRequest, Buffer>(
+    new URL('./export-worker', import.meta.url),
+  );
 
   router.handle(exportAccountData, async ({ caller }) => {
     await exportLimit.consumeAttempt(caller.userId);
-    const archive = await buildAccountArchive(runtime, caller.userId);
-    const { date } = toLocalDateTime(runtime.clock.nowMs(), 'UTC');
+    const nowMs = runtime.clock.nowMs();
+    const archive = await buildArchive({ databaseUrl, userId: caller.userId, nowMs });
+    const { date } = toLocalDateTime(nowMs, 'UTC');
     return { fileName: `home-energy-data-${date}.zip`, zipBase64: archive.toString('base64') };
   });
 }

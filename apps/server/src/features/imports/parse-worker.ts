@@ -1,5 +1,5 @@
 // The entry of the worker process that parses one meter file.
-import { serveUpload } from '../meter-files/worker-reply.ts';
+import { serveWorkerRequest } from '../../runtime/worker-reply.ts';
 import { parseUpload } from './parse-upload.ts';
 
-serveUpload(parseUpload);
+serveWorkerRequest(parseUpload);

@@ -13,7 +13,7 @@ import type { Runtime } from '../../runtime/runtime.ts';
 import { countOverlap, type ImportedSeries } from '../energy/imported-measurements.ts';
 import { lockHome, requireCapacity } from '../homes/queries.ts';
 import type { ReadOptions } from '../meter-files/read-series.ts';
-import { createUploadParser } from '../meter-files/worker-pool.ts';
+import { createWorkerRunner } from '../../runtime/worker-pool.ts';
 import type { ParsedReadings, ParsedUpload, Upload } from './parse-upload.ts';
 
 export const PREVIEW_LIFETIME_MS = 2 * HOUR_MS;
@@ -31,7 +31,7 @@ async function sumOverlap(db: Database, homeId: string, parts: string[]) {
 
 export function createPreviews(runtime: Runtime) {
   const { db, clock } = runtime;
-  const parseInWorker = createUploadParser<Upload, ParsedUpload>(
+  const parseInWorker = createWorkerRunner<Upload, ParsedUpload>(
     new URL('./parse-worker', import.meta.url),
   );
   const uploadLimit = createRateLimit(runtime, UPLOAD_RATE_LIMIT);

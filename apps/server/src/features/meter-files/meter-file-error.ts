@@ -1,5 +1,6 @@
 import type { ErrorCode } from '@home-energy/core/api/errors';
 import { MAX_METER_FILE_MB } from '@home-energy/core/model/meter-file';
+import { ApiError } from '../../http/api-error.ts';
 
 export type MeterFileErrorCode = keyof typeof MESSAGES;
 
@@ -24,14 +25,13 @@ const MESSAGES = {
   'file-future-readings': 'The file has readings dated in the future',
 } satisfies Partial<Record<ErrorCode, string>>;
 
-export class MeterFileError extends Error {
-  readonly code: MeterFileErrorCode;
+export class MeterFileError extends ApiError {
   readonly position: CellPosition | undefined;
 
   constructor(code: MeterFileErrorCode, position?: CellPosition) {
-    super(MESSAGES[code] + (position ? ` (line ${position.line}, column ${position.column})` : ''));
+    const location = position ? ` (line ${position.line}, column ${position.column})` : '';
+    super(code, MESSAGES[code] + location, { details: position });
     this.name = 'MeterFileError';
-    this.code = code;
     this.position = position;
   }
 }

@@ -1,5 +1,5 @@
 // The entry of the worker process that parses one price file.
-import { serveUpload } from '../meter-files/worker-reply.ts';
+import { serveWorkerRequest } from '../../runtime/worker-reply.ts';
 import { readPriceFile } from './read-price-file.ts';
 
-serveUpload(readPriceFile);
+serveWorkerRequest(readPriceFile);

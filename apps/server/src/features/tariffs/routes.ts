@@ -2,7 +2,7 @@ import * as api from '@home-energy/core/api/tariffs';
 import type { PublishedPrices } from '@home-energy/core/rules/tariff/rates';
 import type { Router } from '../../http/router.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
-import { createUploadParser } from '../meter-files/worker-pool.ts';
+import { createWorkerRunner } from '../../runtime/worker-pool.ts';
 import { loadCurrentRate } from './load-pricing.ts';
 import { deletePriceFiles, describePriceFiles, storePriceFile } from './price-files.ts';
 import type { PriceFileUpload } from './read-price-file.ts';
@@ -33,7 +33,7 @@ export function registerTariffRoutes(
     announceEdit(home.id, deleteVersion(db, home.id, params.tariffId)),
   );
 
-  const parsePriceFile = createUploadParser<PriceFileUpload, PublishedPrices>(
+  const parsePriceFile = createWorkerRunner<PriceFileUpload, PublishedPrices>(
     new URL('./price-file-worker', import.meta.url),
   );
   router.handle(

@@ -1,12 +1,9 @@
 import { expect, test } from 'vitest';
 import { buildDailyFile, toBytes } from '../../../../../test/support/meter-files.ts';
-import { createUploadParser } from './worker-pool.ts';
+import { createWorkerRunner } from '../../runtime/worker-pool.ts';
 
 const HEAP_MIB = 64;
-const parseInWorker = createUploadParser(
-  new URL('../imports/parse-worker', import.meta.url),
-  HEAP_MIB,
-);
+const parseInWorker = createWorkerRunner(new URL('./parse-worker', import.meta.url), HEAP_MIB);
 
 function parseFile(content) {
   const upload = { bytes: toBytes(content), options: { timezone: 'Europe/Paris' } };

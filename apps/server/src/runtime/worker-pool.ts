@@ -2,18 +2,18 @@ import { fork, type Serializable } from 'node:child_process';
 import { totalmem } from 'node:os';
 import { MINUTE_MS } from '@home-energy/core/durations';
 import pLimit from 'p-limit';
-import { ApiError } from '../../http/api-error.ts';
+import { ApiError } from '../http/api-error.ts';
 import type { WorkerReply } from './worker-reply.ts';
 
-/** Each waiting upload holds its bytes in memory, also after its client has gone. */
-const MAX_WAITING_UPLOADS = 8;
+/** A waiting upload holds its bytes in memory, also after its client has gone. */
+const MAX_WAITING_REQUESTS = 8;
 const MAX_WORKER_HEAP_MIB = 1536;
 /** Real time, not the injected clock's, because it bounds computation. */
 const WORKER_TIMEOUT_MS = 2 * MINUTE_MS;
 /** Node's exit code for an uncaught exception. Running out of memory aborts instead. */
 const UNCAUGHT_EXCEPTION_CODE = 1;
 
-// Shared by every kind of file.
+// Shared by every kind of worker.
 const limitWorkers = pLimit(2);
 
 /** A fifth of the machine's or the container's memory, so that two workers leave room for us. */
@@ -36,7 +36,7 @@ function startWorker(entryUrl: URL, heapMiB: number) {
   });
 }
 
-function runWorker<Result>(entryUrl: URL, heapMiB: number, upload: Serializable) {
+function runWorker<Result>(entryUrl: URL, heapMiB: number, request: Serializable) {
   const worker = startWorker(entryUrl, heapMiB);
   const reply = new Promise<WorkerReply<Result>>((resolve, reject) => {
     worker.on('message', resolve).on('error', reject);
@@ -44,27 +44,27 @@ function runWorker<Result>(entryUrl: URL, heapMiB: number, upload: Serializable)
       reject(
         code === UNCAUGHT_EXCEPTION_CODE
           ? new Error(`Worker ${entryUrl.pathname} exited with code ${code}`)
-          : new ApiError('file-too-large', 'Parsing the file exceeded its memory or time limit'),
+          : new ApiError('file-too-large', 'The worker exceeded its memory or time limit'),
       ),
     );
   });
-  worker.send(upload);
+  worker.send(request);
   return reply.finally(() => worker.kill());
 }
 
 /**
- * Parses each upload in a process of its own. Unlike a thread, it cannot end the server by running
+ * Serves each request in a process of its own. Unlike a thread, it cannot end the server by running
  * out of memory. `entryUrl` is the worker's entry file, without its extension.
  */
-export function createUploadParser<Upload extends object, Result>(
+export function createWorkerRunner<Request extends object, Result>(
   entryUrl: URL,
   heapMiB = getWorkerHeapMiB(),
 ) {
-  return async function parseInWorker(upload: Upload): Promise<Result> {
-    if (limitWorkers.pendingCount >= MAX_WAITING_UPLOADS) {
-      throw new ApiError('rate-limited', `${MAX_WAITING_UPLOADS} uploads are already waiting`);
+  return async function runInWorker(request: Request): Promise<Result> {
+    if (limitWorkers.pendingCount >= MAX_WAITING_REQUESTS) {
+      throw new ApiError('rate-limited', `${MAX_WAITING_REQUESTS} requests await a worker`);
     }
-    const reply = await limitWorkers(() => runWorker<Result>(entryUrl, heapMiB, upload));
+    const reply = await limitWorkers(() => runWorker<Result>(entryUrl, heapMiB, request));
     if ('result' in reply) return reply.result;
     if ('error' in reply) throw reply.error;
     const { code, message, details } = reply.refusal;
