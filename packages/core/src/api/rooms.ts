@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { idSchema } from '../model/fields.ts';
+import { MAX_DEVICES_PER_HOME } from '../model/gateway.ts';
 import { nameSchema } from '../model/names.ts';
 import { defineEndpoint } from './endpoint.ts';
 
@@ -21,9 +22,13 @@ export const zoneDraftSchema = z.object({ name: nameSchema });
 export const roomDraftSchema = z.object({
   name: nameSchema,
   zoneId: idSchema.nullable().default(null),
+  /** Replaces the room's devices. Without it, they stay. */
+  deviceIds: z.array(idSchema).max(MAX_DEVICES_PER_HOME).optional(),
 });
+export type RoomDraft = z.infer<typeof roomDraftSchema>;
 
 const layoutEdit = { access: 'home.edit', topics: ['rooms'] } as const;
+const roomEdit = { ...layoutEdit, topics: ['rooms', 'devices'] } as const;
 
 export const listRoomsAndZones = defineEndpoint({
   method: 'GET',
@@ -35,7 +40,7 @@ export const listRoomsAndZones = defineEndpoint({
 });
 
 export const createRoom = defineEndpoint({
-  ...layoutEdit,
+  ...roomEdit,
   method: 'POST',
   path: '/homes/:homeId/rooms',
   summary: 'Add a room',
@@ -44,10 +49,10 @@ export const createRoom = defineEndpoint({
 });
 
 export const updateRoom = defineEndpoint({
-  ...layoutEdit,
+  ...roomEdit,
   method: 'PUT',
   path: '/homes/:homeId/rooms/:roomId',
-  summary: 'Rename a room or move it to a zone',
+  summary: 'Rename a room, move it to a zone or choose its devices',
   body: roomDraftSchema,
   response: roomSchema,
 });
@@ -61,11 +66,10 @@ export const reorderRooms = defineEndpoint({
 });
 
 export const deleteRoom = defineEndpoint({
-  ...layoutEdit,
+  ...roomEdit,
   method: 'DELETE',
   path: '/homes/:homeId/rooms/:roomId',
   summary: 'Delete a room, leaving its devices unassigned',
-  topics: ['rooms', 'devices'],
 });
 
 export const createZone = defineEndpoint({

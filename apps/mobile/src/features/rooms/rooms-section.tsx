@@ -1,3 +1,4 @@
+import type { Device } from '@home-energy/core/api/devices';
 import { reorderRooms, type Room, type Zone } from '@home-energy/core/api/rooms';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
@@ -6,6 +7,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHomeMutation, useIsOnline } from '../../data/index.ts';
 import { Button, IconButton, List, ListRow, Section } from '../../ui/index.ts';
+import { joinPhrases } from '../devices/index.ts';
+import { toDeviceOptions } from '../devices/parts/device-picker.tsx';
 import { RoomSheet } from './room-sheet.tsx';
 
 function MoveButtons({ room, rooms }: { room: Room; rooms: Room[] }) {
@@ -38,10 +41,22 @@ function MoveButtons({ room, rooms }: { room: Room; rooms: Room[] }) {
   );
 }
 
-export function RoomsSection({ rooms, zones }: { rooms: Room[]; zones: Zone[] }) {
+interface RoomsSectionProps {
+  rooms: Room[];
+  zones: Zone[];
+  devices: Device[];
+}
+
+export function RoomsSection({ rooms, zones, devices }: RoomsSectionProps) {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<{ room?: Room }>();
   const [isReordering, setIsReordering] = useState(false);
+
+  function describeRoom({ id, zoneId }: Room) {
+    const count = devices.filter(({ roomId }) => roomId === id).length;
+    const zone = zones.find((candidate) => candidate.id === zoneId);
+    return joinPhrases([zone?.name, t('rooms.deviceCount', { count })]);
+  }
 
   const reorderButton = (
     <Button
@@ -62,7 +77,7 @@ export function RoomsSection({ rooms, zones }: { rooms: Room[]; zones: Zone[] })
           <ListRow
             key={room.id}
             title={room.name}
-            subtitle={zones.find((zone) => zone.id === room.zoneId)?.name}
+            subtitle={describeRoom(room)}
             trailing={isReordering && <MoveButtons room={room} rooms={rooms} />}
             onPress={isReordering ? undefined : () => setSheet({ room })}
           />
@@ -74,7 +89,14 @@ export function RoomsSection({ rooms, zones }: { rooms: Room[]; zones: Zone[] })
           onPress={() => setSheet({})}
         />
       </List>
-      {sheet && <RoomSheet room={sheet.room} zones={zones} onClose={() => setSheet(undefined)} />}
+      {sheet && (
+        <RoomSheet
+          room={sheet.room}
+          zones={zones}
+          deviceOptions={toDeviceOptions(devices, rooms)}
+          onClose={() => setSheet(undefined)}
+        />
+      )}
     </Section>
   );
 }

@@ -58,6 +58,34 @@ test('deleting a room leaves its devices unassigned', async () => {
   expect(await call(listDevices)).toMatchObject([{ name: 'Plug', roomId: null }]);
 });
 
+test('a new room takes the listed devices', async () => {
+  const { call, deviceId } = await createHome();
+
+  const { id: roomId } = await call(api.createRoom, { name: 'Attic', deviceIds: [deviceId] });
+
+  expect(await call(listDevices)).toMatchObject([{ roomId }]);
+});
+
+test.each([
+  ['keeps its devices without deviceIds', undefined, expect.any(String)],
+  ['unassigns the devices that deviceIds omits', [], null],
+])('updating a room %s', async (_label, deviceIds, expectedRoomId) => {
+  const { call, deviceId } = await createHome();
+  const { id: roomId } = await call(api.createRoom, { name: 'Attic', deviceIds: [deviceId] });
+
+  await call(api.updateRoom, { name: 'Loft', deviceIds }, { roomId });
+
+  expect(await call(listDevices)).toMatchObject([{ roomId: expectedRoomId }]);
+});
+
+test("a room cannot take another home's device", async () => {
+  const [home, { deviceId }] = await Promise.all([createHome(), createHome()]);
+  const creation = home.call(api.createRoom, { name: 'Attic', deviceIds: [deviceId] });
+  await expect(creation).rejects.toMatchObject({
+    fields: [{ path: 'deviceIds', code: 'not-found' }],
+  });
+});
+
 test("a room cannot join another home's zone", async () => {
   const [home, otherHome] = await Promise.all([createHome(), createHome()]);
   const { id: zoneId } = await otherHome.call(api.createZone, { name: 'Upstairs' });
