@@ -25,7 +25,6 @@ test('check 10: an accepted transfer swaps the roles, and the old owner cannot r
   await expect(getHeading(ownerPage, 'Waiting for an answer')).toBeVisible();
   expect(await listRoles(homeId, [owner, member])).toEqual(['owner', 'member']);
 
-  await getButton(memberPage, 'Answer').click();
   await getButton(memberPage, 'Accept').click();
 
   await expect(memberPage.getByText('You are now the owner of “Rose Cottage”')).toBeVisible();

@@ -10,9 +10,10 @@ import { StarredDevices } from '../devices/index.ts';
 import { MeterRolePrompt } from '../energy/meter-role-prompt.tsx';
 import { TodayCard } from '../energy/today-card.tsx';
 import { NoticesBell } from '../notices/notices-bell.tsx';
-import { OffersBanner } from '../offers/offers-banner.tsx';
+import { OfferCards } from '../offers/offer-cards.tsx';
 import { ResetBanner } from '../ownership/reset-banner.tsx';
 import { StarredScenarios } from '../scenarios/starred-scenarios.tsx';
+import { FirstSteps } from './first-steps.tsx';
 import { OfflineBanner } from './offline-banner.tsx';
 import { PowerCard } from './power-card.tsx';
 
@@ -39,13 +40,15 @@ function HeaderActions() {
 export function DashboardScreen() {
   const home = useHome();
   const canViewEnergy = usePermission('energy.view');
+  const canAdminister = usePermission('home.administer');
   const canViewRules = usePermission('scenarios.launch');
   return (
     <Screen refreshable title={home.name} headerActions={<HeaderActions />}>
       <OfflineBanner />
       {canViewRules && <AwayBanner />}
       <ResetBanner />
-      <OffersBanner />
+      <OfferCards />
+      {canAdminister && <FirstSteps />}
       {canViewEnergy && <PowerCard />}
       {canViewEnergy && <TodayCard />}
       <MeterRolePrompt />

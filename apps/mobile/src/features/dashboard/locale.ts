@@ -5,6 +5,18 @@ export const dashboard = defineLocale({
     title: 'Dashboard',
     switchHome: 'Switch home',
     hubOfflineSince: 'Offline since {{time}}. Check its power and its internet connection.',
+    firstSteps: {
+      title: 'First steps',
+      hide: 'Hide',
+      done: 'Done',
+      steps: {
+        devices: 'Pair your devices',
+        rooms: 'Put them in rooms',
+        rules: 'Automate a daily task',
+        tariff: 'Enter your electricity price',
+        people: 'Invite your household',
+      },
+    },
     power: {
       title: 'Live power',
       waiting: 'Waiting for the first reading',
@@ -28,6 +40,18 @@ export const dashboard = defineLocale({
     switchHome: 'Changer de logement',
     hubOfflineSince:
       'Hors ligne depuis {{time}}. Vérifiez son alimentation et sa connexion à Internet.',
+    firstSteps: {
+      title: 'Premiers pas',
+      hide: 'Masquer',
+      done: 'Fait',
+      steps: {
+        devices: 'Associer vos appareils',
+        rooms: 'Les ranger par pièce',
+        rules: 'Automatiser un geste',
+        tariff: 'Indiquer votre tarif',
+        people: 'Inviter votre foyer',
+      },
+    },
     power: {
       title: 'Puissance en direct',
       waiting: 'En attente du premier relevé',

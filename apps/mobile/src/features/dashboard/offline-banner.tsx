@@ -1,9 +1,8 @@
-import { getHubStatus } from '@home-energy/core/api/homes';
+import { getHubStatus, HUB_OFFLINE_GRACE_MS } from '@home-energy/core/api/homes';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useTranslation } from 'react-i18next';
 import { useClock, useHomeQuery, useIsOnline } from '../../data/index.ts';
 import { Banner, CacheNotice, ConnectionBanner, useFormat } from '../../ui/index.ts';
-import { isPastGracePeriod } from './hub-outage.ts';
 
 /** Reports this phone's outage at once, and the hub's after its grace period. */
 export function OfflineBanner() {
@@ -13,7 +12,7 @@ export function OfflineBanner() {
   const statusQuery = useHomeQuery(getHubStatus);
   const offlineSince = statusQuery.data?.offlineSince;
   const isLongOutage = useClock(
-    (nowMs) => !!offlineSince && isPastGracePeriod(offlineSince, nowMs),
+    (nowMs) => !!offlineSince && nowMs - Date.parse(offlineSince) > HUB_OFFLINE_GRACE_MS,
   );
 
   if (!isOnline) {

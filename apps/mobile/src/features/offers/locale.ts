@@ -7,9 +7,6 @@ export const offers = defineLocale({
     emptyHint:
       'You are signed in as {{email}}. If you expected one, it went to another address, was cancelled or has expired: ask the owner to send it again.',
     confirmFirst: 'Confirm your address to see your invitations',
-    invitationWaiting: '{{ownerName}} invites you to “{{homeName}}”',
-    transferWaiting: '{{ownerName}} asks you to become the owner of “{{homeName}}”',
-    answer: 'Answer',
     answerBy: 'Answer by {{date}}',
     accept: 'Accept',
     decline: 'Decline',
@@ -35,9 +32,6 @@ export const offers = defineLocale({
     emptyHint:
       'Vous utilisez le compte {{email}}. Si vous en attendiez une, elle a été envoyée à une autre adresse, a été annulée ou a expiré : demandez au propriétaire de la renvoyer.',
     confirmFirst: 'Confirmez votre adresse pour voir vos invitations',
-    invitationWaiting: '{{ownerName}} vous invite à rejoindre « {{homeName}} »',
-    transferWaiting: '{{ownerName}} vous propose de devenir propriétaire de « {{homeName}} »',
-    answer: 'Répondre',
     answerBy: 'Répondez d’ici le {{date}}',
     accept: 'Accepter',
     decline: 'Refuser',
