@@ -154,7 +154,7 @@ test('signing out wipes the cache, even offline', async ({ startSystem }) => {
 
   await getButton(page, 'Sign out').click();
 
-  await expect(getButton(page, 'Sign in')).toBeVisible();
+  await expect(getHeading(page, 'Home Energy Control')).toBeVisible();
   await expect.poll(() => readCache(page)).toBe('');
 });
 

@@ -145,6 +145,13 @@ export const signOut = defineEndpoint({
   body: z.object({ everywhere: z.boolean().default(false) }),
 });
 
+export const revokeRefreshCookie = defineEndpoint({
+  method: 'POST',
+  path: '/auth/revoke-cookie',
+  summary: 'End the session whose cookie a browser still holds after signing out offline',
+  access: 'public',
+});
+
 export const getProfile = defineEndpoint({
   method: 'GET',
   path: '/account',

@@ -19,6 +19,7 @@ import {
 } from '../../ui/index.ts';
 import { ReachabilityGate } from './reachability-gate.tsx';
 import { ServerButton, useServerUrl } from './server-button.tsx';
+import { useLeftoverCookieRevocation } from './use-sign-out.ts';
 
 function SignInForm() {
   const { t } = useTranslation();
@@ -72,6 +73,7 @@ export function SignInScreen() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const hasServer = useServerUrl() !== '';
+  useLeftoverCookieRevocation();
   return (
     <Column flex style={{ paddingTop: insets.top }}>
       <Screen>

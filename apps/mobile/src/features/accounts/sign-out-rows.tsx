@@ -4,6 +4,7 @@ import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation, useIsOnline, useRuntime } from '../../data/index.ts';
 import { ListRow, useConfirm } from '../../ui/index.ts';
+import { useSignOut } from './use-sign-out.ts';
 
 export function SignOutRows() {
   const { t } = useTranslation();
@@ -11,12 +12,7 @@ export function SignOutRows() {
   const confirm = useConfirm();
   const isOnline = useIsOnline();
   const signOutMutation = useApiMutation(signOut);
-
-  async function signOutHere() {
-    // This phone forgets the session and its cache even if the server cannot be told.
-    await signOutMutation.mutateAsync({ body: { everywhere: false } }).catch(() => null);
-    await session.end();
-  }
+  const { signOutHere, isPending } = useSignOut();
 
   async function signOutEverywhere() {
     const isConfirmed = await confirm({
@@ -35,7 +31,7 @@ export function SignOutRows() {
         destructive
         icon={LogOut}
         title={t('accounts.signOut')}
-        disabled={signOutMutation.isPending}
+        disabled={isPending}
         onPress={() => void signOutHere()}
       />
       <ListRow

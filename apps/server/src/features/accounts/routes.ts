@@ -58,6 +58,12 @@ export function registerAccountRoutes(router: Router, runtime: Runtime, accounts
     clearRefreshCookie(reply);
   });
 
+  router.handle(api.revokeRefreshCookie, async ({ request, reply }) => {
+    clearRefreshCookie(reply);
+    const refreshToken = request.cookies[REFRESH_COOKIE_NAME];
+    if (refreshToken) await sessions.revokeRefreshToken(refreshToken);
+  });
+
   router.handle(api.getProfile, async ({ caller }) => toUser(await getUser(db, caller.userId)));
 
   router.handle(api.updateProfile, async ({ body, caller }) =>

@@ -100,6 +100,10 @@ export function createSessions(
     if (session) live.recheckAccess(db, session.userId);
   }
 
+  function revokeRefreshToken(refreshToken: string): Promise<void> {
+    return endSession(parseRefreshToken(refreshToken).sessionId);
+  }
+
   async function endSessionsOfUser(transaction: Database, userId: string, keptSessionId?: string) {
     let query = transaction.deleteFrom('sessions').where('userId', '=', userId);
     if (keptSessionId) query = query.where('id', '!=', keptSessionId);
@@ -107,7 +111,7 @@ export function createSessions(
     live.recheckAccess(transaction, userId);
   }
 
-  return { startSession, refreshSession, endSession, endSessionsOfUser };
+  return { startSession, refreshSession, revokeRefreshToken, endSession, endSessionsOfUser };
 }
 
 export type Sessions = ReturnType<typeof createSessions>;
