@@ -9,7 +9,10 @@ export function HomeFields() {
   const { t } = useTranslation();
   const { language } = useUser();
   const timezone = useFormField<string>('timezone').value;
-  const timezoneOptions = useMemo(() => listTimezoneOptions(timezone), [timezone]);
+  const timezoneOptions = useMemo(
+    () => listTimezoneOptions(timezone, language),
+    [timezone, language],
+  );
   const gridZoneOptions = useMemo(() => listGridZoneOptions(language), [language]);
 
   return (

@@ -1,7 +1,7 @@
 import { coordinatesSchema, updateHome } from '@home-energy/core/api/homes';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
-import { useHome, useHomeMutation } from '../../data/index.ts';
+import { useHome, useHomeMutation, useUser } from '../../data/index.ts';
 import { Button, Column, FormSheet, NumberField, Row, SubmitButton, Text } from '../../ui/index.ts';
 import { findCityCoordinates, getCityName } from './timezones.ts';
 
@@ -14,6 +14,7 @@ const NO_COORDINATES: Record<'latitude' | 'longitude', number | null> = {
 export function LocationSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const { coordinates, timezone } = useHome();
+  const { language } = useUser();
   const updateMutation = useHomeMutation(updateHome);
   const cityCoordinates = findCityCoordinates(timezone);
 
@@ -32,7 +33,7 @@ export function LocationSheet({ onClose }: { onClose(): void }) {
             <Button
               variant="secondary"
               icon={MapPin}
-              label={t('homes.location.useCity', { city: getCityName(timezone) })}
+              label={t('homes.location.useCity', { city: getCityName(timezone, language) })}
               onPress={() => void setValues(cityCoordinates)}
             />
           )}

@@ -65,8 +65,8 @@ export const ownership = defineLocale({
     erased: 'Effacé définitivement',
     kept: 'Conservé',
     parts: {
-      history: 'Historique d’énergie, diagnostics, activité et notifications',
-      rules: 'Scénarios, automatisations, calendrier et programmation intelligente',
+      history: 'Historique d’énergie, diagnostics, activité et alertes',
+      rules: 'Scénarios, automatisations, agenda et pilotage intelligent',
       people: 'Accès des autres personnes, et invitations',
       tariff: 'Votre tarif',
       equipment: 'Appareils, pièces et zones',

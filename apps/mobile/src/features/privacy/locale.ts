@@ -71,7 +71,7 @@ export const privacy = defineLocale({
   fr: {
     section: 'Confidentialité',
     summary:
-      'Votre nom, votre adresse e-mail, les réglages et l’historique d’énergie de vos logements sont conservés jusqu’à ce que vous les supprimiez. L’activité et les notifications sont effacées après 90 jours.',
+      'Votre nom, votre adresse e-mail, les réglages et l’historique d’énergie de vos logements sont conservés jusqu’à ce que vous les supprimiez. L’activité et les alertes sont effacées après 90 jours.',
     title: 'Vos données',
     rowHint: 'Voir ce qui est conservé, et le télécharger',
     intro:
@@ -93,7 +93,7 @@ export const privacy = defineLocale({
       home: {
         title: 'Logement',
         details:
-          'Ses membres, pièces, appareils, scénarios et automatisations, son calendrier, son tarif, et sa position à un kilomètre près si le propriétaire l’a indiquée.',
+          'Ses membres, pièces, appareils, scénarios et automatisations, son agenda, son tarif, et sa position à un kilomètre près si le propriétaire l’a indiquée.',
       },
       energy: {
         title: 'Historique d’énergie',
@@ -101,7 +101,7 @@ export const privacy = defineLocale({
           'Ce que le logement et ses appareils ont consommé et produit, et ses diagnostics. Le propriétaire choisit qui voit l’énergie.',
       },
       activity: {
-        title: 'Activité et notifications',
+        title: 'Activité et alertes',
         details:
           'L’origine de chaque commande, les alertes que vous avez reçues, et qui a quitté le logement.',
       },
@@ -123,7 +123,7 @@ export const privacy = defineLocale({
     deleteAccount: {
       title: 'Supprimer le compte',
       intro:
-        'Votre profil, vos connexions et vos notifications sont effacés aussitôt. Vos actions dans un logement restent dans son activité, sans votre nom.',
+        'Votre profil, vos connexions et vos alertes sont effacés aussitôt. Vos actions dans un logement restent dans son activité, sans votre nom.',
       outcomes: {
         left: 'Vous quittez ce logement.',
         deleted: 'Ce logement est supprimé, avec toutes ses données.',

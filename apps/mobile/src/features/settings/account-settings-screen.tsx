@@ -34,6 +34,11 @@ export function AccountSettingsScreen({ navigation }: ScreenProps<'AccountSettin
           title={t('accounts.changePassword.title')}
           onPress={() => navigation.navigate('ChangePassword')}
         />
+        <ListRow
+          icon={Bell}
+          title={t('notices.settings.title')}
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
       </List>
       <PrivacySection />
       <List>
@@ -44,11 +49,6 @@ export function AccountSettingsScreen({ navigation }: ScreenProps<'AccountSettin
         />
       </List>
       <List>
-        <ListRow
-          icon={Bell}
-          title={t('notices.settings.title')}
-          onPress={() => navigation.navigate('NotificationSettings')}
-        />
         <SignOutRows />
       </List>
     </Screen>
