@@ -36,13 +36,13 @@ test('check 2: a serial and a claim code add an owned home with zero values', as
     'Add home',
   );
 
-  await expect(getHeading(page, 'My home')).toBeVisible();
+  await expect(getHeading(page, 'Alex’s home')).toBeVisible();
   await expect(
     page.getByRole('group', { name: 'Live power' }).getByText('0 W', { exact: true }),
   ).toBeVisible();
   await expect(getButton(page, /^Today/).getByText('0 kWh', { exact: true })).toHaveCount(2);
   await getButton(page, 'Switch home').click();
-  await expect(getButton(page, /^My home/)).toContainText('Owner');
+  await expect(getButton(page, /^Alex’s home/)).toContainText('Owner');
 });
 
 test("a new home takes the phone's time zone and its grid", async ({ startSystem }) => {
@@ -52,9 +52,9 @@ test("a new home takes the phone's time zone and its grid", async ({ startSystem
 
   await submitForm(page, { 'Hub serial': serial, 'Claim code': claimCode }, 'Add home');
 
-  await expect(getHeading(page, 'My home')).toBeVisible();
+  await expect(getHeading(page, 'Alex’s home')).toBeVisible();
   expect(await system.owner.call(listHomes, {})).toContainEqual(
-    expect.objectContaining({ name: 'My home', timezone: 'Europe/Berlin', gridZone: 'DE' }),
+    expect.objectContaining({ name: 'Alex’s home', timezone: 'Europe/Berlin', gridZone: 'DE' }),
   );
 });
 

@@ -40,7 +40,7 @@ test('someone without an account joins from the link in an invitation', async ({
     { 'Your name': 'Sam', Email: email, Password: TEST_PASSWORD },
     'Create account',
   );
-  await getButton(page, 'Enter the code').click();
+  await expect(getHeading(page, 'Confirm your address to see your invitations')).toBeVisible();
   const [, codeMail] = await listMailsTo(system.server, { email });
   const [, code] = codeMail.text.split('\n\n');
   await submitForm(page, { 'Code from the email': code }, 'Confirm');
@@ -80,7 +80,7 @@ test("changing the installer closes the home in the previous installer's app", a
   ).toBeVisible();
   await submitForm(page, { Email: 'new@example.com' }, 'Send invitation');
 
-  await expect(getHeading(installerPage, 'No home yet. Add your hub.')).toBeVisible();
+  await expect(installerPage.getByText('You no longer have access to the home')).toBeVisible();
 });
 
 test("granting energy access adds the Energy tab to the installer's open app", async ({

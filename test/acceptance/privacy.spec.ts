@@ -35,7 +35,7 @@ test('deleting the account signs out', async ({ startSystem }) => {
   await expect(system.owner.call(getProfile)).rejects.toMatchObject({ code: 'unauthenticated' });
 });
 
-test('the owner of a shared home is told to transfer it before deleting the account', async ({
+test('the owner of a shared home is led to transfer it before deleting the account', async ({
   startSystem,
 }) => {
   const system = await startSystem();
@@ -45,4 +45,6 @@ test('the owner of a shared home is told to transfer it before deleting the acco
   await requestDeletion(page);
 
   await expect(page.getByText('You own “Home”, which has other members.')).toBeVisible();
+  await getButton(page, 'Transfer').click();
+  await expect(getButton(page, 'Send request')).toBeVisible();
 });

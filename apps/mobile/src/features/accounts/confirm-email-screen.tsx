@@ -16,10 +16,9 @@ import {
 } from '../../ui/index.ts';
 import { MailedCodeField } from './account-fields.tsx';
 
-export function ConfirmEmailScreen() {
+export function ConfirmEmailForm({ onConfirmed }: { onConfirmed?(): void }) {
   const { t } = useTranslation();
   const { email } = useUser();
-  const goBack = useGoBack();
   const isOnline = useIsOnline();
   const confirmMutation = useApiMutation(confirmEmail);
   const requestMutation = useApiMutation(requestEmailConfirmation);
@@ -28,7 +27,7 @@ export function ConfirmEmailScreen() {
   async function submitCode(body: { code: string }) {
     await confirmMutation.mutateAsync({ body });
     showToast(t('accounts.confirmEmail.done'));
-    goBack();
+    onConfirmed?.();
   }
 
   function announceMail(user: User) {
@@ -36,7 +35,7 @@ export function ConfirmEmailScreen() {
   }
 
   return (
-    <Screen>
+    <>
       <Text color="secondary">{t('accounts.confirmEmail.sent', { email })}</Text>
       <Form schema={confirmEmail.body} initialValues={{ code: '' }} onSubmit={submitCode}>
         <MailedCodeField name="code" />
@@ -67,6 +66,14 @@ export function ConfirmEmailScreen() {
           <SubmitButton />
         </FormSheet>
       )}
+    </>
+  );
+}
+
+export function ConfirmEmailScreen() {
+  return (
+    <Screen>
+      <ConfirmEmailForm onConfirmed={useGoBack()} />
     </Screen>
   );
 }

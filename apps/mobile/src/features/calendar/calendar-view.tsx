@@ -1,7 +1,6 @@
 import { getCalendar, type Calendar } from '@home-energy/core/api/calendar';
 import { THERMOSTAT_MODES } from '@home-energy/core/model/schedule';
 import type { LocalDate } from '@home-energy/core/rules/time';
-import Luggage from 'lucide-react-native/icons/luggage';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +19,7 @@ import {
 import { TabActions } from '../automate/parts/tab-actions.tsx';
 import { joinPhrases, useDeviceOptions } from '../devices/index.ts';
 import { AwayBanner } from './away/away-banner.tsx';
-import { AwaySheet } from './away/away-sheet.tsx';
+import { AwayRow } from './away/away-row.tsx';
 import { ModeSetpointsSheet } from './mode-setpoints-sheet.tsx';
 import { buildWeek } from './week/build-week.ts';
 import { DayAgenda } from './week/day-agenda.tsx';
@@ -74,32 +73,25 @@ function Week({ calendar, date, onChangeDate }: WeekProps) {
   );
 }
 
-function CalendarSettings({ calendar: { away, modeSetpoints } }: { calendar: Calendar }) {
+function CalendarSettings({ calendar: { modeSetpoints } }: { calendar: Calendar }) {
   const { t } = useTranslation();
   const { formatTemperature } = useFormat();
-  const [sheet, setSheet] = useState<'away' | 'setpoints'>();
-  const closeSheet = () => setSheet(undefined);
+  const [isEditing, setIsEditing] = useState(false);
   return (
     <>
       <List>
-        <ListRow
-          icon={Luggage}
-          title={t(away ? 'calendar.away.edit' : 'calendar.away.plan')}
-          subtitle={t('calendar.away.summary')}
-          onPress={() => setSheet('away')}
-        />
+        <AwayRow />
         <ListRow
           icon={Thermometer}
           title={t('calendar.setpoints')}
           subtitle={joinPhrases(
             THERMOSTAT_MODES.map((mode) => formatTemperature(modeSetpoints[mode])),
           )}
-          onPress={() => setSheet('setpoints')}
+          onPress={() => setIsEditing(true)}
         />
       </List>
-      {sheet === 'away' && <AwaySheet away={away} onClose={closeSheet} />}
-      {sheet === 'setpoints' && (
-        <ModeSetpointsSheet modeSetpoints={modeSetpoints} onClose={closeSheet} />
+      {isEditing && (
+        <ModeSetpointsSheet modeSetpoints={modeSetpoints} onClose={() => setIsEditing(false)} />
       )}
     </>
   );

@@ -3,8 +3,9 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../app/navigation.ts';
 import { useHome, usePermission } from '../../data/index.ts';
-import { IconButton, Screen } from '../../ui/index.ts';
+import { IconButton, List, Screen } from '../../ui/index.ts';
 import { AwayBanner } from '../calendar/away/away-banner.tsx';
+import { AwayRow } from '../calendar/away/away-row.tsx';
 import { CarbonCard } from '../carbon/carbon-card.tsx';
 import { StarredDevices } from '../devices/index.ts';
 import { MeterRolePrompt } from '../energy/meter-role-prompt.tsx';
@@ -41,6 +42,7 @@ export function DashboardScreen() {
   const home = useHome();
   const canViewEnergy = usePermission('energy.view');
   const canAdminister = usePermission('home.administer');
+  const canEditRules = usePermission('rules.edit');
   const canViewRules = usePermission('scenarios.launch');
   return (
     <Screen refreshable title={home.name} headerActions={<HeaderActions />}>
@@ -54,6 +56,11 @@ export function DashboardScreen() {
       <MeterRolePrompt />
       <StarredDevices />
       {canViewRules && <StarredScenarios />}
+      {canEditRules && (
+        <List>
+          <AwayRow />
+        </List>
+      )}
       <CarbonCard />
     </Screen>
   );

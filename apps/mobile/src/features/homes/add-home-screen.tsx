@@ -1,7 +1,13 @@
 import { claimHome, listHomes } from '@home-energy/core/api/homes';
 import { createUniqueName, toNameKey } from '@home-energy/core/model/names';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation, useApiQuery, useOpenHome, useServices } from '../../data/index.ts';
+import {
+  useApiMutation,
+  useApiQuery,
+  useOpenHome,
+  useServices,
+  useUser,
+} from '../../data/index.ts';
 import {
   Form,
   Screen,
@@ -16,6 +22,7 @@ import { HubClaimFields } from './hub-claim-fields.tsx';
 
 export function AddHomeScreen() {
   const { t } = useTranslation();
+  const { displayName } = useUser();
   const openHome = useOpenHome();
   const claimMutation = useApiMutation(claimHome);
   const homes = useApiQuery(listHomes).data ?? [];
@@ -28,7 +35,7 @@ export function AddHomeScreen() {
       initialValues={{
         hubSerial: '',
         claimCode: '',
-        name: createUniqueName(t('homes.defaultName'), takenNameKeys),
+        name: createUniqueName(t('homes.defaultName', { name: displayName }), takenNameKeys),
         timezone,
         gridZone: guessGridZone(timezone),
       }}

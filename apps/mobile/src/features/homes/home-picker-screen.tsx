@@ -4,9 +4,16 @@ import House from 'lucide-react-native/icons/house';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation, useGoBack } from '../../app/navigation.ts';
-import { useApiQuery, useOpenHome, useOptionalHome } from '../../data/index.ts';
+import {
+  useApiQuery,
+  useAppSelector,
+  useOpenHome,
+  useOptionalHome,
+  useUser,
+} from '../../data/index.ts';
 import {
   Badge,
+  Banner,
   Button,
   EmptyState,
   IconButton,
@@ -32,6 +39,31 @@ function HomeRow({ home }: { home: Home }) {
       accessory={isOpen ? <Badge label={t('homes.current')} /> : undefined}
       onPress={isOpen ? goBack : () => openHome(home.id)}
     />
+  );
+}
+
+function HomeList({ homes }: { homes: Home[] }) {
+  const { t } = useTranslation();
+  const { email } = useUser();
+  const lastHomeId = useAppSelector((state) => state.preferences.homeId);
+  const hasLostAccess = lastHomeId !== null && !homes.some(({ id }) => id === lastHomeId);
+  return (
+    <>
+      {hasLostAccess && <Banner message={t('homes.accessEnded')} />}
+      {homes.length === 0 ? (
+        <EmptyState
+          icon={House}
+          title={t('homes.empty')}
+          message={t('homes.emptyHint', { email })}
+        />
+      ) : (
+        <List>
+          {homes.map((home) => (
+            <HomeRow key={home.id} home={home} />
+          ))}
+        </List>
+      )}
+    </>
   );
 }
 
@@ -61,19 +93,7 @@ export function HomePickerScreen() {
     >
       <ConfirmEmailBanner />
       <OfferCards />
-      <QueryView query={homesQuery}>
-        {(homes) =>
-          homes.length === 0 ? (
-            <EmptyState icon={House} title={t('homes.empty')} message={t('homes.emptyHint')} />
-          ) : (
-            <List>
-              {homes.map((home) => (
-                <HomeRow key={home.id} home={home} />
-              ))}
-            </List>
-          )
-        }
-      </QueryView>
+      <QueryView query={homesQuery}>{(homes) => <HomeList homes={homes} />}</QueryView>
     </Screen>
   );
 }

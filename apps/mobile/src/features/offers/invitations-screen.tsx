@@ -1,14 +1,13 @@
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../app/navigation.ts';
 import { useUser } from '../../data/index.ts';
-import { EmptyState, QueryView, Screen } from '../../ui/index.ts';
+import { EmptyState, QueryView, Screen, SectionHeader } from '../../ui/index.ts';
+import { ConfirmEmailForm } from '../accounts/confirm-email-screen.tsx';
 import { OfferCards } from './offer-cards.tsx';
 import { useOffers } from './use-offers.ts';
 
 function NoOffers() {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { email, emailConfirmed } = useUser();
 
   if (emailConfirmed) {
@@ -21,15 +20,10 @@ function NoOffers() {
     );
   }
   return (
-    <EmptyState
-      icon={MailOpen}
-      title={t('offers.confirmFirst')}
-      message={t('accounts.confirmEmail.sent', { email })}
-      action={{
-        label: t('accounts.confirmEmail.enterCode'),
-        onPress: () => navigation.navigate('ConfirmEmail'),
-      }}
-    />
+    <>
+      <SectionHeader title={t('offers.confirmFirst')} />
+      <ConfirmEmailForm />
+    </>
   );
 }
 

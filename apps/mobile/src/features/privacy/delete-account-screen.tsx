@@ -3,9 +3,17 @@ import { deleteAccount } from '@home-energy/core/api/lifecycle';
 import { listPeople } from '@home-energy/core/api/people';
 import House from 'lucide-react-native/icons/house';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation, useApiQuery, useRuntime, useUser } from '../../data/index.ts';
+import { useAppNavigation } from '../../app/navigation.ts';
 import {
-  Badge,
+  useApiMutation,
+  useApiQuery,
+  useOpenHome,
+  useOptionalHome,
+  useRuntime,
+  useUser,
+} from '../../data/index.ts';
+import {
+  Button,
   Form,
   List,
   ListRow,
@@ -20,6 +28,21 @@ import {
 import { DownloadDataButton } from './download-data-button.tsx';
 import { WHOLE_HISTORY_REQUEST } from './whole-history-request.ts';
 
+/** Only the open home has a Transfer screen, so any other is opened first. */
+function TransferButton({ homeId }: { homeId: string }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const openHome = useOpenHome();
+  const isOpen = useOptionalHome()?.id === homeId;
+  return (
+    <Button
+      variant="secondary"
+      label={t(isOpen ? 'privacy.deleteAccount.transfer' : 'privacy.deleteAccount.openHome')}
+      onPress={() => (isOpen ? navigation.navigate('Transfer') : openHome(homeId))}
+    />
+  );
+}
+
 /** What deleting the account means for one home. */
 function HomeOutcomeRow({ home }: { home: Home }) {
   const { t } = useTranslation();
@@ -32,7 +55,7 @@ function HomeOutcomeRow({ home }: { home: Home }) {
       icon={House}
       title={home.name}
       subtitle={t(`privacy.deleteAccount.outcomes.${isOwner ? ownerOutcome : 'left'}`)}
-      accessory={isShared && <Badge tone="warning" label={t('privacy.deleteAccount.blocked')} />}
+      trailing={isShared && <TransferButton homeId={home.id} />}
     />
   );
 }

@@ -61,7 +61,8 @@ export const privacy = defineLocale({
         deleted: 'This home is deleted, with all its data.',
         shared: 'It has other members. Transfer it to one of them first.',
       },
-      blocked: 'Shared',
+      transfer: 'Transfer',
+      openHome: 'Open',
       submit: 'Delete my account',
       confirmTitle: 'Delete your account?',
       confirmMessage: '{{email}} will be erased. This cannot be undone.',
@@ -93,7 +94,7 @@ export const privacy = defineLocale({
       home: {
         title: 'Logement',
         details:
-          'Ses membres, pièces, appareils, scénarios et automatisations, son agenda, son tarif, et sa position à un kilomètre près si le propriétaire l’a indiquée.',
+          'Ses membres, pièces, appareils, scénarios et automatismes, son agenda, son tarif, et sa position à un kilomètre près si le propriétaire l’a indiquée.',
       },
       energy: {
         title: 'Historique d’énergie',
@@ -129,7 +130,8 @@ export const privacy = defineLocale({
         deleted: 'Ce logement est supprimé, avec toutes ses données.',
         shared: 'Il compte d’autres membres. Transférez-le d’abord à l’un d’eux.',
       },
-      blocked: 'Partagé',
+      transfer: 'Transférer',
+      openHome: 'Ouvrir',
       submit: 'Supprimer mon compte',
       confirmTitle: 'Supprimer votre compte ?',
       confirmMessage: 'Le compte {{email}} sera effacé. Cette action est irréversible.',

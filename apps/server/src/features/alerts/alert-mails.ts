@@ -26,7 +26,7 @@ const TEXTS: Record<Language, AlertTexts> = {
   fr: {
     describeHubOffline: (homeName) => ({
       subject: `${homeName} : votre box est hors ligne`,
-      text: `La box de « ${homeName} » est injoignable depuis 30 minutes. En attendant son retour, vous ne pouvez pas piloter vos appareils depuis l’application, et les routines et automatisations ne s’exécutent pas.\n\nVérifiez son alimentation et la connexion internet du logement.`,
+      text: `La box de « ${homeName} » est injoignable depuis 30 minutes. En attendant son retour, vous ne pouvez pas piloter vos appareils depuis l’application, et les routines et automatismes ne s’exécutent pas.\n\nVérifiez son alimentation et la connexion internet du logement.`,
     }),
     describeKeepOnOff: (homeName, deviceName) => ({
       subject: `${homeName} : l’appareil « ${deviceName} » est éteint`,

@@ -21,7 +21,7 @@ account.txt           Votre profil, vos connexions et vos alertes
 
 Chaque logement a son dossier, avec ce que votre rôle vous permet de voir :
 
-home.txt              Pièces, appareils, personnes, scénarios, automatisations, agenda, tarifs, diagnostics
+home.txt              Pièces, appareils, personnes, scénarios, automatismes, agenda, tarifs, diagnostics
 activity.csv          Les commandes des 90 derniers jours
 energy.csv            La consommation et la production, heure par heure. L’application peut le réimporter.
 energy-by-device.csv  La consommation de chaque appareil, jour par jour

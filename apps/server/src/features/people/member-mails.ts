@@ -50,7 +50,7 @@ const TEXT_BUILDERS: Record<Language, (homeName: string) => MemberTexts> = {
     },
     reset: {
       subject: `Le logement « ${homeName} » a été réinitialisé`,
-      text: `À votre demande, l’historique, les scénarios, les automatisations et l’agenda de « ${homeName} » ont été effacés, et les autres personnes retirées. Ses appareils restent associés.\n\nSi ce n’était pas vous, changez votre mot de passe sans attendre.`,
+      text: `À votre demande, l’historique, les scénarios, les automatismes et l’agenda de « ${homeName} » ont été effacés, et les autres personnes retirées. Ses appareils restent associés.\n\nSi ce n’était pas vous, changez votre mot de passe sans attendre.`,
     },
     'removed-by-reset': {
       subject: `Le logement « ${homeName} » a été réinitialisé`,
