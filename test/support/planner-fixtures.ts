@@ -5,6 +5,7 @@ import {
   INITIAL_CONTROLLER_STATE,
 } from '@home-energy/core/rules/planner/controller-state';
 import type { HubPlan, LoadSettings } from '@home-energy/core/rules/planner/hub-plan';
+import { toLoadStatus } from '@home-energy/core/rules/planner/load-status';
 import type {
   HourlyHistory,
   LoadNeed,
@@ -77,6 +78,7 @@ export function buildLoadSettings(
     protocol: 'zigbee',
     address: loadId,
     isMetered: false,
+    countsDrawnEnergy: false,
     priority: 0,
     minOnMs: 10 * MINUTE_MS,
     minOffMs: 5 * MINUTE_MS,
@@ -94,12 +96,15 @@ export function createSimulatedHome(initialPlan: HubPlan) {
     plan: initialPlan as HubPlan | null,
     minute: 0,
     onLoadIds: new Set<string>(),
+    /** What each relay's own meter reads. */
+    meteredW: undefined as number | undefined,
     switches: [] as [minute: number, loadId: string, state: 'on' | 'off', reason: string][],
     gridWByMinute: [] as number[],
     /** `netW` is base consumption minus production, or null for a silent meter. */
     runUntil(endMinute: number, netW: number | null = 0) {
       for (; home.minute < endMinute; home.minute++) runMinute(netW);
     },
+    getStatus: () => toLoadStatus(state.loads[0]),
     restartAt(minute: number) {
       state = controllerStateSchema.parse(JSON.parse(JSON.stringify(state)));
       home.minute = minute;
@@ -117,7 +122,10 @@ export function createSimulatedHome(initialPlan: HubPlan) {
       nowMs: START_MS + home.minute * MINUTE_MS,
       gridW: netW === null ? null : netW + sumDrawW(),
       relays: Object.fromEntries(
-        loads.map(({ loadId }) => [loadId, { isOn: home.onLoadIds.has(loadId) }]),
+        loads.map(({ loadId }) => [
+          loadId,
+          { isOn: home.onLoadIds.has(loadId), powerW: home.meteredW },
+        ]),
       ),
     });
     state = step.state;

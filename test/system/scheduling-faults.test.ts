@@ -1,6 +1,7 @@
 import { deleteHome, resetHome } from '@home-energy/core/api/lifecycle';
+import { listNotices } from '@home-energy/core/api/notices';
 import { deleteFlexibleLoad, setSupplyLimit } from '@home-energy/core/api/planner';
-import { SECOND_MS } from '@home-energy/core/durations';
+import { MINUTE_MS, SECOND_MS } from '@home-energy/core/durations';
 import { describe, expect, it } from 'vitest';
 import { startScheduledSystem } from '../support/scheduled-system.ts';
 
@@ -165,4 +166,30 @@ describe('a relay that refuses', () => {
       { command: 'on', status: 'failed', reason: 'locked' },
     ]);
   });
+});
+
+it('gives a car that is plugged in late its whole need', async () => {
+  const system = await startScheduledSystem('2027-01-12 22:00', {
+    devices: [{ name: 'Car', model: 'plug', loadW: 0 }],
+  });
+  await system.saveLoad({ applianceType: 'car', requiredKwh: 0.8 }, 'Car');
+  await system.advanceTo('2027-01-12 22:40');
+
+  system.equipment.getDevice('Car').setLoad(2400);
+  await system.advanceTo('2027-01-12 23:10');
+
+  expect(system.listSwitches('Car')).toEqual(['22:00 on', '23:00 off']);
+});
+
+it('raises one notice for a missed deadline, however often the hub reports it', async () => {
+  const system = await startScheduledSystem('2027-01-13 06:45');
+  await system.saveLoad({ requiredKwh: 2.4 });
+  await system.advanceTo('2027-01-13 07:01');
+
+  await system.hub.restart();
+  await system.advanceTo('2027-01-13 07:02');
+
+  expect(await system.owner.call(listNotices, {})).toMatchObject([
+    { content: { type: 'deadline-missed', deviceName: 'Heater', missingRunMs: 45 * MINUTE_MS } },
+  ]);
 });

@@ -64,7 +64,7 @@ export function createFeatures(runtime: Runtime, createAlertSender: AlertSenderF
   const automations = createAutomations(runtime, { homes, devices, runs, scenarios, live });
   handleTriggers(runtime, { automations, away, commands, devices, hubs, notices, power, runs });
 
-  const planner = createPlanner(runtime, { hubLink, live, devices, power, tariffs, away });
+  const planner = createPlanner(runtime, { hubLink, live, devices, power, tariffs, away, notices });
   const flexibleLoads = createFlexibleLoads(runtime, { devices, planner });
   watchSavings(runtime, { energy, notices });
 

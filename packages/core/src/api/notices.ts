@@ -3,6 +3,7 @@ import { idSchema, localDateSchema, timestampSchema } from '../model/fields.ts';
 import { runSourceSchema } from '../model/run.ts';
 import { canViewRun } from '../rules/automations/visibility.ts';
 import { hasPermission, type HomeAccess, type Permission } from '../rules/permissions.ts';
+import { shortfallSchema } from '../rules/planner/task-progress.ts';
 import { defineEndpoint } from './endpoint.ts';
 import { transferKindSchema } from './ownership.ts';
 import { ASSIGNABLE_ROLES } from './people.ts';
@@ -47,6 +48,7 @@ export const noticeContentSchema = z.discriminatedUnion('type', [
   }),
   z.object({ type: z.literal('invitation-answered'), ...answerShape }),
   z.object({ type: z.literal('transfer-answered'), ...answerShape }),
+  z.object({ type: z.literal('deadline-missed'), ...deviceShape, ...shortfallSchema.shape }),
   z.object({ type: z.literal('always-on-rise'), powerW: z.number(), previousPowerW: z.number() }),
   z.object({
     type: z.literal('over-budget'),
@@ -73,6 +75,7 @@ const NOTICE_PERMISSIONS: Record<HomeNotice['type'], Permission> = {
   'automation-paused': 'rules.edit',
   'invitation-answered': 'home.view',
   'transfer-answered': 'home.view',
+  'deadline-missed': 'energy.view',
   'always-on-rise': 'energy.view',
   'over-budget': 'energy.view',
 };

@@ -30,6 +30,11 @@ function formatValues(content: NoticeContent, t: TFunction, format: Formatters) 
       return { sourceName: getSourceName(content.source, { t, format }) };
     case 'automation-loop':
       return { automationNames: format.formatList(content.automationNames) };
+    case 'deadline-missed':
+      return {
+        time: format.formatTime(content.deadlineMs),
+        duration: format.formatDuration(content.missingRunMs),
+      };
     case 'always-on-rise':
       return {
         power: format.formatPower(content.powerW),

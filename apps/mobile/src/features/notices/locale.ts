@@ -103,6 +103,10 @@ export const notices = defineLocale({
           body: 'You are still the owner.',
         },
       },
+      'deadline-missed': {
+        title: '{{deviceName}} was not ready on time',
+        body: 'At {{time}}, it still had {{duration}} to run.',
+      },
       'always-on-rise': {
         title: 'Your always-on use has risen',
         body: 'It went from {{previousPower}} to {{power}}. Was something left on?',
@@ -219,8 +223,12 @@ export const notices = defineLocale({
           body: 'Vous restez propriétaire.',
         },
       },
+      'deadline-missed': {
+        title: '{{deviceName}} n’a pas fini à temps',
+        body: 'À {{time}}, il lui restait {{duration}} de marche.',
+      },
       'always-on-rise': {
-        title: 'Votre consommation permanente augmente',
+        title: 'Votre consommation de fond augmente',
         body: 'Elle est passée de {{previousPower}} à {{power}}. Un appareil est-il resté allumé ?',
       },
       'over-budget': {

@@ -27,6 +27,8 @@ export function getNoticeDestination(content: NoticeContent): Destination {
     case 'invitation-answered':
     case 'transfer-answered':
       return { name: 'People', params: undefined };
+    case 'deadline-missed':
+      return { name: 'Scheduling', params: undefined };
     case 'always-on-rise':
     case 'over-budget':
       return { name: 'Savings', params: undefined };

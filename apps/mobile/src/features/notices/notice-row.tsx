@@ -40,6 +40,7 @@ const NOTICE_ICONS: Record<NoticeContent['type'], { icon: LucideIcon; color: Col
   'invitation-answered': { icon: UserPlus, color: 'secondary' },
   'transfer-request': { icon: KeyRound, color: 'secondary' },
   'transfer-answered': { icon: KeyRound, color: 'secondary' },
+  'deadline-missed': { icon: TriangleAlert, color: 'warning' },
   'always-on-rise': { icon: TrendingUp, color: 'warning' },
   'over-budget': { icon: TrendingUp, color: 'warning' },
 };

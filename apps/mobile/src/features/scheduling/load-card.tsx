@@ -31,7 +31,7 @@ function useStatusText(load: FlexibleLoad): string {
   if (!status) return t('scheduling.waitingForHub');
   if (status.isOn === null) return t('scheduling.unreachable');
 
-  const reason = t(`scheduling.statuses.${status.reason}`);
+  const reason = t(`scheduling.statuses.${status.isIdle ? 'idle' : status.reason}`);
   const state = t(status.isOn ? 'scheduling.onBecause' : 'scheduling.offBecause', { reason });
   if (override?.reason !== status.reason) return state;
   return t('scheduling.stateUntil', { state, time: formatTime(override.endMs) });
@@ -101,9 +101,28 @@ function RunLine({ run, isSuggestion }: { run: LoadPeriod; isSuggestion: boolean
   );
 }
 
-export function LoadCard({ load, plan }: { load: FlexibleLoad; plan: LoadTimeline | undefined }) {
+interface LoadCardProps {
+  load: FlexibleLoad;
+  plan: LoadTimeline | undefined;
+}
+
+/** The next deadline that will be missed or, failing that, the last one that was. */
+function ShortfallBanner({ load: { status }, plan }: LoadCardProps) {
   const { t } = useTranslation();
-  const { formatEnergy, formatTime } = useFormat();
+  const { formatDuration, formatEnergy, formatTime } = useFormat();
+  if (plan?.shortfall && !status?.isIdle) {
+    const { energyWh, deadlineMs } = plan.shortfall;
+    const values = { energy: formatEnergy(energyWh), time: formatTime(deadlineMs) };
+    return <Banner tone="warning" message={t('scheduling.shortfall', values)} />;
+  }
+  if (!status?.shortfall) return null;
+  const { missingRunMs, deadlineMs } = status.shortfall;
+  const values = { duration: formatDuration(missingRunMs), time: formatTime(deadlineMs) };
+  return <Banner tone="warning" message={t('scheduling.missedDeadline', values)} />;
+}
+
+export function LoadCard({ load, plan }: LoadCardProps) {
+  const { t } = useTranslation();
   const nowMs = useNowMs();
   const runs = plan?.periods.filter(({ isOn, endMs }) => isOn && endMs > nowMs);
   const isAway = plan?.periods.some(({ reason }) => reason === 'away');
@@ -111,15 +130,7 @@ export function LoadCard({ load, plan }: { load: FlexibleLoad; plan: LoadTimelin
   return (
     <Card role="group" aria-label={load.name}>
       <LoadHeader load={load} />
-      {plan?.shortfall && (
-        <Banner
-          tone="warning"
-          message={t('scheduling.shortfall', {
-            energy: formatEnergy(plan.shortfall.energyWh),
-            time: formatTime(plan.shortfall.deadlineMs),
-          })}
-        />
-      )}
+      <ShortfallBanner load={load} plan={plan} />
       {runs?.map((run) => (
         <RunLine key={run.startMs} run={run} isSuggestion={!isSwitchedByHub(load)} />
       ))}

@@ -34,6 +34,7 @@ export const scheduling = defineLocale({
     noRuns: 'No run is needed in the next 24 hours.',
     pausedByAway: 'Paused while you are away.',
     shortfall: 'It is expected to be {{energy}} short at {{time}}.',
+    missedDeadline: 'Last time, it still had {{duration}} to run at {{time}}.',
     endsWithDevice: 'Will stop for this device',
     runNow: 'Run now',
     resumePlan: 'Back to the plan',
@@ -63,6 +64,7 @@ export const scheduling = defineLocale({
       'need-met': 'Has what it needs',
       'supply-limit': 'Held back by the supply limit',
       resting: 'No plan',
+      idle: 'Unplugged or fully charged',
     },
     supplyLimit: {
       title: 'Supply limit',
@@ -112,6 +114,7 @@ export const scheduling = defineLocale({
     noRuns: 'Rien n’est nécessaire dans les prochaines 24 heures.',
     pausedByAway: 'En pause pendant votre absence.',
     shortfall: 'Il devrait lui manquer {{energy}} à {{time}}.',
+    missedDeadline: 'La dernière fois, il lui restait {{duration}} de marche à {{time}}.',
     endsWithDevice: 'S’arrêtera pour cet appareil',
     runNow: 'Lancer maintenant',
     resumePlan: 'Revenir au planning',
@@ -141,6 +144,7 @@ export const scheduling = defineLocale({
       'need-met': 'Besoin couvert',
       'supply-limit': 'Délesté',
       resting: 'Sans planning',
+      idle: 'Voiture débranchée ou chargée',
     },
     supplyLimit: {
       title: 'Puissance souscrite',

@@ -1,8 +1,24 @@
+import type { HomeNotice } from '@home-energy/core/api/notices';
 import type { LoadStatus, Switching } from '@home-energy/core/rules/planner/load-status';
 import { toTimestamp } from '@home-energy/core/rules/time';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import type { HubConnection } from '../../ports/hub-link.ts';
+import { listLoads } from './queries.ts';
+
+/** Call it before `storeStatuses`. Deadlines that a load misses in a row give one notice. */
+export async function listShortfallNotices(
+  db: Database,
+  homeId: string,
+  statuses: readonly LoadStatus[],
+): Promise<HomeNotice[]> {
+  if (statuses.every(({ shortfall }) => shortfall === null)) return [];
+  return (await listLoads(db, homeId)).flatMap(({ deviceId, name: deviceName, status }) => {
+    const shortfall = statuses.find(({ loadId }) => loadId === deviceId)?.shortfall;
+    if (!shortfall || status?.shortfall) return [];
+    return { type: 'deadline-missed', deviceId, deviceName, ...shortfall };
+  });
+}
 
 /** A load that `statuses` leaves out loses its status. */
 export async function storeStatuses(

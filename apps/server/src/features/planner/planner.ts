@@ -1,17 +1,19 @@
 import { startInterval } from '@home-energy/core/clock';
 import { MINUTE_MS } from '@home-energy/core/durations';
 import { MAX_UNCONFIRMED_SWITCHINGS } from '@home-energy/core/rules/planner/load-status';
+import { runTransaction } from '../../db/transaction.ts';
 import type { HubLink } from '../../ports/hub-link.ts';
 import { runOnMessageLoss } from '../../runtime/event.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
 import { createTokenBuckets } from '../../runtime/token-bucket.ts';
 import type { Devices } from '../devices/devices.ts';
 import type { Live } from '../live/live.ts';
+import type { Notices } from '../notices/notices.ts';
 import type { Power } from '../power/power.ts';
 import type { Away } from '../routines/away.ts';
 import type { Tariffs } from '../tariffs/tariffs.ts';
 import { createHomePlans } from './home-plans.ts';
-import { storeStatuses, storeSwitchings } from './hub-reports.ts';
+import { listShortfallNotices, storeStatuses, storeSwitchings } from './hub-reports.ts';
 import { createPlanQueue } from './plan-queue.ts';
 
 const STALENESS_CHECK_INTERVAL_MS = MINUTE_MS;
@@ -23,12 +25,13 @@ interface Dependencies {
   power: Power;
   tariffs: Tariffs;
   away: Away;
+  notices: Notices;
 }
 
 /** Decides when the process that owns a home plans it again. */
 export function createPlanner(runtime: Runtime, dependencies: Dependencies) {
   const { db, clock, supervisor, hasHomeRows } = runtime;
-  const { hubLink, live, devices, power, tariffs, away } = dependencies;
+  const { hubLink, live, devices, power, tariffs, away, notices } = dependencies;
   const plans = createHomePlans(runtime, { hubLink, live, power });
   const enqueueHome = createPlanQueue(supervisor, (homeId) => {
     const connection = hubLink.findConnection(homeId);
@@ -50,7 +53,12 @@ export function createPlanner(runtime: Runtime, dependencies: Dependencies) {
 
   hubLink.handleMessage('plan-status', 'exclusive', async (connection, { loads }) => {
     const { homeId } = connection;
-    await storeStatuses(db, homeId, loads, clock.nowMs());
+    await runTransaction(db, async (transaction) => {
+      for (const notice of await listShortfallNotices(transaction, homeId, loads)) {
+        await notices.alertHome(transaction, homeId, notice);
+      }
+      await storeStatuses(transaction, homeId, loads, clock.nowMs());
+    });
     live.publishChange(homeId, ['planner']);
     plans.recordHubPlan(connection);
     enqueueHome(homeId, 'background');

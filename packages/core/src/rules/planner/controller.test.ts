@@ -133,6 +133,59 @@ describe('without the server', () => {
   });
 });
 
+describe('a relay that meters', () => {
+  function runWindow(meteredW: number, countsDrawnEnergy: boolean) {
+    const home = createSimulatedHome(createPlan({}, { countsDrawnEnergy }));
+    home.meteredW = meteredW;
+    home.runUntil(241);
+    return home;
+  }
+
+  it('counts the time of a tank whose thermostat has cut out', () => {
+    expect(runWindow(0, false).switches).toEqual(SCHEDULED_RUN);
+  });
+
+  it('runs longer for a car that charges below its stated power', () => {
+    expect(runWindow(1500, true).switches[1]).toEqual([200, 'heater', 'off', 'need-met']);
+  });
+
+  it('reports no shortfall for a car that is full', () => {
+    expect(runWindow(5, true).getStatus().shortfall).toBeNull();
+  });
+});
+
+describe('a deadline missed by 50 minutes', () => {
+  function stopAfterTenMinutes() {
+    const home = createSimulatedHome(createPlan());
+    home.runUntil(130);
+    home.onLoadIds.clear();
+    home.runUntil(200);
+    return home;
+  }
+
+  it('is reported once it has passed', () => {
+    const home = stopAfterTenMinutes();
+    expect(home.getStatus().shortfall).toBeNull();
+    home.runUntil(241);
+    expect(home.getStatus().shortfall).toMatchObject({ missingRunMs: 50 * MINUTE_MS });
+  });
+
+  it('is not reported if a new plan had dropped the need', () => {
+    const home = stopAfterTenMinutes();
+    home.plan = createPlan({ needs: [buildNeed({ window: buildWindow(5, 7) })] });
+    home.runUntil(241);
+    expect(home.getStatus().shortfall).toBeNull();
+  });
+
+  it('is cleared when the next need is met', () => {
+    const home = stopAfterTenMinutes();
+    home.runUntil(241);
+    home.plan = createPlan({ needs: [buildNeed({ window: buildWindow(5, 7) })] });
+    home.runUntil(421);
+    expect(home.getStatus().shortfall).toBeNull();
+  });
+});
+
 describe("the hub's clock", () => {
   function stepRunningHeater(nowMs: number) {
     const plan = createPlan({

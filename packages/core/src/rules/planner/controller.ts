@@ -1,7 +1,6 @@
 import { HOUR_MS, SECOND_MS } from '../../durations.ts';
 import {
   createLoadState,
-  observeRelay,
   type ControllerState,
   type Decision,
   type LoadState,
@@ -10,6 +9,7 @@ import {
 import { decideLoad, observeSurplus, type LoadContext } from './decide-load.ts';
 import { getNettedGridW, updateHourBalance } from './hour-balance.ts';
 import type { HubPlan, LoadSettings } from './hub-plan.ts';
+import { observeRelay } from './observe-relay.ts';
 import { computeSum, isInRange } from './quantities.ts';
 
 /** Long enough for one start to show on the meter before the next is decided. */

@@ -19,6 +19,8 @@ export const loadSettingsSchema = deviceAddressSchema.extend({
   powerW: z.number().positive().max(1e6),
   /** False if the device's own power reading, if it has one, is not that of the load. */
   isMetered: z.boolean(),
+  /** Run time counts in proportion to the measured power, instead of whenever the relay is on. */
+  countsDrawnEnergy: z.boolean(),
   interruptible: z.boolean(),
   /** A higher priority gets a surplus first and is shed last. */
   priority: z.int(),
@@ -42,7 +44,7 @@ const taskSlotSchema = timeRangeSchema.extend({
 });
 export type TaskSlot = z.infer<typeof taskSlotSchema>;
 
-/** One need, as time switched on. `endMs` is its deadline, and identifies it from plan to plan. */
+/** One need, as run time. `endMs` is its deadline, and identifies it from plan to plan. */
 const taskSchema = timeRangeSchema.extend({
   /** For the whole window. The hub subtracts the time that it has counted itself. */
   requiredRunMs: z.int().min(0),

@@ -12,6 +12,7 @@ import type { TimeRange } from '../time.ts';
 import type { Override } from './overrides.ts';
 import { getOverlapMs, hasCycleStarted, toEnergyWh } from './quantities.ts';
 import { listUpcomingWindows } from './replanning.ts';
+import { getCountedRunMs } from './task-progress.ts';
 import type { LoadNeed } from './types.ts';
 
 /** Spare time in the window that reheats a tank before the return from Away. */
@@ -57,12 +58,12 @@ function listWindows(definition: LoadDefinition, calendar: CalendarContext, nowM
   return needsReheat ? sortByStart([...windows, reheat]) : windows;
 }
 
-/** The time switched on in `window`: what the hub last reported, and the time since then. */
+/** The run time in `window`: what the hub last reported, and the time since then. */
 function getRunMs(status: ReportedStatus | null, window: TimeRange, nowMs: number): number {
   if (!status) return 0;
-  const reportedMs = status.progress?.deadlineMs === window.endMs ? status.progress.runMs : 0;
+  const reportedMs = getCountedRunMs(status.progress, window.endMs);
   const sinceReport = { startMs: status.reportedAtMs, endMs: nowMs };
-  return reportedMs + (status.isOn ? getOverlapMs(sinceReport, window) : 0);
+  return reportedMs + (status.isOn && !status.isIdle ? getOverlapMs(sinceReport, window) : 0);
 }
 
 /** One need for each of the load's windows in the next 24 hours, in order. */

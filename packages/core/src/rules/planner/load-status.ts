@@ -1,8 +1,10 @@
 import * as z from 'zod';
 import { failureReasonSchema } from '../../model/command.ts';
 import { idSchema } from '../../model/fields.ts';
-import { progressSchema, switchReasonSchema, type LoadState } from './controller-state.ts';
+import { switchReasonSchema, type LoadState } from './controller-state.ts';
+import { isIdle } from './observe-relay.ts';
 import { findOverride, overrideSchema } from './overrides.ts';
+import { progressSchema, shortfallSchema } from './task-progress.ts';
 
 export const MAX_UNCONFIRMED_SWITCHINGS = 1000;
 
@@ -11,8 +13,12 @@ export const loadStatusSchema = z.object({
   loadId: idSchema,
   /** Null while the relay is unreachable. */
   isOn: z.boolean().nullable(),
+  /** It is on, but draws nothing, and so `progress.runMs` does not grow. */
+  isIdle: z.boolean(),
   reason: switchReasonSchema,
   progress: progressSchema.nullable(),
+  /** From a missed deadline until a later need is met. */
+  shortfall: shortfallSchema.nullable(),
   override: overrideSchema.nullable(),
 });
 export type LoadStatus = z.infer<typeof loadStatusSchema>;
@@ -32,8 +38,10 @@ export function toLoadStatus(state: LoadState): LoadStatus {
   return {
     loadId: state.settings.loadId,
     isOn: state.isObservedOn,
+    isIdle: isIdle(state),
     reason: state.decision.reason,
     progress: state.progress,
+    shortfall: state.shortfall,
     override: findOverride(state, state.observedAtMs),
   };
 }

@@ -66,6 +66,8 @@ function toLoadSettings(load: HomeLoad, priority: number): LoadSettings {
     protocol,
     address,
     isMetered,
+    // A tank that draws nothing is hot, but a car that draws nothing may not be plugged in yet.
+    countsDrawnEnergy: isMetered && definition.applianceType === 'car',
     runNow,
     powerW: definition.powerW,
     interruptible: definition.mode === 'interruptible',
