@@ -54,6 +54,16 @@ export default defineConfig(
     rules: { 'import/no-restricted-paths': ['error', { zones: PRODUCT_BOUNDARIES }] },
   },
   {
+    files: ['apps/mobile/**', 'packages/core/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks it. Sort a copy instead.' },
+      ],
+    },
+  },
+  {
     files: ['apps/{mobile,web}/**'],
     extends: [reactHooks.configs.flat.recommended],
     rules: {

@@ -8,8 +8,8 @@ import { createRuntime, restoreState, RuntimeContext } from '../data/runtime.ts'
 import { chooseLanguage, initI18n } from '../locales/i18n.ts';
 import type { Services } from '../platform/services.ts';
 import { ConfirmProvider } from '../ui/confirm.tsx';
+import { BaseLayer } from '../ui/overlay.tsx';
 import { DARK_THEME, LIGHT_THEME, ThemeContext } from '../ui/theme.ts';
-import { ToastHost } from '../ui/toast.tsx';
 import { LocaleProvider } from './locale-provider.tsx';
 import { RootNavigator } from './root-navigator.tsx';
 import { SessionProvider } from './session-provider.tsx';
@@ -27,16 +27,17 @@ export function createApp(services: Services): ComponentType {
           <ThemeContext value={theme}>
             <RuntimeContext value={runtime}>
               <StoreProvider store={runtime.store}>
-                <SessionProvider>
-                  <LocaleProvider>
-                    <ConfirmProvider>
-                      <RootNavigator />
-                    </ConfirmProvider>
-                  </LocaleProvider>
-                </SessionProvider>
+                <BaseLayer>
+                  <SessionProvider>
+                    <LocaleProvider>
+                      <ConfirmProvider>
+                        <RootNavigator />
+                      </ConfirmProvider>
+                    </LocaleProvider>
+                  </SessionProvider>
+                </BaseLayer>
               </StoreProvider>
             </RuntimeContext>
-            <ToastHost />
             <StatusBar style="auto" />
           </ThemeContext>
         </SafeAreaProvider>

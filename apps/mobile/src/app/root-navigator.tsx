@@ -59,6 +59,8 @@ export function RootNavigator() {
           UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
           screenLayout={renderInErrorBoundary}
           screenOptions={({ route }) => ({
+            // Otherwise, on iOS 26, dragging a slider or a chart to the right goes back.
+            fullScreenGestureEnabled: false,
             headerLeft: route.name === firstScreen ? undefined : () => <BackButton />,
             headerShadowVisible: false,
             headerStyle: { backgroundColor: theme.colors.background },

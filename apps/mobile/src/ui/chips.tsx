@@ -40,7 +40,12 @@ export function Chip({ label, role = 'button', selected = false, icon, ...props 
 /** One choice among any number, on a line that scrolls sideways. */
 export function ChipGroup<Value extends OptionValue>(props: SingleChoiceProps<Value>) {
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={{ flexGrow: 0 }}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={{ flexGrow: 0 }}
+    >
       <Row role="radiogroup" aria-label={props.label} gap="sm">
         {props.options.map(({ value, label, icon }) => (
           <Chip

@@ -1,5 +1,6 @@
 import { createContext, use, useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { Button } from './button.tsx';
 import { Dialog } from './dialog.tsx';
 import { Column } from './layout.tsx';
@@ -24,14 +25,31 @@ const ConfirmContext = createContext<Confirm | null>(null);
 
 export function ConfirmDialog(props: ConfirmOptions & { onAnswer(isConfirmed: boolean): void }) {
   const { t } = useTranslation();
-  const cancel = () => props.onAnswer(false);
+  const [pendingAnswer, setPendingAnswer] = useState<boolean>();
+
+  // An answer may open or close another modal, which iOS cannot do until this one has faded out.
+  const submitAnswer = Platform.OS === 'ios' ? setPendingAnswer : props.onAnswer;
+  const cancel = () => submitAnswer(false);
+
+  function reportPendingAnswer() {
+    if (pendingAnswer === undefined) return;
+    setPendingAnswer(undefined);
+    props.onAnswer(pendingAnswer);
+  }
+
   return (
-    <Dialog title={props.title} message={props.message} onClose={cancel}>
+    <Dialog
+      title={props.title}
+      message={props.message}
+      visible={pendingAnswer === undefined}
+      onClose={cancel}
+      onDismiss={reportPendingAnswer}
+    >
       <Column gap="sm" style={{ marginTop: spacing.sm }}>
         <Button
           label={props.confirmLabel}
           variant={props.destructive ? 'danger' : 'primary'}
-          onPress={() => props.onAnswer(true)}
+          onPress={() => submitAnswer(true)}
         />
         <Button label={props.cancelLabel ?? t('common.cancel')} variant="plain" onPress={cancel} />
       </Column>

@@ -17,6 +17,7 @@ export function ToastHost() {
   const { colors, isDark } = useTheme();
   return (
     <Toaster
+      fullWindowOverlay={false}
       theme={isDark ? 'dark' : 'light'}
       toastOptions={{
         toastContainerStyle: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
