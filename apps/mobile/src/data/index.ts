@@ -9,6 +9,6 @@ export { combineQueries, useApiQuery, useHomeQuery, type QueryResult } from './u
 export { useClock, useNowMs, useToday } from './use-clock.ts';
 export { useConnection, useIsOnline } from './use-connection.ts';
 export { useHome, useOpenHome, useOptionalHome, usePermission } from './use-home.ts';
-export { useLiveMessage, useLivePower, useLiveRun } from './use-live.ts';
+export { useLiveDevice, useLiveMessage, useLivePower, useLiveRun } from './use-live.ts';
 export { usePreference } from './use-preference.ts';
 export { useOptionalUser, useUser } from './use-user.ts';

@@ -26,10 +26,14 @@ export function createLiveMessageHandler(runtime: Runtime, homeId: string | null
     if (!homeId) return;
     deviceStatuses.record(status);
     const request = toReadRequest(listDevices, { params: { homeId } });
-    const devices = queryApi.endpoints.server.select(request)(store.getState()).data?.data;
-    if (!devices) return;
+    const previousSnapshot = queryApi.endpoints.server.select(request)(store.getState()).data;
+    if (!previousSnapshot) return;
 
-    const snapshot = { data: deviceStatuses.applyTo(devices as Device[]), savedAtMs: nowMs() };
+    const snapshot = {
+      data: deviceStatuses.applyTo(previousSnapshot.data as Device[]),
+      savedAtMs: nowMs(),
+      unpatched: previousSnapshot.unpatched ?? previousSnapshot,
+    };
     store.dispatch(updateQueryData('server', request, () => snapshot));
     const saveSnapshot = offlineCache.beginWrite(getUserId(), request);
     saveDeviceList = () => saveSnapshot(snapshot);

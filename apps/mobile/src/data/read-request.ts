@@ -15,6 +15,8 @@ export interface ReadRequest {
 export interface Snapshot<Data = unknown> {
   data: Data;
   savedAtMs: number;
+  /** The server's response, once device reports have patched `data`. */
+  unpatched?: Snapshot<Data>;
 }
 
 export function toReadRequest(endpoint: Endpoint, input: RequestInput = {}): ReadRequest {

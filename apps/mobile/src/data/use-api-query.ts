@@ -5,13 +5,15 @@ import { isAccessDenied, type ApiFailure } from './api-error.ts';
 import { addHomeId, type HomeEndpoint, type HomeInput, type InputArguments } from './home-input.ts';
 import type { RequestInput } from './http-client.ts';
 import { queryApi } from './query-api.ts';
-import { toReadRequest } from './read-request.ts';
+import { toReadRequest, type Snapshot } from './read-request.ts';
 import { useHome } from './use-home.ts';
 
 type GetEndpoint = Endpoint & { method: 'GET' };
 
 interface QueryOptions {
   skip?: boolean;
+  /** For a reader of `listDevices` that shows no state: device reports then do not redraw it. */
+  ignoresReports?: boolean;
 }
 
 export interface QueryResult<Data> {
@@ -25,13 +27,29 @@ export interface QueryResult<Data> {
   refetch(): void;
 }
 
+interface QueryState {
+  currentData?: Snapshot;
+  error?: unknown;
+  isFetching: boolean;
+}
+
+function selectState({ currentData, error, isFetching }: QueryState): QueryState {
+  return { currentData, error, isFetching };
+}
+
+function selectUnpatchedState({ currentData, error, isFetching }: QueryState): QueryState {
+  return { currentData: currentData?.unpatched ?? currentData, error, isFetching };
+}
+
 function useQuery<Data>(
   endpoint: Endpoint,
   input: RequestInput | undefined,
-  { skip = false }: QueryOptions = {},
+  { skip = false, ignoresReports = false }: QueryOptions = {},
 ): QueryResult<Data> {
   const request = skip ? skipToken : toReadRequest(endpoint, input);
-  const serverQuery = queryApi.useServerQuery(request);
+  const serverQuery = queryApi.useServerQuery(request, {
+    selectFromResult: ignoresReports ? selectUnpatchedState : selectState,
+  });
   const cacheQuery = queryApi.useOfflineCacheQuery(serverQuery.currentData ? skipToken : request);
 
   // An earlier version of the app may have cached the response in another shape.

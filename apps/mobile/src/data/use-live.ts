@@ -1,11 +1,14 @@
+import { listDevices, type Device } from '@home-energy/core/api/devices';
 import { LIVE_SOCKET_PATH, type LiveMessage, type LivePower } from '@home-energy/core/api/live';
 import { createSystemClock } from '@home-energy/core/clock';
 import type { Run } from '@home-energy/core/model/run';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { AppState } from 'react-native';
 import { socketReachabilityChanged } from './connection-slice.ts';
 import { createLiveSocket } from './live-socket.ts';
 import { createLiveMessageHandler } from './live-updates.ts';
+import { queryApi } from './query-api.ts';
+import { toReadRequest } from './read-request.ts';
 import { getLatestRunVersion } from './runs-slice.ts';
 import { useRuntime } from './runtime.ts';
 import { useAppSelector } from './store.ts';
@@ -69,6 +72,19 @@ export function useLivePower<Value>(select: (power: LivePower) => Value): Value 
   return useAppSelector((state) => {
     const power = state.power[homeId];
     return power && canViewEnergy ? select(power) : undefined;
+  });
+}
+
+/** Follows the reports of one device from a query that has `ignoresReports`. */
+export function useLiveDevice(device: Device): Device {
+  const homeId = useHome().id;
+  const selectQuery = useMemo(
+    () => queryApi.endpoints.server.select(toReadRequest(listDevices, { params: { homeId } })),
+    [homeId],
+  );
+  return useAppSelector((state) => {
+    const devices = selectQuery(state).data?.data as Device[] | undefined;
+    return devices?.find(({ id }) => id === device.id) ?? device;
   });
 }
 

@@ -55,7 +55,7 @@ function RoleQuestion({ meter }: { meter: Device }) {
 /** Asks the owner about one meter at a time, until each has a role. */
 export function MeterRolePrompt() {
   const canManage = usePermission('energy.manage');
-  const { data: devices } = useHomeQuery(listDevices);
+  const { data: devices } = useHomeQuery(listDevices, {}, { ignoresReports: true });
   const meter = devices?.find((device) => isMetering(device) && device.meterRole === null);
   return canManage && meter && <RoleQuestion meter={meter} />;
 }

@@ -14,7 +14,7 @@ export function usePhraseContext(): PhraseContext {
   const { t } = useTranslation();
   const format = useFormat();
   const canViewScenarios = usePermission('scenarios.launch');
-  const devices = useHomeQuery(listDevices).data;
+  const devices = useHomeQuery(listDevices, {}, { ignoresReports: true }).data;
   const deletedDevices = useHomeQuery(listDeletedDevices).data;
   const scenarios = useHomeQuery(listScenarios, {}, { skip: !canViewScenarios }).data;
   return {

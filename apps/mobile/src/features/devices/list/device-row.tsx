@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../../app/navigation.ts';
-import { useLivePower } from '../../../data/index.ts';
+import { useLiveDevice, useLivePower } from '../../../data/index.ts';
 import { createStyles, Icon, ListSegment, spacing, Text, Touchable } from '../../../ui/index.ts';
 import { DeviceIcon, getActiveTint, getDeviceIcon } from '../parts/device-icon.tsx';
 import { DeviceStateLine } from '../parts/device-state-line.tsx';
@@ -52,12 +52,12 @@ interface DeviceRowProps {
   isLast: boolean;
 }
 
-/** Memoized, and subscribed to its own command and watts, so that one report redraws one row. */
+/** Memoized, and subscribed to its own state, command and watts, so a report redraws one row. */
 export const DeviceRow = memo(function DeviceRow(props: DeviceRowProps) {
   const { canControl, isFirst, isLast } = props;
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { device, disabled } = useDisplayedDevice(props.device, canControl);
+  const { device, disabled } = useDisplayedDevice(useLiveDevice(props.device), canControl);
   const powerW = useLivePower((power) => power.powerWByDeviceId[device.id]);
   const quickCommand = getQuickCommand(device);
 

@@ -3,7 +3,7 @@ import { listRoomsAndZones } from '@home-energy/core/api/rooms';
 import { useHomeQuery } from '../../../data/index.ts';
 
 export function DevicesPrefetcher() {
-  useHomeQuery(listDevices);
+  useHomeQuery(listDevices, {}, { ignoresReports: true });
   useHomeQuery(listRoomsAndZones);
   return null;
 }

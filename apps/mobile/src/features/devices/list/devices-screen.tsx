@@ -22,7 +22,7 @@ import { HeaderActions, ListHeader } from './list-header.tsx';
 import { buildListItems, type DeviceFilter, type ListItem } from './list-items.ts';
 
 const NO_FILTER: DeviceFilter = { zoneId: null, searchText: '' };
-/** One element, so that a device's report does not redraw the navigator's header. */
+/** One element, so that typing a search does not redraw the navigator's header. */
 const HEADER_ACTIONS = <HeaderActions />;
 
 function NoDevices() {
@@ -48,7 +48,7 @@ export function DevicesScreen() {
   const { t } = useTranslation();
   const { canControl } = useConnection();
   const query = combineQueries({
-    devices: useHomeQuery(listDevices),
+    devices: useHomeQuery(listDevices, {}, { ignoresReports: true }),
     layout: useHomeQuery(listRoomsAndZones),
   });
   const [chosenFilter, setChosenFilter] = useState(NO_FILTER);

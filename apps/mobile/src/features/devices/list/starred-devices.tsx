@@ -28,7 +28,7 @@ export function StarredDevices() {
   const { t } = useTranslation();
   const { canControl, reason } = useConnection();
   const canStar = usePermission('favourites.edit');
-  const query = useHomeQuery(listDevices);
+  const query = useHomeQuery(listDevices, {}, { ignoresReports: true });
   const starredDevices = query.data?.filter((device) => device.favourite) ?? [];
   const showsOutage = !canControl && starredDevices.length > 0;
   if (starredDevices.length === 0 && !canStar) return null;
