@@ -19,6 +19,8 @@ export async function bundlePrograms(entryPoints: Record<string, string>, output
     banner: {
       js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);",
     },
+    sourcemap: 'external',
+    sourcesContent: false,
     logLevel: 'warning',
   });
 }

@@ -1,11 +1,9 @@
-import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 import path from 'node:path';
-import { promisify } from 'node:util';
 import { brotliCompressSync, constants as zlibConstants, gzipSync } from 'node:zlib';
+import { runExpoExport } from './expo-export.ts';
 
 const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 const PROJECT_DIRECTORY = path.join(ROOT_DIRECTORY, 'apps/web');
@@ -46,21 +44,6 @@ async function hashInputs(): Promise<string> {
   return hash.digest('hex');
 }
 
-async function runExpoExport(): Promise<void> {
-  const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
-  await promisify(execFile)(process.execPath, [expoCli, 'export', '--platform', 'web'], {
-    cwd: PROJECT_DIRECTORY,
-    env: {
-      ...process.env,
-      NODE_ENV: 'production',
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      // The exported app calls the origin that serves it.
-      EXPO_PUBLIC_SERVER_URL: undefined,
-    },
-  });
-}
-
 /** Precaches the app, so that a browser can reload it without a network. */
 async function writeServiceWorker(): Promise<void> {
   // Imported on demand: it takes over a second to load, and most calls skip the export.
@@ -69,6 +52,8 @@ async function writeServiceWorker(): Promise<void> {
     globDirectory: WEB_OUTPUT_DIRECTORY,
     globPatterns: ['**/*.{html,js,css,png,ico}'],
     maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
+    // Otherwise the worker bypasses the HTTP cache, and a first visit downloads the app twice.
+    dontCacheBustURLsMatching: /[0-9a-f]{32}/,
     swDest: path.join(WEB_OUTPUT_DIRECTORY, 'service-worker.js'),
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/(api|healthz|readyz|metrics)\b/],
@@ -79,10 +64,10 @@ async function writeServiceWorker(): Promise<void> {
   });
 }
 
-/** Writes a `.br` and a `.gz` beside each script, which the server sends as they are. */
-async function compressScripts(): Promise<void> {
+/** Writes a `.br` and a `.gz` beside each script and icon, which the server sends as they are. */
+async function compressFiles(): Promise<void> {
   const files = await listFiles(WEB_OUTPUT_DIRECTORY);
-  for (const file of files.filter((name) => name.endsWith('.js'))) {
+  for (const file of files.filter((name) => /\.(js|ico)$/.test(name))) {
     const content = await readFile(file);
     await writeFile(`${file}.br`, brotliCompressSync(content, BROTLI_OPTIONS));
     await writeFile(`${file}.gz`, gzipSync(content));
@@ -95,9 +80,9 @@ export async function exportWeb(): Promise<string> {
   const isUpToDate =
     existsSync(INPUT_HASH_FILE) && (await readFile(INPUT_HASH_FILE, 'utf8')) === inputHash;
   if (!isUpToDate) {
-    await runExpoExport();
+    await runExpoExport(PROJECT_DIRECTORY, ['--platform', 'web']);
     await writeServiceWorker();
-    await compressScripts();
+    await compressFiles();
     await writeFile(INPUT_HASH_FILE, inputHash);
   }
   return WEB_OUTPUT_DIRECTORY;
