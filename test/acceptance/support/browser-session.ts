@@ -5,6 +5,10 @@ import {
 import type { BrowserContext } from '@playwright/test';
 import type { TestServer } from '../../support/test-server.ts';
 
+// The init script runs in the page.
+declare const location: URL;
+declare const localStorage: { length: number; setItem(key: string, value: string): void };
+
 /** Gives the browser what a sign-in leaves behind: the refresh cookie and the stored session. */
 export async function storeSession(
   context: BrowserContext,

@@ -1,0 +1,70 @@
+interface ScreenCase {
+  /** Part of a text that the screen shows once it has its data. */
+  text: string;
+  /** Fills in the path's `:deviceId`. */
+  deviceName?: string;
+  query?: Record<string, string>;
+}
+
+const gatewayId = 'simulated-zigbee';
+
+/** By screen or tab name. The home is the demo's. */
+export const SCREEN_CASES: Record<string, ScreenCase> = {
+  AccountSettings: { text: 'Sign out everywhere' },
+  Activity: { text: 'Launched by Alex' },
+  AddDevice: { text: 'How does it connect?' },
+  AddHome: { text: 'The serial and the claim code' },
+  Article: { text: 'What it is worth' },
+  Automate: { text: 'Good morning' },
+  Automation: { text: 'Bedroom shutter' },
+  AutomationEditor: { text: 'Add a condition' },
+  ChangePassword: { text: 'signed out everywhere else' },
+  ComparedTariff: { text: 'The rest of your bill' },
+  ConfirmEmail: { text: 'Send a new code' },
+  Credits: { text: 'Read the licence' },
+  Dashboard: { text: 'Water heater' },
+  DeleteAccount: { text: 'It has other members' },
+  DeleteHome: { text: 'Delete this home' },
+  DeviceChoice: { text: 'Washing machine', query: { gatewayId, tool: 'remove' } },
+  DeviceDetail: { text: 'Simulated io-shutter' },
+  Devices: { text: 'Kitchen light' },
+  DeviceTools: { text: 'Simulated ZigBee gateway' },
+  Diagnosis: { text: 'Switch to a heat pump' },
+  DiagnosisForm: { text: 'Insulated walls' },
+  EditDevice: { text: 'Terrace door' },
+  Energy: { text: 'Estimated bill' },
+  EnergyExport: { text: '28 Dec 2026' },
+  GroupFavourite: { text: 'Office shutter' },
+  HomeDetails: { text: 'France' },
+  HomePicker: { text: 'Simulated home' },
+  HomeSettings: { text: '45.76' },
+  Imports: { text: 'Files that work' },
+  Invitations: { text: 'Holiday cottage' },
+  LoadEditor: { text: '1 h 15 min', deviceName: 'Dishwasher' },
+  MagicLink: { text: 'No password is needed' },
+  MoveOut: { text: 'The next occupant' },
+  NetworkMap: { text: 'Scan the network', query: { gatewayId } },
+  News: { text: 'Let your shutters follow the sun' },
+  Notices: { text: 'Invitation from Alex' },
+  NotificationSettings: { text: 'Alerts on this phone' },
+  Pairing: { text: 'Start pairing', query: { gatewayId } },
+  PasswordReset: { text: 'choose a new password' },
+  People: { text: 'Nadia Benali' },
+  Profile: { text: 'Français' },
+  ReplaceHub: { text: 'Use this hub' },
+  ResetHome: { text: 'Reset this home' },
+  Rooms: { text: 'Utility room' },
+  RoutineEditor: { text: 'Skip a date' },
+  Run: { text: 'Kitchen light' },
+  Savings: { text: 'Flat rate' },
+  Scenario: { text: 'Living room light' },
+  ScenarioEditor: { text: 'Add an action' },
+  Scheduling: { text: 'Dishwasher' },
+  Settings: { text: 'Simulated home' },
+  SignIn: { text: 'Forgot your password?' },
+  SignUp: { text: 'Create account' },
+  Tariff: { text: '€0.15' },
+  TariffEditor: { text: 'The rest of your bill' },
+  Transfer: { text: 'Sam Martin' },
+  YourData: { text: 'Until you delete it' },
+};
