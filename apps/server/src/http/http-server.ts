@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
 import swagger from '@fastify/swagger';
@@ -109,6 +110,7 @@ export async function createHttpServer(runtime: Runtime): Promise<FastifyInstanc
     maxAge: CORS_MAX_AGE_SECONDS,
   });
   await http.register(cookie);
+  await http.register(compress, { global: false });
   await http.register(swagger, {
     openapi: {
       openapi: '3.1.0',

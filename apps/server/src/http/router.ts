@@ -76,6 +76,8 @@ export function createRouter(http: FastifyInstance, { access, live }: RouterDepe
       url: API_PREFIX + endpoint.path,
       config: { access: endpoint.access },
       schema: buildSchema(endpoint),
+      // Only reads: other responses can hold a token, which their compressed size would leak.
+      compress: endpoint.method === 'GET' && { encodings: ['gzip'] },
       // Before the body is read, so that a stranger cannot make us parse one.
       async onRequest(request, reply) {
         const authorization = await authorize(request);
