@@ -2,16 +2,13 @@ import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { brotliCompressSync, constants as zlibConstants, gzipSync } from 'node:zlib';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { runExpoExport } from './expo-export.ts';
 
 const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 const PROJECT_DIRECTORY = path.join(ROOT_DIRECTORY, 'apps/web');
 export const WEB_OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dist');
 const INPUT_HASH_FILE = path.join(WEB_OUTPUT_DIRECTORY, '.input-hash');
-
-// Quality 11 saves under 2% more, and takes over twice as long.
-const BROTLI_OPTIONS = { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 10 } };
 
 const INPUT_PATHS = [
   'apps/mobile/assets',
@@ -51,6 +48,8 @@ async function writeServiceWorker(): Promise<void> {
   await generateSW({
     globDirectory: WEB_OUTPUT_DIRECTORY,
     globPatterns: ['**/*.{html,js,css,png,ico}'],
+    // React Navigation's icons, which the app never shows.
+    globIgnores: ['assets/__node_modules/**'],
     maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
     // Otherwise the worker bypasses the HTTP cache, and a first visit downloads the app twice.
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,
@@ -69,7 +68,7 @@ async function compressFiles(): Promise<void> {
   const files = await listFiles(WEB_OUTPUT_DIRECTORY);
   for (const file of files.filter((name) => /\.(js|ico)$/.test(name))) {
     const content = await readFile(file);
-    await writeFile(`${file}.br`, brotliCompressSync(content, BROTLI_OPTIONS));
+    await writeFile(`${file}.br`, brotliCompressSync(content));
     await writeFile(`${file}.gz`, gzipSync(content));
   }
 }

@@ -50,7 +50,7 @@ test('check 11: a reset confirmed by name erases scenarios and readings, and kee
     { deviceName: 'Meter', ...createHour('2027-01-12 08:00', 4250) },
   ]);
   const page = await system.openApp();
-  await expect(page.getByText('4.25 kWh')).toBeVisible();
+  await expect(page.getByRole('button', { name: '4.25 kWh' })).toBeVisible();
 
   await getButton(page, 'Settings').click();
   await getButton(page, /^Home/).click();

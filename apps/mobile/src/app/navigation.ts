@@ -47,6 +47,8 @@ export interface TabDefinition {
   access: Permission;
   /** Reads the tab's queries and draws nothing, so that they are cached before the tab opens. */
   Prefetcher?: ComponentType;
+  /** For a tab whose first render is slow: it mounts in the background after launch. */
+  preloads?: boolean;
 }
 
 export interface Feature {

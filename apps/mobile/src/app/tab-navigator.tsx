@@ -1,5 +1,6 @@
 import { hasPermission } from '@home-energy/core/rules/permissions';
 import { createBottomTabNavigator, type BottomTabHeaderProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +8,7 @@ import { useHome } from '../data/index.ts';
 import { Row, spacing, Text, useTheme } from '../ui/index.ts';
 import { MAX_CONTENT_WIDTH } from '../ui/theme.ts';
 import type { TabParamList } from './navigation.ts';
+import { PreloadedTab } from './preloaded-tab.tsx';
 import { TABS } from './routes.ts';
 import { renderInErrorBoundary } from './screen-error-boundary.tsx';
 
@@ -31,6 +33,7 @@ export function TabNavigator() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const areTabsVisible = useIsFocused();
   const home = useHome();
   const tabs = TABS.filter((tab) => hasPermission(home, tab.access));
 
@@ -42,7 +45,6 @@ export function TabNavigator() {
           {tabs.map(({ name, Prefetcher }) => Prefetcher && <Prefetcher key={name} />)}
         </>
       )}
-      screenLayout={renderInErrorBoundary}
       screenOptions={{
         header: (props) => <TabHeader {...props} />,
         tabBarActiveTintColor: colors.text,
@@ -56,7 +58,11 @@ export function TabNavigator() {
           key={tab.name}
           name={tab.name}
           component={tab.component}
+          layout={(props) => (
+            <PreloadedTab canPreload={areTabsVisible}>{renderInErrorBoundary(props)}</PreloadedTab>
+          )}
           options={{
+            lazy: !tab.preloads,
             title: t(tab.title),
             tabBarLabel: t(tab.title),
             tabBarIcon: ({ color, focused }) => (

@@ -1,4 +1,5 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { QueryStatus } from '@reduxjs/toolkit/query/react';
 import { useDispatch, useSelector } from 'react-redux';
 import { connectionSlice } from './connection-slice.ts';
 import { powerSlice } from './power-slice.ts';
@@ -29,6 +30,10 @@ export type AppStore = ReturnType<typeof createStore>;
 
 export const useAppSelector = useSelector.withTypes<AppState>();
 export const useAppDispatch = useDispatch.withTypes<AppStore['dispatch']>();
+
+export function selectIsFetching(state: AppState): boolean {
+  return Object.values(state.api.queries).some((query) => query?.status === QueryStatus.pending);
+}
 
 /** Resolves once the mounted queries with one of `tags` have been read again. */
 export async function reloadQueries(store: AppStore, tags: readonly QueryTag[]): Promise<void> {

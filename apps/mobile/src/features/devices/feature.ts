@@ -23,6 +23,7 @@ export const devicesFeature: Feature = {
     path: 'devices',
     access: 'home.view',
     Prefetcher: DevicesPrefetcher,
+    preloads: true,
   },
   screens: {
     DeviceDetail: {

@@ -10,5 +10,6 @@ export const energyFeature: Feature = {
     icon: ChartColumn,
     path: 'energy',
     access: 'energy.view',
+    preloads: true,
   },
 };
