@@ -2,10 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { createApp } from '@home-energy/mobile/create-app';
 import type { Services } from '@home-energy/mobile/services';
 import { cleanupAsync, render, screen, waitFor } from '@testing-library/react-native';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, TextInput } from 'react-native';
 import { Provider as StoreProvider } from 'react-redux';
 import { queryApi } from '../../../apps/mobile/src/data/query-api.ts';
-import { DateTimeInput } from '../../../apps/mobile/src/platform/date-time-input.tsx';
 import { createSqlCacheStore } from '../../../apps/mobile/src/platform/sql-cache-store.ts';
 import { openSqliteDatabase } from '../../support/sqlite-database.ts';
 import { reportInsets } from './native-events.ts';
@@ -31,7 +30,9 @@ async function createServices(system: System): Promise<Services> {
       show: jest.fn(),
     },
     files: { pick: jest.fn(), save: jest.fn() },
-    DateTimeInput,
+    DateTimeInput: ({ label, value, onChange }) => (
+      <TextInput aria-label={label} value={value} onChangeText={onChange} />
+    ),
     createUuid: randomUUID,
     playHaptic: jest.fn(),
     getSystemLocale: () => ({ languageTags: ['en-GB'], timezone: 'Europe/Paris' }),
