@@ -15,7 +15,7 @@ export function ConfirmEmailBanner() {
     <Banner
       icon={Mail}
       title={t('accounts.confirmEmail.title')}
-      message={t('accounts.confirmEmail.sent', { email })}
+      message={t('accounts.confirmEmail.reason', { email })}
       action={{
         label: t('accounts.confirmEmail.enterCode'),
         onPress: () => navigation.navigate('ConfirmEmail'),

@@ -49,6 +49,7 @@ export const accounts = defineLocale({
     confirmEmail: {
       title: 'Confirm your email',
       sent: 'We sent a code to {{email}}.',
+      reason: 'We sent a code to {{email}}. Invitations appear once you have entered it.',
       enterCode: 'Enter the code',
       submit: 'Confirm',
       resend: 'Send a new code',
@@ -117,6 +118,7 @@ export const accounts = defineLocale({
     confirmEmail: {
       title: 'Confirmer votre e-mail',
       sent: 'Nous avons envoyé un code à {{email}}.',
+      reason: 'Nous avons envoyé un code à {{email}}. Saisissez-le pour voir vos invitations.',
       enterCode: 'Saisir le code',
       submit: 'Confirmer',
       resend: 'Envoyer un nouveau code',
