@@ -4,6 +4,8 @@ import { withEntitlementsPlist } from 'expo/config-plugins.js';
 /** Libraries request these for features that the app does not use. */
 const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.SYSTEM_ALERT_WINDOW',
+  // Sun times need only the approximate location.
+  'android.permission.ACCESS_FINE_LOCATION',
   // Shared storage: the system's picker and share sheet need no permission.
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.WRITE_EXTERNAL_STORAGE',
