@@ -24,7 +24,7 @@ export interface FirstStep {
 export function useFirstSteps(): FirstStep[] | undefined {
   const navigation = useAppNavigation();
   const { data } = combineQueries({
-    devices: useHomeQuery(listDevices),
+    devices: useHomeQuery(listDevices, {}, { ignoresReports: true }),
     scenarios: useHomeQuery(listScenarios),
     automations: useHomeQuery(listAutomations),
     calendar: useHomeQuery(getCalendar),

@@ -8,7 +8,7 @@ import { ZonesSection } from './zones-section.tsx';
 export function RoomsScreen() {
   const query = combineQueries({
     layout: useHomeQuery(listRoomsAndZones),
-    devices: useHomeQuery(listDevices),
+    devices: useHomeQuery(listDevices, {}, { ignoresReports: true }),
   });
   return (
     <Screen refreshable>
