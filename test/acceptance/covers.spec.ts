@@ -246,7 +246,7 @@ test('a cover takes a type, a door contact and a reversed motor', async ({ start
 
   await tapButton(page, 'Edit device');
   await chooseOption(page, 'Type', 'Blind');
-  await chooseOption(page, 'Door contact', 'Patio door');
+  await chooseOption(page, 'Door sensor', 'Patio door');
   await page.getByRole('switch', { name: 'Reversed' }).click();
   await tapButton(page, 'Save');
 

@@ -75,13 +75,13 @@ test('a forecast above the budget is flagged', async ({ startSystem }) => {
   await expect(card).toContainText(/€41\.75.*€1\.75 over your budget/);
 });
 
-test('an entered tariff is ranked as lived and with scheduling', async ({ startSystem }) => {
+test('an entered tariff is ranked without and with scheduling', async ({ startSystem }) => {
   const page = await openSavings(startSystem);
 
   await getButton(page, 'Add a tariff to compare').click();
   await submitForm(page, { Name: 'Flat', 'Price per kWh': '0,18' }, 'Save');
 
-  await expect(page.getByText('Cheapest as you lived: Flat')).toBeVisible();
+  await expect(page.getByText('Cheapest with your habits: Flat')).toBeVisible();
   await expect(page.getByText('Cheapest with scheduling: Your tariff')).toBeVisible();
 });
 

@@ -131,7 +131,7 @@ export const errors = defineLocale<Record<ApiErrorCode, string>>({
       'Vous êtes propriétaire de « {{homeName}} », qui compte d’autres membres. Transférez-le d’abord à l’un d’eux.',
     'unsupported-command': 'Cet appareil ne sait pas faire cela.',
     'unsupported-setting': 'Ce réglage ne s’applique pas à cet appareil.',
-    'request-id-reused': 'Cette commande n’a pas pu être envoyée. Réessayez.',
+    'request-id-reused': 'Cet ordre n’a pas pu être envoyé. Réessayez.',
     'scenario-running': 'Ce scénario est déjà en cours.',
     'no-actions': 'Ajoutez au moins une action.',
     'too-many-actions': 'Il ne peut pas y avoir plus de 30 actions.',
@@ -164,14 +164,14 @@ export const errors = defineLocale<Record<ApiErrorCode, string>>({
     'file-future-readings': 'Ce fichier contient des relevés datés dans le futur.',
     'not-enough-readings':
       'Il faut au moins une journée de relevés. Importez votre historique ou revenez demain.',
-    'keep-on-device': 'Cet appareil doit rester allumé : il ne peut pas être piloté.',
-    'scheduled-device': 'Le pilotage intelligent utilise cet appareil. Arrêtez-le d’abord.',
+    'keep-on-device': 'Cet appareil doit rester allumé : il ne peut pas être planifié.',
+    'scheduled-device': 'La planification intelligente utilise cet appareil. Arrêtez-la d’abord.',
     'rating-unconfirmed':
       'Lisez la puissance admise sur la prise, le relais ou le contacteur, puis cochez cette case.',
     'above-rating': 'C’est plus que ce qu’admet la prise, le relais ou le contacteur.',
     'above-device-rating': 'C’est plus que ce que cet appareil peut couper. Il faut un contacteur.',
     'above-supply-limit': 'C’est plus que votre puissance souscrite : il ne démarrerait jamais.',
-    'below-load-power': 'Un appareil piloté consomme davantage et ne démarrerait jamais.',
+    'below-load-power': 'Un appareil planifié consomme davantage et ne démarrerait jamais.',
     'window-too-short': 'Ce délai est trop court pour le besoin de l’appareil.',
     'tariff-date-taken': 'Un autre tarif commence déjà à cette date.',
     'price-file-layout':

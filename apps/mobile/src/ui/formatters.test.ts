@@ -52,7 +52,7 @@ test.each([
   [90_000, '1 min 30 s'],
   [90 * MINUTE_MS, '1 h 30 min'],
 ])('formatDuration shows %d ms as %s', (durationMs, expected) => {
-  expect(english.formatDuration(durationMs)).toBe(expected);
+  expect(normalizeSpaces(english.formatDuration(durationMs))).toBe(expected);
 });
 
 test.each([
@@ -61,7 +61,7 @@ test.each([
   [2.9 * HOUR_MS, '2 h ago'],
   [3 * DAY_MS, '3 days ago'],
 ])('formatAge shows %d ms as %s', (ageMs, expected) => {
-  expect(english.formatAge(ageMs)).toBe(expected);
+  expect(normalizeSpaces(english.formatAge(ageMs))).toBe(expected);
 });
 
 test('formatList joins the last item with a conjunction', () => {

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@home-energy/core/durations';
+import { addNoBreakSpaces } from '@home-energy/core/typography';
 import type { Mail } from '../ports/mailer.ts';
 import type { Runtime } from './runtime.ts';
 import { createTaskQueue } from './task-queue.ts';
@@ -22,7 +23,7 @@ export function createMailQueue<Payload extends object>(
     maxAttempts: MAX_SEND_ATTEMPTS,
     async runTask(payload) {
       const mail = await composeMail(payload);
-      if (mail) await runtime.mailer.send(mail);
+      if (mail) await runtime.mailer.send({ ...mail, text: addNoBreakSpaces(mail.text) });
     },
   });
 }

@@ -60,7 +60,7 @@ export const accounts = defineLocale({
     changePassword: {
       title: 'Change password',
       note: 'You will be signed out everywhere else.',
-      done: 'Your password is changed',
+      done: 'Your password was changed',
     },
     signOut: 'Sign out',
     signOutEverywhere: 'Sign out everywhere',
@@ -129,7 +129,7 @@ export const accounts = defineLocale({
     changePassword: {
       title: 'Changer de mot de passe',
       note: 'Vos autres sessions seront fermées.',
-      done: 'Votre mot de passe est modifié',
+      done: 'Votre mot de passe a été modifié',
     },
     signOut: 'Se déconnecter',
     signOutEverywhere: 'Se déconnecter partout',

@@ -10,7 +10,7 @@ export const activity = defineLocale({
     device: 'Device',
     allDevices: 'All devices',
     emptyTitle: 'Nothing has happened yet',
-    emptyMessage: 'Each order will appear here, with who or what gave it.',
+    emptyMessage: 'Each command will appear here, with who or what sent it.',
     scopes: {
       owner: 'Activity is kept for {{dayCount}} days.',
       member: 'You see your own and automatic actions of the last {{dayCount}} days.',

@@ -43,7 +43,7 @@ export const automate = defineLocale({
     name: 'Nom',
     weekdays: 'Jours',
     time: 'Heure',
-    enabled: 'En service',
+    enabled: 'Activer',
     seconds: 'secondes',
     atOnce: 'Aussitôt',
     missing: 'Cet élément a été supprimé',
@@ -59,7 +59,7 @@ export const automate = defineLocale({
     },
     nextRun: 'Prochaine exécution : {{time}}',
     noRunReasons: {
-      disabled: 'Hors service pour le moment.',
+      disabled: 'Ne s’exécute pas pour le moment.',
       'no-coordinates': 'Il manque la position du logement.',
       'polar-day': 'Ici, le soleil ne se couche pas en ce moment.',
       'polar-night': 'Ici, le soleil ne se lève pas en ce moment.',
@@ -67,10 +67,10 @@ export const automate = defineLocale({
       away: 'En pause pendant votre absence.',
     },
     disabledReasons: {
-      'device-deleted': 'Hors service : un appareil nécessaire a été supprimé',
-      'scenario-deleted': 'Hors service : son scénario a été supprimé',
+      'device-deleted': 'À l’arrêt : un appareil nécessaire a été supprimé',
+      'scenario-deleted': 'À l’arrêt : son scénario a été supprimé',
       'too-frequent': 'En pause : plus de 30 exécutions en une minute',
     },
-    repairHint: 'Corrigez puis enregistrez pour une remise en service.',
+    repairHint: 'Corrigez, puis enregistrez pour réactiver.',
   },
 });

@@ -24,7 +24,7 @@ export const automations = defineLocale({
       solar: 'Solar',
     },
     addCondition: 'Add a condition',
-    conditionsHint: 'Optional. All must hold, and one that cannot be checked counts as false.',
+    conditionsHint: 'Optional. It runs only if every condition is known to be met.',
     conditions: {
       'time-window': 'Time of day',
       weekday: 'Day of the week',
@@ -86,7 +86,7 @@ export const automations = defineLocale({
       margin: 'Margin',
       marginHint:
         'It runs again only once the power has gone back past the threshold by this much.',
-      unmeteredLoad: 'Power of a load without a meter',
+      unmeteredLoad: 'Power of an appliance without a meter',
       unmeteredLoadHint:
         'What this automation switches on still counts as surplus. Leave 0 if it has its own meter.',
     },
@@ -107,7 +107,7 @@ export const automations = defineLocale({
     emptyTitle: 'Aucun automatisme',
     emptyMessage:
       'Faites réagir le logement à l’heure, au soleil, à un capteur ou à sa consommation.',
-    turnedOff: 'Hors service',
+    turnedOff: 'Désactivé',
     setLocation: 'Indiquer la position',
     when: 'Quand',
     if: 'Si',
@@ -120,8 +120,7 @@ export const automations = defineLocale({
       solar: 'Solaire',
     },
     addCondition: 'Ajouter une condition',
-    conditionsHint:
-      'Facultatif. Toutes doivent être vraies, et une condition invérifiable est fausse.',
+    conditionsHint: 'Facultatif. Il ne s’exécute que si toutes les conditions sont vérifiées.',
     conditions: {
       'time-window': 'Plage horaire',
       weekday: 'Jour de la semaine',
@@ -163,7 +162,7 @@ export const automations = defineLocale({
     states: {
       on: { true: 'Allumé', false: 'Éteint' },
       open: { true: 'Ouvert', false: 'Fermé' },
-      occupied: { true: 'Mouvement', false: 'Personne' },
+      occupied: { true: 'Mouvement', false: 'Aucun mouvement' },
       alarm: { true: 'Alarme', false: 'Rien à signaler' },
     },
     comparison: 'Par rapport au seuil',
@@ -172,7 +171,7 @@ export const automations = defineLocale({
     hold: 'Pendant au moins',
     quantities: {
       load: 'Tout le logement',
-      'grid-import': 'Pris au réseau',
+      'grid-import': 'Tiré du réseau',
       device: 'Un appareil',
       production: 'Production solaire',
       surplus: 'Surplus solaire',

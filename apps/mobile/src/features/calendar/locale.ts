@@ -21,7 +21,8 @@ export const calendar = defineLocale({
     newRoutine: 'New routine',
     editRoutine: 'Edit routine',
     deleteRoutine: 'Delete routine',
-    deleteMessage: 'It goes from all of its days. To skip one date, add an exception instead.',
+    deleteMessage:
+      'It is removed from all of its days. To skip one date, add an exception instead.',
     effect: 'What it does',
     effects: { scenario: 'Launch a scenario', mode: 'Set the heating' },
     mode: 'Mode',
@@ -38,7 +39,7 @@ export const calendar = defineLocale({
     },
     clash: {
       title: 'Routines clash',
-      message: '“{{routine}}” gives {{devices}} a different order in the same minute.',
+      message: '“{{routine}}” gives {{devices}} a different command in the same minute.',
       confirm: 'Save anyway',
     },
     copy: {
@@ -80,7 +81,7 @@ export const calendar = defineLocale({
     routineName: '{{name}} à {{time}}',
     emptyDay: 'Rien de prévu. Une routine lance un scénario ou règle le chauffage chaque semaine.',
     skipped: {
-      disabled: 'Hors service',
+      disabled: 'Désactivée',
       exception: 'Ne s’exécute pas à cette date',
       away: 'En pause pendant votre absence',
     },

@@ -127,7 +127,7 @@ export const energy = defineLocale({
     exported: 'Injecté',
     exportedEstimate: 'Injecté (estimation)',
     solar: 'Solaire',
-    solarUsed: 'Solaire utilisé',
+    solarUsed: 'Solaire consommé',
     selfConsumption: 'Autoconsommation',
     noReading: 'Aucun relevé',
     exactFigures: 'Chiffres exacts',
@@ -147,7 +147,7 @@ export const energy = defineLocale({
         '{{energy}} ne sont connus que par un total sur plusieurs heures. Ils comptent, au prix moyen de ces heures, mais sans barres horaires.',
       devices: 'Les jours sans compteur pour tout le logement, vos appareils sont additionnés.',
       'grid-only':
-        'Votre production solaire n’est pas mesurée : le solaire utilisé sur place manque donc à la consommation.',
+        'Votre production solaire n’est pas mesurée : le solaire consommé sur place manque donc à la consommation.',
       'production-only': 'Pour certaines heures, seule la production est connue.',
       unpriced: 'Certains prix sont inconnus : les montants sont incomplets.',
       correction: 'Comprend des valeurs corrigées à la main.',

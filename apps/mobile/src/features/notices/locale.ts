@@ -124,7 +124,7 @@ export const notices = defineLocale({
     unread: 'Non lue',
     unreadCount_one: '{{count}} non lue',
     unreadCount_other: '{{count}} non lues',
-    markAllRead: 'Tout marquer lu',
+    markAllRead: 'Tout marquer comme lu',
     emptyTitle: 'Rien à signaler',
     settings: {
       title: 'Notifications',

@@ -66,7 +66,7 @@ export const ownership = defineLocale({
     kept: 'Conservé',
     parts: {
       history: 'Historique d’énergie, diagnostics, activité et alertes',
-      rules: 'Scénarios, automatismes, agenda et pilotage intelligent',
+      rules: 'Scénarios, automatismes, agenda et planification intelligente',
       people: 'Accès des autres personnes, et invitations',
       tariff: 'Votre tarif',
       equipment: 'Appareils, pièces et zones',

@@ -104,7 +104,7 @@ export const privacy = defineLocale({
       activity: {
         title: 'Activité et alertes',
         details:
-          'L’origine de chaque commande, les alertes que vous avez reçues, et qui a quitté le logement.',
+          'L’origine de chaque ordre, les alertes que vous avez reçues, et qui a quitté le logement.',
       },
       sessions: {
         title: 'Connexions',

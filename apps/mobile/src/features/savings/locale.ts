@@ -50,9 +50,9 @@ export const savings = defineLocale({
       remove: 'Delete this tariff',
       current: 'Your tariff',
       livedTotal: '{{lived}}',
-      bothTotals: '{{lived}} as lived\n{{scheduled}} with scheduling',
+      bothTotals: '{{lived}} with your habits\n{{scheduled}} with scheduling',
       cheapest: {
-        livedTotal: 'Cheapest as you lived: {{name}}',
+        livedTotal: 'Cheapest with your habits: {{name}}',
         scheduledTotal: 'Cheapest with scheduling: {{name}}',
       },
       exclusions: {
@@ -70,8 +70,8 @@ export const savings = defineLocale({
     title: 'Économies',
     noTariff: 'Les économies et la prévision de facture ont besoin de vos prix.',
     scheduling: {
-      gain: 'Le pilotage vous a fait économiser',
-      loss: 'Le pilotage vous a coûté en plus',
+      gain: 'La planification vous a fait économiser',
+      loss: 'La planification vous a coûté en plus',
       gainShare: '{{share}} de moins sur votre facture',
       lossShare: '{{share}} de plus sur votre facture',
       period_one: 'Sur {{count}} jour entièrement mesuré, le {{date}}',
@@ -81,7 +81,7 @@ export const savings = defineLocale({
       statedBaseline:
         'Par rapport à la même énergie d’une traite dès {{time}}, son ancien horaire.',
       estimated: 'Estimé d’après son temps de marche.',
-      noLoads: 'Pilotez un appareil, et voyez ici ce qu’il fait économiser.',
+      noLoads: 'Planifiez un appareil, et voyez ici ce qu’il fait économiser.',
       pending: 'Les économies s’affichent après un premier jour entier mesuré par votre compteur.',
     },
     forecast: {
@@ -95,7 +95,7 @@ export const savings = defineLocale({
       title: 'Alerte budget',
       unset: 'Désactivée',
       field: 'Budget mensuel',
-      hint: 'Un message vous prévient, une fois par mois, si la prévision le dépasse. Laissez vide pour ne pas en recevoir.',
+      hint: 'Une alerte vous prévient, une fois par mois, si la prévision le dépasse. Laissez vide pour ne pas en recevoir.',
       exceeded: 'C’est {{amount}} de plus que votre budget.',
     },
     alwaysOn: {
@@ -116,10 +116,10 @@ export const savings = defineLocale({
       remove: 'Supprimer ce tarif',
       current: 'Votre tarif',
       livedTotal: '{{lived}}',
-      bothTotals: '{{lived}} sans rien changer\n{{scheduled}} avec le pilotage',
+      bothTotals: '{{lived}} sans rien changer\n{{scheduled}} avec la planification',
       cheapest: {
         livedTotal: 'Le moins cher sans rien changer\u00a0: {{name}}',
-        scheduledTotal: 'Le moins cher avec le pilotage\u00a0: {{name}}',
+        scheduledTotal: 'Le moins cher avec la planification\u00a0: {{name}}',
       },
       exclusions: {
         'missing-prices': 'Non classé, car certains de ses prix passés sont inconnus.',
@@ -127,7 +127,7 @@ export const savings = defineLocale({
       },
       period_one: 'Ce qu’aurait coûté {{count}} jour de relevés de l’année écoulée.',
       period_other: 'Ce qu’auraient coûté vos {{count}} jours de relevés de l’année écoulée.',
-      hindsight: 'Le coût avec le pilotage est le meilleur cas, calculé après coup.',
+      hindsight: 'Le coût avec la planification est le meilleur cas, calculé après coup.',
       approximate:
         'Beaucoup de relevés sont des totaux par jour, donc les prix qui varient selon l’heure sont moyennés.',
       noReadings: 'Les tarifs sont comparés sur vos relevés. Importez-les, ou revenez demain.',

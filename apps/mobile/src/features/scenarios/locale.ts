@@ -22,7 +22,7 @@ export const scenarios = defineLocale({
     icon: 'Icon',
     starred: {
       title: 'Starred scenarios',
-      emptyTitle: 'No starred scenario',
+      emptyTitle: 'No starred scenarios',
       emptyMessage: 'Star a scenario to launch it from here.',
     },
     actions: {

@@ -81,13 +81,13 @@ export const scheduling = defineLocale({
     },
   },
   fr: {
-    title: 'Pilotage intelligent',
-    emptyTitle: 'Aucun appareil n’est piloté',
+    title: 'Planification intelligente',
+    emptyTitle: 'Aucun appareil n’est planifié',
     emptyMessage:
       'Faites fonctionner un chauffe-eau, une voiture ou une pompe quand l’électricité coûte le moins, sans retard.',
     askOwner:
       'Le propriétaire peut choisir des appareils à faire fonctionner quand l’électricité coûte le moins.',
-    addLoad: 'Piloter un appareil',
+    addLoad: 'Planifier un appareil',
     editLoad: 'Modifier {{name}}',
     hubOffline:
       'La box suit son dernier planning pendant au moins un jour. Elle recevra les changements à son retour.',
@@ -150,13 +150,13 @@ export const scheduling = defineLocale({
       title: 'Puissance souscrite',
       unset: 'Non définie',
       message:
-        'Au-delà, la box met en pause les appareils pilotés, les moins prioritaires d’abord. Elle ne remplace pas un disjoncteur.',
+        'Au-delà, la box met en pause les appareils planifiés, les moins prioritaires d’abord. Elle ne remplace pas un disjoncteur.',
       field: 'Puissance maximale tirée du réseau',
       hint: 'Elle figure sur votre contrat. Pour 6 kVA, saisissez 6000. Laissez vide pour ne rien limiter.',
     },
     link: {
       setUp: 'Le faire fonctionner quand l’électricité coûte le moins',
-      switched: 'Piloté. Le commander ici suspend le planning pendant 2 heures.',
+      switched: 'Planifié. Le commander ici suspend le planning pendant 2 heures.',
       suggested: 'Voir le meilleur moment pour le lancer',
     },
   },

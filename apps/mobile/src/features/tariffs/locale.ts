@@ -62,11 +62,11 @@ export const tariffs = defineLocale({
     standingChargeHint: 'If your bill gives it per month, divide by 30.4.',
     exportPrice: 'Export price',
     exportPriceHint: 'What you are paid per kWh sent to the grid, if anything.',
-    netting: 'Import and export are counted',
+    netting: 'What you buy and sell is counted',
     nettingModes: { instant: 'Separately', hourly: 'Netted each hour' },
     nettingHints: {
       instant: 'As most meters do',
-      hourly: 'Export cancels the import of the same hour',
+      hourly: 'What you sell offsets what you buy in the same hour',
     },
     windows: {
       title: 'Period {{number}}',
@@ -107,7 +107,7 @@ export const tariffs = defineLocale({
   },
   fr: {
     title: 'Tarif',
-    setTariff: 'Indiquez votre tarif',
+    setTariff: 'Indiquer votre tarif',
     setTariffHint: 'Saisissez les prix de votre facture pour voir ce que coûte votre électricité.',
     noTariff: 'Pas encore de tarif',
     askOwner: 'Les coûts apparaîtront quand le propriétaire aura indiqué le tarif.',
@@ -166,11 +166,11 @@ export const tariffs = defineLocale({
     standingChargeHint: 'Si votre facture l’indique par mois, divisez par 30,4.',
     exportPrice: 'Prix de vente du surplus',
     exportPriceHint: 'Ce que rapporte un kWh injecté sur le réseau, le cas échéant.',
-    netting: 'Soutirage et injection sont comptés',
+    netting: 'Vos achats et vos ventes sont comptés',
     nettingModes: { instant: 'Séparément', hourly: 'En solde horaire' },
     nettingHints: {
       instant: 'Comme le font la plupart des compteurs',
-      hourly: 'L’injection annule le soutirage de la même heure',
+      hourly: 'Vos ventes compensent vos achats de la même heure',
     },
     windows: {
       title: 'Plage {{number}}',

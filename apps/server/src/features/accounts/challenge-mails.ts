@@ -8,7 +8,7 @@ interface ChallengeTexts {
   footer: string;
 }
 
-const TEXTS: Record<Language, ChallengeTexts> = {
+export const CHALLENGE_TEXTS: Record<Language, ChallengeTexts> = {
   en: {
     purposes: {
       'confirm-email': {
@@ -53,7 +53,7 @@ export function composeChallengeMail(
   { email, purpose, language }: { email: string; purpose: ChallengePurpose; language: Language },
   { code, link }: { code: string; link: string | undefined },
 ): Mail {
-  const { purposes, linkIntroduction, footer } = TEXTS[language];
+  const { purposes, linkIntroduction, footer } = CHALLENGE_TEXTS[language];
   const { subject, introduction } = purposes[purpose];
   const linkParagraphs = link ? [linkIntroduction, link] : [];
   return { to: email, subject, text: [introduction, code, ...linkParagraphs, footer].join('\n\n') };

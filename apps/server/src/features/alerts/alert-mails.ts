@@ -12,7 +12,7 @@ interface AlertTexts {
   describeKeepOnOff(homeName: string, deviceName: string): MailText;
 }
 
-const TEXTS: Record<Language, AlertTexts> = {
+export const ALERT_TEXTS: Record<Language, AlertTexts> = {
   en: {
     describeHubOffline: (homeName) => ({
       subject: `${homeName}: your hub is offline`,
@@ -26,7 +26,7 @@ const TEXTS: Record<Language, AlertTexts> = {
   fr: {
     describeHubOffline: (homeName) => ({
       subject: `${homeName} : votre box est hors ligne`,
-      text: `La box de « ${homeName} » est injoignable depuis 30 minutes. En attendant son retour, vous ne pouvez pas piloter vos appareils depuis l’application, et les routines et automatismes ne s’exécutent pas.\n\nVérifiez son alimentation et la connexion internet du logement.`,
+      text: `La box de « ${homeName} » est injoignable depuis 30 minutes. En attendant son retour, vous ne pouvez pas piloter vos appareils depuis l’application, et les routines et automatismes ne s’exécutent pas.\n\nVérifiez son alimentation et la connexion à Internet du logement.`,
     }),
     describeKeepOnOff: (homeName, deviceName) => ({
       subject: `${homeName} : l’appareil « ${deviceName} » est éteint`,
@@ -53,7 +53,7 @@ export function createAlertMails(runtime: Runtime) {
         .executeTakeFirst();
       if (!owner) return null;
 
-      const texts = TEXTS[owner.language];
+      const texts = ALERT_TEXTS[owner.language];
       const { subject, text } =
         incident.type === 'hub-offline'
           ? texts.describeHubOffline(owner.homeName)

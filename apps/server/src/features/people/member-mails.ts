@@ -16,7 +16,7 @@ interface MemberMail {
 
 type MemberTexts = Record<MemberEvent, Omit<Mail, 'to'>>;
 
-const TEXT_BUILDERS: Record<Language, (homeName: string) => MemberTexts> = {
+export const MEMBER_TEXT_BUILDERS: Record<Language, (homeName: string) => MemberTexts> = {
   en: (homeName) => ({
     removed: {
       subject: `You no longer have access to “${homeName}”`,
@@ -75,7 +75,7 @@ const TEXT_BUILDERS: Record<Language, (homeName: string) => MemberTexts> = {
 export function createMemberMails(runtime: Runtime) {
   const queue = createMailQueue<MemberMail>(runtime, 'member', async (mail) => {
     const { email, language } = await getUser(runtime.db, mail.userId);
-    return { to: email, ...TEXT_BUILDERS[language](mail.homeName)[mail.event] };
+    return { to: email, ...MEMBER_TEXT_BUILDERS[language](mail.homeName)[mail.event] };
   });
 
   return function mailMember(transaction: Database, mail: MemberMail) {

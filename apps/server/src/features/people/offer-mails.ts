@@ -23,7 +23,7 @@ interface OfferTexts {
   footer: string;
 }
 
-const TEXT_BUILDERS: Record<Language, (mail: OfferMail) => OfferTexts> = {
+export const OFFER_TEXT_BUILDERS: Record<Language, (mail: OfferMail) => OfferTexts> = {
   en: ({ ownerName, homeName, email }) => ({
     offers: {
       member: {
@@ -76,7 +76,7 @@ const TEXT_BUILDERS: Record<Language, (mail: OfferMail) => OfferTexts> = {
 
 /** The links hold no secret: the recipient proves the address by signing in. */
 export function composeOfferMail(mail: OfferMail, publicUrl: string): Mail {
-  const texts = TEXT_BUILDERS[mail.language](mail);
+  const texts = OFFER_TEXT_BUILDERS[mail.language](mail);
   const { subject, details } = texts.offers[mail.kind];
   const paragraphs = [
     `${subject}. ${details}`,

@@ -122,7 +122,7 @@ export const sentence = defineLocale({
       humidityPct: 'l’humidité de {{device}}',
       batteryPct: 'la pile de {{device}}',
       load: 'la consommation du logement',
-      'grid-import': 'la puissance prise au réseau',
+      'grid-import': 'la puissance tirée du réseau',
       device: 'la consommation de {{device}}',
       production: 'la production solaire',
       surplus: 'le surplus solaire',

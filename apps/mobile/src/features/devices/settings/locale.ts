@@ -12,11 +12,11 @@ export const deviceSettings = defineLocale({
     keepOnHint:
       'For a freezer or a router. Nothing automatic turns it off, and you are alerted if it goes off.',
     coverType: 'Type',
-    doorContact: 'Door contact',
+    doorContact: 'Door sensor',
     doorContactHint:
       'Nothing automatic closes this while that door is open or its state is unknown, so nobody is locked out.',
     noContact: 'None',
-    deletedContact: 'Deleted contact',
+    deletedContact: 'Deleted sensor',
     reversed: 'Reversed',
     reversedHint: 'Turn on if it closes when you tap Open.',
     meterRole: { title: 'Meter role' },
@@ -52,7 +52,7 @@ export const deviceSettings = defineLocale({
       used: 'These use it:',
       unused: 'No scenario, automation or routine uses it.',
       doorContact:
-        'It is the door contact of {{names}}. Automatic closing stops there until you choose another contact, or none.',
+        'It is the door sensor of {{names}}. Automatic closing stops there until you choose another sensor, or none.',
       history: 'Its energy history stays, and pairing it again brings it back.',
       otherChannels: 'Unpairing also deletes the rest of the same unit: {{names}}.',
       staysPaired:
@@ -84,11 +84,11 @@ export const deviceSettings = defineLocale({
     keepOnHint:
       'Pour un congélateur ou un routeur. Aucun automatisme ne l’éteint, et vous êtes alerté s’il s’éteint.',
     coverType: 'Type',
-    doorContact: 'Contact de porte',
+    doorContact: 'Capteur de porte',
     doorContactHint:
       'Aucun automatisme ne le ferme si cette porte est ouverte ou son état inconnu : personne ne reste dehors.',
     noContact: 'Aucun',
-    deletedContact: 'Contact supprimé',
+    deletedContact: 'Capteur supprimé',
     reversed: 'Sens inversé',
     reversedHint: 'Activez s’il se ferme quand vous touchez Ouvrir.',
     meterRole: { title: 'Rôle du compteur' },
@@ -125,7 +125,7 @@ export const deviceSettings = defineLocale({
       used: 'Il est utilisé par :',
       unused: 'Aucun scénario, automatisme ni routine ne l’utilise.',
       doorContact:
-        'C’est le contact de porte de {{names}}. La fermeture automatique y sera suspendue tant que vous n’aurez pas choisi un autre contact, ou aucun.',
+        'C’est le capteur de porte de {{names}}. La fermeture automatique y sera suspendue tant que vous n’aurez pas choisi un autre capteur, ou aucun.',
       history: 'Son historique d’énergie est conservé, et une nouvelle association le rétablit.',
       otherChannels: 'La dissociation supprime aussi le reste du même module : {{names}}.',
       staysPaired:
