@@ -1,11 +1,16 @@
 import { join } from 'node:path';
-import { build } from 'esbuild';
+import { build, type BuildOptions } from 'esbuild';
 
 export const ROOT_DIRECTORY = join(import.meta.dirname, '..');
 
 /** Bundles Node programs with their libraries, which makes them start faster and use less memory. */
-export async function bundlePrograms(entryPoints: Record<string, string>, outputDirectory: string) {
+export async function bundlePrograms(
+  entryPoints: Record<string, string>,
+  outputDirectory: string,
+  options: BuildOptions = {},
+) {
   await build({
+    ...options,
     absWorkingDir: ROOT_DIRECTORY,
     entryPoints,
     outdir: outputDirectory,
@@ -34,7 +39,8 @@ export async function bundleServer(): Promise<string> {
     'parse-worker': 'apps/server/src/features/imports/parse-worker.ts',
     'price-file-worker': 'apps/server/src/features/tariffs/price-file-worker.ts',
   };
-  await bundlePrograms(entryPoints, 'apps/server/dist');
+  // What is imported on demand goes into files of its own, which are not read at start.
+  await bundlePrograms(entryPoints, 'apps/server/dist', { splitting: true });
   return join(ROOT_DIRECTORY, 'apps/server/dist/main.mjs');
 }
 
