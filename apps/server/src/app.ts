@@ -1,5 +1,5 @@
 import { createBatchedStatements } from './db/batched-statements.ts';
-import { createDatabase } from './db/database.ts';
+import { openDatabase } from './db/database.ts';
 import { defineHomeRowCheck } from './db/home-rows.ts';
 import { createInstanceLock } from './db/instance-lock.ts';
 import { migrateDatabase } from './db/migrate.ts';
@@ -18,7 +18,10 @@ export interface AppOptions extends Pick<Runtime, 'settings' | 'clock' | 'log' |
 export async function createApp({ createAlertSender, ...options }: AppOptions) {
   const { settings, log, bus } = options;
   const { databaseUrl } = settings;
-  const db = createDatabase({ databaseUrl, maxConnections: settings.databasePoolSize }, log);
+  const { db, executePrepared } = openDatabase(
+    { databaseUrl, maxConnections: settings.databasePoolSize },
+    log,
+  );
   const batchedStatements = createBatchedStatements(databaseUrl, log);
   const hasHomeRows = defineHomeRowCheck(batchedStatements);
   const instanceLock = createInstanceLock(databaseUrl, bus.namespace);
@@ -26,6 +29,7 @@ export async function createApp({ createAlertSender, ...options }: AppOptions) {
   const runtime: Runtime = {
     ...options,
     db,
+    executePrepared,
     batchedStatements,
     hasHomeRows,
     instanceLock,

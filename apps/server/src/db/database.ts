@@ -1,5 +1,6 @@
+import { hash } from 'node:crypto';
 import { SECOND_MS } from '@home-energy/core/durations';
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, type CompiledQuery } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Tables } from './tables.ts';
@@ -58,9 +59,21 @@ export function createPool(settings: PoolSettings, log: Logger): pg.Pool {
   return pool;
 }
 
+export function openDatabase(settings: PoolSettings, log: Logger) {
+  const pool = createPool(settings, log);
+  const camelCase = new CamelCasePlugin({ maintainNestedObjectKeys: true });
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins: [camelCase] });
+
+  /** For the few reads where planning costs more than running. Their SQL must not vary. */
+  async function executePrepared<Row>({ sql, parameters, queryId }: CompiledQuery<Row>) {
+    const statement = { name: hash('sha1', sql), text: sql, values: [...parameters] };
+    const { rows } = await pool.query<Record<string, unknown>>(statement);
+    return (await camelCase.transformResult({ queryId, result: { rows } })).rows as Row[];
+  }
+
+  return { db, executePrepared };
+}
+
 export function createDatabase(settings: PoolSettings, log: Logger): Database {
-  return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: createPool(settings, log) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
+  return openDatabase(settings, log).db;
 }

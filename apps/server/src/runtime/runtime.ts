@@ -1,4 +1,5 @@
 import type { Clock } from '@home-energy/core/clock';
+import type { CompiledQuery } from 'kysely';
 import type { Logger } from 'pino';
 import type { BatchedStatements } from '../db/batched-statements.ts';
 import type { Database } from '../db/database.ts';
@@ -49,6 +50,7 @@ export interface AppSettings {
 export interface Runtime {
   settings: AppSettings;
   db: Database;
+  executePrepared<Row>(query: CompiledQuery<Row>): Promise<Row[]>;
   batchedStatements: BatchedStatements;
   hasHomeRows: HomeRowCheck;
   instanceLock: InstanceLock;

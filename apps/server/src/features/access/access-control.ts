@@ -17,7 +17,7 @@ export interface Authorization {
 const homeParamsSchema = z.object({ homeId: idSchema });
 
 /** Sessions and memberships are read on every request, so that revoking one takes effect at once. */
-export function createAccessControl({ db }: Runtime, accessTokens: AccessTokens) {
+export function createAccessControl({ db, executePrepared }: Runtime, accessTokens: AccessTokens) {
   async function findCaller(request: FastifyRequest): Promise<Caller | undefined> {
     const token = request.headers.authorization?.match(/^Bearer (.+)/i)?.[1];
     return token ? accessTokens.verifyToken(token) : undefined;
@@ -33,10 +33,10 @@ export function createAccessControl({ db }: Runtime, accessTokens: AccessTokens)
   async function findHomeOfCaller(caller: Caller, homeId?: string): Promise<Home | undefined> {
     const session = db.selectFrom('sessions').select('id').where('id', '=', caller.sessionId);
     if (homeId) {
-      const home = await selectHomesOfUser(db, caller.userId)
+      const query = selectHomesOfUser(db, caller.userId)
         .where('homes.id', '=', homeId)
-        .where((eb) => eb.exists(session))
-        .executeTakeFirst();
+        .where((eb) => eb.exists(session));
+      const [home] = await executePrepared(query.compile());
       if (home) return home;
     }
     if (await session.executeTakeFirst()) return undefined;

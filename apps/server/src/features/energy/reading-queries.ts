@@ -1,9 +1,7 @@
-import type { EnergyBreakdown } from '@home-energy/core/api/energy';
 import type { DerivedDay } from '@home-energy/core/rules/energy/derive';
 import type { DateRange } from '@home-energy/core/rules/energy/periods';
 import type { EnergyDay } from '@home-energy/core/rules/energy/readings';
 import type { LocalDate } from '@home-energy/core/rules/time';
-import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { packReading, roundWh, unpackDay } from './packing.ts';
 
@@ -99,20 +97,6 @@ export function readDeviceDays(db: Database, homeId: string, deviceId: string, d
     .where('date', '<', dates.endDate)
     .orderBy('date')
     .execute();
-}
-
-/** Each appliance's total, largest first. */
-export async function sumDevices(db: Database, homeId: string, dates: DateRange) {
-  const { rows } = await sql<EnergyBreakdown['devices'][number]>`
-    SELECT device_id, name, consumed_wh, deleted_at IS NOT NULL AS is_deleted
-    FROM (
-      SELECT device_id, sum(consumed_wh) AS consumed_wh FROM device_reading_days
-      WHERE home_id = ${homeId} AND date >= ${dates.startDate} AND date < ${dates.endDate}
-      GROUP BY device_id
-    ) AS totals
-    JOIN devices ON id = device_id AND home_id = ${homeId}
-    ORDER BY consumed_wh DESC, name`.execute(db);
-  return rows;
 }
 
 /** The first and last days with readings, or null before the first reading. */

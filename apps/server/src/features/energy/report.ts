@@ -15,8 +15,7 @@ import {
 import type { Runtime } from '../../runtime/runtime.ts';
 import { loadVersionPricing } from '../tariffs/load-pricing.ts';
 import type { EnergyHome } from './derivation.ts';
-import { sumDevices } from './reading-queries.ts';
-import { readReportInputs } from './report-query.ts';
+import { readReportInputs, sumDevices } from './report-query.ts';
 
 function selectDays(days: readonly EnergyDay[], period: Period): EnergyDay[] {
   const { startDate, endDate } = getPeriodDates(period);
@@ -45,11 +44,12 @@ function toComparison(period: ComparedPeriod, summary: PeriodSummary): EnergyCom
   };
 }
 
-async function summarizeHome({ db, clock }: Runtime, home: EnergyHome, period: Period) {
+async function summarizeHome(runtime: Runtime, home: EnergyHome, period: Period) {
+  const { db, clock } = runtime;
   const { timezone } = home;
   const comparedPeriods = listComparedPeriods(period);
   const dateRanges = [period, ...comparedPeriods].map(getPeriodDates);
-  const { days, versions, history } = await readReportInputs(db, home.id, dateRanges);
+  const { days, versions, history } = await readReportInputs(runtime, home.id, dateRanges);
   const pricing = await loadVersionPricing(db, home, versions, dateRanges);
   const periodDays = selectDays(days, period);
 
@@ -81,7 +81,7 @@ export async function buildEnergyReport(
 ): Promise<EnergyReport> {
   const [summary, devices] = await Promise.all([
     summarizeHome(runtime, home, period),
-    sumDevices(runtime.db, home.id, getPeriodDates(period)),
+    sumDevices(runtime, home.id, getPeriodDates(period)),
   ]);
   const breakdown = { devices, ...computeRemainder(summary.totals.consumedWh, devices) };
   return { breakdown, ...summary };
