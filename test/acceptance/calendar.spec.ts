@@ -1,5 +1,5 @@
 import { getCalendar } from '@home-energy/core/api/calendar';
-import { MINUTE_MS } from '@home-energy/core/durations';
+import { HOUR_MS, MINUTE_MS } from '@home-energy/core/durations';
 import type { Page } from '@playwright/test';
 import { getButton, getField, submitForm } from './support/controls.ts';
 import { expect } from './support/fixtures.ts';
@@ -45,7 +45,8 @@ test('a routine built in the editor skips its exception and runs the next day', 
   await submitForm(page, { Time: '12:30', Date: '2027-01-12' }, 'Save');
   await expect(getButton(page, /^Lunch/)).toContainText('Skipped on this date');
 
-  await system.clock.advanceTo('2027-01-13T11:29:00Z');
+  await system.clock.advanceBy(HOUR_MS);
+  await system.clock.jumpTo('2027-01-13T11:29:00Z');
   expect(system.listReceived('Lamp')).toEqual([]);
   await system.clock.advanceBy(MINUTE_MS);
   expect(system.listReceived('Lamp')).toEqual(['12:30 on']);
