@@ -61,8 +61,10 @@ export async function deleteTasks(db: Database, ids: string[]) {
   await db.deleteFrom('tasks').where('id', 'in', ids).execute();
 }
 
-export async function deleteTaskByKey(db: Database, kind: string, key: string) {
-  await db.deleteFrom('tasks').where('kind', '=', kind).where('key', '=', key).execute();
+/** Resolves to false if there was no such task. */
+export async function deleteTaskByKey(db: Database, kind: string, key: string): Promise<boolean> {
+  const deletion = db.deleteFrom('tasks').where('kind', '=', kind).where('key', '=', key);
+  return (await deletion.executeTakeFirst()).numDeletedRows > 0;
 }
 
 export async function findNextDueAt(db: Database, kind: string): Promise<string | null> {

@@ -26,7 +26,7 @@ const cursorSchema = z.string().regex(/^\d{1,13}-\d{1,15}$/);
 export const activityQuerySchema = z.object({
   /** Only the commands to this device, and the runs with a step for it. */
   deviceId: idSchema.optional(),
-  /** Only the runs that this scenario, automation or routine started. */
+  /** Only the runs of this automation or routine, or of this scenario whatever started it. */
   sourceId: idSchema.optional(),
   cursor: cursorSchema.optional(),
   limit: z.coerce.number<number>().int().min(1).max(200).default(50),

@@ -56,10 +56,6 @@ export const routineSchema = z.object({
 });
 export type Routine = z.infer<typeof routineSchema>;
 
-/** Another routine that sends these devices a different command in the same minute. */
-export const routineClashSchema = z.object({ routineId: idSchema, deviceIds: z.array(idSchema) });
-export type RoutineClash = z.infer<typeof routineClashSchema>;
-
 export const calendarSchema = z.object({
   routines: z.array(routineSchema),
   modeSetpoints: modeSetpointsSchema,
@@ -67,9 +63,6 @@ export const calendarSchema = z.object({
   away: awayPeriodSchema.nullable(),
 });
 export type Calendar = z.infer<typeof calendarSchema>;
-
-const savedRoutineSchema = routineSchema.extend({ clashes: z.array(routineClashSchema) });
-export type SavedRoutine = z.infer<typeof savedRoutineSchema>;
 
 const calendarEdit = { access: 'rules.edit', topics: ['calendar'] } as const;
 
@@ -86,9 +79,9 @@ export const createRoutine = defineEndpoint({
   ...calendarEdit,
   method: 'POST',
   path: '/homes/:homeId/routines',
-  summary: 'Add a routine. A clash with another is reported, not refused',
+  summary: 'Add a routine, even one that clashes with another',
   body: routineDraftSchema,
-  response: savedRoutineSchema,
+  response: routineSchema,
 });
 
 export const updateRoutine = defineEndpoint({
@@ -97,7 +90,7 @@ export const updateRoutine = defineEndpoint({
   path: '/homes/:homeId/routines/:routineId',
   summary: 'Replace a routine, cancelling its run in progress',
   body: routineDraftSchema,
-  response: savedRoutineSchema,
+  response: routineSchema,
 });
 
 export const deleteRoutine = defineEndpoint({

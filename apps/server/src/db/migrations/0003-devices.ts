@@ -50,7 +50,7 @@ CREATE TABLE commands (
   due_at timestamptz NOT NULL,
   PRIMARY KEY (request_id, home_id)
 );
-CREATE INDEX ON commands (home_id, ts);
+CREATE INDEX ON commands (home_id, ts, device_id);
 CREATE INDEX ON commands (user_id) WHERE user_id IS NOT NULL;
 CREATE INDEX ON commands (due_at) WHERE status = 'sent';
 `;

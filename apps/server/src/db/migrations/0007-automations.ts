@@ -27,6 +27,7 @@ CREATE TABLE automations (
   follows_calendar boolean NOT NULL,
   revision integer NOT NULL DEFAULT 0,
   trigger_phase text NOT NULL,
+  next_run_id uuid NOT NULL,
   is_loop_reported boolean NOT NULL,
   due_at timestamptz,
   CONSTRAINT automations_name_unique UNIQUE (home_id, name_key),
@@ -85,6 +86,8 @@ CREATE INDEX ON runs (home_id, started_at);
 CREATE INDEX ON runs (home_id) WHERE status = 'running';
 CREATE INDEX ON runs (source_id, sequence);
 CREATE INDEX ON runs (scenario_id, sequence) WHERE scenario_id IS NOT NULL;
+CREATE INDEX ON runs USING gin (jsonb_path_query_array(steps, '$[*].action.deviceId') jsonb_path_ops)
+  WITH (fastupdate = off);
 CREATE INDEX ON runs (user_id) WHERE user_id IS NOT NULL;
 CREATE INDEX ON runs (due_at) WHERE due_at IS NOT NULL;
 
@@ -92,7 +95,8 @@ CREATE TABLE owed_commands (
   device_id uuid NOT NULL,
   home_id uuid NOT NULL REFERENCES homes ON DELETE CASCADE,
   user_id uuid REFERENCES users ON DELETE SET NULL,
-  run_id uuid NOT NULL,
+  request_id uuid NOT NULL,
+  preceding_request_ids uuid[] NOT NULL,
   action jsonb NOT NULL,
   cause jsonb NOT NULL,
   owed_since timestamptz NOT NULL,

@@ -58,6 +58,18 @@ test("shows one automation's runs", async () => {
   ]);
 });
 
+test("shows a scenario's runs, also those that an automation started", async () => {
+  const system = await startSystemWithActivity();
+  const { id } = await system.addScenario([system.buildAction('Lamp', 'off')], 'Leaving');
+  const trigger = system.buildStateRule('Door', 'open', false);
+  await system.addAutomation({ name: 'Door closes', trigger, scenarioId: id });
+  await system.setDeviceState('Door', { open: false });
+
+  const page = await system.call(listActivity, { query: { sourceId: id } });
+
+  expect(listCauses(page)).toEqual([AUTOMATION]);
+});
+
 test('pages through entries of the same millisecond', async () => {
   const { call } = await startSystemWithActivity();
 

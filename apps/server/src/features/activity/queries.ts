@@ -17,6 +17,8 @@ interface Viewer {
 type SequencedEntry = ActivityEntry & { sequence: number };
 
 const userName = sql<string | null>`(SELECT display_name FROM users WHERE users.id = user_id)`;
+/** An index has this exact expression. */
+const stepDeviceIds = sql`jsonb_path_query_array(steps, '$[*].action.deviceId')`;
 
 function compareNewestFirst(first: SequencedEntry, second: SequencedEntry): number {
   return Date.parse(second.ts) - Date.parse(first.ts) || second.sequence - first.sequence;
@@ -68,9 +70,10 @@ async function listRunEntries(
       eb('userId', '=', userId).or(sql`source->>'type'`, '<>', 'scenario'),
     );
   }
-  if (sourceId) query = query.where('sourceId', '=', sourceId);
-  if (deviceId)
-    query = query.where(sql<boolean>`steps @> ${JSON.stringify([{ action: { deviceId } }])}`);
+  if (sourceId) {
+    query = query.where((eb) => eb('sourceId', '=', sourceId).or('scenarioId', '=', sourceId));
+  }
+  if (deviceId) query = query.where(stepDeviceIds, '@>', JSON.stringify([deviceId]));
 
   return (await query.execute()).map((row) => ({
     ...row,

@@ -82,11 +82,13 @@ export function createAutomationLauncher(
   const recentRuns = createSlidingWindow(clock, MINUTE_MS);
   const recentSkips = createSlidingWindow(clock, MINUTE_MS);
 
-  async function launchOnChange({ automation, firing, automationChain, home }: TriggerFiring) {
+  async function launchOnChange(triggerFiring: TriggerFiring) {
+    const { automation, firing, runId, automationChain, home } = triggerFiring;
     const { id, homeId, revision } = automation;
     const actions = await resolveActions(runtime, automation, home);
     const steps = actions.map(firing === 'catch-up' ? createCatchUpStep : createStep);
     const request = buildRunRequest(automation, {
+      id: runId,
       steps,
       startMs: clock.nowMs(),
       automationChain: [...automationChain, id],

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import {
   MAX_AUTOMATIONS_PER_HOME,
@@ -74,6 +75,7 @@ async function buildValidatedRow(
     scenarioId: draft.scenarioId,
     followsCalendar: draft.followsCalendar,
     triggerPhase: getInitialPhase(draft.trigger, devicesById),
+    nextRunId: randomUUID(),
     isLoopReported: false,
     dueAt: findNextRun(draft, home, nowMs)?.at ?? null,
   };
@@ -127,7 +129,7 @@ export function createAutomations(
         .where((eb) => eb.and({ homeId, id }))
         .execute()
         .catch(reportInvalidField);
-      await runs.cancelRunsOf(transaction, homeId, [id]);
+      await runs.cancelRunsOf(transaction, homeId, id);
       announceChange(transaction, homeId);
       return toAutomation(await getAutomationRow(transaction, homeId, id), home, clock.nowMs());
     });
@@ -143,7 +145,7 @@ export function createAutomations(
       .set({ enabled: false, disabledReason, dueAt: null })
       .where((eb) => eb.and({ homeId, id }))
       .execute();
-    await runs.cancelRunsOf(transaction, homeId, [id]);
+    await runs.cancelRunsOf(transaction, homeId, id);
     announceChange(transaction, homeId);
   }
 
@@ -169,7 +171,7 @@ export function createAutomations(
       await lockHome(transaction, homeId);
       const deletion = transaction.deleteFrom('automations').where((eb) => eb.and({ homeId, id }));
       requireFound(await deletion.returning('id').executeTakeFirst(), 'automationId');
-      await runs.cancelRunsOf(transaction, homeId, [id]);
+      await runs.cancelRunsOf(transaction, homeId, id);
       announceChange(transaction, homeId);
     });
   }

@@ -4,6 +4,7 @@ import { updateScenario } from '@home-energy/core/api/scenarios';
 import { MINUTE_MS, SECOND_MS } from '@home-energy/core/durations';
 import { DEFAULT_MODE_SETPOINTS } from '@home-energy/core/model/schedule';
 import { createOpenWindowDrafts } from '@home-energy/core/rules/automations/templates';
+import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { getRunOutcome, startRuleSystem } from '../../../../../test/support/rule-system.ts';
 
@@ -293,4 +294,45 @@ describe('an automation whose device is dead', () => {
       { type: 'run-recovered' },
     ]);
   });
+});
+
+describe('an automation whose shutter meets an obstacle after its ack', () => {
+  /** Runs the automation once for each refusal, and returns the types of the notices. */
+  async function runWithRefusals(refusals) {
+    const { clock, equipment, reopenDoor, listRuleNotices } = await startDoorAutomation(
+      ({ buildAction }) => ({ actions: [buildAction('Shutter', 'close')] }),
+    );
+    for (const refusal of refusals) {
+      equipment.getDevice('Shutter').setRefusal(refusal);
+      await reopenDoor();
+      await clock.advanceBy(5 * MINUTE_MS);
+    }
+    return (await listRuleNotices()).map(({ type }) => type);
+  }
+
+  test('raises one alert for as long as the obstacle stays', async () => {
+    expect(await runWithRefusals(['obstacle', 'obstacle'])).toEqual(['run-failed']);
+  });
+
+  test('raises one notice once the obstacle is gone', async () => {
+    expect(await runWithRefusals(['obstacle', null, null])).toEqual([
+      'run-failed',
+      'run-recovered',
+    ]);
+  });
+});
+
+test('a crash right after a firing does not repeat its switch-off', async () => {
+  const { server, openDoor, restartServer, listReceived } = await startDoorAutomation(
+    ({ buildAction }) => ({ actions: [buildAction('Lamp', 'off')] }),
+  );
+  // An orderly stop would store the trigger's phase, which a crash does not.
+  await sql`CREATE RULE discard_updates AS ON UPDATE TO automations DO INSTEAD NOTHING`.execute(
+    server.getDb(),
+  );
+  await openDoor();
+
+  await restartServer();
+
+  expect(listReceived('Lamp')).toEqual(['12:00 off']);
 });

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Device } from '@home-energy/core/api/devices';
 import type { LivePower } from '@home-energy/core/api/live';
 import type { CancelTimer } from '@home-energy/core/clock';
@@ -24,6 +25,7 @@ export type StateAutomation = RunnableAutomation & { trigger: StateTrigger };
 export interface TriggerFiring {
   automation: StateAutomation;
   firing: Firing;
+  runId: string;
   /** The automations whose commands led to the change. */
   automationChain: string[];
   home: HomeReadings & HomeSnapshot;
@@ -32,6 +34,7 @@ export interface TriggerFiring {
 interface MonitoredTrigger {
   automation: StateAutomation;
   state: TriggerState;
+  nextRunId: string;
   /** Of the report that began the current match. */
   automationChain: string[];
   cancelHoldTimer?: CancelTimer;
@@ -122,12 +125,23 @@ export class HomeMonitor implements HomeReadings, HomeSnapshot {
   }
 
   private createTrigger(automation: StateAutomation): MonitoredTrigger {
-    const phase = this.dependencies.phases.getPhase(automation);
+    const { triggerPhase, nextRunId } = this.dependencies.phases.getLatestRow(automation);
     return {
       automation,
-      state: { phase, matchedSinceMs: null, hasGap: false },
+      state: { phase: triggerPhase, matchedSinceMs: null, hasGap: false },
+      nextRunId,
       automationChain: [],
     };
+  }
+
+  private setTriggerState(trigger: MonitoredTrigger, state: TriggerState): void {
+    const isSamePhase = state.phase === trigger.state.phase;
+    trigger.state = state;
+    if (isSamePhase) return;
+    const { id, revision } = trigger.automation;
+    const nextRunId = randomUUID();
+    trigger.nextRunId = nextRunId;
+    this.dependencies.phases.saveRow({ id, revision, triggerPhase: state.phase, nextRunId });
   }
 
   /** Returns the start of the run, if the trigger fires. That promise never rejects. */
@@ -135,37 +149,34 @@ export class HomeMonitor implements HomeReadings, HomeSnapshot {
     trigger: MonitoredTrigger,
     automationChain: string[] = [],
   ): Promise<void> | undefined {
-    const { clock, supervisor, phases } = this.dependencies;
-    const { automation, state: previousState } = trigger;
+    const { clock, supervisor } = this.dependencies;
+    const { automation, state: previousState, nextRunId: runId } = trigger;
     const nowMs = clock.nowMs();
     const holdMs = automation.trigger.holdSec * SECOND_MS;
     const observation = observeReadings(automation.trigger, automation.actions, this);
     const { state, firing } = advanceTrigger(previousState, observation, holdMs, nowMs);
 
-    trigger.state = state;
+    this.setTriggerState(trigger, state);
     if (previousState.matchedSinceMs === null) trigger.automationChain = automationChain;
-    if (state.phase !== previousState.phase) phases.setPhase(automation, state.phase);
     trigger.cancelHoldTimer?.();
     if (state.matchedSinceMs !== null) {
       const remainingMs = state.matchedSinceMs + holdMs - nowMs;
       trigger.cancelHoldTimer = clock.setTimer(remainingMs, () => this.evaluateTrigger(trigger));
     }
     if (!firing) return undefined;
-    return supervisor.runInBackground('fire trigger', () => this.fireTrigger(trigger, firing));
+    return supervisor.runInBackground('fire trigger', () =>
+      this.fireTrigger(trigger, firing, runId),
+    );
   }
 
-  private async fireTrigger(trigger: MonitoredTrigger, firing: Firing): Promise<void> {
-    const { phases, onFired } = this.dependencies;
+  private async fireTrigger(trigger: MonitoredTrigger, firing: Firing, runId: string) {
     const { automation, automationChain } = trigger;
     try {
-      await onFired({ automation, firing, automationChain, home: this });
+      await this.dependencies.onFired({ automation, firing, runId, automationChain, home: this });
     } catch (error) {
       // No run was stored, so the next reading catches up, as after any other outage.
-      trigger.state = restoreTriggerState('armed');
-      phases.setPhase(automation, 'armed');
+      this.setTriggerState(trigger, restoreTriggerState('armed'));
       throw error;
     }
-    // Stored promptly, or a crash would make this firing look like a change during the outage.
-    phases.flushPhases();
   }
 }

@@ -1,5 +1,4 @@
 import { SECOND_MS } from '@home-energy/core/durations';
-import type { TriggerPhase } from '@home-energy/core/rules/automations/trigger-state';
 import { sql } from 'kysely';
 import { createDueWorker } from '../../runtime/due-worker.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
@@ -7,7 +6,7 @@ import type { AutomationRow } from './tables.ts';
 
 const WRITE_DELAY_MS = 5 * SECOND_MS;
 
-type PhaseRow = Pick<AutomationRow, 'id' | 'revision' | 'triggerPhase'>;
+type PhaseRow = Pick<AutomationRow, 'id' | 'revision' | 'triggerPhase' | 'nextRunId'>;
 
 /** Writes the trigger phases of all homes together, so that no report has a query of its own. */
 export function createPhaseStore(runtime: Runtime) {
@@ -19,9 +18,9 @@ export function createPhaseStore(runtime: Runtime) {
     if (rows.length === 0) return;
     // Locked by name, as every transaction locks automations, so that none can deadlock with this.
     await sql`
-      UPDATE automations SET trigger_phase = unsaved."triggerPhase"
+      UPDATE automations SET trigger_phase = unsaved."triggerPhase", next_run_id = unsaved."nextRunId"
       FROM json_to_recordset(${JSON.stringify(rows)})
-        AS unsaved (id uuid, revision integer, "triggerPhase" text)
+        AS unsaved (id uuid, revision integer, "triggerPhase" text, "nextRunId" uuid)
       WHERE automations.id = unsaved.id AND automations.revision = unsaved.revision
         AND automations.id = ANY (ARRAY(
           SELECT id FROM automations WHERE id = ANY (${rows.map(({ id }) => id)})
@@ -34,12 +33,12 @@ export function createPhaseStore(runtime: Runtime) {
   const worker = createDueWorker(runtime, { name: 'trigger phases', runPass: writePhases });
 
   return {
-    getPhase({ id, revision, triggerPhase }: PhaseRow): TriggerPhase {
-      const unsavedRow = unsavedRowsById.get(id);
-      return unsavedRow?.revision === revision ? unsavedRow.triggerPhase : triggerPhase;
+    getLatestRow(storedRow: PhaseRow): PhaseRow {
+      const unsavedRow = unsavedRowsById.get(storedRow.id);
+      return unsavedRow?.revision === storedRow.revision ? unsavedRow : storedRow;
     },
-    setPhase({ id, revision }: PhaseRow, triggerPhase: TriggerPhase): void {
-      unsavedRowsById.set(id, { id, revision, triggerPhase });
+    saveRow(row: PhaseRow): void {
+      unsavedRowsById.set(row.id, row);
       worker.wakeAt(clock.nowMs() + WRITE_DELAY_MS);
     },
     /** Starts the write without the usual delay. */

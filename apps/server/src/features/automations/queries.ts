@@ -3,12 +3,13 @@ import type { Home } from '@home-energy/core/api/homes';
 import { RUN_RESULTS, type RunResult } from '@home-energy/core/model/run';
 import type { NextRun } from '@home-energy/core/model/schedule';
 import { canViewAutomation } from '@home-energy/core/rules/automations/visibility';
+import type { TriggerPhase } from '@home-energy/core/rules/automations/trigger-state';
 import {
   isSchedule,
   previewSchedule,
   type HomeLocation,
 } from '@home-energy/core/rules/schedules/occurrences';
-import type { InferResult } from 'kysely';
+import { sql, type InferResult } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import type { AutomationRow } from './tables.ts';
 
@@ -58,6 +59,10 @@ export async function listVisibleAutomations(db: Database, home: Home, nowMs: nu
     .map((row) => toAutomation(row, home, nowMs));
 }
 
+// Phases are stored late, and a crash must not make a firing look like a change during the outage.
+const currentPhase = sql<TriggerPhase>`
+  coalesce((SELECT 'fired' FROM runs WHERE runs.id = next_run_id), trigger_phase)`;
+
 /** Enabled automations with what running one needs: its scenario's actions and its home's details. */
 export function selectRunnableAutomations(db: Database) {
   return db
@@ -66,7 +71,8 @@ export function selectRunnableAutomations(db: Database) {
     .leftJoin('calendars', 'calendars.homeId', 'automations.homeId')
     .leftJoin('scenarios', 'scenarios.id', 'automations.scenarioId')
     .select(['automations.id', 'automations.homeId', 'automations.name', 'scenarioId'])
-    .select(['trigger', 'conditions', 'followsCalendar', 'enabled', 'revision', 'triggerPhase'])
+    .select(['trigger', 'conditions', 'followsCalendar', 'enabled', 'revision', 'nextRunId'])
+    .select(currentPhase.as('triggerPhase'))
     .select(['timezone', 'coordinates', 'away'])
     .select((eb) => eb.fn.coalesce('scenarios.actions', 'automations.actions').as('actions'))
     .where('enabled', '=', true);

@@ -20,6 +20,8 @@ export interface AutomationTables {
     /** Rises with each edit, so that the state of an earlier trigger is never applied to it. */
     revision: Generated<number>;
     triggerPhase: TriggerPhase;
+    /** For the next firing. If that run exists, the trigger has fired since its phase was stored. */
+    nextRunId: string;
     /** The household has been told of a loop that this automation is part of. */
     isLoopReported: boolean;
     /** The next run of an enabled time or sun trigger. */

@@ -81,6 +81,18 @@ test('sends no frost once it has ended during a hub outage', async () => {
   expect(listReceived('Radiator')).toEqual(['13:00 set-setpoint 20']);
 });
 
+test('sends frost after a hub outage during which it was extended', async () => {
+  const { call, clock, interruptHubLink, listReceived } = await startHomeWithAway();
+
+  await interruptHubLink(async () => {
+    await clock.advanceBy(30 * MINUTE_MS);
+    await call(setAway, { body: { ...AWAY, returnDate: '2027-01-19' } });
+    await clock.advanceBy(30 * MINUTE_MS);
+  });
+
+  expect(listReceived('Radiator')).toEqual(['13:00 set-setpoint 7']);
+});
+
 test('leaves the calendar at the return', async () => {
   const { call, clock } = await startHomeWithAway();
 

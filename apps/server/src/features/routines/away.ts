@@ -1,7 +1,7 @@
 import type { Device } from '@home-energy/core/api/devices';
 import type { AwayPeriod } from '@home-energy/core/model/schedule';
 import { getAwayInstants, isCalendarPaused } from '@home-energy/core/rules/schedules/away';
-import { createModeStep, findScheduledMode } from '@home-energy/core/rules/schedules/modes';
+import { createModeStep, findCurrentMode } from '@home-energy/core/rules/schedules/modes';
 import type { Database } from '../../db/database.ts';
 import { runAfterCommit, runTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../http/api-error.ts';
@@ -18,8 +18,8 @@ import { loadCalendar, updateCalendar, type CalendarHome, type StoredCalendar } 
 type AwayPhase = 'start' | 'resume';
 
 /** A thermostat that has no routine returns to where it stood before Away. */
-function findResumedSetpointC(thermostatId: string, calendar: StoredCalendar, nowMs: number) {
-  const mode = findScheduledMode(thermostatId, calendar, nowMs);
+function findSetpointC(thermostatId: string, calendar: StoredCalendar, nowMs: number) {
+  const mode = findCurrentMode(thermostatId, calendar, nowMs);
   return mode ? calendar.modeSetpoints[mode] : calendar.setpointsBeforeAway?.[thermostatId];
 }
 
@@ -54,16 +54,10 @@ export function createAway(
     const thermostats = devices.filter(({ kind }) => kind === 'thermostat');
     const setpointsBeforeAway = phase === 'start' ? serializeSetpoints(thermostats) : null;
     await updateCalendar(transaction, homeId, { setpointsBeforeAway });
-
-    // A mode that still waits for an offline hub no longer holds. Away's own runs have `homeId`.
-    const modeRoutineIds = calendar.routines.filter(({ mode }) => mode).map(({ id }) => id);
-    await runs.cancelRunsOf(transaction, homeId, [homeId, ...modeRoutineIds]);
+    await runs.cancelModes(transaction, homeId);
 
     const steps = thermostats.flatMap((thermostat) => {
-      const setpointC =
-        phase === 'start'
-          ? calendar.modeSetpoints.frost
-          : findResumedSetpointC(thermostat.id, calendar, startMs);
+      const setpointC = findSetpointC(thermostat.id, calendar, startMs);
       return setpointC === undefined
         ? []
         : createModeStep(thermostat, setpointC, calendar, startMs);

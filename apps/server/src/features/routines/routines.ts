@@ -2,11 +2,10 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   MAX_ROUTINES_PER_HOME,
   type DayCopy,
+  type Routine,
   type RoutineDraft,
-  type SavedRoutine,
 } from '@home-energy/core/api/calendar';
 import type { DisabledReason } from '@home-energy/core/model/automation';
-import { findRoutineClashes } from '@home-energy/core/rules/schedules/clashes';
 import { applyDayCopy } from '@home-energy/core/rules/schedules/routines';
 import { translateConstraints } from '../../db/constraints.ts';
 import type { Database } from '../../db/database.ts';
@@ -18,7 +17,6 @@ import type { Homes } from '../homes/homes.ts';
 import { lockHome, requireCapacity } from '../homes/queries.ts';
 import type { Live } from '../live/live.ts';
 import type { Runs } from '../runs/runs.ts';
-import { selectScenarios } from '../scenarios/queries.ts';
 import type { Scenarios } from '../scenarios/scenarios.ts';
 import { loadDeviceRows } from '../scenarios/validation.ts';
 import {
@@ -72,21 +70,12 @@ export function createRoutines(
     return schedule.setDueTimes(transaction, dueTimes);
   }
 
-  async function describeSavedRoutine(
-    transaction: Database,
-    home: CalendarHome,
-    row: RoutineRow,
-  ): Promise<SavedRoutine> {
-    const calendar = await loadCalendar(transaction, home);
-    const clashes = findRoutineClashes(row, {
-      otherRoutines: calendar.routines.filter(({ id }) => id !== row.id),
-      scenarios: await selectScenarios(transaction, home.id).select(['id', 'actions']).execute(),
-      modeSetpoints: calendar.modeSetpoints,
-    });
-    return { ...toRoutine(row, calendar, clock.nowMs()), clashes };
+  async function scheduleSavedRoutine(transaction: Database, home: CalendarHome, row: RoutineRow) {
+    await scheduleRoutines(transaction, [row], home.timezone);
+    return toRoutine(row, await loadCalendar(transaction, home), clock.nowMs());
   }
 
-  function createRoutine(homeId: string, draft: RoutineDraft): Promise<SavedRoutine> {
+  function createRoutine(homeId: string, draft: RoutineDraft): Promise<Routine> {
     return runTransaction(db, async (transaction) => {
       const home = await lockHome(transaction, homeId);
       await requireCapacity(transaction, homeId, 'routines', MAX_ROUTINES_PER_HOME);
@@ -96,12 +85,11 @@ export function createRoutines(
         .returningAll()
         .executeTakeFirstOrThrow()
         .catch(reportInvalidField);
-      await scheduleRoutines(transaction, [row], home.timezone);
-      return describeSavedRoutine(transaction, home, row);
+      return scheduleSavedRoutine(transaction, home, row);
     });
   }
 
-  function updateRoutine(homeId: string, id: string, draft: RoutineDraft): Promise<SavedRoutine> {
+  function updateRoutine(homeId: string, id: string, draft: RoutineDraft): Promise<Routine> {
     return runTransaction(db, async (transaction) => {
       const home = await lockHome(transaction, homeId);
       const update = transaction
@@ -113,9 +101,8 @@ export function createRoutines(
         await update.executeTakeFirst().catch(reportInvalidField),
         'routineId',
       );
-      await runs.cancelRunsOf(transaction, homeId, [id]);
-      await scheduleRoutines(transaction, [row], home.timezone);
-      return describeSavedRoutine(transaction, home, row);
+      await runs.cancelRunsOf(transaction, homeId, id);
+      return scheduleSavedRoutine(transaction, home, row);
     });
   }
 
@@ -124,7 +111,7 @@ export function createRoutines(
       await lockHome(transaction, homeId);
       const deletion = transaction.deleteFrom('routines').where((eb) => eb.and({ homeId, id }));
       requireFound(await deletion.returning('id').executeTakeFirst(), 'routineId');
-      await runs.cancelRunsOf(transaction, homeId, [id]);
+      await runs.cancelRunsOf(transaction, homeId, id);
     });
   }
 

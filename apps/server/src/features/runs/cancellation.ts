@@ -1,5 +1,5 @@
 import { cancelSteps, findUnmatchedOn, type Step } from '@home-energy/core/rules/automations/steps';
-import { sql } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { runAfterCommit, runTransaction } from '../../db/transaction.ts';
 import { requireFound } from '../../http/api-error.ts';
@@ -17,6 +17,8 @@ interface Dependencies {
   owedCommands: OwedCommands;
   executor: RunExecutor;
 }
+
+const setsMode = sql<boolean>`steps->0 ? 'slotEndMs'`;
 
 /** Takes back the steps that wait for the RTS radio, so that they can be cancelled too. */
 async function withdrawQueuedSteps(
@@ -65,24 +67,38 @@ export function createCancellation({ db, clock }: Runtime, dependencies: Depende
     });
   }
 
-  /** Cancels the runs that these rules started, and those that carry out these scenarios. */
-  async function cancelRunsOf(transaction: Database, homeId: string, sourceIds: string[]) {
-    if (sourceIds.length === 0) return;
-    const query = selectRunsInProgress(transaction, homeId)
-      .where((eb) => eb('sourceId', 'in', sourceIds).or('scenarioId', 'in', sourceIds))
-      .forUpdate();
+  async function cancelRunsWhere(
+    transaction: Database,
+    homeId: string,
+    condition: Expression<SqlBool>,
+  ) {
+    const query = selectRunsInProgress(transaction, homeId).where(condition).forUpdate();
     for (const run of await query.execute()) await cancelLockedRun(transaction, run);
+  }
+
+  /**
+   * Cancels the runs that a rule started, or that carry out a scenario. A thermostat mode stays: it
+   * waits only because of an outage, without which it would have been set before the edit.
+   */
+  function cancelRunsOf(transaction: Database, homeId: string, sourceId: string) {
+    const condition = sql<boolean>`${sourceId} IN (source_id, scenario_id) AND NOT ${setsMode}`;
+    return cancelRunsWhere(transaction, homeId, condition);
+  }
+
+  /** Drops every thermostat mode that has yet to reach its device. */
+  async function cancelModes(transaction: Database, homeId: string) {
+    await cancelRunsWhere(transaction, homeId, setsMode);
+    const owedModes = transaction.deleteFrom('owedCommands').where('expiresAt', 'is not', null);
+    await owedModes.where('homeId', '=', homeId).execute();
   }
 
   /** For a reset. Owed "off"s still go out, without the names and people that the reset erases. */
   async function deleteRunsOfHome(transaction: Database, homeId: string) {
-    const query = selectRunsInProgress(transaction, homeId).forUpdate();
-    for (const run of await query.execute()) await cancelLockedRun(transaction, run);
+    await cancelRunsWhere(transaction, homeId, sql.lit(true));
+    await cancelModes(transaction, homeId);
     // A run that was stored since the query above must stay, or its "off" would be lost.
     const endedRuns = transaction.deleteFrom('runs').where('status', '<>', 'running');
     await endedRuns.where('homeId', '=', homeId).execute();
-    const owedModes = transaction.deleteFrom('owedCommands').where('expiresAt', 'is not', null);
-    await owedModes.where('homeId', '=', homeId).execute();
     await transaction
       .updateTable('owedCommands')
       .set({ userId: null, cause: sql`jsonb_build_object('type', cause->'type')` })
@@ -96,5 +112,5 @@ export function createCancellation({ db, clock }: Runtime, dependencies: Depende
     await owedCommands.retryCommands({ homeId });
   }
 
-  return { cancelRun, cancelRunsOf, deleteRunsOfHome, stopRunsOfHome };
+  return { cancelRun, cancelRunsOf, cancelModes, deleteRunsOfHome, stopRunsOfHome };
 }

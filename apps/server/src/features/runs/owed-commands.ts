@@ -12,7 +12,7 @@ import type { Runtime } from '../../runtime/runtime.ts';
 import type { Commands } from '../commands/commands.ts';
 import { findDevice } from '../devices/queries.ts';
 import { findEarliestDueAt } from './queries.ts';
-import { toCommandCause } from './run-rows.ts';
+import { listRequestIds, toCommandCause } from './run-rows.ts';
 import type { OwedCommandRow, RunRow } from './tables.ts';
 
 /** The wait grows by this with each attempt. It outlasts a command's timeout. */
@@ -43,39 +43,64 @@ export function ignoreRefusal(error: unknown): undefined {
   if (!(error instanceof ApiError)) throw error;
 }
 
-/** True once the device has acked the owed command, or any command later than the run's own. */
-async function isAckedOrReplaced(db: Database, owed: OwedCommandRow): Promise<boolean> {
-  const isOfRun = sql<boolean>`(cause->>'runId' IS NOT DISTINCT FROM ${owed.runId})`;
-  const latest = await db
+function selectDeviceCommands(db: Database, { homeId, deviceId }: OwedCommandRow) {
+  return db
     .selectFrom('commands')
-    .select(['command', 'value', 'status', isOfRun.as('isOfRun')])
-    .where((eb) => eb.and({ homeId: owed.homeId, deviceId: owed.deviceId }))
-    .where('ts', '>=', owed.owedSince)
-    .where((eb) => eb('status', '=', 'acked').or(isOfRun))
+    .select(['requestId', 'status', 'reason'])
+    .where((eb) => eb.and({ homeId, deviceId }));
+}
+
+/** `open` is an attempt that has not been made or answered yet, and `final` an ack or a refusal. */
+async function getAttemptStatus(db: Database, owed: OwedCommandRow) {
+  const query = selectDeviceCommands(db, owed).where('requestId', '=', owed.requestId);
+  const attempt = await query.executeTakeFirst();
+  if (!attempt || attempt.status === 'sent') return 'open';
+  const isUndelivered = attempt.status === 'timeout' || RETRIED_REASONS.includes(attempt.reason);
+  return isUndelivered ? 'undelivered' : 'final';
+}
+
+async function isReplaced(db: Database, owed: OwedCommandRow): Promise<boolean> {
+  const { owedSince, precedingRequestIds } = owed;
+  const latest = await selectDeviceCommands(db, owed)
+    .where('ts', '>=', owedSince)
+    .where((eb) => eb('status', '=', 'acked').or('requestId', 'in', precedingRequestIds))
     .orderBy('sequence', 'desc')
     .limit(1)
     .executeTakeFirst();
-  if (latest?.status !== 'acked') return false;
-  const { command, value = null } = owed.action;
-  return !latest.isOfRun || (latest.command === command && latest.value === value);
+  return latest !== undefined && !precedingRequestIds.includes(latest.requestId);
 }
 
 /** Repeats the commands that a run could not deliver and must not drop. */
 export function createOwedCommands(runtime: Runtime, commands: Commands) {
   const { db, clock } = runtime;
 
+  /** Resolves to undefined if a concurrent attempt has renewed it first. */
+  async function renewRequestId({ homeId, deviceId, requestId }: OwedCommandRow) {
+    const row = await db
+      .updateTable('owedCommands')
+      .set({ requestId: randomUUID() })
+      .where((eb) => eb.and({ homeId, deviceId, requestId }))
+      .returning('requestId')
+      .executeTakeFirst();
+    return row?.requestId;
+  }
+
+  /** Attempts that overlap share a request id, so the hub carries out only one. */
   async function attemptCommand(owed: OwedCommandRow) {
     const { homeId, deviceId, userId, action, cause, expiresAt } = owed;
     const device = await findDevice(db, homeId, deviceId);
+    const attemptStatus = await getAttemptStatus(db, owed);
     const hasExpired = expiresAt !== null && Date.parse(expiresAt) <= clock.nowMs();
-    if (!device || device.keepOn || hasExpired || (await isAckedOrReplaced(db, owed))) {
-      const key = { homeId, deviceId, runId: owed.runId };
+    const isSettled = attemptStatus === 'final' || hasExpired || (await isReplaced(db, owed));
+    if (isSettled || !device || device.keepOn) {
       await db
         .deleteFrom('owedCommands')
-        .where((eb) => eb.and(key))
+        .where((eb) => eb.and({ homeId, deviceId, requestId: owed.requestId }))
         .execute();
     } else if (device.reachable) {
-      const request = { ...action, homeId, userId, cause, requestId: randomUUID() };
+      const requestId = attemptStatus === 'open' ? owed.requestId : await renewRequestId(owed);
+      if (!requestId) return;
+      const request = { ...action, homeId, userId, cause, requestId };
       await commands.sendCommand(request).catch(ignoreRefusal);
     }
   }
@@ -103,13 +128,15 @@ export function createOwedCommands(runtime: Runtime, commands: Commands) {
 
   /** A step that is `sent-early` goes out at once. Any other has just had an attempt. */
   async function addSteps(transaction: Database, run: RunRow, steps: Step[]) {
-    for (const { action, reason, slotEndMs } of steps) {
+    for (const step of steps) {
+      const { action, reason, slotEndMs, delivery } = step;
       const dueMs = clock.nowMs() + (reason === 'sent-early' ? 0 : RETRY_STEP_MS);
       const row = {
         homeId: run.homeId,
         deviceId: action.deviceId,
         userId: run.userId,
-        runId: run.id,
+        requestId: delivery?.requestId ?? randomUUID(),
+        precedingRequestIds: listRequestIds(run.steps.slice(0, run.steps.indexOf(step) + 1)),
         action: JSON.stringify(action),
         cause: JSON.stringify(toCommandCause(run)),
         owedSince: run.startedAt,

@@ -1,5 +1,4 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { HomeNotice } from '@home-energy/core/api/notices';
 import type { Topic } from '@home-energy/core/api/topics';
 import { SECOND_MS } from '@home-energy/core/durations';
 import type { RunStatus } from '@home-energy/core/model/run';
@@ -12,6 +11,7 @@ import type { Commands } from '../commands/commands.ts';
 import type { Live } from '../live/live.ts';
 import type { Notices } from '../notices/notices.ts';
 import { coalesceCalls } from './coalesce-calls.ts';
+import { createIncidents, findIncidentNotice } from './incidents.ts';
 import { ignoreRefusal, listNewlyOwedSteps, type OwedCommands } from './owed-commands.ts';
 import { claimDueRunIds, deleteUnansweredCommands, findEarliestDueAt } from './queries.ts';
 import { toCommandCause, toRun } from './run-rows.ts';
@@ -35,24 +35,11 @@ interface Dependencies {
   live: Live;
 }
 
-function isFailure(status: RunStatus | null) {
-  return status === 'partial' || status === 'failed';
-}
-
-/** A rule raises one alert when it starts failing, and one notice when it works again. */
-function findIncidentNotice(stored: RunProgress, run: RunRow): HomeNotice | undefined {
-  const { id: runId, source, status } = run;
-  if (source.type === 'scenario') return undefined;
-  const wasFailing = isFailure(stored.status === 'running' ? stored.previousResult : stored.status);
-  if (!wasFailing && isFailure(status))
-    return { type: 'run-failed', runId, source, result: status };
-  return wasFailing && status === 'ok' ? { type: 'run-recovered', runId, source } : undefined;
-}
-
 /** Moves stored runs forward. Any process may do so at any time: the run's version arbitrates. */
 export function createRunExecutor(runtime: Runtime, dependencies: Dependencies) {
   const { db, clock, supervisor } = runtime;
   const { statements, owedCommands, commands, notices, live } = dependencies;
+  const { reportIncident } = createIncidents(runtime, notices);
 
   /** Logs the commands of `steps`, and returns a function that relays them in order. */
   async function prepareSteps(run: RunRow, steps: Step[]): Promise<() => void> {
@@ -97,7 +84,7 @@ export function createRunExecutor(runtime: Runtime, dependencies: Dependencies) 
       if (!(await statements.updateRun(run, transaction))) return false;
       await deleteUnansweredCommands(transaction, run.homeId, interruptedRequestIds);
       await owedCommands.addSteps(transaction, run, owedSteps);
-      if (notice) await notices.alertHome(transaction, run.homeId, notice);
+      if (notice) await reportIncident(transaction, run, notice);
       return true;
     });
   }

@@ -7,7 +7,7 @@ import type { RunRow } from './tables.ts';
 
 export interface RunProgress extends RunRow {
   /** Of the steps whose commands are in the log. */
-  outcomes: Omit<CommandOutcome, 'deviceId'>[];
+  outcomes: (Omit<CommandOutcome, 'deviceId'> & { expiresAt: string })[];
   /** Of the latest other run of the same source. */
   previousResult: RunResult | null;
 }
@@ -70,7 +70,9 @@ SELECT input.index, run.id, home_id AS "homeId", user_id AS "userId", source,
   started_at AS "startedAt", version, due_at AS "dueAt",
   to_json(array_remove(ARRAY(
     SELECT (
-      SELECT jsonb_build_object('requestId', request_id, 'status', status, 'reason', reason)
+      SELECT jsonb_build_object(
+        'requestId', request_id, 'status', status, 'reason', reason, 'expiresAt', due_at
+      )
       FROM commands
       WHERE request_id = (step->'delivery'->>'requestId')::uuid
         AND home_id IS NOT DISTINCT FROM run.home_id

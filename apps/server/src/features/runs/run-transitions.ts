@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS, SECOND_MS } from '@home-energy/core/durations';
+import { COMMAND_TIMEOUT_MS } from '@home-energy/core/model/command';
 import { advanceSteps, getRunStatus, type Step } from '@home-energy/core/rules/automations/steps';
 import { toTimestamp } from '@home-energy/core/rules/time';
 import type { HomeSnapshot, RunProgress } from './run-statements.ts';
@@ -31,7 +32,11 @@ function findOutcome({ delivery }: Step, outcomes: Outcomes) {
 /** Takes the hub's answer. A device can still refuse a step that was already `ok`. */
 export function applyAnswer(step: Step, outcomes: Outcomes): Step {
   const outcome = findOutcome(step, outcomes);
-  if (outcome?.status === 'acked') return { ...step, status: 'ok', reason: null };
+  if (outcome?.status === 'acked') {
+    // The timeout starts as a command leaves, which for RTS is after its wait for the radio.
+    const sentAt = toTimestamp(Date.parse(outcome.expiresAt) - COMMAND_TIMEOUT_MS);
+    return { ...step, status: 'ok', reason: null, sentAt };
+  }
   if (outcome?.status === 'failed') return { ...step, status: 'failed', reason: outcome.reason };
   return step;
 }

@@ -142,12 +142,15 @@ describe('a run', () => {
 
     expect(listReceived('Lamp')).toEqual([]);
   });
+});
 
-  test('on cancel withdraws the RTS commands that wait for the radio', async () => {
-    const shutters = ['A', 'B', 'C'].map((name) => ({ name, model: 'rts-shutter' }));
-    const actions = shutters.map(({ name }) => [name, 'close']);
+describe('a run with RTS covers', () => {
+  const shutters = ['A', 'B', 'C', 'D', 'E'].map((name) => ({ name, model: 'rts-shutter' }));
+  const closeActions = shutters.map(({ name }) => [name, 'close']);
+
+  test('on cancel withdraws the commands that wait for the radio', async () => {
     const { call, clock, run, readRun, listReceived } = await launchActions(
-      actions,
+      closeActions.slice(0, 3),
       undefined,
       shutters,
     );
@@ -158,6 +161,53 @@ describe('a run', () => {
 
     expect(listStepOutcomes(await readRun(run))).toEqual(['ok', 'ok', 'cancelled']);
     expect(listReceived('C')).toEqual([]);
+  });
+
+  test('counts a delay from when the previous command had the radio', async () => {
+    const actions = [...closeActions, ['E', 'stop', { delaySec: 5 }]];
+    const { clock, equipment } = await launchActions(actions, undefined, shutters);
+    const startMs = clock.nowMs();
+
+    await clock.advanceBy(MINUTE_MS);
+
+    expect(equipment.getDevice('E').receivedCommands).toMatchObject([
+      { command: 'close', receivedAtMs: startMs + 6 * SECOND_MS },
+      { command: 'stop', receivedAtMs: startMs + 11 * SECOND_MS },
+    ]);
+  });
+
+  test('holds a cover whose door opens while the others have the radio', async () => {
+    const devices = [
+      ...shutters,
+      { name: 'Door', model: 'door-contact' },
+      { name: 'Terrace', model: 'rts-shutter', doorContact: 'Door' },
+    ];
+    const actions = [...closeActions, ['Terrace', 'close']];
+    const { clock, setDeviceState, listReceived } = await launchActions(
+      actions,
+      undefined,
+      devices,
+    );
+    await clock.advanceBy(3 * SECOND_MS);
+
+    await setDeviceState('Door', { open: true });
+    await clock.advanceBy(MINUTE_MS);
+
+    expect(listReceived('Terrace')).toEqual([]);
+  });
+
+  test('moves each cover once when the link breaks halfway', async () => {
+    const { clock, interruptHubLink, listReceived } = await launchActions(
+      closeActions,
+      undefined,
+      shutters,
+    );
+    await clock.advanceBy(2 * SECOND_MS);
+
+    await interruptHubLink(() => clock.advanceBy(20 * SECOND_MS));
+    await clock.advanceBy(20 * SECOND_MS);
+
+    expect(shutters.map(({ name }) => listReceived(name))).toEqual(Array(5).fill(['12:00 close']));
   });
 });
 
@@ -233,5 +283,42 @@ describe('an "off" whose "on" went out', () => {
     await clock.advanceBy(20 * MINUTE_MS);
 
     expect(listReceived('Heater')).toEqual(['12:00 on', '13:01 on']);
+  });
+
+  test('is replaced by a later step of its own run', async () => {
+    const { clock, hub, listReceived } = await launchActions([
+      ['Heater', 'on'],
+      ['Heater', 'off', { delaySec: 60 }],
+      ['Heater', 'on', { delaySec: 20 }],
+    ]);
+    hub.setDropsAcks(true);
+    await clock.advanceBy(75 * SECOND_MS);
+
+    hub.setDropsAcks(false);
+    await clock.advanceBy(5 * MINUTE_MS);
+
+    expect(listReceived('Heater')).toEqual(['12:00 on', '12:01 on']);
+  });
+
+  test('is sent once when its device and the hub come back together', async () => {
+    const { clock, setUnplugged, interruptHubLink, listReceived } =
+      await launchActions(HEAT_FOR_AN_HOUR);
+    await setUnplugged('Heater', true);
+    await clock.advanceBy(61 * MINUTE_MS);
+
+    await interruptHubLink(() => setUnplugged('Heater', false));
+
+    expect(listReceived('Heater')).toEqual(['12:00 on', '13:01 off']);
+  });
+
+  test('is not repeated after the device has refused it', async () => {
+    const { call, clock, equipment, run, server } = await launchActions(HEAT_FOR_AN_HOUR);
+    equipment.getDevice('Heater').setRefusal('locked');
+
+    await call(cancelRun, { params: { runId: run.id } });
+    await clock.advanceBy(5 * MINUTE_MS);
+
+    const offCommands = server.getDb().selectFrom('commands').where('command', '=', 'off');
+    expect(await offCommands.select('reason').execute()).toEqual([{ reason: 'locked' }]);
   });
 });

@@ -35,7 +35,10 @@ export interface RunTables {
     deviceId: string;
     homeId: string;
     userId: string | null;
-    runId: string;
+    /** Of the latest attempt, which may not have been made yet. */
+    requestId: string;
+    /** Of the run's steps up to the owed one. Only a command after these replaces it. */
+    precedingRequestIds: string[];
     action: JsonColumn<Action>;
     cause: JsonColumn<CommandCause>;
     owedSince: string;

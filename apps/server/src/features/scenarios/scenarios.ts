@@ -66,7 +66,7 @@ export function createScenarios(runtime: Runtime, { runs }: { runs: Runs }) {
         .where((eb) => eb.and({ homeId, id }))
         .execute()
         .catch(reportInvalidField);
-      await runs.cancelRunsOf(transaction, homeId, [id]);
+      await runs.cancelRunsOf(transaction, homeId, id);
       runAfterCommit(transaction, () => updated.emit({ homeId, id }));
       return getScenario(transaction, homeId, id);
     });
@@ -86,7 +86,7 @@ export function createScenarios(runtime: Runtime, { runs }: { runs: Runs }) {
       await deleteHook.run(transaction, { homeId, id });
       const deletion = transaction.deleteFrom('scenarios').where((eb) => eb.and({ homeId, id }));
       requireFound(await deletion.returning('id').executeTakeFirst(), 'scenarioId');
-      await runs.cancelRunsOf(transaction, homeId, [id]);
+      await runs.cancelRunsOf(transaction, homeId, id);
     });
   }
 

@@ -3,16 +3,20 @@ import type { StateField } from '../../model/automation.ts';
 import { COMMAND_TIMEOUT_MS, KINDS_BY_COMMAND, type DeviceCommand } from '../../model/command.ts';
 import type { DeviceState } from '../../model/device.ts';
 
-const MAX_COVER_TRAVEL_MS = 3 * MINUTE_MS;
+export const MAX_COVER_TRAVEL_MS = 3 * MINUTE_MS;
 const MAX_VALVE_SLEEP_MS = 15 * MINUTE_MS;
 
 /** A change of any other field, such as a temperature, is never put down to a command. */
 export const COMMANDED_FIELDS: readonly StateField[] = ['on', 'level', 'position', 'setpoint'];
 
+export function isCoverCommand({ command }: DeviceCommand): boolean {
+  return KINDS_BY_COMMAND[command].includes('cover');
+}
+
 /** How long after a command the reports of its device can still be its effect. */
-export function getMaxEffectDurationMs({ command }: DeviceCommand): number {
-  if (command === 'set-setpoint') return MAX_VALVE_SLEEP_MS;
-  return KINDS_BY_COMMAND[command].includes('cover') ? MAX_COVER_TRAVEL_MS : COMMAND_TIMEOUT_MS;
+export function getMaxEffectDurationMs(command: DeviceCommand): number {
+  if (command.command === 'set-setpoint') return MAX_VALVE_SLEEP_MS;
+  return isCoverCommand(command) ? MAX_COVER_TRAVEL_MS : COMMAND_TIMEOUT_MS;
 }
 
 /** Whether the report that led to `current` is the last that `command` can have caused. */

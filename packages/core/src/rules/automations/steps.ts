@@ -77,6 +77,15 @@ function getNextDelayStartMs({ sentAt }: Step, dueMs: number): number {
   return sentMs - dueMs <= MAX_LATENESS_MS ? sentMs : dueMs;
 }
 
+/**
+ * An RTS command may wait seconds for the radio. Later steps are decided only once it is answered,
+ * so that their delays and their safety checks count from then.
+ */
+function blocksLaterSteps({ status, action }: Step, { devicesById }: StepContext): boolean {
+  if (status === 'sent') return devicesById.get(action.deviceId)?.protocol === 'rts';
+  return status === 'waiting';
+}
+
 /** Settles each waiting step that is due, in order. The caller sends those that became `sent`. */
 export function advanceSteps(
   steps: readonly Step[],
@@ -90,7 +99,7 @@ export function advanceSteps(
     const advancedStep =
       step.status === 'waiting' ? advanceStep(step, dueMs, advancedSteps, context) : step;
     advancedSteps.push(advancedStep);
-    if (advancedStep.status === 'waiting') break;
+    if (blocksLaterSteps(advancedStep, context)) break;
     delayStartMs = getNextDelayStartMs(advancedStep, dueMs);
   }
   return [...advancedSteps, ...steps.slice(advancedSteps.length)];

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { ALL_WEEKDAYS, DEFAULT_MODE_SETPOINTS } from '../../model/schedule.ts';
 import { findRoutineClashes } from './clashes.ts';
-import { createSetpointAction, findScheduledMode, findSlotEndMs } from './modes.ts';
+import { createSetpointAction, findCurrentMode, findSlotEndMs } from './modes.ts';
 import { applyDayCopy, previewRoutine } from './routines.ts';
 
 const AT_HOME = { timezone: 'UTC', away: null };
@@ -79,22 +79,31 @@ describe('thermostat modes', () => {
     ['06:30', 'comfort'],
     ['09:00', 'eco'],
   ])('at %s follow the latest slot, %s', (time, expected) => {
-    expect(findScheduledMode('radiator', calendar, Date.parse(`2027-01-12T${time}Z`))).toBe(
-      expected,
-    );
+    expect(findCurrentMode('radiator', calendar, Date.parse(`2027-01-12T${time}Z`))).toBe(expected);
   });
 
   it('ignore a slot on an exception date', () => {
     const exceptions = [{ from: '2027-01-12', to: '2027-01-12' }];
     const holidayCalendar = { ...AT_HOME, routines: [eco, { ...comfort, exceptions }] };
 
-    expect(findScheduledMode('radiator', holidayCalendar, Date.parse('2027-01-12T07:00Z'))).toBe(
+    expect(findCurrentMode('radiator', holidayCalendar, Date.parse('2027-01-12T07:00Z'))).toBe(
       'eco',
     );
   });
 
+  it.each([
+    ['frost', false],
+    ['comfort', true],
+  ])('are %s during Away when the latest slot has runsWhenAway: %s', (expected, runsWhenAway) => {
+    const awayCalendar = { ...AWAY, routines: [eco, { ...comfort, runsWhenAway }] };
+
+    expect(findCurrentMode('radiator', awayCalendar, Date.parse('2027-01-12T07:00Z'))).toBe(
+      expected,
+    );
+  });
+
   it('do not apply to a thermostat that no routine names', () => {
-    expect(findScheduledMode('towel-rail', calendar, TUESDAY_MS)).toBeNull();
+    expect(findCurrentMode('towel-rail', calendar, TUESDAY_MS)).toBeNull();
   });
 
   it.each([

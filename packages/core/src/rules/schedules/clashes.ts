@@ -1,4 +1,4 @@
-import type { RoutineClash, RoutineDraft } from '../../api/calendar.ts';
+import type { RoutineDraft } from '../../api/calendar.ts';
 import type { Scenario } from '../../api/scenarios.ts';
 import type { Action } from '../../model/action.ts';
 import type { ModeSetpoints } from '../../model/schedule.ts';
@@ -7,7 +7,13 @@ import { toMinuteOfDay } from '../time.ts';
 const MINUTES_PER_DAY = 24 * 60;
 const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
 
-export interface ClashContext {
+/** Another routine that sends these devices a different command in the same minute. */
+interface RoutineClash {
+  routineId: string;
+  deviceIds: string[];
+}
+
+interface ClashContext {
   /** The home's routines, without the one that is being saved. */
   otherRoutines: readonly (RoutineDraft & { id: string })[];
   scenarios: readonly Pick<Scenario, 'id' | 'actions'>[];

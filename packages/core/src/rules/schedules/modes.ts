@@ -21,17 +21,17 @@ function listThermostatRoutines(thermostatId: string, { routines }: ModeCalendar
   return routines.filter((routine) => routine.thermostatIds.includes(thermostatId));
 }
 
-/** The mode of the thermostat's latest slot, as if there were no Away. Null if it has none. */
-export function findScheduledMode(
+/** The mode of the last slot that starts later than `afterMs`, and no later than `instantMs`. */
+function findLatestMode(
   thermostatId: string,
   calendar: ModeCalendar,
+  afterMs: number,
   instantMs: number,
 ): ThermostatMode | null {
-  const context = { timezone: calendar.timezone, away: null };
-  let latestMs = instantMs - LOOKBACK_MS;
+  let latestMs = Math.max(afterMs, instantMs - LOOKBACK_MS);
   let latestMode: ThermostatMode | null = null;
   for (const routine of listThermostatRoutines(thermostatId, calendar)) {
-    for (const { atMs, noRunReason } of iterateRoutineOccurrences(routine, context, latestMs)) {
+    for (const { atMs, noRunReason } of iterateRoutineOccurrences(routine, calendar, latestMs)) {
       if (atMs > instantMs) break;
       if (noRunReason) continue;
       latestMs = atMs;
@@ -41,26 +41,34 @@ export function findScheduledMode(
   return latestMode;
 }
 
-/** The mode that should hold at `instantMs`, Away included. */
+/** The mode that should hold at `instantMs`. Null if neither a routine nor Away sets one. */
 export function findCurrentMode(
   thermostatId: string,
   calendar: ModeCalendar,
   instantMs: number,
 ): ThermostatMode | null {
-  if (isCalendarPaused(calendar, instantMs)) return 'frost';
-  return findScheduledMode(thermostatId, calendar, instantMs);
+  if (!calendar.away || !isCalendarPaused(calendar, instantMs)) {
+    // A slot that Away skipped counts again once the calendar resumes.
+    return findLatestMode(thermostatId, { ...calendar, away: null }, -Infinity, instantMs);
+  }
+  const { startMs } = getAwayInstants(calendar.away, calendar.timezone);
+  return findLatestMode(thermostatId, calendar, startMs - 1, instantMs) ?? 'frost';
 }
 
-/** When a mode set at `startMs` gives way to another slot or to Away. */
+/**
+ * When a mode set at `startMs` gives way to another slot, or to the start of Away. The end of Away
+ * does not count, since it can still be postponed. It cancels the waiting modes itself.
+ */
 export function findSlotEndMs(
   thermostatId: string,
   calendar: ModeCalendar,
   startMs: number,
 ): number {
   const away = calendar.away && getAwayInstants(calendar.away, calendar.timezone);
-  const awayChangesMs = away ? [away.startMs, away.resumeMs] : [];
-  let endMs = awayChangesMs.find((changeMs) => changeMs > startMs) ?? startMs + MAX_SLOT_MS;
+  const isPaused = isCalendarPaused(calendar, startMs);
+  let endMs = away && away.startMs > startMs ? away.startMs : startMs + MAX_SLOT_MS;
   for (const routine of listThermostatRoutines(thermostatId, calendar)) {
+    if (isPaused && !routine.runsWhenAway) continue;
     for (const { atMs, noRunReason } of iterateRoutineOccurrences(routine, calendar, startMs)) {
       if (atMs >= endMs) break;
       if (!noRunReason) endMs = atMs;

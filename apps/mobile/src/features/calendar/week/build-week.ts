@@ -1,7 +1,7 @@
 import type { Calendar, Routine } from '@home-energy/core/api/calendar';
 import { ALL_WEEKDAYS, type ThermostatMode } from '@home-energy/core/model/schedule';
 import { getAwayInstants } from '@home-energy/core/rules/schedules/away';
-import { findScheduledMode } from '@home-energy/core/rules/schedules/modes';
+import { findCurrentMode } from '@home-energy/core/rules/schedules/modes';
 import {
   getRoutineOccurrence,
   type RoutineOccurrence,
@@ -89,7 +89,7 @@ function listModeChanges(
     const { startMs, resumeMs } = getAwayInstants(calendar.away, calendar.timezone);
     changes.push(
       { atMs: startMs, mode: 'frost' },
-      { atMs: resumeMs, mode: findScheduledMode(thermostatId, calendar, resumeMs) },
+      { atMs: resumeMs, mode: findCurrentMode(thermostatId, calendar, resumeMs) },
     );
   }
   changes.sort((first, second) => first.atMs - second.atMs);
