@@ -21,7 +21,7 @@ export interface SplitTimestamp {
 const MIN_YEAR = 1980;
 const MAX_YEAR = 2099;
 const MINUTES_PER_DAY = 1440;
-const SPREADSHEET_EPOCH_MS = Date.UTC(1899, 11, 30);
+export const SPREADSHEET_EPOCH_MS = Date.UTC(1899, 11, 30);
 
 const TIME_OF_DAY =
   /^(\d{1,2})[:h](\d\d)(?::(\d\d(?:\.\d+)?))?\s*(?:([ap])\.?m\.?)?\s*(z|utc|gmt)?(?:([+-])(\d\d):?(\d\d)?)?$/i;

@@ -3,9 +3,11 @@ import { SECOND_MS } from '@home-energy/core/durations';
 import { MAX_METER_FILE_BYTES } from '@home-energy/core/model/meter-file';
 import { toTimestamp } from '@home-energy/core/rules/time';
 import { unzipSync, type UnzipFileInfo } from 'fflate';
+import { Duration } from 'luxon';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/universal';
 import { MeterFileError } from './meter-file-error.ts';
+import { SPREADSHEET_EPOCH_MS } from './parse-time.ts';
 import { MAX_CELLS, MAX_PREAMBLE_ROWS, type Cell, type Table } from './table.ts';
 
 const MAX_ROWS = 3_000_000;
@@ -98,10 +100,11 @@ function parseCsv(bytes: Uint8Array): Table {
   return { rows };
 }
 
-/** A date cell holds a wall-clock time, and a time-only cell is dated 1899. */
+/** A date cell holds a wall-clock time. A time-only cell counts from the epoch, and can be 25:00. */
 function formatDateCell(date: Date): string {
-  const timestamp = toTimestamp(Math.round(date.getTime() / SECOND_MS) * SECOND_MS);
-  return timestamp.slice(date.getUTCFullYear() <= 1900 ? 11 : 0, 19);
+  const wallClockMs = Math.round(date.getTime() / SECOND_MS) * SECOND_MS;
+  if (date.getUTCFullYear() > 1900) return toTimestamp(wallClockMs).slice(0, 19);
+  return Duration.fromMillis(wallClockMs - SPREADSHEET_EPOCH_MS).toFormat('hh:mm:ss');
 }
 
 function toCell(value: unknown): Cell {
