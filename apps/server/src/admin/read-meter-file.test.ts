@@ -6,11 +6,10 @@ import { promisify } from 'node:util';
 import { expect, it, onTestFinished } from 'vitest';
 import { getExpectedReport, getSamplePath } from '../../../../test/support/meter-files.ts';
 
-async function runCommand(...args: string[]) {
+function runCommand(...args: string[]) {
   const command = ['--import', 'tsx', join(import.meta.dirname, 'main.ts'), 'read-meter-file'];
   const env = { ...process.env, DATABASE_URL: '' };
-  const { stdout } = await promisify(execFile)(process.execPath, [...command, ...args], { env });
-  return JSON.parse(stdout);
+  return promisify(execFile)(process.execPath, [...command, ...args], { env });
 }
 
 async function writeTemporaryFile(content: string): Promise<string> {
@@ -22,9 +21,9 @@ async function writeTemporaryFile(content: string): Promise<string> {
 }
 
 it('prints the totals and the series of a file', async () => {
-  const report = await runCommand(getSamplePath('datadis.csv'), '--timezone', 'Europe/Madrid');
+  const { stdout } = await runCommand(getSamplePath('datadis.csv'), '--timezone', 'Europe/Madrid');
 
-  expect(report).toEqual(getExpectedReport('datadis.csv'));
+  expect(JSON.parse(stdout)).toEqual(getExpectedReport('datadis.csv'));
 });
 
 it('prints the unrounded cost, splitting an hour that a band edge cuts', async () => {
@@ -39,9 +38,21 @@ it('prints the unrounded cost, splitting an hour that a band edge cuts', async (
     }),
   );
 
-  const report = await runCommand(filePath, '--timezone', 'Europe/Madrid', '--tariff', tariffPath);
+  const { stdout } = await runCommand(
+    filePath,
+    '--timezone',
+    'Europe/Madrid',
+    '--tariff',
+    tariffPath,
+  );
 
-  expect(report.cost).toBeCloseTo(0.525, 9);
+  expect(JSON.parse(stdout).cost).toBeCloseTo(0.525, 9);
+});
+
+it('warns on standard error when it assumed the date order', async () => {
+  const { stderr } = await runCommand(getSamplePath('enphase-metered.csv'), '--timezone', 'UTC');
+
+  expect(stderr).toContain('read as month-first');
 });
 
 it('exits with the cause of a refusal on standard error', async () => {

@@ -48,6 +48,10 @@ async function printReport(path: string, options: CommandOptions): Promise<void>
       `The header matches no known layout. Check the columns and unit, and pass --mapping '${mapping}'`,
     );
   }
+  const { assumedDateOrder } = result.file;
+  if (assumedDateOrder && !options.dateOrder) {
+    console.warn(`warning: Ambiguous dates were read as ${assumedDateOrder}. See --date-order.`);
+  }
   console.log(JSON.stringify(buildReport(result.file, options.timezone, tariff), null, 2));
 }
 
