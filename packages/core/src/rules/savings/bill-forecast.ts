@@ -26,20 +26,24 @@ export function forecastBill(
   const billedDays = days
     .filter(({ date }) => date >= month.startDate || date >= recentDate)
     .map((day) => {
-      const { total, unpricedWh } = computeBill([day], pricing);
+      const { total, exportIncome, unpricedWh } = computeBill([day], pricing);
       const isMeasured = day.date < today && sumReadings([day]).hourCount >= MIN_HOURS_PER_DAY;
-      return { date: day.date, total, isComplete: isMeasured && unpricedWh === 0 };
+      return { date: day.date, total, exportIncome, isComplete: isMeasured && unpricedWh === 0 };
     });
   const listTotals = (selection: typeof billedDays) => selection.map(({ total }) => total);
 
   const recentDays = billedDays.filter(({ date, isComplete }) => isComplete && date >= recentDate);
   if (recentDays.length < MIN_DAY_COUNT) return null;
   const monthDays = billedDays.filter(({ date }) => date >= month.startDate);
-  const completeDays = monthDays.filter(({ isComplete }) => isComplete);
-  const estimate = (countDays(month) - completeDays.length) * computeMean(listTotals(recentDays));
+  const meanTotal = computeMean(listTotals(recentDays));
+  const meanExportIncome = computeMean(recentDays.map(({ exportIncome }) => exportIncome));
+  // Only export can lower what an incomplete day has already cost.
+  const expectedTotals = monthDays.map(({ total, isComplete }) =>
+    isComplete ? total : Math.max(meanTotal, total - meanExportIncome),
+  );
   return {
     monthStartDate: month.startDate,
     totalSoFar: computeSum(listTotals(monthDays)),
-    total: computeSum(listTotals(completeDays)) + estimate,
+    total: computeSum(expectedTotals) + (countDays(month) - monthDays.length) * meanTotal,
   };
 }

@@ -139,6 +139,11 @@ describe('the forecast bill, at 4.40 for a day of 1 kW', () => {
     expect(forecastBill(days, DATE, pricing).total).toBeCloseTo(30 * 4.4);
   });
 
+  it('counts a day that has already cost more than the mean', () => {
+    const days = buildDays('2027-06-12', [1000, 1000, 1000, 5000]);
+    expect(forecastBill(days, DATE, pricing).total).toBeCloseTo(34 * 4.4);
+  });
+
   it('needs three days', () => {
     expect(forecastBill(buildDays('2027-06-10', [1000, 1000]), DATE, pricing)).toBeNull();
   });
