@@ -1,4 +1,5 @@
 import { getEnergyReport } from '@home-energy/core/api/energy';
+import { createComparedTariff, deleteComparedTariff } from '@home-energy/core/api/savings';
 import { createTariffVersion, listTariffVersions } from '@home-energy/core/api/tariffs';
 import { toTimestamp } from '@home-energy/core/rules/time';
 import {
@@ -49,6 +50,20 @@ test('nothing is fetched while no home has chosen a feed', async () => {
   await advanceBy(FEED_POLL_INTERVAL_MS);
 
   expect(feeds.requests).toEqual([]);
+});
+
+test('a feed is polled for a compared tariff, until that is deleted', async () => {
+  const { feeds, server, advanceBy } = await startSystem();
+  const { owner, params } = await createTestHome(server);
+  const body = { name: 'Agile', tariff: AGILE };
+  const { id } = await owner.call(createComparedTariff, { params, body });
+  await server.waitUntilIdle();
+  expect(feeds.requests).toHaveLength(1);
+
+  await owner.call(deleteComparedTariff, { params: { ...params, comparedTariffId: id } });
+  await advanceBy(FEED_POLL_INTERVAL_MS);
+
+  expect(feeds.requests).toHaveLength(1);
 });
 
 test('homes and server processes share one poll', async () => {

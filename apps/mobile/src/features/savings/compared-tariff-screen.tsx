@@ -7,11 +7,18 @@ import {
   type ComparedTariff,
   type ComparedTariffDraft,
 } from '@home-energy/core/api/savings';
-import { listTariffVersions } from '@home-energy/core/api/tariffs';
+import { listTariffVersions, type PriceFiles } from '@home-energy/core/api/tariffs';
+import { findVersion } from '@home-energy/core/rules/tariff/pricing';
 import type { Tariff } from '@home-energy/core/rules/tariff/tariff';
 import { useTranslation } from 'react-i18next';
 import { useGoBack, type ScreenProps } from '../../app/navigation.ts';
-import { combineQueries, useHome, useHomeMutation, useHomeQuery } from '../../data/index.ts';
+import {
+  combineQueries,
+  useHome,
+  useHomeMutation,
+  useHomeQuery,
+  useToday,
+} from '../../data/index.ts';
 import {
   DeleteButton,
   Form,
@@ -22,6 +29,7 @@ import {
   UnsavedChangesGuard,
 } from '../../ui/index.ts';
 import { createEmptyTariff, type TariffDraft } from '../tariffs/presets.ts';
+import { PriceFilesSection } from '../tariffs/price-files-section.tsx';
 import { TariffFields } from '../tariffs/tariff-fields.tsx';
 import { useConfirmAmounts } from '../tariffs/use-confirm-amounts.ts';
 
@@ -36,9 +44,10 @@ interface TariffFormProps {
   /** Absent for a new one. */
   compared: ComparedTariff | undefined;
   currentTariff: Tariff | undefined;
+  files: PriceFiles;
 }
 
-function TariffForm({ compared, currentTariff }: TariffFormProps) {
+function TariffForm({ compared, currentTariff, files }: TariffFormProps) {
   const { t } = useTranslation();
   const { gridZone } = useHome();
   const goBack = useGoBack();
@@ -62,7 +71,7 @@ function TariffForm({ compared, currentTariff }: TariffFormProps) {
       <UnsavedChangesGuard disabled={deleteMutation.isPending} />
       <Screen footer={<SubmitButton />}>
         <TextField name="name" label={t('savings.comparison.name')} />
-        <TariffFields />
+        <TariffFields filePrompt={<PriceFilesSection files={files} />} />
         {params && (
           <DeleteButton
             label={t('savings.comparison.remove')}
@@ -77,6 +86,7 @@ function TariffForm({ compared, currentTariff }: TariffFormProps) {
 }
 
 export function ComparedTariffScreen({ route }: ScreenProps<'ComparedTariff'>) {
+  const today = useToday();
   const query = combineQueries({
     comparedTariffs: useHomeQuery(listComparedTariffs),
     tariffs: useHomeQuery(listTariffVersions),
@@ -90,5 +100,6 @@ export function ComparedTariffScreen({ route }: ScreenProps<'ComparedTariff'>) {
   }
   const { comparedTariffs, tariffs } = query.data;
   const compared = comparedTariffs.find(({ id }) => id === route.params?.comparedTariffId);
-  return <TariffForm compared={compared} currentTariff={tariffs.versions[0]?.tariff} />;
+  const currentTariff = findVersion(tariffs.versions, today)?.tariff;
+  return <TariffForm compared={compared} currentTariff={currentTariff} files={tariffs.files} />;
 }

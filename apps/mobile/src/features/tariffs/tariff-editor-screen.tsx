@@ -70,7 +70,7 @@ function VersionForm({ version, latestVersion }: VersionFormProps) {
         {validFrom !== MIN_ENERGY_DATE && (
           <DateField name="validFrom" label={t('tariffs.validFrom')} />
         )}
-        <TariffFields />
+        <TariffFields filePrompt={<Banner message={t('tariffs.dynamicHint')} />} />
         {version && (
           <DeleteButton
             label={t('tariffs.deleteVersion')}

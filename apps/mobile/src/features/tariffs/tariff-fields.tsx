@@ -1,9 +1,8 @@
 import { CURRENCIES } from '@home-energy/core/rules/tariff/plausibility';
 import { AGILE_REGIONS, DAY_COLOURS, NETTING_MODES } from '@home-energy/core/rules/tariff/tariff';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Banner,
   Card,
   Field,
   List,
@@ -98,9 +97,7 @@ function DynamicFields() {
   const { value: agileRegion } = useFormField<string | null>('tariff.agileRegion');
   return (
     <>
-      {agileRegion === null ? (
-        <Banner message={t('tariffs.dynamicHint')} />
-      ) : (
+      {agileRegion !== null && (
         <SelectField
           name="tariff.agileRegion"
           label={t('tariffs.region')}
@@ -125,8 +122,13 @@ const FIELDS_BY_KIND = {
   dynamic: DynamicFields,
 };
 
-/** Edits the `tariff` value of the surrounding form. */
-export function TariffFields() {
+function needsPriceFile(tariff: TariffDraft): boolean {
+  if (tariff.kind === 'colours') return !tariff.usesFeed;
+  return tariff.kind === 'dynamic' && tariff.agileRegion === null;
+}
+
+/** Edits the `tariff` value of the surrounding form. `filePrompt` shows if no feed prices it. */
+export function TariffFields({ filePrompt }: { filePrompt: ReactNode }) {
   const { t } = useTranslation();
   const { value: tariff } = useFormField<TariffDraft>('tariff');
   const KindFields = FIELDS_BY_KIND[tariff.kind];
@@ -136,6 +138,7 @@ export function TariffFields() {
     <>
       <PresetField />
       <KindFields />
+      {needsPriceFile(tariff) && filePrompt}
       <SelectField
         name="tariff.currency"
         label={t('tariffs.currency')}
