@@ -1,11 +1,18 @@
-import type { MatchedTable } from './match-layout.ts';
+import type { Layout } from './layout.ts';
 import { MeterFileError } from './meter-file-error.ts';
 import { startsWithNumber } from './parse-number.ts';
 import { isDateCell } from './parse-time.ts';
-import { getCell, locateCell, normalizeName, type Cell } from './table.ts';
+import { getCell, locateCell, normalizeName, type Cell, type Table } from './table.ts';
+
+/** A table of times and values, whether the values are readings or prices. */
+export interface DatedTable {
+  table: Table;
+  headerRowIndex: number;
+  layout: Omit<Layout<number>, 'id' | 'provider' | 'values'> & { values: { column: number }[] };
+}
 
 /** An unquoted decimal comma in a comma-separated file shifts every cell after it. */
-function assertNoExtraCells({ table, headerRowIndex }: MatchedTable, rowIndex: number): void {
+function assertNoExtraCells({ table, headerRowIndex }: DatedTable, rowIndex: number): void {
   const columnCount = table.rows[headerRowIndex]?.length ?? Infinity;
   const lastIndex = table.rows[rowIndex]?.findLastIndex((cell) => cell !== '') ?? -1;
   if (lastIndex >= columnCount) {
@@ -17,8 +24,8 @@ function assertNoExtraCells({ table, headerRowIndex }: MatchedTable, rowIndex: n
  * The indexes of the rows that have a date or a time. Blank rows, units, notes, repeated headers
  * and closing totals are left out, but a value without a time between two readings is an error.
  */
-export function listDataRowIndexes(matched: MatchedTable): number[] {
-  const { table, layout, headerRowIndex } = matched;
+export function listDataRowIndexes(datedTable: DatedTable): number[] {
+  const { table, layout, headerRowIndex } = datedTable;
   const dateColumnIndex = layout.timestamp.date;
   const nextTableNames = layout.nextTableNames?.map(normalizeName) ?? [];
   const startsNextTable = (cell: Cell) => nextTableNames.includes(normalizeName(cell));
@@ -35,7 +42,7 @@ export function listDataRowIndexes(matched: MatchedTable): number[] {
         const position = locateCell(table, undatedRowIndex, dateColumnIndex);
         throw new MeterFileError('file-invalid-time', position);
       }
-      assertNoExtraCells(matched, rowIndex);
+      assertNoExtraCells(datedTable, rowIndex);
       rowIndexes.push(rowIndex);
     } else if (row.some(startsNextTable)) {
       break;

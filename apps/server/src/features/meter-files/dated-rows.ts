@@ -1,10 +1,9 @@
 import { MINUTE_MS } from '@home-energy/core/durations';
 import type { DateOrder } from '@home-energy/core/model/meter-file';
 import type { LocalDate } from '@home-energy/core/rules/time';
-import { listDataRowIndexes } from './data-rows.ts';
+import { listDataRowIndexes, type DatedTable } from './data-rows.ts';
 import { findCertainDateOrder, findLikelyDateOrder } from './date-order.ts';
-import type { TimestampColumns } from './layout.ts';
-import type { MatchedTable } from './match-layout.ts';
+import type { Layout, TimestampColumns } from './layout.ts';
 import { MeterFileError } from './meter-file-error.ts';
 import {
   isDateCell,
@@ -42,8 +41,20 @@ function parseHourLabel(cell: Cell): TimeOfDay | undefined {
   return time?.minuteOfDay === 0 ? END_OF_DAY : time;
 }
 
+/** Reads `0` to `23`, or a clock time. */
+function parseStartHour(cell: Cell): TimeOfDay | undefined {
+  const hour = /^([01]?\d|2[0-3])([.,]0+)?$/.exec(String(cell))?.[1];
+  return parseTimeOfDay(hour === undefined ? cell : `${hour}:00`);
+}
+
+const TIME_PARSERS: Partial<Record<Layout['anchor'], typeof parseTimeOfDay>> = {
+  'hour-number': parseHourLabel,
+  'hour-ending': parseHourLabel,
+  'hour-starting': parseStartHour,
+};
+
 function readTimestamp(
-  { table, layout }: MatchedTable,
+  { table, layout }: DatedTable,
   rowIndex: number,
   columns: TimestampColumns<number>,
 ): SplitTimestamp {
@@ -52,37 +63,36 @@ function readTimestamp(
     throwInvalidTime(table, rowIndex, columns.date);
   if (columns.time === undefined) return timestamp;
 
-  const hasHourLabels = layout.anchor === 'hour-number' || layout.anchor === 'hour-ending';
-  const parseTime = hasHourLabels ? parseHourLabel : parseTimeOfDay;
+  const parseTime = TIME_PARSERS[layout.anchor] ?? parseTimeOfDay;
   const time =
     parseTime(getCell(table, rowIndex, columns.time)) ??
     throwInvalidTime(table, rowIndex, columns.time);
   return { dateText: timestamp.dateText, time };
 }
 
-function readRowTimestamps(matched: MatchedTable): DatedRow<SplitTimestamp>[] {
-  const { timestamp, end } = matched.layout;
-  return listDataRowIndexes(matched).map((rowIndex) => ({
+function readRowTimestamps(datedTable: DatedTable): DatedRow<SplitTimestamp>[] {
+  const { timestamp, end } = datedTable.layout;
+  return listDataRowIndexes(datedTable).map((rowIndex) => ({
     rowIndex,
-    timestamp: readTimestamp(matched, rowIndex, timestamp),
-    end: end && readTimestamp(matched, rowIndex, end),
+    timestamp: readTimestamp(datedTable, rowIndex, timestamp),
+    end: end && readTimestamp(datedTable, rowIndex, end),
   }));
 }
 
 /** In a day block, midnight ends the day. Doubled rows and rows between steps are noise. */
-function readDayBlockTimestamps(matched: MatchedTable): DatedRow<SplitTimestamp>[] {
-  const { table, layout } = matched;
+function readDayBlockTimestamps(datedTable: DatedTable): DatedRow<SplitTimestamp>[] {
+  const { table, layout } = datedTable;
   const columnIndex = layout.timestamp.date;
   const stepMinutes = (layout.stepMs ?? MINUTE_MS) / MINUTE_MS;
   const rows: DatedRow<SplitTimestamp>[] = [];
   let dateText = '';
 
-  for (const rowIndex of listDataRowIndexes(matched)) {
+  for (const rowIndex of listDataRowIndexes(datedTable)) {
     const cell = getCell(table, rowIndex, columnIndex);
     const time = parseTimeOfDay(cell);
     if (!time) {
       if (!isDateCell(cell)) throwInvalidTime(table, rowIndex, columnIndex);
-      ({ dateText } = readTimestamp(matched, rowIndex, layout.timestamp));
+      ({ dateText } = readTimestamp(datedTable, rowIndex, layout.timestamp));
       continue;
     }
     const isDoubled = table.rows[rowIndex]?.join() === table.rows[rowIndex - 1]?.join();
@@ -105,11 +115,11 @@ function listDateTexts(rows: DatedRow<SplitTimestamp>[]): string[] {
 
 /** `assumedDateOrder` is set if the dates would also be valid in the other order. */
 export function readDatedRows(
-  matched: MatchedTable,
-  chosenOrder: DateOrder | undefined,
+  datedTable: DatedTable,
+  chosenOrder?: DateOrder,
 ): { rows: DatedRow[]; assumedDateOrder: DateOrder | undefined } {
-  const { table, layout } = matched;
-  const splitRows = (layout.hasDayBlocks ? readDayBlockTimestamps : readRowTimestamps)(matched);
+  const { table, layout } = datedTable;
+  const splitRows = (layout.hasDayBlocks ? readDayBlockTimestamps : readRowTimestamps)(datedTable);
 
   const dateTexts = listDateTexts(splitRows);
   const certainOrder = findCertainDateOrder(dateTexts);

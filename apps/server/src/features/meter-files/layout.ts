@@ -38,9 +38,10 @@ export interface Layout<Column = ColumnName> {
   timestamp: TimestampColumns<Column>;
   /**
    * Beyond `TimeAnchor`: `midnight-counter` is a counter read near midnight, `hour-number` counts
-   * the day's hours from 1, and `hour-ending` is the clock time at which the hour ends.
+   * the day's hours from 1, `hour-ending` is the clock time at which the hour ends, and
+   * `hour-starting` is a start that can be written as a bare hour.
    */
-  anchor: TimeAnchor | 'midnight-counter' | 'hour-number' | 'hour-ending';
+  anchor: TimeAnchor | 'midnight-counter' | 'hour-number' | 'hour-ending' | 'hour-starting';
   /** Without `end` or `stepMs`, the spacing of the timestamps gives each row's length. */
   end?: TimestampColumns<Column>;
   stepMs?: number;

@@ -1,3 +1,4 @@
+import type { DatedTable } from '../meter-files/data-rows.ts';
 import { MAX_PREAMBLE_ROWS, normalizeName, type Cell, type Table } from '../meter-files/table.ts';
 
 export interface PriceColumn {
@@ -6,11 +7,7 @@ export interface PriceColumn {
   divisor: number;
 }
 
-export interface PriceTable {
-  table: Table;
-  headerRowIndex: number;
-  dateIndex: number;
-  timeIndex: number | undefined;
+export interface PriceTable extends DatedTable {
   colourIndex: number | undefined;
   importColumn: PriceColumn | undefined;
   exportColumn: PriceColumn | undefined;
@@ -46,11 +43,18 @@ function matchHeader(table: Table, header: Cell[], headerRowIndex: number): Pric
   const importColumn = findColumn(PRICE_NAME, exportColumn);
   const colourColumn = findColumn(COLOUR_NAME);
   if (!dateColumn || !(colourColumn ?? importColumn ?? exportColumn)) return undefined;
+
+  const timeColumn = findColumn(TIME_NAME, dateColumn);
+  const priceColumns = [importColumn, exportColumn].filter((column) => column !== undefined);
   return {
     table,
     headerRowIndex,
-    dateIndex: dateColumn.index,
-    timeIndex: findColumn(TIME_NAME, dateColumn)?.index,
+    layout: {
+      timestamp: { date: dateColumn.index, time: timeColumn?.index },
+      anchor: 'hour-starting',
+      isUtc: [dateColumn, timeColumn].some((column) => column?.name.includes('utc')),
+      values: priceColumns.map(({ index }) => ({ column: index })),
+    },
     colourIndex: colourColumn?.index,
     importColumn,
     exportColumn,

@@ -37,6 +37,14 @@ test.each([
     '2027-01-20,10,0.2,0.25',
     '2027-01-20,11,0,-0.05',
   ],
+  [
+    'rows between units and an average',
+    'start,price',
+    ',EUR/kWh',
+    '2027-01-20 10:00,0.25',
+    '2027-01-20 11:00,-0.05',
+    'Average,0.10',
+  ],
   ['cents', 'from,price (ct/kWh)', '2027-01-20 10:00,25', '2027-01-20 11:00,-5'],
 ])('reads %s', async (_name, ...lines) => {
   expect((await readLines(...lines)).importSlots).toEqual([

@@ -3,7 +3,7 @@ import type { PriceSlot, PublishedPrices } from '@home-energy/core/rules/tariff/
 import { priceSchema, type DayColour } from '@home-energy/core/rules/tariff/tariff';
 import type { LocalDate } from '@home-energy/core/rules/time';
 import { ApiError } from '../../http/api-error.ts';
-import type { DatedRow } from '../meter-files/dated-rows.ts';
+import { readDatedRows, type DatedRow } from '../meter-files/dated-rows.ts';
 import { MeterFileError } from '../meter-files/meter-file-error.ts';
 import { GAP } from '../meter-files/parse-number.ts';
 import { readTables } from '../meter-files/read-tables.ts';
@@ -11,7 +11,6 @@ import { resolveInstants, type TimedRow } from '../meter-files/resolve-instants.
 import { inferStepsMs } from '../meter-files/steps.ts';
 import { getCell, locateCell, normalizeName, type Table } from '../meter-files/table.ts';
 import { findPriceTable, type PriceColumn, type PriceTable } from './price-file-columns.ts';
-import { readPriceRows } from './price-file-rows.ts';
 
 /** Six years of half-hours. */
 const MAX_ROWS = 110_000;
@@ -85,7 +84,7 @@ function readPriceTable(priceTable: PriceTable, timezone: string): PublishedPric
   if (table.rows.length > MAX_ROWS) {
     throw new ApiError('price-file-too-long', `The file has more than ${MAX_ROWS} rows`);
   }
-  const rows = readPriceRows(priceTable);
+  const { rows } = readDatedRows(priceTable);
   if (rows.length === 0) return {};
   if (colourIndex !== undefined) return { coloursByDate: readColours(table, rows, colourIndex) };
 
