@@ -63,10 +63,11 @@ function requireDeclaredAccess(route: RouteOptions) {
 }
 
 function createFastify({ settings, log }: Runtime): FastifyInstance {
+  const loggerInstance: FastifyBaseLogger = log;
   const http = fastify({
     https: settings.certificate ?? null,
     trustProxy: settings.trustedProxies,
-    loggerInstance: log as FastifyBaseLogger,
+    loggerInstance,
     // Request lines hold IP addresses and the secrets of mailed links.
     logController: new LogController({ disableRequestLogging: true }),
     // A logger for each request would stay in memory for as long as its websocket.
