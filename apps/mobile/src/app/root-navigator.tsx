@@ -61,6 +61,7 @@ export function RootNavigator() {
           screenOptions={({ route }) => ({
             // Otherwise, on iOS 26, dragging a slider or a chart to the right goes back.
             fullScreenGestureEnabled: false,
+            headerBackButtonDisplayMode: 'minimal',
             headerLeft: route.name === firstScreen ? undefined : () => <BackButton />,
             headerShadowVisible: false,
             headerStyle: { backgroundColor: theme.colors.background },

@@ -17,6 +17,7 @@ export {
   SelectField,
   SwitchField,
 } from './form/choice-fields.tsx';
+export { FieldPair } from './form/field-pair.tsx';
 export { Field, FieldError, useFormField, type FieldProps } from './form/field.tsx';
 export { FormSheet } from './form/form-sheet.tsx';
 export { Form } from './form/form.tsx';
@@ -62,3 +63,4 @@ export {
 export { showErrorToast, showToast } from './toast.tsx';
 export { Touchable } from './touchable.tsx';
 export { useFormat } from './use-format.ts';
+export { useIsNarrow } from './use-is-narrow.ts';

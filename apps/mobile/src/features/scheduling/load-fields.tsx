@@ -15,6 +15,7 @@ import { useTranslation } from 'react-i18next';
 import {
   CheckboxField,
   Field,
+  FieldPair,
   List,
   NumberField,
   RadioRow,
@@ -28,7 +29,6 @@ import {
   useFormat,
   WeekdaysField,
 } from '../../ui/index.ts';
-import { FieldPair } from '../tariffs/price-fields.tsx';
 import { APPLIANCE_ICONS } from './appliance-icons.ts';
 
 export interface LoadDraft extends Omit<LoadDefinition, 'ratingW'> {

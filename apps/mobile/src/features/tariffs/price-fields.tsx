@@ -1,9 +1,7 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Column,
+  FieldPair,
   NumberField,
-  Row,
   TimeField,
   useFormField,
   type FieldProps,
@@ -13,15 +11,6 @@ import {
 export function PriceField(props: FieldProps) {
   const { value: currency } = useFormField<string>('tariff.currency');
   return <NumberField {...props} unit={currency} signed />;
-}
-
-export function FieldPair({ children: [first, second] }: { children: [ReactNode, ReactNode] }) {
-  return (
-    <Row align="flex-start">
-      <Column flex>{first}</Column>
-      <Column flex>{second}</Column>
-    </Row>
-  );
 }
 
 export function OffPeakHoursFields() {

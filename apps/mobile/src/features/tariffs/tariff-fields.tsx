@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Card,
   Field,
+  FieldPair,
   List,
   SectionHeader,
   Select,
@@ -15,7 +16,7 @@ import {
 import { AGILE_REGION_NAMES } from './agile-regions.ts';
 import { ColourLabel } from './colour-label.tsx';
 import { applyPreset, getPresetName, PRESET_NAMES, type TariffDraft } from './presets.ts';
-import { FieldPair, OffPeakHoursFields, PriceField } from './price-fields.tsx';
+import { OffPeakHoursFields, PriceField } from './price-fields.tsx';
 import { WindowFields } from './window-fields.tsx';
 
 function PresetField() {

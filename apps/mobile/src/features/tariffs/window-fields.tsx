@@ -7,17 +7,18 @@ import {
   Button,
   Card,
   Field,
+  FieldPair,
   IconButton,
   MultiSelect,
   Row,
   Text,
+  TimeField,
   useFormat,
   useFormField,
-  TimeField,
   WeekdaysField,
 } from '../../ui/index.ts';
 import { NIGHT_WINDOW } from './presets.ts';
-import { FieldPair, PriceField } from './price-fields.tsx';
+import { PriceField } from './price-fields.tsx';
 
 const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
 

@@ -2,7 +2,7 @@ import type { Condition } from '@home-energy/core/model/automation';
 import { TARIFF_BANDS } from '@home-energy/core/rules/tariff/tariff';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, Row, SegmentedField, TimeField, WeekdaysField } from '../../../ui/index.ts';
+import { FieldPair, SegmentedField, TimeField, WeekdaysField } from '../../../ui/index.ts';
 import { LocationPrompt } from '../location-prompt.tsx';
 import { DeviceStateFields } from './device-state-fields.tsx';
 import { PowerFields } from './power-fields.tsx';
@@ -16,14 +16,10 @@ function TimeWindowFields({ name }: ConditionFieldsProps) {
   const { t } = useTranslation();
   return (
     <>
-      <Row align="flex-start">
-        <Column flex>
-          <TimeField name={`${name}.start`} label={t('automations.window.start')} />
-        </Column>
-        <Column flex>
-          <TimeField name={`${name}.end`} label={t('automations.window.end')} />
-        </Column>
-      </Row>
+      <FieldPair>
+        <TimeField name={`${name}.start`} label={t('automations.window.start')} />
+        <TimeField name={`${name}.end`} label={t('automations.window.end')} />
+      </FieldPair>
       <WeekdaysField
         name={`${name}.days`}
         label={t('automate.weekdays')}

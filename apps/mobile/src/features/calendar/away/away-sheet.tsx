@@ -11,10 +11,9 @@ import { useTranslation } from 'react-i18next';
 import { useHome, useHomeMutation, useIsOnline, useNowMs } from '../../../data/index.ts';
 import {
   Button,
-  Column,
   DateField,
+  FieldPair,
   FormSheet,
-  Row,
   SelectField,
   SubmitButton,
   Text,
@@ -37,14 +36,10 @@ function createDefaultPeriod(now: LocalDateTime): AwayPeriod {
 function DateTimeFields({ edge }: { edge: 'start' | 'return' }) {
   const { t } = useTranslation();
   return (
-    <Row align="flex-start" gap="sm">
-      <Column style={{ flex: 4 }}>
-        <DateField name={`${edge}Date`} label={t(`calendar.away.${edge}Date`)} />
-      </Column>
-      <Column style={{ flex: 3 }}>
-        <TimeField name={`${edge}Time`} label={t(`calendar.away.${edge}Time`)} />
-      </Column>
-    </Row>
+    <FieldPair>
+      <DateField name={`${edge}Date`} label={t(`calendar.away.${edge}Date`)} />
+      <TimeField name={`${edge}Time`} label={t(`calendar.away.${edge}Time`)} />
+    </FieldPair>
   );
 }
 
