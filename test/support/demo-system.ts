@@ -8,8 +8,11 @@ import { startTestSystem, type TestSystemOptions } from './test-system.ts';
 const HISTORY_DURATION_MS = 15 * DAY_MS;
 
 /** A test system with the demo home's equipment, people, rules, news and recent history. */
-export async function startDemoSystem(options: TestSystemOptions = {}) {
-  const system = await startTestSystem({
+export async function startDemoSystem(
+  options: TestSystemOptions = {},
+  startSystem = startTestSystem,
+) {
+  const system = await startSystem({
     ...DEMO_LAYOUT,
     home: { ...DEMO_HOME, coordinates: DEMO_COORDINATES },
     ambientPower: { baseLoadW: 400, solarW: 900 },
