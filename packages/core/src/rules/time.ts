@@ -88,7 +88,8 @@ export function toMinuteOfDay(time: LocalTime): number {
 }
 
 export function toLocalTime(minuteOfDay: number): LocalTime {
-  return toTimestamp(minuteOfDay * MINUTE_MS).slice(11, 16);
+  const toTwoDigits = (value: number) => String(Math.floor(value)).padStart(2, '0');
+  return `${toTwoDigits((minuteOfDay / 60) % 24)}:${toTwoDigits(minuteOfDay % 60)}`;
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {

@@ -30,7 +30,7 @@ async function* readCommandPages(db: Database, { home, userId }: ExportRequest) 
   const query = selectVisibleCommands(db, home, userId)
     .innerJoin('devices', 'devices.id', 'commands.deviceId')
     .leftJoin('users', 'users.id', 'commands.userId')
-    .selectAll('commands')
+    .select(['ts', 'sequence', 'command', 'value', 'status', 'reason', 'cause'])
     .select(['devices.name as deviceName', 'users.displayName'])
     .limit(COMMANDS_PER_PAGE);
 

@@ -2,7 +2,7 @@ import type { Routine } from '@home-energy/core/api/calendar';
 import { DEFAULT_MODE_SETPOINTS } from '@home-energy/core/model/schedule';
 import type { CalendarContext } from '@home-energy/core/rules/schedules/away';
 import { previewRoutine } from '@home-energy/core/rules/schedules/routines';
-import type { Updateable } from 'kysely';
+import { sql, type Updateable } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { selectDevices } from '../devices/queries.ts';
 import type { HomeRow } from '../homes/tables.ts';
@@ -13,6 +13,13 @@ export type CalendarHome = Pick<HomeRow, 'id' | 'timezone'>;
 export function listRoutineRows(db: Database, homeId: string): Promise<RoutineRow[]> {
   const query = db.selectFrom('routines').selectAll().where('homeId', '=', homeId);
   return query.orderBy('time').orderBy('id').execute();
+}
+
+export async function updateRoutineDays(db: Database, routines: RoutineRow[]): Promise<void> {
+  await sql`
+    UPDATE routines SET days = changed.days
+    FROM json_to_recordset(${JSON.stringify(routines)}) AS changed (id uuid, days integer[])
+    WHERE routines.id = changed.id`.execute(db);
 }
 
 export async function loadCalendar(db: Database, { id, timezone }: CalendarHome) {

@@ -24,6 +24,7 @@ import {
   listRoutinesNeedingDevice,
   loadCalendar,
   toRoutine,
+  updateRoutineDays,
   type CalendarHome,
 } from './queries.ts';
 import { createRoutineSchedule, findRoutineDueAt } from './routine-schedule.ts';
@@ -118,19 +119,17 @@ export function createRoutines(
   function copyDay(homeId: string, dayCopy: DayCopy): Promise<void> {
     return runTransaction(db, async (transaction) => {
       const { timezone } = await lockHome(transaction, homeId);
+      const changedRoutines = [];
       for (const routine of await listRoutineRows(transaction, homeId)) {
         const days = applyDayCopy(routine.days, dayCopy);
         if (days.length === 0) {
           await deleteRoutine(transaction, homeId, routine.id);
         } else if (!isDeepStrictEqual(days, routine.days)) {
-          await transaction
-            .updateTable('routines')
-            .set({ days })
-            .where('id', '=', routine.id)
-            .execute();
-          await scheduleRoutines(transaction, [{ ...routine, days }], timezone);
+          changedRoutines.push({ ...routine, days });
         }
       }
+      await updateRoutineDays(transaction, changedRoutines);
+      await scheduleRoutines(transaction, changedRoutines, timezone);
     });
   }
 
