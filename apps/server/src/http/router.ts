@@ -89,7 +89,7 @@ export function createRouter(http: FastifyInstance, { access, live }: RouterDepe
       async handler(request, reply) {
         const authorization = request.getDecorator<Authorization>('authorization');
         const { params, query, body } = request;
-        const context = { ...authorization, params, query, body, request, reply };
+        const context = { params, query, body, request, reply, ...authorization };
         const result = await handler(context as Context);
         announceChanges(endpoint, authorization);
         return endpoint.response ? result : reply.code(204).send();

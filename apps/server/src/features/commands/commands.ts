@@ -52,7 +52,7 @@ export function createCommands(
   /** Logs a command, for a caller that has something else to store before it may go out. */
   async function prepareCommand(request: CommandRequest): Promise<PreparedCommand> {
     const { homeId, deviceId, requestId, command } = request;
-    const row = await logCommand({ ...request, ts: toTimestamp(clock.nowMs()) });
+    const row = await logCommand({ ts: toTimestamp(clock.nowMs()), ...request });
     const logged = requireFound(row, 'requestId');
     if (logged.refusal === 'home-not-found') throw ApiError.notFound('homeId');
     if (logged.refusal) {

@@ -9,7 +9,7 @@ import { selectVisibleCommands } from './queries.ts';
 
 export function registerCommandRoutes(router: Router, { db }: Runtime, commands: Commands) {
   router.handleWithOwnAccessCheck(api.sendCommand, ({ params, body, caller }) =>
-    commands.sendCommand({ ...body, ...caller, homeId: params.homeId, cause: { type: 'user' } }),
+    commands.sendCommand({ cause: { type: 'user' }, ...body, ...caller, homeId: params.homeId }),
   );
 
   router.handle(api.sendGroupFavourite, async ({ home, body, caller }) => {

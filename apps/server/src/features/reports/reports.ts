@@ -34,7 +34,7 @@ export function handleReports(
     const { homeId, serial, connectionNumber } = connection;
     const ts = toTimestamp(clock.nowMs());
     unstoredCounts.set(connection, countUnstored(connection) + 1);
-    const stored = await executeStatement({ ...message, homeId, serial, connectionNumber, ts });
+    const stored = await executeStatement({ ts, ...message, homeId, serial, connectionNumber });
     unstoredCounts.set(connection, countUnstored(connection) - 1);
     return stored;
   }
@@ -46,7 +46,7 @@ export function handleReports(
     if (!stored || stored.isDeleted) return;
     const change = toStatusChange(stored);
     live.publishToHome(homeId, { type: 'device', device: change.current });
-    devices.emitStatusReport({ ...change, homeId, source: 'state' });
+    devices.emitStatusReport({ homeId, source: 'state', ...change });
   });
 
   hubLink.handleMessage('ack', 'concurrent', async (connection, message) => {
@@ -63,6 +63,6 @@ export function handleReports(
     } else if (change) {
       live.publishToHome(homeId, { type: 'device', device: change.current });
     }
-    if (change) devices.emitStatusReport({ ...change, homeId, requestId, source: 'ack' });
+    if (change) devices.emitStatusReport({ homeId, requestId, source: 'ack', ...change });
   });
 }
