@@ -5,6 +5,8 @@ import { bundleHub, bundleServer, ROOT_DIRECTORY } from './bundle.ts';
 import { runExpoExport } from './expo-export.ts';
 
 const FORBIDDEN_SOURCE = /^(dev|test|bench|scripts)\/|^(apps|packages)\/.*\.test\.tsx?$/;
+// The source map of Hermes bytecode omits JSON files.
+const SOURCE_MAP_ARGS = ['--source-maps', '--no-bytecode'];
 
 /** Returns the sources that the source maps name, relative to the repository's root. */
 async function listSources(outputDirectory: string, sourceRoot: string): Promise<string[]> {
@@ -26,7 +28,7 @@ function listProgramSources(bundlePath: string): Promise<string[]> {
 
 async function listAppSources(projectPath: string, platform: string): Promise<string[]> {
   const outputDirectory = path.join(ROOT_DIRECTORY, '.cache/bundles', platform);
-  const args = ['--platform', platform, '--source-maps', '--output-dir', outputDirectory];
+  const args = [...SOURCE_MAP_ARGS, '--platform', platform, '--output-dir', outputDirectory];
   await runExpoExport(path.join(ROOT_DIRECTORY, projectPath), args);
   return listSources(outputDirectory, ROOT_DIRECTORY);
 }
