@@ -11,7 +11,12 @@ export function ArticleImage({ image: { id, alt, aspectRatio } }: { image: NewsI
   return (
     <View style={[styles.frame, { aspectRatio }]}>
       {data && (
-        <Image source={{ uri: data.imageUrl }} aria-label={alt} style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri: data.imageUrl }}
+          accessible={alt !== ''}
+          aria-label={alt}
+          style={StyleSheet.absoluteFill}
+        />
       )}
       {!data && error && <Icon icon={ImageOff} color="secondary" />}
     </View>
