@@ -47,9 +47,8 @@ async function writeServiceWorker(): Promise<void> {
   const { generateSW } = await import('workbox-build');
   await generateSW({
     globDirectory: WEB_OUTPUT_DIRECTORY,
-    globPatterns: ['**/*.{html,js,css,png,ico}'],
-    // React Navigation's icons, which the app never shows.
-    globIgnores: ['assets/__node_modules/**'],
+    // Scripts that load on demand are left out, so only what needs the server may do so.
+    globPatterns: ['index.html', 'favicon.ico', '_expo/**/{index,__}*.js'],
     maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
     // Otherwise the worker bypasses the HTTP cache, and a first visit downloads the app twice.
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,

@@ -4,7 +4,6 @@ import {
   type PlainTable,
   type ReadingChoices,
 } from '@home-energy/core/model/meter-file';
-import { zipSync } from 'fflate';
 import { useState } from 'react';
 import { toApiFailure, useHomeMutation, useServices, type ApiFailure } from '../../data/index.ts';
 import type { PickedFile } from '../../platform/services.ts';
@@ -43,8 +42,9 @@ export interface DraftActions {
 async function packFiles(files: PickedFile[]): Promise<Uint8Array<ArrayBuffer>> {
   const contents = await Promise.all(files.map((file) => file.readBytes()));
   if (contents.length === 1 && contents[0]) return contents[0];
-  const entries = contents.map((bytes, index) => [`${index}.csv`, bytes] as const);
-  return zipSync(Object.fromEntries(entries), { level: 0 });
+  // Few homes need the ZIP library, so a browser loads it on demand.
+  const { zipFiles } = await import('./zip-files.ts');
+  return zipFiles(contents);
 }
 
 export function useImportDraft(): { draft: ImportDraft | undefined; actions: DraftActions } {
