@@ -8,12 +8,7 @@ import {
 } from '@home-energy/core/rules/energy/periods';
 import { addDays, type TimeRange } from '@home-energy/core/rules/time';
 import type { Database } from '../../db/database.ts';
-import {
-  findMeasuredRange,
-  readMeterRoles,
-  readMeterSeries,
-  readServiceRanges,
-} from './measurement-queries.ts';
+import { findMeasuredRange, readMeters, readMeterSeries } from './measurement-queries.ts';
 import {
   deleteAllReadings,
   deleteDeviceDays,
@@ -51,7 +46,7 @@ export async function deriveRange(
   range: TimeRange,
   hasChanged: (deviceId: string) => boolean = () => false,
 ): Promise<void> {
-  const serviceRanges = await readServiceRanges(transaction, home.id);
+  const { roles: allRoles, serviceRanges } = await readMeters(transaction, home.id);
 
   async function deriveStep(dates: DateRange, roles: ReadonlyMap<string, MeterRole>) {
     const stepRange = toTimeRange(dates, home.timezone);
@@ -62,7 +57,6 @@ export async function deriveRange(
     return days;
   }
 
-  const allRoles = await readMeterRoles(transaction, home.id);
   const neededRoles = new Map(
     [...allRoles].filter(([deviceId, role]) => role !== 'appliance' || hasChanged(deviceId)),
   );

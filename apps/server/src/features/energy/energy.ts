@@ -31,10 +31,12 @@ export function createEnergy(
   const enqueueForHome = createKeyedQueue();
   // Every hub uploads in the same minute, and must leave connections for people's requests.
   const limitConcurrency = pLimit(Math.floor(runtime.settings.databasePoolSize / 2));
+  let isStopping = false;
+  runtime.supervisor.onStop(() => (isStopping = true));
 
   /** A batch that is skipped stays unconfirmed, so the hub sends it again. */
   async function handleBatch(connection: HubConnection, message: HubMessageOf<'measurements'>) {
-    if (hubLink.findConnection(connection.homeId) !== connection) return;
+    if (isStopping || hubLink.findConnection(connection.homeId) !== connection) return;
     const spanDayCount = countSpanDays(message.measurements, runtime.clock.nowMs());
     if (spanDayCount > 0 && !getSpanLimit(connection.serial).tryOverdraw(spanDayCount)) return;
     if (!(await storeHubBatch(runtime, connection, message))) return;

@@ -9,7 +9,7 @@ import { deriveRange, replaceRange } from './derivation.ts';
 import {
   deleteMeasurements,
   findMeasuredRange,
-  readMeterRoles,
+  readMeters,
   readMeterSeries,
   toMeasurementDays,
   writeMeasurementDays,
@@ -73,7 +73,7 @@ export async function countOverlap(
   homeId: string,
   series: readonly ImportedSeries[],
 ): Promise<{ hubHourCount: number; importHourCount: number }> {
-  const allRoles = await readMeterRoles(db, homeId);
+  const { roles: allRoles } = await readMeters(db, homeId);
   const homeRoles = new Map([...allRoles].filter(([, role]) => role !== 'appliance'));
   const range = findImportedRange(series) ?? { startMs: 0, endMs: 0 };
   const coverage = series.map(({ role, measurements }) => ({

@@ -31,40 +31,37 @@ export function toMeasurementDays(
   return groupByUtcDay(all).map(([utcDay, measurements]) => ({ ...meter, utcDay, measurements }));
 }
 
-/** Includes deleted devices, whose history stays. */
-export async function readMeterRoles(db: Database, homeId: string) {
-  const devices = await db
-    .selectFrom('devices')
-    .select(['id', 'meterRole'])
-    .where('homeId', '=', homeId)
-    .where('meterRole', 'in', METER_ROLES)
-    .$narrowType<{ meterRole: MeterRole }>()
-    .execute();
-  return new Map(devices.map(({ id, meterRole }) => [id, meterRole]));
-}
-
-/** For each grid or whole-load meter, the time from its first measured day until its deletion. */
-export async function readServiceRanges(db: Database, homeId: string): Promise<TimeRange[]> {
+/**
+ * Includes deleted devices, whose history stays. A grid or whole-load meter is in service from its
+ * first measured day until its deletion.
+ */
+export async function readMeters(db: Database, homeId: string) {
   const meters = await db
     .selectFrom('devices')
     .select((eb) => [
+      'id',
+      'meterRole',
       'deletedAt',
       eb
         .selectFrom('measurementDays')
         .select('utcDay')
+        .where('devices.meterRole', 'in', ['grid', 'load'])
         .where('measurementDays.homeId', '=', homeId)
         .whereRef('meterId', '=', 'devices.id')
         .orderBy('utcDay')
         .limit(1)
-        .as('firstDay'),
+        .as('firstServiceDay'),
     ])
     .where('homeId', '=', homeId)
-    .where('meterRole', 'in', ['grid', 'load'])
+    .where('meterRole', 'in', METER_ROLES)
+    .$narrowType<{ meterRole: MeterRole }>()
     .execute();
-  return meters.map(({ firstDay, deletedAt }) => ({
-    startMs: (firstDay ?? Infinity) * DAY_MS,
-    endMs: deletedAt === null ? Infinity : Date.parse(deletedAt),
-  }));
+
+  const serviceRanges = meters.flatMap(({ firstServiceDay, deletedAt }): TimeRange[] => {
+    const endMs = deletedAt === null ? Infinity : Date.parse(deletedAt);
+    return firstServiceDay === null ? [] : [{ startMs: firstServiceDay * DAY_MS, endMs }];
+  });
+  return { roles: new Map(meters.map(({ id, meterRole }) => [id, meterRole])), serviceRanges };
 }
 
 /** Replaces each of these rows whole. */
