@@ -8,6 +8,7 @@ import { createApp } from './src/app/create-app.tsx';
 import { DateTimeInput } from './src/platform/date-time-input.tsx';
 import { files } from './src/platform/files.ts';
 import { playHaptic } from './src/platform/haptics.ts';
+import { getCoordinates } from './src/platform/location.ts';
 import { createSystemNotifications } from './src/platform/notifications.ts';
 import { secureStore } from './src/platform/secure-store.ts';
 import { createSqlCacheStore } from './src/platform/sql-cache-store.ts';
@@ -28,6 +29,7 @@ registerRootComponent(
     DateTimeInput,
     createUuid: randomUUID,
     playHaptic,
+    getCoordinates,
     getSystemLocale: () => ({
       languageTags: getLocales().map((locale) => locale.languageTag),
       timezone: getCalendars()[0].timeZone ?? 'UTC',

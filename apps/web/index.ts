@@ -4,6 +4,7 @@ import { DateTimeInput } from './src/date-time-input.tsx';
 import { files } from './src/files.ts';
 import { createIndexedDbCacheStore } from './src/indexed-db-cache-store.ts';
 import { localStore } from './src/local-store.ts';
+import { getCoordinates } from './src/location.ts';
 import { notifications } from './src/notifications.ts';
 
 function onNetworkChange(listener: () => void): () => void {
@@ -29,6 +30,7 @@ registerRootComponent(
     DateTimeInput,
     createUuid: () => crypto.randomUUID(),
     playHaptic: () => undefined,
+    getCoordinates,
     getSystemLocale: () => ({
       languageTags: navigator.languages,
       timezone: Intl.DateTimeFormat().resolvedOptions().timeZone,

@@ -101,11 +101,32 @@ test('the owner renames the home and picks its time zone', async ({ startSystem 
   expect(await system.owner.call(listHomes, {})).toMatchObject([{ timezone: 'Indian/Reunion' }]);
 });
 
-test('the location takes a decimal comma or point', async ({ startSystem }) => {
+test("the phone's position sets the location, rounded", async ({ startSystem }) => {
   const system = await startSystem();
-  const page = await system.openApp({ path: '/settings/home' });
+  const geolocation = { latitude: 48.3904, longitude: -4.4861 };
+  const page = await system.openApp({
+    path: '/settings/home',
+    geolocation,
+    permissions: ['geolocation'],
+  });
 
   await getButton(page, /^Location/).click();
+  await getButton(page, 'Use where I am now').click();
+  await expect(getField(page, 'Latitude')).toHaveValue('48.39');
+  await getButton(page, 'Save').click();
+
+  await expect(getButton(page, /^Location/)).toContainText('48.39° · -4.49°');
+});
+
+test('without permission, the location is typed with a decimal comma or point', async ({
+  startSystem,
+}) => {
+  const system = await startSystem();
+  const page = await system.openApp({ path: '/settings/home', permissions: [] });
+
+  await getButton(page, /^Location/).click();
+  await getButton(page, 'Use where I am now').click();
+  await expect(page.getByText('Your location is not available')).toBeVisible();
   await submitForm(page, { Latitude: '47,218', Longitude: '-1.553' }, 'Save');
 
   await expect(getButton(page, /^Location/)).toContainText('47.22° · -1.55°');

@@ -35,6 +35,7 @@ async function createServices(system: System): Promise<Services> {
     ),
     createUuid: randomUUID,
     playHaptic: jest.fn(),
+    getCoordinates: jest.fn(),
     getSystemLocale: () => ({ languageTags: ['en-GB'], timezone: 'Europe/Paris' }),
   };
 }

@@ -1,4 +1,5 @@
 import type { TokenDelivery } from '@home-energy/core/api/accounts';
+import type { Coordinates } from '@home-energy/core/api/homes';
 import type { Language } from '@home-energy/core/model/fields';
 import type { ComponentType } from 'react';
 
@@ -78,6 +79,8 @@ export interface Services {
   DateTimeInput: ComponentType<DateTimeInputProps>;
   createUuid(): string;
   playHaptic(feedback: HapticFeedback): void;
+  /** Asks for permission if needed. Rejects if it is refused, or if no position is found. */
+  getCoordinates(): Promise<Coordinates>;
   /** BCP 47 tags in order of preference, and an IANA time zone. */
   getSystemLocale(): { languageTags: readonly string[]; timezone: string };
   /** Reports the language in use to the platform, for its screen reader. */

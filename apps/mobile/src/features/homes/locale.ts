@@ -28,6 +28,8 @@ export const homes = defineLocale({
       hint: 'To find it, press and hold your home in a maps app. South and west are negative.',
       latitude: 'Latitude',
       longitude: 'Longitude',
+      useCurrent: 'Use where I am now',
+      unavailable: 'Your location is not available. Allow it in your settings, or enter it below.',
       useCity: 'I live near {{city}}',
     },
   },
@@ -58,6 +60,9 @@ export const homes = defineLocale({
       hint: 'Pour la trouver, faites un appui long sur votre logement dans une application de cartes. Le sud et l’ouest sont négatifs.',
       latitude: 'Latitude',
       longitude: 'Longitude',
+      useCurrent: 'Utiliser ma position actuelle',
+      unavailable:
+        'Votre position est indisponible. Autorisez-la dans vos réglages, ou saisissez-la ci-dessous.',
       useCity: 'J’habite près de {{city}}',
     },
   },
