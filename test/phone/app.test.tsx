@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Modal, Platform, RefreshControl } from 'react-native';
+import { DashboardScreen } from '../../apps/mobile/src/features/dashboard/dashboard-screen.tsx';
 import { PowerCard } from '../../apps/mobile/src/features/dashboard/power-card.tsx';
 import { DeviceRow } from '../../apps/mobile/src/features/devices/list/device-row.tsx';
 import { showErrorToast } from '../../apps/mobile/src/ui/index.ts';
@@ -144,9 +145,10 @@ test('a toggle gives haptic feedback', async () => {
 
 test('pulling down reads the devices again', async () => {
   await launchApp(system);
+  const dashboard = within(screen.UNSAFE_getByType(DashboardScreen));
   fetch.mockClear();
 
-  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  fireEvent(dashboard.UNSAFE_getByType(RefreshControl), 'refresh');
 
   await waitUntilLoaded();
   expect(fetch.mock.calls.map(([{ url }]) => url)).toContainEqual(
