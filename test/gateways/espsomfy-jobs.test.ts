@@ -117,6 +117,16 @@ describe('pairing', () => {
     expect(gateway.shades).toMatchObject([{ name: 'Shutter' }]);
   });
 
+  it("does not reuse a removed cover's address, which its motor still obeys", async () => {
+    const { hub, pairCover } = await connectGateway(COVER);
+    await hub.runJob({ type: 'remove', device: COVER, force: false });
+
+    await pairCover();
+
+    expect(hub.recorded.devices).toHaveLength(1);
+    expect(hub.getDevice(COVER)).toBeUndefined();
+  });
+
   it('fails when the gateway holds 32 shades', async () => {
     const { pairCover } = await connectGateway(
       ...Array.from({ length: 32 }, (_, index) => createShade(index + 1)),

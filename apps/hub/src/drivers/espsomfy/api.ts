@@ -44,12 +44,11 @@ export function createEspsomfyApi({ host, port }: EspsomfySettings, scope: Conne
     listShades: async () =>
       parseReply(shadeListSchema, await sendRequest({ method: 'GET', path: '/shades' })),
 
-    async addShade(fields: Pick<Shade, 'name' | 'shadeType'>) {
-      const remote = parseReply(
-        freeRemoteSchema,
-        await sendRequest({ method: 'GET', path: '/getNextShade' }),
-      );
-      const reply = await putJson('/addShade', { ...remote, ...fields });
+    readFreeRemote: async () =>
+      parseReply(freeRemoteSchema, await sendRequest({ method: 'GET', path: '/getNextShade' })),
+
+    async addShade(fields: z.infer<typeof freeRemoteSchema> & Pick<Shade, 'name' | 'shadeType'>) {
+      const reply = await putJson('/addShade', fields);
       return parseReply(shadeSchema.pick({ shadeId: true, remoteAddress: true }), reply);
     },
 

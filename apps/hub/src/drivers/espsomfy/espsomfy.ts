@@ -11,9 +11,9 @@ import { espsomfySettingsSchema, type EspsomfySettings } from './settings.ts';
 import { mapShades } from './shade-mapping.ts';
 
 function createDriver(settings: EspsomfySettings, driverContext: DriverContext): Driver {
-  const { clock, listener } = driverContext;
+  const { clock } = driverContext;
   const loop = createConnectionLoop(driverContext, (scope) =>
-    openSession(settings, scope, listener),
+    openSession(settings, scope, driverContext),
   );
   const latestCommands = new Map<string, CommandContext>();
 

@@ -47,6 +47,7 @@ export async function removeShade(
   await session.reloadShades();
   const shade = session.findShade(device);
   if (shade) {
+    session.addressPool.reserveAddress(shade.remoteAddress);
     await session.api.callShade('deleteShade', shade.shadeId, {});
     await session.reloadShades();
   }

@@ -47,14 +47,17 @@ export async function pairCover(
   coverType: CoverType,
   context: JobContext,
 ): Promise<JobResult> {
-  const { api } = session;
+  const { api, addressPool } = session;
   const shades = await session.reloadShades();
   const abandonedShades = shades.filter(({ name }) => name === UNCONFIRMED_SHADE_NAME);
   for (const { shadeId } of abandonedShades) await api.callShade('deleteShade', shadeId, {});
   if (shades.length - abandonedShades.length >= MAX_SHADES)
     return { status: 'failed', reason: 'gateway-full' };
 
+  const remote = await api.readFreeRemote();
   const shade = await api.addShade({
+    ...remote,
+    remoteAddress: addressPool.allocateAddress(remote.remoteAddress),
     name: UNCONFIRMED_SHADE_NAME,
     shadeType: SHADE_TYPES[coverType],
   });

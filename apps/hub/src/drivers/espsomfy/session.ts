@@ -1,10 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import { MINUTE_MS } from '@home-energy/core/durations';
 import type { DeviceAddress } from '@home-energy/core/model/device';
-import type { DriverListener } from '../driver.ts';
+import type { DriverContext } from '../driver.ts';
 import type { ConnectionScope } from '../shared/connection-scope.ts';
 import { GatewayError } from '../shared/gateway-error.ts';
 import { toDeviceReport } from '../shared/device-report.ts';
+import { createAddressPool } from './address-pool.ts';
 import { createEspsomfyApi } from './api.ts';
 import { openEventSocket } from './event-socket.ts';
 import type { Shade, ShadeState } from './messages.ts';
@@ -19,7 +20,7 @@ export type EspsomfySession = Awaited<ReturnType<typeof openSession>>;
 export async function openSession(
   settings: EspsomfySettings,
   scope: ConnectionScope,
-  listener: DriverListener,
+  { listener, storage }: DriverContext,
 ) {
   const api = createEspsomfyApi(settings, scope);
   const socket = await openEventSocket(settings, scope);
@@ -59,6 +60,7 @@ export async function openSession(
   return {
     api,
     socket,
+    addressPool: createAddressPool(storage),
     reloadShades,
     findShade,
     getShade,

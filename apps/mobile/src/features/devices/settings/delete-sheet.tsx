@@ -100,7 +100,10 @@ export function DeleteSheet({
         {(usage) => (
           <Column>
             <Dependants device={device} usage={usage} />
-            <Text color="secondary">{t('deviceSettings.deletion.history')}</Text>
+            {/* An RTS motor gets a new address at each pairing. */}
+            {device.protocol !== 'rts' && (
+              <Text color="secondary">{t('deviceSettings.deletion.history')}</Text>
+            )}
             {canUnpair && <Unpairing device={device} controller={controller} />}
             {gateway && !canUnpair && (
               <Banner
