@@ -135,6 +135,12 @@ describe('inspectDeviceList', () => {
     expect(inspectDevices(device, IO_SHUTTER)).toMatchObject([{ address: IO_SHUTTER.address }]);
   });
 
+  it('keeps a device whose parameter counts are text', () => {
+    const definition = { uiClass: 'Screen', commands: [{ commandName: 'open', nparams: '0' }] };
+
+    expect(inspectDevices({ ...IO_SHUTTER, definition })).toMatchObject([{ kind: 'cover' }]);
+  });
+
   it('names the field that another file lacks', () => {
     expect(() => overkizGatewayType.inspectDeviceList!({})).toThrow('devices');
   });
