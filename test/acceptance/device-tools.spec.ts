@@ -13,18 +13,60 @@ async function openTools(startSystem, options = {}) {
   return { system, page: await openAsInstaller(system, '/device-tools') };
 }
 
-test('the network map gives the parent and link quality of each device', async ({
-  startSystem,
-}) => {
-  const { system, page } = await openTools(startSystem);
-  const { linkQuality } = await system.readDevice('Gate');
+test('the ZigBee tools', async ({ startSystem }) => {
+  const { system, page } = await openTools(startSystem, { protocols: ['zigbee'] });
 
-  await tapButton(page, /^Network map/);
-  await tapButton(page, 'Scan the network');
+  await test.step('the map gives the parent and link quality of each device', async () => {
+    const { linkQuality } = await system.readDevice('Gate');
 
-  await expect(page.getByRole('img', { name: 'The ZigBee network' })).toBeVisible();
-  await expect(getDeviceRow(page, 'Kettle')).toContainText('Via Gateway');
-  await expect(getDeviceRow(page, 'Gate')).toContainText(`Via Kettle${linkQuality}`);
+    await tapButton(page, /^Network map/);
+    await tapButton(page, 'Scan the network');
+
+    await expect(page.getByRole('img', { name: 'The ZigBee network' })).toBeVisible();
+    await expect(getDeviceRow(page, 'Kettle')).toContainText('Via Gateway');
+    await expect(getDeviceRow(page, 'Gate')).toContainText(`Via Kettle${linkQuality}`);
+  });
+
+  await test.step('the map stays after a scan that fails', async () => {
+    system.equipment.jobSettings.failureReason = 'gateway-error';
+
+    await tapButton(page, 'Scan again');
+
+    await expect(page.getByRole('alert')).toBeVisible();
+    await expect(getDeviceRow(page, 'Kettle')).toContainText('Via Gateway');
+    system.equipment.jobSettings.failureReason = undefined;
+  });
+
+  await test.step('a device is re-interviewed', async () => {
+    await tapButton(page, 'Back');
+    await tapButton(page, /^Re-interview a device/);
+    await getDeviceRow(page, 'Kettle').click();
+    await tapButton(page, 'Start the interview');
+
+    await expect(page.getByText('Kettle was interviewed')).toBeVisible();
+  });
+
+  await test.step('removing a device unpairs and deletes it', async () => {
+    await tapButton(page, 'Back');
+    await tapButton(page, /^Remove a device/);
+    await getDeviceRow(page, 'Gate').click();
+    await tapButton(page, 'Unpair and delete');
+
+    await expect(page.getByText('Gate was deleted')).toBeVisible();
+    await expect(getDeviceRow(page, 'Gate')).toBeHidden();
+    expect(system.equipment.getDevice('Gate').isPaired()).toBe(false);
+  });
+
+  await test.step('a silent device is removed by force only after a warning', async () => {
+    system.equipment.getDevice('Plug').setUnplugged(true);
+    await getDeviceRow(page, 'Kettle').click();
+
+    await tapButton(page, 'Unpair and delete');
+    await expect(page.getByRole('dialog')).toContainText('keeps your network’s key');
+    await tapButton(page, 'Remove anyway');
+
+    await expect(page.getByText('Kettle was deleted')).toBeVisible();
+  });
 });
 
 test('the map of 100 devices singles out a router that did not answer', async ({ startSystem }) => {
@@ -47,86 +89,46 @@ test('the map of 100 devices singles out a router that did not answer', async ({
   await expect(healthyRows).toHaveCount(0);
 });
 
-test('a device can be re-interviewed', async ({ startSystem }) => {
-  const { page } = await openTools(startSystem);
-
-  await tapButton(page, /^Re-interview a device/);
-  await getDeviceRow(page, 'Kettle').click();
-  await tapButton(page, 'Start the interview');
-
-  await expect(page.getByText('Kettle was interviewed')).toBeVisible();
-});
-
-test('removing a device unpairs and deletes it', async ({ startSystem }) => {
-  const { system, page } = await openTools(startSystem, { protocols: ['zigbee'] });
-
-  await tapButton(page, /^Remove a device/);
-  await getDeviceRow(page, 'Gate').click();
-  await tapButton(page, 'Unpair and delete');
-
-  await expect(page.getByText('Gate was deleted')).toBeVisible();
-  await expect(getDeviceRow(page, 'Gate')).toBeHidden();
-  expect(system.equipment.getDevice('Gate').isPaired()).toBe(false);
-});
-
-test('a silent device is removed by force only after a warning', async ({ startSystem }) => {
-  const { system, page } = await openTools(startSystem, { protocols: ['zigbee'] });
-  system.equipment.getDevice('Gate').setUnplugged(true);
-  await tapButton(page, /^Remove a device/);
-  await getDeviceRow(page, 'Gate').click();
-
-  await tapButton(page, 'Unpair and delete');
-  await expect(page.getByRole('dialog')).toContainText('keeps your network’s key');
-  await tapButton(page, 'Remove anyway');
-
-  await expect(page.getByText('Gate was deleted')).toBeVisible();
-});
-
-test('IO discovery finds a new device', async ({ startSystem }) => {
-  const { page } = await openTools(startSystem);
-
-  await tapButton(page, /^Discover IO devices/);
-  await tapButton(page, 'Find devices');
-
-  await expect(page.getByLabel('Name')).toHaveValue('Skylight');
-});
-
-for (const { direction, toolName, confirmLabel, expectedText } of [
-  {
-    direction: 'give',
-    toolName: /^Share the IO key/,
-    confirmLabel: 'Share the key',
-    expectedText: 'The key was shared',
-  },
-  {
-    direction: 'take',
-    toolName: /^Receive an IO key/,
-    confirmLabel: 'Replace the key',
-    expectedText: 'The key was received',
-  },
-]) {
-  test(`key sharing asks before it starts to ${direction} a key`, async ({ startSystem }) => {
-    const { system, page } = await openTools(startSystem);
-    const readJobs = () => system.owner.call(listJobs, { params: system.params });
-
-    await tapButton(page, toolName);
-    await expect(page.getByRole('dialog')).toContainText('this home’s key?');
-    expect(await readJobs()).toEqual([]);
-    await tapButton(page, confirmLabel);
-
-    await expect(page.getByRole('dialog')).toContainText(expectedText);
-    expect(await readJobs()).toMatchObject([{ draft: { type: 'key-sharing', direction } }]);
-  });
-}
-
-test('a failed job gives its reason', async ({ startSystem }) => {
+test('the IO tools', async ({ startSystem }) => {
   const { system, page } = await openTools(startSystem);
-  system.equipment.jobSettings.failureReason = 'no-controller-found';
+  const readJobs = () => system.owner.call(listJobs, { params: system.params });
+  const dialog = page.getByRole('dialog');
 
-  await tapButton(page, /^Receive an IO key/);
-  await tapButton(page, 'Replace the key');
+  for (const [direction, toolName, confirmLabel, expectedText] of [
+    ['give', /^Share the IO key/, 'Share the key', 'The key was shared'],
+    ['take', /^Receive an IO key/, 'Replace the key', 'The key was received'],
+  ]) {
+    await test.step(`key sharing asks before it starts to ${direction} a key`, async () => {
+      const earlierJobs = await readJobs();
 
-  await expect(page.getByRole('dialog')).toContainText('No other controller answered');
+      await tapButton(page, toolName);
+      await expect(dialog).toContainText('this home’s key?');
+      expect(await readJobs()).toEqual(earlierJobs);
+      await tapButton(page, confirmLabel);
+
+      await expect(dialog).toContainText(expectedText);
+      expect(await readJobs()).toMatchObject([{ draft: { type: 'key-sharing', direction } }]);
+      await page.keyboard.press('Escape');
+    });
+  }
+
+  await test.step('a failed job gives its reason', async () => {
+    system.equipment.jobSettings.failureReason = 'no-controller-found';
+
+    await tapButton(page, /^Receive an IO key/);
+    await tapButton(page, 'Replace the key');
+
+    await expect(dialog).toContainText('No other controller answered');
+    await page.keyboard.press('Escape');
+    system.equipment.jobSettings.failureReason = undefined;
+  });
+
+  await test.step('discovery finds a new device', async () => {
+    await tapButton(page, /^Discover IO devices/);
+    await tapButton(page, 'Find devices');
+
+    await expect(page.getByLabel('Name')).toHaveValue('Skylight');
+  });
 });
 
 test('tools that a gateway does not declare give way to directions', async ({ startSystem }) => {

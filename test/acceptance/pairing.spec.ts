@@ -2,24 +2,16 @@ import { deleteDevice } from '@home-energy/core/api/devices';
 import { listJobs, startJob } from '@home-energy/core/api/jobs';
 import { SECOND_MS } from '@home-energy/core/durations';
 import type { BrowserSystem } from './support/browser-system.ts';
-import { chooseOption } from './support/controls.ts';
+import { chooseOption, getButton, submitForm } from './support/controls.ts';
 import { getDeviceRow, openAsInstaller, tapButton } from './support/devices.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const roomsByZone = { Downstairs: ['Kitchen'] };
 
-async function readLatestJob({ owner, params }: BrowserSystem) {
-  return (await owner.call(listJobs, { params }))[0];
-}
-
-async function startZigbeePairing(system: BrowserSystem) {
-  const page = await openAsInstaller(system, '/add-device');
-  await tapButton(page, /^ZigBee/);
-  await tapButton(page, 'Start pairing');
-  await expect
-    .poll(() => readLatestJob(system))
-    .toMatchObject({ progress: { endsAtMs: expect.any(Number) } });
-  return page;
+async function readPairingJob({ owner, params }: BrowserSystem) {
+  return (await owner.call(listJobs, { params })).find(
+    ({ draft }) => draft.type === 'zigbee-pairing',
+  );
 }
 
 test('an installer pairs a ZigBee meter plug from the empty list', async ({ startSystem }) => {
@@ -43,56 +35,7 @@ test('an installer pairs a ZigBee meter plug from the empty list', async ({ star
   expect(await system.readDevice('Balcony panel')).toMatchObject({ meterRole: 'solar' });
 });
 
-test('ZigBee pairing counts down, then says that nothing was found', async ({ startSystem }) => {
-  const system = await startSystem();
-  const page = await startZigbeePairing(system);
-
-  await system.clock.advanceBy(31 * SECOND_MS);
-  await expect(page.getByRole('timer')).toHaveText(/^8\d s/);
-  await system.clock.advanceBy(89 * SECOND_MS);
-
-  await expect(page.getByText('No new device found')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Start pairing' })).toBeEnabled();
-});
-
-for (const buttonName of ['Cancel', 'Back']) {
-  test(`${buttonName} ends ZigBee pairing`, async ({ startSystem }) => {
-    const system = await startSystem();
-    const page = await startZigbeePairing(system);
-
-    await tapButton(page, buttonName);
-
-    await expect
-      .poll(() => readLatestJob(system))
-      .toMatchObject({ result: { status: 'cancelled' } });
-  });
-}
-
-test('pairing that the hub interrupts says so', async ({ startSystem }) => {
-  const system = await startSystem();
-  const page = await startZigbeePairing(system);
-
-  await system.hub.restart();
-
-  await expect(page.getByRole('alert')).toContainText('The hub lost its connection meanwhile');
-});
-
-test('pairing a deleted device again brings back the same device', async ({ startSystem }) => {
-  const system = await startSystem({
-    devices: [{ name: 'Plug', model: 'plug', settings: { name: 'Kettle' } }],
-  });
-  const deviceId = system.deviceIds.Plug;
-  await system.owner.call(deleteDevice, { params: { ...system.params, deviceId } });
-  system.equipment.getDevice('Plug').setPaired(false);
-
-  const page = await startZigbeePairing(system);
-  await tapButton(page, 'Continue');
-
-  await expect(page.getByLabel('Name')).toHaveValue('Kettle');
-  expect((await system.readDevice('Kettle')).id).toBe(deviceId);
-});
-
-test('a job that keeps the gateway busy can be stopped', async ({ startSystem }) => {
+test('ZigBee pairing that adds nothing', async ({ startSystem }) => {
   const system = await startSystem();
   system.equipment.jobSettings.stepDurationMs = SECOND_MS;
   await system.owner.call(startJob, {
@@ -101,69 +44,123 @@ test('a job that keeps the gateway busy can be stopped', async ({ startSystem })
   });
   const page = await openAsInstaller(system, '/add-device');
   await tapButton(page, /^ZigBee/);
-  await expect(page.getByRole('button', { name: 'Start pairing' })).toBeDisabled();
+  const readJob = () => readPairingJob(system);
 
-  await tapButton(page, 'Stop that task');
+  async function startPairing() {
+    await tapButton(page, 'Start pairing');
+    await expect
+      .poll(readJob)
+      .toMatchObject({ progress: { endsAtMs: expect.any(Number) }, result: null });
+  }
 
-  await expect(page.getByRole('button', { name: 'Start pairing' })).toBeEnabled();
+  await test.step('waits for another job, which can be stopped', async () => {
+    await expect(getButton(page, 'Start pairing')).toBeDisabled();
+
+    await tapButton(page, 'Stop that task');
+
+    await expect(getButton(page, 'Start pairing')).toBeEnabled();
+    system.equipment.jobSettings.stepDurationMs = 0;
+  });
+
+  await test.step('counts down, then says that nothing was found', async () => {
+    await startPairing();
+
+    await system.clock.advanceBy(31 * SECOND_MS);
+    await expect(page.getByRole('timer')).toHaveText(/^8\d s/);
+    await system.clock.advanceBy(89 * SECOND_MS);
+
+    await expect(page.getByText('No new device found')).toBeVisible();
+  });
+
+  await test.step('says that the hub interrupted it', async () => {
+    await startPairing();
+
+    await system.hub.restart();
+
+    await expect(page.getByRole('alert')).toContainText('The hub lost its connection meanwhile');
+  });
+
+  for (const buttonName of ['Cancel', 'Back']) {
+    await test.step(`ends on ${buttonName}`, async () => {
+      await startPairing();
+
+      await tapButton(page, buttonName);
+
+      await expect.poll(readJob).toMatchObject({ result: { status: 'cancelled' } });
+    });
+  }
 });
 
-test('an installer discovers two IO devices and names each', async ({ startSystem }) => {
+test('IO discovery', async ({ startSystem }) => {
   const system = await startSystem({
     roomsByZone,
     devices: [
+      { name: 'Existing shutter', model: 'io-shutter', room: 'Kitchen' },
+      { name: 'Deleted shutter', model: 'io-shutter' },
       { name: 'Node 1', model: 'io-shutter', paired: false },
       { name: 'Node 2', model: 'io-window', paired: false },
     ],
   });
+  const deviceId = system.deviceIds['Deleted shutter'];
+  await system.owner.call(deleteDevice, { params: { ...system.params, deviceId } });
   const page = await openAsInstaller(system, '/add-device');
 
-  await tapButton(page, /^IO/);
-  await tapButton(page, 'Find devices');
-  await page.getByLabel('Name').fill('Shutter');
-  await tapButton(page, 'Save and go to the next');
-  await expect(page.getByLabel('Name')).toHaveValue('Node 2');
-  await page.getByLabel('Name').fill('Skylight');
-  await tapButton(page, 'Save');
+  await test.step('asks for the name of each new device, and of no other', async () => {
+    await tapButton(page, /^IO/);
+    await tapButton(page, 'Find devices');
+    await expect(page.getByText('Device 1 of 2')).toBeVisible();
+    await submitForm(page, { Name: 'Shutter' }, 'Save and go to the next');
+    await expect(page.getByLabel('Name')).toHaveValue('Node 2');
+    await submitForm(page, { Name: 'Skylight' }, 'Save');
 
-  await expect(getDeviceRow(page, 'Shutter')).toContainText('Open');
-  await expect(getDeviceRow(page, 'Skylight')).toContainText('Closed');
-});
+    await expect(getDeviceRow(page, 'Shutter')).toContainText('Open');
+    await expect(getDeviceRow(page, 'Skylight')).toContainText('Closed');
+  });
 
-test('an installer pairs an RTS awning that jogs at the second try', async ({ startSystem }) => {
-  const system = await startSystem({ roomsByZone });
-  const page = await openAsInstaller(system, '/add-device');
+  await test.step('brings back a deleted device on request', async () => {
+    await tapButton(page, 'Add device');
+    await tapButton(page, /^IO/);
+    await page.getByRole('switch', { name: 'Also bring back deleted devices' }).click();
+    await tapButton(page, 'Find devices');
 
-  await tapButton(page, /^RTS/);
-  await page.getByRole('radio', { name: 'Awning' }).click();
-  await tapButton(page, 'Start pairing');
-  await tapButton(page, 'I pressed PROG');
-  await expect(page.getByRole('heading', { name: 'Did it jog?' })).toBeVisible();
-  await tapButton(page, 'No, try again');
-  await tapButton(page, 'I pressed PROG');
-  await tapButton(page, 'Yes, it jogged');
-  await page.getByLabel('Time to open').fill('32');
-  await page.getByLabel('Time to close').fill('28');
-  await tapButton(page, 'Continue');
-  await page.getByLabel('Name').fill('Terrace');
-  await tapButton(page, 'Save');
-
-  await expect(getDeviceRow(page, 'Terrace')).toContainText('estimated');
-  expect(await system.readDevice('Terrace')).toMatchObject({
-    coverType: 'awning',
-    traits: { travelTimes: { openSeconds: 32, closeSeconds: 28 } },
+    await expect(page.getByLabel('Name')).toHaveValue('Deleted shutter');
+    expect((await system.readDevice('Deleted shutter')).id).toBe(deviceId);
   });
 });
 
-test('RTS pairing resumes at its question after the app restarts', async ({ startSystem }) => {
-  const page = await openAsInstaller(await startSystem(), '/add-device');
-  await tapButton(page, /^RTS/);
-  await tapButton(page, 'Start pairing');
-  await tapButton(page, 'I pressed PROG');
+test('RTS pairing', async ({ startSystem }) => {
+  const system = await startSystem({ roomsByZone });
+  const page = await openAsInstaller(system, '/add-device');
   const question = page.getByRole('heading', { name: 'Did it jog?' });
-  await expect(question).toBeVisible();
 
-  await page.reload();
+  await test.step('asks whether the motor jogged', async () => {
+    await tapButton(page, /^RTS/);
+    await page.getByRole('radio', { name: 'Awning' }).click();
+    await tapButton(page, 'Start pairing');
+    await tapButton(page, 'I pressed PROG');
 
-  await expect(question).toBeVisible();
+    await expect(question).toBeVisible();
+  });
+
+  await test.step('resumes at its question after the app restarts', async () => {
+    await page.reload();
+
+    await expect(question).toBeVisible();
+  });
+
+  await test.step('adds an awning that jogs at the second try', async () => {
+    await tapButton(page, 'No, try again');
+    await tapButton(page, 'I pressed PROG');
+    await tapButton(page, 'Yes, it jogged');
+    await page.getByLabel('Time to open').fill('32');
+    await page.getByLabel('Time to close').fill('28');
+    await tapButton(page, 'Continue');
+    await submitForm(page, { Name: 'Terrace' }, 'Save');
+
+    await expect(getDeviceRow(page, 'Terrace')).toContainText('estimated');
+    expect(await system.readDevice('Terrace')).toMatchObject({
+      coverType: 'awning',
+      traits: { travelTimes: { openSeconds: 32, closeSeconds: 28 } },
+    });
+  });
 });

@@ -36,34 +36,31 @@ test('a tap reaches the broker, and the answer changes the screen', async ({
   expect(await readCommandLog(system)).toMatchObject([{ command: 'on', status: 'acked' }]);
 });
 
-test('pairing opens the network, adds both channels of a unit, and closes it', async ({
-  startBridgeSystem,
-}) => {
+test('a unit with two channels', async ({ startBridgeSystem }) => {
   const { bridge, system } = await startBridgeSystem([]);
   const page = await system.openApp({ path: '/add-device' });
-  await tapButton(page, /^ZigBee/);
 
-  await tapButton(page, 'Start pairing');
-  await expect.poll(bridge.isJoiningPermitted).toBe(true);
-  const endInterview = bridge.joinUnit(createUnit('double-relay'));
-  await expect(page.getByText('Identifying 1 device')).toBeVisible();
-  endInterview();
-  await tapButton(page, 'Continue');
+  await test.step('pairs as two devices, and the network then closes', async () => {
+    await tapButton(page, /^ZigBee/);
+    await tapButton(page, 'Start pairing');
+    await expect.poll(bridge.isJoiningPermitted).toBe(true);
+    const endInterview = bridge.joinUnit(createUnit('double-relay', { name: 'Relay' }));
+    await expect(page.getByText('Identifying 1 device')).toBeVisible();
+    endInterview();
+    await tapButton(page, 'Continue');
 
-  await expect(page.getByText('Device 1 of 2')).toBeVisible();
-  await expect.poll(bridge.isJoiningPermitted).toBe(false);
-});
+    await expect(page.getByText('Device 1 of 2')).toBeVisible();
+    await expect.poll(bridge.isJoiningPermitted).toBe(false);
+    await tapButton(page, 'Save and go to the next');
+    await tapButton(page, 'Save');
+  });
 
-test('unpairing one channel warns of the other, and deletes both', async ({
-  startBridgeSystem,
-}) => {
-  const { system } = await startBridgeSystem([createUnit('double-relay', { name: 'Relay' })]);
-  const page = await system.openApp({ path: '/devices' });
-  await tapButton(page, /^Relay.*1/);
+  await test.step('is unpaired whole, after a warning about its other channel', async () => {
+    await tapButton(page, /^Relay.*1/);
+    await tapButton(page, 'Delete device');
+    await expect(page.getByRole('dialog')).toContainText(/rest of the same unit: Relay.*2/);
+    await tapButton(page, 'Unpair and delete');
 
-  await tapButton(page, 'Delete device');
-  await expect(page.getByRole('dialog')).toContainText(/rest of the same unit: Relay.*2/);
-  await tapButton(page, 'Unpair and delete');
-
-  await expect(page.getByRole('heading', { name: 'No devices yet' })).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'No devices yet' })).toBeVisible();
+  });
 });

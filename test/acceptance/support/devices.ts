@@ -25,7 +25,9 @@ export async function openAsInstaller(system: BrowserSystem, path: string) {
 
 /** Drags the vertical slider from its middle to `percent`, and keeps the button down. */
 export async function holdSliderAt(page: Page, percent: number) {
-  const { x, y, width, height } = await page.getByRole('slider').boundingBox();
+  const slider = page.getByRole('slider');
+  await slider.scrollIntoViewIfNeeded();
+  const { x, y, width, height } = await slider.boundingBox();
   const offsetY = SLIDER_END_MARGIN + (height - 2 * SLIDER_END_MARGIN) * (1 - percent / 100);
   await page.mouse.move(x + width / 2, y + height / 2);
   await page.mouse.down();
@@ -40,4 +42,8 @@ export async function dragSliderTo(page: Page, percent: number) {
 /** Newest first. */
 export function readCommandLog({ owner, params }: BrowserSystem) {
   return owner.call(listCommands, { params, query: {} });
+}
+
+export async function readLatestCommand(system: BrowserSystem) {
+  return (await readCommandLog(system))[0];
 }
