@@ -1,5 +1,5 @@
 import { LIVE_SOCKET_PATH } from '@home-energy/core/api/live';
-import { MINUTE_MS, SECOND_MS } from '@home-energy/core/durations';
+import { MINUTE_MS } from '@home-energy/core/durations';
 import { COMMAND_TIMEOUT_MS } from '@home-energy/core/model/command';
 import type { Page, WebSocketRoute } from '@playwright/test';
 import {

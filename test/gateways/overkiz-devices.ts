@@ -6,7 +6,9 @@ type States = Record<string, unknown>;
 /** A name without a namespace is in `core`. */
 export function toStateList(states: States) {
   return Object.entries(states).map(([name, value]) => ({
- name: name.includes(':') ? `${name}State` : `core:${name}State`, value }));
+    name: name.includes(':') ? `${name}State` : `core:${name}State`,
+    value,
+  }));
 }
 
 /** A command is "name", "name/1" with its parameter count, or "name/*" with an optional one. */

@@ -40,9 +40,12 @@ describe('advanceCounter', () => {
   it.each([
     ['a false zero', [55_000, 0, 0, 0, 55_400], 400],
     ['a rollback to a saved value', [55_000, 54_000, 54_050, 54_120], 120],
-  ])('does not book the whole counter after %s in a long outage', (_fault, valuesWh, expectedWh) => {
-    expect(sumRisesWh(valuesWh, DAY_MS)).toBe(expectedWh);
-  });
+  ])(
+    'does not book the whole counter after %s in a long outage',
+    (_fault, valuesWh, expectedWh) => {
+      expect(sumRisesWh(valuesWh, DAY_MS)).toBe(expectedWh);
+    },
+  );
 
   it('books the hourly step of a counter that is repeated from a cache every 10 seconds', () => {
     expect(sumRisesWh([...Array(360).fill(55_000), 58_000], 10 * SECOND_MS)).toBe(3000);

@@ -1,5 +1,5 @@
 import { SETPOINT_RANGE } from '@home-energy/core/model/command';
-import type { CoverType, DeviceState, DeviceTraits } from '@home-energy/core/model/device';
+import type { CoverType, DeviceTraits } from '@home-energy/core/model/device';
 import type { DriverDevice } from '../driver.ts';
 import { omitUnknownFields } from '../shared/device-report.ts';
 import {

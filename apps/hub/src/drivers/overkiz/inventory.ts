@@ -1,11 +1,7 @@
 import type { DeviceState } from '@home-energy/core/model/device';
 import type { DriverDevice, DriverListener } from '../driver.ts';
 import { toDeviceReport } from '../shared/device-report.ts';
-import {
-  ENERGY_COUNTER_STATE,
-  getSiblingUrl,
-  mapDevice,
-} from './device-mapping.ts';
+import { ENERGY_COUNTER_STATE, getSiblingUrl, mapDevice } from './device-mapping.ts';
 import { isReachable, readNumber, readSetpointC } from './device-states.ts';
 import type { OverkizDevice, Setup } from './messages.ts';
 import { isRtsCover, type RtsCovers } from './rts-covers.ts';

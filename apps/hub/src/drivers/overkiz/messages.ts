@@ -8,7 +8,11 @@ const statesSchema = createFilteredArraySchema(
 ).transform((states) => new Map(states.map(({ name, value }) => [name, value])));
 
 const commandsSchema = createFilteredArraySchema(
-  z.object({ commandName: z.string(), nparams: z.coerce.number(), paramsSig: z.string().nullish() }),
+  z.object({
+    commandName: z.string(),
+    nparams: z.coerce.number(),
+    paramsSig: z.string().nullish(),
+  }),
 ).transform(
   (commands) =>
     new Map(

@@ -42,7 +42,8 @@ export async function openSession(dependencies: SessionDependencies): Promise<Se
 
   function reportDevice(deviceAddress: string) {
     const target = network.findTarget(deviceAddress);
-    if (target) listener.onDeviceReport(toDeviceReport(applyOverlay(network.describeDevice(target))));
+    if (target)
+      listener.onDeviceReport(toDeviceReport(applyOverlay(network.describeDevice(target))));
   }
 
   function reportValues(unit: Unit, _messageValues: Values, isRetained: boolean) {
