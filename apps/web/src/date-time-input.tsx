@@ -12,13 +12,14 @@ export function DateTimeInput({ mode, label, value, onChange }: DateTimeInputPro
       style={{
         boxSizing: 'border-box',
         width: '100%',
-        minHeight: TARGET_SIZE,
+        minHeight: TARGET_SIZE + 2,
         paddingInline: spacing.md,
         border: `1px solid ${colors.outline}`,
         borderRadius: radius.control,
         background: colors.inset,
         color: colors.text,
-        font: '1rem system-ui, sans-serif',
+        // The typefaces that React Native for Web gives to `Text`.
+        font: '1rem -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
       }}
     />
   );

@@ -2,15 +2,16 @@ import type { LucideIcon } from 'lucide-react-native';
 import { Icon } from './icon.tsx';
 import { Row } from './layout.tsx';
 import { Text } from './text.tsx';
-import { addOpacity, radius, spacing, useTheme, type ColorName } from './theme.ts';
+import { addOpacity, fills, radius, spacing, useTheme, type ColorName } from './theme.ts';
 
 export type Tone = 'neutral' | 'success' | 'warning' | 'danger';
 
 export function useToneColors(tone: Tone): { color: ColorName; backgroundColor: string } {
   const { colors } = useTheme();
-  return tone === 'neutral'
-    ? { color: 'secondary', backgroundColor: colors.inset }
-    : { color: tone, backgroundColor: addOpacity(colors[tone], 0.1) };
+  if (tone === 'neutral') return { color: 'secondary', backgroundColor: colors.inset };
+  // The warning colour is dark enough for text, so its own tint is grey.
+  const tint = tone === 'warning' ? fills.on : colors[tone];
+  return { color: tone, backgroundColor: addOpacity(tint, 0.1) };
 }
 
 interface BadgeProps {

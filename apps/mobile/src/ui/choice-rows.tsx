@@ -78,6 +78,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'flex-start',
     gap: spacing.md,
+    paddingVertical: spacing.xs,
   },
   mark: {
     width: 24,

@@ -19,7 +19,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, action, children }: EmptyStateProps) {
   return (
-    <Column align="center" justify="center" gap="xl" style={styles.container}>
+    <Column align="center" gap="xl" style={styles.container}>
       <SlatWindow icon={icon} />
       <Column gap="sm" style={styles.text}>
         <Text variant="heading" role="heading" aria-level={2} align="center">
@@ -40,6 +40,6 @@ export function EmptyState({ icon, title, message, action, children }: EmptyStat
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, paddingVertical: spacing.xxl },
+  container: { paddingVertical: spacing.xxl },
   text: { width: '100%', maxWidth: 320 },
 });

@@ -10,6 +10,14 @@ const french = createFormatters('fr-FR', 'Europe/Paris', getFixedT('fr'));
 
 const normalizeSpaces = (text: string) => text.replace(/\s/g, ' ');
 
+test.each([
+  ['EUR', '€'],
+  ['CHF', 'CHF'],
+])('the symbol of %s is %s in both languages', (currency, expected) => {
+  expect(english.formatCurrencySymbol(currency)).toBe(expected);
+  expect(french.formatCurrencySymbol(currency)).toBe(expected);
+});
+
 describe('formatMoney', () => {
   test.each([
     [0.35 + 0.45 + 0.45 + 0.175, '€1.43'],

@@ -38,6 +38,11 @@ function roundDecimal(value: number, fractionDigits: number): number {
   return (Math.sign(value) * Math.round(scaledMagnitude)) / scale || 0;
 }
 
+/** For a date that starts a line: French writes weekdays and months in lower case. */
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 /** Constructing an Intl formatter costs far more than using one. */
 function memoizeByOptions<Options, Result>(create: (options: Options) => Result) {
   const resultByKey = new Map<string, Result>();
@@ -87,6 +92,7 @@ function createNumberFormatters(locale: string) {
     formatKwh,
     formatMoney,
     formatPercent,
+    formatCurrencySymbol: (currency: string) => formatMoney(0, currency, 0).replace('0', '').trim(),
     formatEnergy: (energyWh: number) => `${formatKwh(energyWh)}${NO_BREAK_SPACE}kWh`,
     formatPower: (powerW: number) => `${formatNumber(powerW)}${NO_BREAK_SPACE}W`,
     formatTemperature: (tempC: number) => `${formatNumber(tempC, 1)}${NO_BREAK_SPACE}°C`,

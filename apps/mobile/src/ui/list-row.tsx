@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View, type AccessibilityProps } from 'react-native';
 import { Icon } from './icon.tsx';
@@ -14,7 +15,7 @@ export interface ListRowProps extends RowAccessibilityProps {
   subtitle?: string;
   /** Goes under the subtitle: a status, or further lines. */
   children?: ReactNode;
-  /** Secondary text at the end of the row. */
+  /** Secondary text at the end of the title's line. */
   value?: string;
   icon?: LucideIcon;
   /** Replaces `icon`, inside the pressable area. */
@@ -33,14 +34,23 @@ export function ListRow(props: ListRowProps) {
     props;
   const styles = useStyles();
   const hasChevron = onPress !== undefined && !trailing && !destructive;
+  const contentStyle = [styles.content, Boolean(trailing) && styles.beforeTrailing];
 
   const content = (
     <>
       {leading ?? (icon && <Icon icon={icon} color={destructive ? 'danger' : 'secondary'} />)}
       <View style={styles.text}>
-        <Text variant="strong" color={destructive ? 'danger' : 'text'}>
-          {title}
-        </Text>
+        {/* The value moves under the title when both do not fit on a line. */}
+        <View style={styles.titleLine}>
+          <Text variant="strong" color={destructive ? 'danger' : 'text'}>
+            {title}
+          </Text>
+          {value !== undefined && (
+            <Text color="secondary" tabular>
+              {value}
+            </Text>
+          )}
+        </View>
         {Boolean(subtitle) && (
           <Text variant="caption" color="secondary">
             {subtitle}
@@ -48,11 +58,6 @@ export function ListRow(props: ListRowProps) {
         )}
         {props.children}
       </View>
-      {value !== undefined && (
-        <Text color="secondary" align="right" tabular style={styles.value}>
-          {value}
-        </Text>
-      )}
       {accessory ?? (hasChevron && <Icon icon={ChevronRight} color="outline" />)}
     </>
   );
@@ -66,16 +71,21 @@ export function ListRow(props: ListRowProps) {
           aria-expanded={props['aria-expanded']}
           disabled={props.disabled}
           onPress={() => onPress()}
-          style={styles.content}
+          style={contentStyle}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {Boolean(trailing) && <View style={styles.trailing}>{trailing}</View>}
     </View>
   );
+}
+
+/** The row that adds an item to its list. */
+export function AddRow(props: Pick<ListRowProps, 'title' | 'icon' | 'onPress'>) {
+  return <ListRow icon={Plus} accessory={false} {...props} />;
 }
 
 const useStyles = createStyles(({ colors }) => ({
@@ -90,6 +100,12 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: spacing.md,
   },
   text: { flex: 1 },
-  value: { maxWidth: '50%' },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  beforeTrailing: { paddingRight: spacing.xs },
   trailing: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
 }));

@@ -8,6 +8,7 @@ import { useClock } from '../data/use-clock.ts';
 import { useIsOnline } from '../data/use-connection.ts';
 import { describeFailure } from '../locales/describe-failure.ts';
 import { Banner } from './banner.tsx';
+import { Card } from './card.tsx';
 import { EmptyState } from './empty-state.tsx';
 import { Icon } from './icon.tsx';
 import { Row } from './layout.tsx';
@@ -24,6 +25,15 @@ export function Spinner() {
       color={colors.secondary}
       style={{ flexGrow: 1, padding: spacing.xl }}
     />
+  );
+}
+
+/** Reserves room for content, so that less of the screen shifts when it arrives. */
+function LoadingCard({ height }: { height: number }) {
+  return (
+    <Card style={{ height }}>
+      <Spinner />
+    </Card>
   );
 }
 
@@ -57,7 +67,7 @@ interface QueryFallbackProps {
 /** What stands in for a query that has no data: a spinner, or its failure with a retry button. */
 export function QueryFallback({ query, compact }: QueryFallbackProps) {
   const { t } = useTranslation();
-  if (!query.error) return <Spinner />;
+  if (!query.error) return <LoadingCard height={compact ? 112 : 280} />;
 
   const isOffline = query.error.code === 'unreachable';
   const content = {

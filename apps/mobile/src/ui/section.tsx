@@ -11,7 +11,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, action }: SectionHeaderProps) {
   return (
-    <Row justify="space-between" style={!action && { paddingTop: spacing.sm }}>
+    <Row justify="space-between" style={{ paddingTop: spacing.sm }}>
       <Text variant="heading" role="heading" aria-level={2}>
         {title}
       </Text>

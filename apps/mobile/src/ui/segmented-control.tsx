@@ -33,6 +33,7 @@ export function SegmentedControl<Value extends OptionValue>(props: SingleChoiceP
                 variant="strong"
                 align="center"
                 color={isSelected ? 'background' : 'secondary'}
+                maxFontSizeMultiplier={1.4}
                 style={styles.label}
               >
                 {label}
@@ -46,7 +47,12 @@ export function SegmentedControl<Value extends OptionValue>(props: SingleChoiceP
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  track: { flexDirection: 'row', backgroundColor: colors.inset, borderRadius: radius.card },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    backgroundColor: colors.inset,
+    borderRadius: radius.card,
+  },
   segment: { flexGrow: 1, flexShrink: 1, padding: spacing.xs },
   thumb: {
     flexGrow: 1,

@@ -27,7 +27,7 @@ export function Slider({ tint, accessibilityStep, ...props }: SliderProps) {
     <View {...getAdjustableViewProps({ ...props, step: accessibilityStep ?? step })}>
       <View aria-hidden>
         <Row justify="space-between">
-          <Text color="secondary">{label}</Text>
+          <Text variant="label">{label}</Text>
           <Text variant="strong" tabular>
             {formatValue(draggedValue ?? value)}
           </Text>

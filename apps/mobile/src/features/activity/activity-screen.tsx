@@ -7,6 +7,7 @@ import { useHome } from '../../data/index.ts';
 import {
   Button,
   CacheNotice,
+  capitalize,
   Column,
   EmptyState,
   ListScreen,
@@ -47,7 +48,7 @@ function ActivityList({ filter, header }: { filter: ActivityFilter; header: Reac
   const { formatInstantDate, formatTime } = useFormat();
   const pages = useActivityPages(filter);
   const { query, entries } = pages;
-  const dayTitles = entries.map(({ ts }) => formatInstantDate(ts, 'weekdayDayMonth'));
+  const dayTitles = entries.map(({ ts }) => capitalize(formatInstantDate(ts, 'weekdayDayMonth')));
 
   return (
     <ListScreen

@@ -2,7 +2,7 @@ import { listActivity } from '@home-energy/core/api/activity';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../app/navigation.ts';
 import { useHomeQuery } from '../../data/index.ts';
-import { List, ListRow, QueryView, Section, Text, useFormat } from '../../ui/index.ts';
+import { Card, List, ListRow, QueryView, Section, Text, useFormat } from '../../ui/index.ts';
 import { ActivityRow } from './activity-row.tsx';
 import type { ActivityFilter } from './use-activity-pages.ts';
 
@@ -19,7 +19,9 @@ export function RecentActivity(filter: ActivityFilter) {
       <QueryView compact query={query}>
         {({ entries }) =>
           entries.length === 0 ? (
-            <Text color="secondary">{t('activity.emptyTitle')}</Text>
+            <Card>
+              <Text color="secondary">{t('activity.emptyTitle')}</Text>
+            </Card>
           ) : (
             <List>
               {entries.map((entry) => (

@@ -57,7 +57,7 @@ export const automate = defineLocale({
       weekend: 'le week-end',
       some: 'le {{days}}',
     },
-    nextRun: 'Prochaine exécution : {{time}}',
+    nextRun: 'Prochaine fois : {{time}}',
     noRunReasons: {
       disabled: 'Ne s’exécute pas pour le moment.',
       'no-coordinates': 'Il manque la position du logement.',

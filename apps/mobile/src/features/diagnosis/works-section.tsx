@@ -9,16 +9,17 @@ import House from 'lucide-react-native/icons/house';
 import Layers from 'lucide-react-native/icons/layers';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useAppNavigation } from '../../app/navigation.ts';
 import {
   Badge,
   Banner,
-  Card,
-  Column,
   IconDisc,
+  List,
+  ListRow,
   Row,
   Section,
-  Text,
+  spacing,
   useFormat,
 } from '../../ui/index.ts';
 
@@ -37,12 +38,12 @@ function roundEstimate(value: number): number {
   return Number(value.toPrecision(2));
 }
 
-interface WorkCardProps {
+interface WorkRowProps {
   recommendation: Recommendation;
   meanPrice: MeanPrice | null;
 }
 
-function WorkCard({ recommendation, meanPrice }: WorkCardProps) {
+function WorkRow({ recommendation, meanPrice }: WorkRowProps) {
   const { t } = useTranslation();
   const { formatEnergy, formatMoney, formatPercent } = useFormat();
   const { work, costBand, savingPct, savingBasis, savingKwhPerYear } = recommendation;
@@ -54,26 +55,23 @@ function WorkCard({ recommendation, meanPrice }: WorkCardProps) {
       : formatEnergy(roundEstimate(kwh) * 1000);
 
   return (
-    <Card role="listitem">
-      <Row align="flex-start">
-        <IconDisc icon={WORK_ICONS[work]} />
-        <Column flex gap="xs">
-          <Text variant="strong">{t(`diagnosis.works.names.${work}`)}</Text>
-          <Text color="secondary">
-            {t(`diagnosis.works.saves.${savingBasis}`, { percent: formatPercent(savingPct) })}
-          </Text>
-          <Row wrap gap="sm">
-            {savingKwhPerYear !== null && (
-              <Badge
-                tone="success"
-                label={t('diagnosis.works.perYear', { amount: formatSaving(savingKwhPerYear) })}
-              />
-            )}
-            <Badge label={t(`diagnosis.works.costBands.${costBand}`)} />
-          </Row>
-        </Column>
-      </Row>
-    </Card>
+    <View role="listitem">
+      <ListRow
+        leading={<IconDisc icon={WORK_ICONS[work]} />}
+        title={t(`diagnosis.works.names.${work}`)}
+        subtitle={t(`diagnosis.works.saves.${savingBasis}`, { percent: formatPercent(savingPct) })}
+      >
+        <Row wrap gap="xs" style={{ marginTop: spacing.sm }}>
+          {savingKwhPerYear !== null && (
+            <Badge
+              tone="success"
+              label={t('diagnosis.works.perYear', { amount: formatSaving(savingKwhPerYear) })}
+            />
+          )}
+          <Badge label={t(`diagnosis.works.costBands.${costBand}`)} />
+        </Row>
+      </ListRow>
+    </View>
   );
 }
 
@@ -96,15 +94,17 @@ export function WorksSection({ recommendations, meanPrice }: WorksSectionProps) 
   }
   return (
     <Section title={t('diagnosis.works.title')} footer={t('diagnosis.works.footer')}>
-      <Column role="list" aria-label={t('diagnosis.works.title')} gap="sm">
-        {recommendations.map((recommendation) => (
-          <WorkCard
-            key={recommendation.work}
-            recommendation={recommendation}
-            meanPrice={meanPrice}
-          />
-        ))}
-      </Column>
+      <List>
+        <View role="list" aria-label={t('diagnosis.works.title')}>
+          {recommendations.map((recommendation) => (
+            <WorkRow
+              key={recommendation.work}
+              recommendation={recommendation}
+              meanPrice={meanPrice}
+            />
+          ))}
+        </View>
+      </List>
       {!meanPrice && (
         <Banner
           message={t('diagnosis.works.noTariff')}

@@ -29,14 +29,12 @@ export function ComparisonList({ report, chartedKind, onChangeCharted }: Compari
   const { namePeriod } = usePeriodNames();
 
   function describeComparison({ startDate, totals, bill }: EnergyComparison): string {
+    const name = namePeriod({ ...report.period, startDate });
+    if (totals.bases.length === 0) return name;
+
     const amount =
       report.currency && bill?.unpricedWh === 0 && formatMoney(bill.total, report.currency);
-    const parts = [
-      namePeriod({ ...report.period, startDate }),
-      formatEnergy(totals.consumedWh),
-      amount,
-    ];
-    return parts.filter(Boolean).join(' · ');
+    return [name, formatEnergy(totals.consumedWh), amount].filter(Boolean).join(' · ');
   }
 
   return (

@@ -38,7 +38,7 @@ export function SolarCard({ report }: { report: EnergyReport }) {
       footer={report.totals.isExportEstimated ? t('energy.notes.exportEstimated') : undefined}
     >
       <Card role="group" aria-label={t('energy.solar')}>
-        <Row align="flex-start">
+        <Row wrap align="flex-start">
           <LabelledFigure label={t('energy.produced')} value={produced} unit="kWh" />
           <LabelledFigure label={t('energy.selfConsumption')} value={share} />
         </Row>

@@ -21,17 +21,17 @@ function TodayFigures({ report }: { report: EnergyReport }) {
     >
       <Card>
         <Row gap="xs">
-          <Text variant="strong" style={{ flex: 1 }}>
-            {t('energy.today')}
-          </Text>
-          {hasFullBill && (
-            <Text color="secondary" tabular>
-              {t('energy.soFar', { amount: formatMoney(bill.total, currency) })}
-            </Text>
-          )}
+          <Row flex wrap gap="xs" justify="space-between">
+            <Text variant="strong">{t('energy.today')}</Text>
+            {hasFullBill && (
+              <Text color="secondary" tabular>
+                {t('energy.soFar', { amount: formatMoney(bill.total, currency) })}
+              </Text>
+            )}
+          </Row>{' '}
           <Icon icon={ChevronRight} color="outline" />
         </Row>
-        <Row align="flex-start">
+        <Row wrap align="flex-start">
           <LabelledFigure
             label={t('energy.consumed')}
             value={formatKwh(totals.consumedWh)}

@@ -20,7 +20,7 @@ const MIN_STEP_AMOUNT = 0.01;
 
 function SeriesValue({ color, label, text }: { color: SeriesColor; label: string; text: string }) {
   return (
-    <Column accessible gap="none" flex>
+    <Column accessible gap="none" style={{ flexGrow: 1 }}>
       <Row gap="xs">
         <Swatch color={color} />
         <Text variant="caption" color="secondary">
@@ -98,7 +98,7 @@ function useReadout({ report, selectedIndex }: UsageCardProps, currency: string 
 export function UsageCard(props: UsageCardProps) {
   const { report, comparison } = props;
   const { t } = useTranslation();
-  const { formatKwh, formatNumber } = useFormat();
+  const { formatCurrencySymbol, formatKwh, formatNumber } = useFormat();
   const { namePeriod } = usePeriodNames();
   const [prefersMoney, setPrefersMoney] = usePreference('energy.showsMoney');
   const currency = prefersMoney ? report.currency : null;
@@ -117,7 +117,7 @@ export function UsageCard(props: UsageCardProps) {
           unit={currency ? undefined : 'kWh'}
         />
       </Row>
-      <Row gap="xs" align="flex-end">
+      <Row wrap gap="sm">
         {values.map((value) => (
           <SeriesValue key={value.label} {...value} />
         ))}
@@ -141,7 +141,7 @@ export function UsageCard(props: UsageCardProps) {
             label={t('energy.chartUnit')}
             options={[
               { value: false, label: 'kWh' },
-              { value: true, label: report.currency },
+              { value: true, label: formatCurrencySymbol(report.currency) },
             ]}
             value={prefersMoney}
             onChange={setPrefersMoney}

@@ -3,14 +3,10 @@ import { addDays, toLocalDateTime } from '@home-energy/core/rules/time';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHome, useToday } from '../../data/index.ts';
-import { useFormat } from '../../ui/index.ts';
+import { capitalize, useFormat } from '../../ui/index.ts';
 
 const MINUTES_PER_HOUR_LABEL = 6 * 60;
 const DAYS_PER_LABEL = 7;
-
-function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
 
 export function usePeriodNames() {
   const { t } = useTranslation();

@@ -1,4 +1,5 @@
 import type { Block, Span } from '@home-energy/core/api/news';
+import { addNoBreakSpaces } from '@home-energy/core/typography';
 import { Text as NativeText, View } from 'react-native';
 import { createStyles, List, Row, SectionHeader, spacing, Text } from '../../ui/index.ts';
 import { ArticleImage } from './article-image.tsx';
@@ -19,7 +20,7 @@ function SpanText({ span: { text, isBold, isItalic, isStruck, href } }: { span: 
         isLink && styles.link,
       ]}
     >
-      {text}
+      {addNoBreakSpaces(text)}
     </NativeText>
   );
 }

@@ -25,7 +25,7 @@ function UnreadSummary({ notices }: { notices: Notice[] }) {
   if (noticeIds.length === 0) return null;
 
   return (
-    <Row justify="space-between">
+    <Row wrap gap="xs" justify="space-between">
       <Text color="secondary">{t('notices.unreadCount', { count: noticeIds.length })}</Text>
       <Button
         variant="plain"

@@ -167,7 +167,7 @@ export const pairing = defineLocale({
         'Tous les appareils de votre passerelle sont déjà configurés ici. Vérifiez que le nouveau figure dans l’application du fabricant.',
     },
     rts: {
-      chooseType: 'Que fait bouger le moteur ?',
+      chooseType: 'Quel équipement est motorisé ?',
       preparation:
         'Placez-vous de façon à le voir, avec une télécommande qui le pilote déjà. Si elle a plusieurs canaux, choisissez celui de ce seul moteur.',
       step: 'Étape {{number}} sur {{total}}',

@@ -10,15 +10,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHomeMutation, useIsOnline } from '../../data/index.ts';
-import {
-  Badge,
-  Button,
-  FormSheet,
-  IconDisc,
-  ListRow,
-  SubmitButton,
-  useConfirm,
-} from '../../ui/index.ts';
+import { Button, FormSheet, IconDisc, ListRow, SubmitButton, useConfirm } from '../../ui/index.ts';
 import { AccessFields } from './access-fields.tsx';
 
 const ROLE_ICONS = { owner: KeyRound, member: User, installer: Wrench };
@@ -80,8 +72,8 @@ export function MemberRow({ member }: { member: Member }) {
   const leading = <IconDisc icon={ROLE_ICONS[role]} />;
 
   if (role === 'owner') {
-    const badge = <Badge label={t('common.roles.owner')} />;
-    return <ListRow leading={leading} title={displayName} subtitle={email} accessory={badge} />;
+    const subtitle = `${email}\n${t('common.roles.owner')}`;
+    return <ListRow leading={leading} title={displayName} subtitle={subtitle} />;
   }
   return (
     <>

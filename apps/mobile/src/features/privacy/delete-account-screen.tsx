@@ -21,6 +21,7 @@ import {
   QueryView,
   Screen,
   showToast,
+  spacing,
   SubmitButton,
   Text,
   useConfirm,
@@ -39,6 +40,7 @@ function TransferButton({ homeId }: { homeId: string }) {
       variant="secondary"
       label={t(isOpen ? 'privacy.deleteAccount.transfer' : 'privacy.deleteAccount.openHome')}
       onPress={() => (isOpen ? navigation.navigate('Transfer') : openHome(homeId))}
+      style={{ alignSelf: 'flex-start', marginTop: spacing.sm }}
     />
   );
 }
@@ -55,8 +57,9 @@ function HomeOutcomeRow({ home }: { home: Home }) {
       icon={House}
       title={home.name}
       subtitle={t(`privacy.deleteAccount.outcomes.${isOwner ? ownerOutcome : 'left'}`)}
-      trailing={isShared && <TransferButton homeId={home.id} />}
-    />
+    >
+      {isShared && <TransferButton homeId={home.id} />}
+    </ListRow>
   );
 }
 

@@ -2,11 +2,10 @@ import type { Device } from '@home-energy/core/api/devices';
 import { reorderRooms, type Room, type Zone } from '@home-energy/core/api/rooms';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHomeMutation, useIsOnline } from '../../data/index.ts';
-import { Button, IconButton, List, ListRow, Section } from '../../ui/index.ts';
+import { AddRow, Button, IconButton, List, ListRow, Section } from '../../ui/index.ts';
 import { joinPhrases } from '../devices/index.ts';
 import { toDeviceOptions } from '../devices/parts/device-picker.tsx';
 import { RoomSheet } from './room-sheet.tsx';
@@ -82,10 +81,9 @@ export function RoomsSection({ rooms, zones, devices }: RoomsSectionProps) {
             onPress={isReordering ? undefined : () => setSheet({ room })}
           />
         ))}
-        <ListRow
-          icon={Plus}
+        <AddRow
           title={t('rooms.addRoom')}
-          accessory={false}
+
           onPress={() => setSheet({})}
         />
       </List>

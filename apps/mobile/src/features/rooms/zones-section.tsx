@@ -1,8 +1,7 @@
 import type { Room, Zone } from '@home-energy/core/api/rooms';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { List, ListRow, Section } from '../../ui/index.ts';
+import { AddRow, List, ListRow, Section } from '../../ui/index.ts';
 import { ZoneSheet } from './zone-sheet.tsx';
 
 export function ZonesSection({ rooms, zones }: { rooms: Room[]; zones: Zone[] }) {
@@ -21,10 +20,9 @@ export function ZonesSection({ rooms, zones }: { rooms: Room[]; zones: Zone[] })
             onPress={() => setSheet({ zone })}
           />
         ))}
-        <ListRow
-          icon={Plus}
+        <AddRow
           title={t('rooms.addZone')}
-          accessory={false}
+
           onPress={() => setSheet({})}
         />
       </List>

@@ -12,7 +12,7 @@ function AlwaysOnFigures({ powerW, risenFromW, costPerYear, currency }: FiguresP
   const { formatMoney, formatNumber, formatPower } = useFormat();
   return (
     <>
-      <Row align="flex-start">
+      <Row wrap align="flex-start">
         <LabelledFigure label={t('savings.alwaysOn.power')} value={formatNumber(powerW)} unit="W" />
         {costPerYear !== null && currency !== null && (
           <LabelledFigure

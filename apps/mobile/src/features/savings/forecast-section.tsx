@@ -25,7 +25,7 @@ interface BudgetProps {
 
 function BudgetRow({ budget, currency }: BudgetProps) {
   const { t } = useTranslation();
-  const { formatMoney } = useFormat();
+  const { formatCurrencySymbol, formatMoney } = useFormat();
   const canManage = usePermission('energy.manage');
   const { mutateAsync } = useHomeMutation(setBudget);
   const [isEditing, setIsEditing] = useState(false);
@@ -51,7 +51,7 @@ function BudgetRow({ budget, currency }: BudgetProps) {
             name="monthlyBudget"
             label={t('savings.budget.field')}
             hint={t('savings.budget.hint')}
-            unit={currency}
+            unit={formatCurrencySymbol(currency)}
           />
           <SubmitButton />
         </FormSheet>
@@ -66,7 +66,7 @@ function ForecastFigures({ forecast, budget, currency }: BudgetProps & { forecas
   const { total, totalSoFar } = forecast;
   return (
     <>
-      <Row>
+      <Row wrap align="flex-start">
         <LabelledFigure label={t('savings.forecast.total')} value={formatMoney(total, currency)} />
         <LabelledFigure
           label={t('savings.forecast.soFar')}

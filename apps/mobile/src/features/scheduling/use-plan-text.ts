@@ -2,7 +2,7 @@ import type { LoadPeriod } from '@home-energy/core/rules/planner/timeline';
 import { addDays, toLocalDateTime, type TimeRange } from '@home-energy/core/rules/time';
 import { useTranslation } from 'react-i18next';
 import { useHome, useToday } from '../../data/index.ts';
-import { useFormat } from '../../ui/index.ts';
+import { capitalize, useFormat } from '../../ui/index.ts';
 
 export function usePlanText() {
   const { t } = useTranslation();
@@ -15,7 +15,7 @@ export function usePlanText() {
     const { date } = toLocalDateTime(instantMs, timezone);
     if (date === today) return t('scheduling.today');
     if (date === addDays(today, 1)) return t('scheduling.tomorrow');
-    return formatDate(date, 'weekdayDayMonth');
+    return capitalize(formatDate(date, 'weekdayDayMonth'));
   }
 
   function describePeriod(period: LoadPeriod, isSuggestion: boolean): string {

@@ -3,6 +3,7 @@ import {
   FieldPair,
   NumberField,
   TimeField,
+  useFormat,
   useFormField,
   type FieldProps,
 } from '../../ui/index.ts';
@@ -10,7 +11,8 @@ import {
 /** An amount in the currency that the form's tariff has. */
 export function PriceField(props: FieldProps) {
   const { value: currency } = useFormField<string>('tariff.currency');
-  return <NumberField {...props} unit={currency} signed />;
+  const { formatCurrencySymbol } = useFormat();
+  return <NumberField {...props} unit={formatCurrencySymbol(currency)} signed />;
 }
 
 export function OffPeakHoursFields() {

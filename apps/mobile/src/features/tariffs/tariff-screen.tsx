@@ -1,13 +1,13 @@
 import { listTariffVersions, type TariffVersion } from '@home-energy/core/api/tariffs';
 import { findVersion } from '@home-energy/core/rules/tariff/pricing';
 import { addDays } from '@home-energy/core/rules/time';
-import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../app/navigation.ts';
 import { useClock, useHomeQuery, usePermission, useToday } from '../../data/index.ts';
 import {
+  AddRow,
   EmptyState,
   List,
   ListRow,
@@ -76,10 +76,9 @@ function VersionList({ versions }: { versions: TariffVersion[] }) {
           />
         ))}
         {canManage && (
-          <ListRow
-            icon={Plus}
+          <AddRow
             title={t('tariffs.addVersion')}
-            accessory={false}
+
             onPress={() => navigation.navigate('TariffEditor')}
           />
         )}

@@ -1,9 +1,8 @@
 import { MAX_CONDITIONS } from '@home-energy/core/api/automations';
 import type { Condition } from '@home-energy/core/model/automation';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { List, ListRow, OptionSheet, Section, useFormField } from '../../../ui/index.ts';
+import { AddRow, List, OptionSheet, Section, useFormField } from '../../../ui/index.ts';
 import { RemovableCard } from '../../automate/parts/removable-card.tsx';
 import { CONDITION_FIELDS } from './condition-fields.tsx';
 import { DEFAULT_CONDITIONS } from './defaults.ts';
@@ -38,11 +37,7 @@ export function ConditionsSection() {
       })}
       {conditions.length < MAX_CONDITIONS && (
         <List>
-          <ListRow
-            icon={Plus}
-            title={t('automations.addCondition')}
-            onPress={() => setIsAdding(true)}
-          />
+          <AddRow title={t('automations.addCondition')} onPress={() => setIsAdding(true)} />
         </List>
       )}
       {isAdding && (

@@ -3,7 +3,7 @@ import { addDays, type LocalDate } from '@home-energy/core/rules/time';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
-import { DateField, List, ListRow, Section, useFormField } from '../../../ui/index.ts';
+import { AddRow, DateField, List, Section, useFormField } from '../../../ui/index.ts';
 import { RemovableCard } from '../../automate/parts/removable-card.tsx';
 import type { ExceptionFormValues } from './form-values.ts';
 
@@ -39,16 +39,14 @@ export function ExceptionsSection({ defaultDate }: { defaultDate: LocalDate }) {
       })}
       {exceptions.length < MAX_EXCEPTIONS && (
         <List>
-          <ListRow
+          <AddRow
             icon={CalendarX}
             title={t('calendar.exceptions.date.add')}
-            accessory={false}
             onPress={() => addException(null)}
           />
-          <ListRow
+          <AddRow
             icon={CalendarRange}
             title={t('calendar.exceptions.range.add')}
-            accessory={false}
             onPress={() => addException(addDays(defaultDate, 6))}
           />
         </List>

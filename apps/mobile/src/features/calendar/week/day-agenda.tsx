@@ -2,12 +2,19 @@ import type { ModeSetpoints } from '@home-energy/core/model/schedule';
 import { getWeekday } from '@home-energy/core/rules/time';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Copy from 'lucide-react-native/icons/copy';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../../app/navigation.ts';
 import { usePermission } from '../../../data/index.ts';
-import { Button, List, ListRow, Section, useFormat } from '../../../ui/index.ts';
+import {
+  AddRow,
+  Button,
+  capitalize,
+  List,
+  ListRow,
+  Section,
+  useFormat,
+} from '../../../ui/index.ts';
 import { StatusLine } from '../../automate/parts/status-line.tsx';
 import { usePhraseContext } from '../../automate/parts/use-phrase-context.ts';
 import { joinPhrases } from '../../devices/index.ts';
@@ -78,7 +85,7 @@ export function DayAgenda({
 
   return (
     <Section
-      title={formatDate(date, 'weekdayDayMonth')}
+      title={capitalize(formatDate(date, 'weekdayDayMonth'))}
       action={canEdit && hasSlots && copyButton}
       footer={hasSlots ? undefined : t('calendar.emptyDay')}
     >
@@ -88,8 +95,7 @@ export function DayAgenda({
             <SlotRow key={slot.routine.id} slot={slot} modeSetpoints={modeSetpoints} />
           ))}
           {canEdit && (
-            <ListRow
-              icon={Plus}
+            <AddRow
               title={t('calendar.addOnDay')}
               onPress={() => navigation.navigate('RoutineEditor', { date })}
             />

@@ -12,6 +12,9 @@ import {
   Touchable,
 } from '../../../ui/index.ts';
 
+/** Of the scale on one side of a slider, and of the buttons on the other. */
+const SIDE_WIDTH = 72;
+
 /** The device's state in words. The caption's line is always there, so that nothing shifts. */
 export function StateHeadline({ title, caption }: { title: string; caption?: string }) {
   return (
@@ -36,8 +39,8 @@ export function SliderWithButtons({
 }) {
   const styles = useStyles();
   return (
-    <Row gap="md" align="stretch">
-      <View style={styles.margin} />
+    <Row gap="sm" justify="center" align="stretch">
+      <View style={styles.scaleArea} />
       {slider}
       <Column gap="sm" style={styles.buttons}>
         {children}
@@ -65,8 +68,8 @@ export function ControlButton({ label, icon, disabled, onPress }: ControlButtonP
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  margin: { flex: 1 },
-  buttons: { flex: 1, minWidth: 68 },
+  scaleArea: { width: SIDE_WIDTH, flexShrink: 1 },
+  buttons: { width: SIDE_WIDTH },
   button: {
     flex: 1,
     maxWidth: 96,

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles, spacing, Text, useFormat } from '../../../ui/index.ts';
 
-export const SLIDER_WIDTH = 136;
+export const SLIDER_WIDTH = 120;
 export const SLIDER_HEIGHT = 300;
 /** Each end of the slider holds its extreme value over this distance, so that it is easy to hit. */
 export const END_MARGIN = 16;
 const TRAVEL_HEIGHT = SLIDER_HEIGHT - 2 * END_MARGIN;
 const LABEL_HEIGHT = 36;
-const LABEL_WIDTH = 80;
+const LABEL_WIDTH = 78;
 const TICK_STEP_PCT = 10;
 const TICK_PERCENTS = Array.from({ length: 11 }, (_, index) => index * TICK_STEP_PCT);
 

@@ -39,7 +39,7 @@ export function ThermostatControl({
             unit="°C"
           />
           {state.tempC !== undefined && (
-            <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.3}>
+            <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.1}>
               {t('devices.state.inRoom', { value: formatTemperature(state.tempC) })}
             </Text>
           )}

@@ -44,8 +44,8 @@ export function DeviceDetailScreen({ route }: ScreenProps<'DeviceDetail'>) {
           <ControlCard device={device} />
           <SchedulingLink device={device} />
           <DeviceFacts device={device} />
-          {canManage && <SetupSection device={device} onDelete={() => setDeviceToDelete(device)} />}
           {isControllable(device) && <RecentActivity deviceId={device.id} />}
+          {canManage && <SetupSection device={device} onDelete={() => setDeviceToDelete(device)} />}
         </>
       ) : (
         <MissingDevice query={query} />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import { useTheme, type ColorName } from '../../../ui/index.ts';
+import { addOpacity, useTheme, type ColorName } from '../../../ui/index.ts';
 
 const SIZE = 248;
 const CENTER = SIZE / 2;
@@ -43,7 +43,7 @@ export function Dial({ fraction, color, children }: DialProps) {
             <Line
               key={index}
               {...getTickLine(index, index === currentIndex ? 1.75 * TICK_LENGTH : TICK_LENGTH)}
-              stroke={index <= currentIndex ? colors[color] : colors.hairline}
+              stroke={index <= currentIndex ? colors[color] : addOpacity(colors.outline, 0.5)}
               strokeWidth={4}
               strokeLinecap="round"
             />

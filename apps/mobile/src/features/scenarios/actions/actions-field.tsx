@@ -2,19 +2,10 @@ import type { Device } from '@home-energy/core/api/devices';
 import { MAX_ACTIONS, type Action } from '@home-energy/core/model/action';
 import { useFormikContext } from 'formik';
 import Blinds from 'lucide-react-native/icons/blinds';
-import Plus from 'lucide-react-native/icons/plus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Banner,
-  Column,
-  FieldError,
-  List,
-  ListRow,
-  Text,
-  useFormField,
-} from '../../../ui/index.ts';
+import { AddRow, Banner, Column, FieldError, List, Text, useFormField } from '../../../ui/index.ts';
 import { createDefaultCommand, DevicePicker, isControllable } from '../../devices/index.ts';
 import { ActionEditor } from './action-editor.tsx';
 import { applyCurrentStates, moveAction } from './action-lists.ts';
@@ -45,17 +36,13 @@ function AddActionMenu({ onPickDevice }: { onPickDevice(device: Device): void })
   return (
     <>
       <List>
-        <ListRow
-          icon={Plus}
-          title={t('scenarios.actions.add')}
-          onPress={() => setSheet('device')}
-        />
-        <ListRow
+        <AddRow title={t('scenarios.actions.add')} onPress={() => setSheet('device')} />
+        <AddRow
           icon={Blinds}
           title={t('scenarios.covers.title')}
           onPress={() => setSheet('covers')}
         />
-        <ListRow
+        <AddRow
           icon={ScanLine}
           title={t('scenarios.states.title')}
           onPress={() => setSheet('states')}
