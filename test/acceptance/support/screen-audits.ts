@@ -1,0 +1,52 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+const MIN_TARGET_SIZE = 48;
+// The calendar's seven columns cannot each be 48 wide on a screen of 320.
+const MIN_DAY_COLUMN_WIDTH = 32;
+const DAY_COLUMN_NAME = /, \d+ routines?$/;
+const TARGET_ROLES = ['button', 'checkbox', 'radio', 'slider', 'switch', 'tab', 'textbox'] as const;
+
+/** Runs every rule, unless `ruleIds` names some. */
+export async function listAxeViolations(page: Page, ruleIds?: string[]): Promise<string[]> {
+  // The legacy mode analyses in the page itself, where the default opens another page each time.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'], runOnly: ruleIds })
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
+  );
+}
+
+export async function listSmallTargets(page: Page): Promise<string[]> {
+  const targets = await TARGET_ROLES.map((role) => page.getByRole(role))
+    .reduce((union, locator) => union.or(locator))
+    .evaluateAll((elements: HTMLElement[]) =>
+      elements.map((element) => ({
+        name: element.ariaLabel ?? element.innerText,
+        width: element.offsetWidth,
+        height: element.offsetHeight,
+      })),
+    );
+  return targets
+    .filter(({ name, width, height }) => {
+      const minWidth = DAY_COLUMN_NAME.test(name) ? MIN_DAY_COLUMN_WIDTH : MIN_TARGET_SIZE;
+      return width < minWidth || height < MIN_TARGET_SIZE;
+    })
+    .map(({ name, width, height }) => `${name}: ${width}×${height}`);
+}
+
+/** The elements that cross a side of the viewport, other than those in a horizontal scroller. */
+export function listOverflowingElements(page: Page): Promise<string[]> {
+  return page.locator('#root *:visible:not(svg *)').evaluateAll((elements) => {
+    const scrollers = elements.filter((element) => getComputedStyle(element).overflowX === 'auto');
+    return elements
+      .filter((element) => !scrollers.some((scroller) => scroller.contains(element.parentElement)))
+      .filter((element) => {
+        const { left, right } = element.getBoundingClientRect();
+        return Math.round(left) < 0 || Math.round(right) > innerWidth;
+      })
+      .map((element) => element.textContent || element.outerHTML);
+  });
+}
