@@ -91,7 +91,7 @@ test('saving a routine that clashes asks first, and names the device', async ({
   await fillComfortRoutine(page, '12:30');
   await getButton(page, 'Save').click();
 
-  await expect(page.getByText('“Eco at 12:30” gives Radiator a different order')).toBeVisible();
+  await expect(page.getByText('“Eco at 12:30” gives Radiator a different command')).toBeVisible();
   expect((await system.call(getCalendar)).routines).toHaveLength(1);
   await getButton(page, 'Save anyway').click();
   await expect(getRadio(page, /^Tuesday.*, 2 routines/)).toBeVisible();
