@@ -175,10 +175,10 @@ test('deleting a device', async ({ startSystem }) => {
     await expect(getDeviceRow(page, 'Lamp')).toBeHidden();
   });
 
-  await test.step('names the cover that depends on a door contact', async () => {
+  await test.step('names the cover that depends on a door sensor', async () => {
     await getDeviceRow(page, 'Gate').click();
     await tapButton(page, 'Delete device');
 
-    await expect(page.getByRole('dialog')).toContainText('It is the door contact of Patio shutter');
+    await expect(page.getByRole('dialog')).toContainText('It is the door sensor of Patio shutter');
   });
 });
