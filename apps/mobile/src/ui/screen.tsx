@@ -3,18 +3,13 @@ import { HeaderHeightContext } from '@react-navigation/elements';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { use, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  RefreshControl,
-  ScrollView,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRuntime } from '../data/runtime.ts';
 import { reloadQueries } from '../data/store.ts';
 import { Column, Row } from './layout.tsx';
 import { ListCell } from './list-cell.tsx';
+import { ScrollArea } from './scroll-area.tsx';
 import { createStyles, MAX_CONTENT_WIDTH, spacing } from './theme.ts';
 
 interface FrameProps {
@@ -91,13 +86,12 @@ export function Screen({ refreshable, children, ...frameProps }: ScreenProps) {
   const pullToRefresh = usePullToRefresh();
   return (
     <Frame {...frameProps}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <ScrollArea
         refreshControl={refreshable ? <RefreshControl {...pullToRefresh} /> : undefined}
         contentContainerStyle={[styles.content, padding]}
       >
         {children}
-      </ScrollView>
+      </ScrollArea>
     </Frame>
   );
 }

@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button.tsx';
 import { ConfirmProvider } from './confirm.tsx';
 import { Row } from './layout.tsx';
 import { Overlay, type OverlayProps } from './overlay.tsx';
+import { ScrollArea } from './scroll-area.tsx';
 import { Text } from './text.tsx';
 import { createStyles, MAX_CONTENT_WIDTH, radius, spacing } from './theme.ts';
 
@@ -35,9 +36,7 @@ export function Sheet({ fullHeight = false, children, ...overlayProps }: SheetPr
           {fullHeight ? (
             children
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            <ScrollArea contentContainerStyle={styles.content}>{children}</ScrollArea>
           )}
         </ConfirmProvider>
       </View>

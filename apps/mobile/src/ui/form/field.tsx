@@ -1,6 +1,8 @@
 import { useField, useFormikContext } from 'formik';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Column } from '../layout.tsx';
+import { useScrollToView } from '../scroll-area.tsx';
 import { Text } from '../text.tsx';
 
 export interface FieldProps {
@@ -22,13 +24,24 @@ export function useFormField<Value>(name: string) {
   };
 }
 
+/** After each failed attempt to submit, the form's first error scrolls into view. */
 export function FieldError({ name }: { name: string }) {
   const { error } = useFormField(name);
+  const { submitCount, isSubmitting } = useFormikContext();
+  const scrollToView = useScrollToView();
+  const viewRef = useRef<View>(null);
+
+  useEffect(() => {
+    if (!isSubmitting && viewRef.current) scrollToView?.(viewRef.current);
+  }, [submitCount, isSubmitting, scrollToView]);
+
   if (!error) return null;
   return (
-    <Text variant="caption" color="danger" role="alert" aria-live="polite">
-      {error}
-    </Text>
+    <View ref={viewRef} collapsable={false}>
+      <Text variant="caption" color="danger" role="alert" aria-live="polite">
+        {error}
+      </Text>
+    </View>
   );
 }
 
