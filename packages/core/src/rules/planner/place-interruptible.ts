@@ -23,6 +23,11 @@ interface Block {
   price: number;
 }
 
+/** The energy of a run through all of the slot that lies in the need's window. */
+function getWindowWh({ slot }: SlotModel, need: LoadNeed): number {
+  return toEnergyWh(need.powerW, getOverlapMs(slot, need.window));
+}
+
 function getNextBlock(
   model: SlotModel,
   need: LoadNeed,
@@ -30,8 +35,7 @@ function getNextBlock(
   remainingWh: number,
 ): Block {
   const { powerW } = need;
-  const windowWh = toEnergyWh(powerW, getOverlapMs(model.slot, need.window));
-  const capacityWh = Math.min(windowWh, getHeadroomWh(model, powerW)) - placedWh;
+  const capacityWh = Math.min(getWindowWh(model, need), getHeadroomWh(model, powerW)) - placedWh;
   if (capacityWh <= ENERGY_EPSILON_WH) return { model, energyWh: 0, price: Infinity };
 
   // With instant netting, more energy lengthens the run and does not add to its power.
@@ -59,9 +63,14 @@ function trimExcess(
   need: LoadNeed,
   excessWh: number,
 ): void {
-  const minimumWh = toEnergyWh(need.powerW, need.minOnMs);
+  const entries = [...energyWhBySlot];
+  const fullSlotEndsMs = entries
+    .filter(([model, energyWh]) => energyWh >= getWindowWh(model, need) - ENERGY_EPSILON_WH)
+    .map(([{ slot }]) => slot.endMs);
   let untrimmedWh = excessWh;
-  for (const [model, energyWh] of [...energyWhBySlot].reverse()) {
+  for (const [model, energyWh] of entries.reverse()) {
+    const continuesRun = fullSlotEndsMs.includes(model.slot.startMs);
+    const minimumWh = continuesRun ? 0 : toEnergyWh(need.powerW, need.minOnMs);
     const trimmedWh = Math.min(untrimmedWh, Math.max(0, energyWh - minimumWh));
     energyWhBySlot.set(model, energyWh - trimmedWh);
     untrimmedWh -= trimmedWh;

@@ -109,6 +109,12 @@ describe('windows and run times', () => {
     const needs = [buildNeed({ requiredWh: 2100, minOnMs: 15 * MINUTE_MS })];
     expect(planEnergyWh({ needs })).toEqual([0, 500, 1600, 0]);
   });
+
+  it('does not lengthen the end of a run that began in the previous slot', () => {
+    const needs = [buildNeed({ requiredWh: 2100, minOnMs: 15 * MINUTE_MS })];
+    const prices = buildPrices([0.3, 0.1, 0.1, 0.3]);
+    expect(planEnergyWh({ needs, prices })).toEqual([0, 2000, 100, 0]);
+  });
 });
 
 describe('loads that run once', () => {
