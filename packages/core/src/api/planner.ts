@@ -3,7 +3,7 @@ import { idSchema } from '../model/fields.ts';
 import {
   loadDefinitionSchema,
   loadFieldsSchema,
-  powerWSchema,
+  MAX_POWER_W,
   usageProfileSchema,
 } from '../model/flexible-load.ts';
 import { loadStatusSchema } from '../rules/planner/load-status.ts';
@@ -95,6 +95,6 @@ export const setSupplyLimit = defineEndpoint({
   path: '/homes/:homeId/supply-limit',
   summary: 'Set or clear the import above which the hub sheds flexible loads',
   access: 'energy.manage',
-  body: z.object({ supplyLimitW: powerWSchema.min(MIN_SUPPLY_LIMIT_W).nullable() }),
+  body: z.object({ supplyLimitW: z.int().min(MIN_SUPPLY_LIMIT_W).max(MAX_POWER_W).nullable() }),
   topics: ['planner'],
 });

@@ -24,7 +24,8 @@ export const LOAD_MODES = ['interruptible', 'cycle', 'suggestion'] as const;
 /** In ascending order. */
 export const LOAD_PRIORITIES = ['low', 'normal', 'high'] as const;
 
-export const powerWSchema = z.int().min(10).max(100_000);
+export const MAX_POWER_W = 100_000;
+const powerWSchema = z.int().min(10).max(MAX_POWER_W);
 const dwellMinutesSchema = z.int().min(1).max(120);
 
 export const loadFieldsSchema = z.object({
