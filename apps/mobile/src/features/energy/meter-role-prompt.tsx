@@ -1,21 +1,23 @@
 import { listDevices, updateDevice, type Device } from '@home-energy/core/api/devices';
 import { MINUTE_MS } from '@home-energy/core/durations';
-import { METER_ROLES, type MeterRole } from '@home-energy/core/model/device';
+import type { MeterRole } from '@home-energy/core/model/device';
 import { isMetering } from '@home-energy/core/rules/devices';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHomeMutation, useHomeQuery, useIsOnline, usePermission } from '../../data/index.ts';
 import { Banner, OptionSheet } from '../../ui/index.ts';
+import { useMeterRoleOptions } from '../devices/index.ts';
 
 function RoleQuestion({ meter }: { meter: Device }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const updateMutation = useHomeMutation(updateDevice);
+  const roleOptions = useMeterRoleOptions();
   const [isChoosing, setIsChoosing] = useState(false);
   const question = t('energy.rolePrompt.question', { name: meter.name });
 
-  function setRole(meterRole: MeterRole) {
+  function setRole(meterRole: MeterRole | 'none') {
     setIsChoosing(false);
     // The server derives the meter's whole history again before it answers.
     const options = { timeoutMs: MINUTE_MS };
@@ -38,11 +40,7 @@ function RoleQuestion({ meter }: { meter: Device }) {
       {isChoosing && (
         <OptionSheet
           title={question}
-          options={METER_ROLES.map((role) => ({
-            value: role,
-            label: t(`devices.meterRoles.${role}`),
-            description: t(`devices.meterRoleHints.${role}`),
-          }))}
+          options={roleOptions}
           selectedValues={[]}
           onPressOption={setRole}
           onClose={() => setIsChoosing(false)}
