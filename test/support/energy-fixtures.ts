@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@home-energy/core/durations';
 import type { MeterRole } from '@home-energy/core/model/device';
+import { computeFlows } from '@home-energy/core/rules/energy/flows';
 import type { MeterMeasurement, MeterSeries } from '@home-energy/core/rules/energy/readings';
 import { simpleTariffSchema, tariffSchema } from '@home-energy/core/rules/tariff/tariff';
 import { toInstantMs, toMinuteOfDay, type TimeRange } from '@home-energy/core/rules/time';
@@ -59,4 +60,10 @@ export function createSeries(
   overrides: Partial<MeterSeries> = {},
 ): MeterSeries {
   return { source: 'hub', meterId: role, role, measurements, ...overrides };
+}
+
+/** The flows of an hour of which only consumption and production are known. */
+export function estimateFlows(consumedWh: number, producedWh: number) {
+  const metered = { loadWh: consumedWh, producedWh, importedWh: null, exportedWh: null };
+  return computeFlows(metered, 'meter');
 }

@@ -6,6 +6,16 @@ import type { createHour } from './energy-fixtures.ts';
 import { createConnectedHome } from './test-home.ts';
 import type { TestInstance } from './test-server.ts';
 
+export type MeasurementsByName = Record<string, ReturnType<typeof createHour>[]>;
+
+/** A scripted hub's devices have their names as addresses. */
+export function buildBatch(measurementsByName: MeasurementsByName, epoch: number, batchId = 1) {
+  const measurements = Object.entries(measurementsByName).flatMap(([address, items]) =>
+    items.map((item) => ({ ...item, protocol: 'zigbee' as const, address })),
+  );
+  return { type: 'measurements' as const, epoch, batchId, measurements };
+}
+
 /** A connected home with one meter for each name, and shortcuts to feed and read it. */
 export async function createMeteredHome(
   server: TestInstance,
@@ -23,18 +33,8 @@ export async function createMeteredHome(
 
   return {
     ...home,
-    sendMeasurements: (
-      measurementsByName: Record<string, ReturnType<typeof createHour>[]>,
-      epoch = hub.welcome.epoch,
-    ) =>
-      hub.sendAndFlush({
-        type: 'measurements',
-        epoch,
-        batchId: ++batchId,
-        measurements: Object.entries(measurementsByName).flatMap(([address, measurements]) =>
-          measurements.map((item) => ({ ...item, protocol: 'zigbee' as const, address })),
-        ),
-      }),
+    sendMeasurements: (measurementsByName: MeasurementsByName, epoch = hub.welcome.epoch) =>
+      hub.sendAndFlush(buildBatch(measurementsByName, epoch, ++batchId)),
     readReport: (unit: PeriodUnit, date: string) =>
       owner.call(getEnergyReport, { params, query: { unit, date } }),
     addTariff: (tariff, validFrom = '2027-01-01') =>

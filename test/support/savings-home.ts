@@ -1,7 +1,8 @@
 import { createTariffVersion } from '@home-energy/core/api/tariffs';
 import { toTimestamp } from '@home-energy/core/rules/time';
 import { onTestFinished } from 'vitest';
-import { OFF_PEAK_TARIFF, type createHour } from './energy-fixtures.ts';
+import { OFF_PEAK_TARIFF } from './energy-fixtures.ts';
+import { buildBatch, type MeasurementsByName } from './metered-home.ts';
 import { connectScriptedHub } from './scripted-hub.ts';
 import { createConnectedHome } from './test-home.ts';
 import { startTestServer } from './test-server.ts';
@@ -31,14 +32,7 @@ export async function startSavingsHome() {
       hub = await connectScriptedHub(server, home.hubLogin);
       return hub;
     },
-    sendMeasurements: (measurementsByName: Record<string, ReturnType<typeof createHour>[]>) =>
-      hub.sendAndFlush({
-        type: 'measurements',
-        epoch: hub.welcome.epoch,
-        batchId: 1,
-        measurements: Object.entries(measurementsByName).flatMap(([address, measurements]) =>
-          measurements.map((item) => ({ ...item, protocol: 'zigbee' as const, address })),
-        ),
-      }),
+    sendMeasurements: (measurementsByName: MeasurementsByName) =>
+      hub.sendAndFlush(buildBatch(measurementsByName, hub.welcome.epoch)),
   };
 }

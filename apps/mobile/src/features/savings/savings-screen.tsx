@@ -2,10 +2,10 @@ import { getSavings } from '@home-energy/core/api/savings';
 import { useTranslation } from 'react-i18next';
 import { useHomeQuery } from '../../data/index.ts';
 import { QueryView, Screen } from '../../ui/index.ts';
+import { MissingTariffBanner } from '../tariffs/missing-tariff-banner.tsx';
 import { AlwaysOnSection } from './always-on-section.tsx';
 import { ComparisonSection } from './comparison-section.tsx';
 import { ForecastSection } from './forecast-section.tsx';
-import { MissingTariffBanner } from './missing-tariff-banner.tsx';
 import { SchedulingCard } from './scheduling-card.tsx';
 
 export function SavingsScreen() {

@@ -16,7 +16,7 @@ import {
   Screen,
 } from '../../ui/index.ts';
 import { DevicePicker } from '../devices/index.ts';
-import { MissingTariffBanner } from '../savings/missing-tariff-banner.tsx';
+import { MissingTariffBanner } from '../tariffs/missing-tariff-banner.tsx';
 import { LoadCard } from './load-card.tsx';
 import { SupplyLimitRow } from './supply-limit-row.tsx';
 import { TimelineCard } from './timeline-card.tsx';

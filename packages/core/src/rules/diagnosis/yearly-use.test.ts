@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { estimateFlows } from '../energy/flows.ts';
+import { estimateFlows } from '../../../../../test/support/energy-fixtures.ts';
 import { addDays, getLocalDayRange } from '../time.ts';
 import { HEATING_TYPES } from './answers.ts';
 import { getHemisphere } from './hemisphere.ts';

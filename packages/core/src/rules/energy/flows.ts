@@ -56,9 +56,3 @@ export function computeFlows(metered: MeteredEnergy, loadBasis: ReadingBasis): E
     isExportEstimated: false,
   };
 }
-
-/** The flows of an hour of which only consumption and production are known. */
-export function estimateFlows(consumedWh: number, producedWh: number): EnergyFlows {
-  const metered = { loadWh: consumedWh, producedWh, importedWh: null, exportedWh: null };
-  return computeFlows(metered, 'meter');
-}

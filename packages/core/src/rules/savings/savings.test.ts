@@ -1,13 +1,16 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { OFF_PEAK_TARIFF, PARIS } from '../../../../../test/support/energy-fixtures.ts';
+import {
+  estimateFlows,
+  OFF_PEAK_TARIFF,
+  PARIS,
+} from '../../../../../test/support/energy-fixtures.ts';
 import {
   buildDefinition,
   createDailyHours,
   createHeaterProfile,
 } from '../../../../../test/support/load-fixtures.ts';
 import type { LoadDefinition } from '../../model/flexible-load.ts';
-import { estimateFlows } from '../energy/flows.ts';
 import type { EnergyDay } from '../energy/readings.ts';
 import { sumReadings } from '../energy/totals.ts';
 import { computeBill } from '../tariff/bill.ts';
