@@ -56,12 +56,12 @@ export function DashboardScreen() {
       <MeterRolePrompt />
       <StarredDevices />
       {canViewRules && <StarredScenarios />}
+      <CarbonCard />
       {canEditRules && (
         <List>
           <AwayRow />
         </List>
       )}
-      <CarbonCard />
     </Screen>
   );
 }
