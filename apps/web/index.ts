@@ -21,6 +21,7 @@ registerRootComponent(
   createApp({
     defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? window.location.origin,
     allowsCleartext: __DEV__,
+    openServerPage: (serverUrl) => window.location.assign(serverUrl),
     tokenDelivery: 'cookie',
     linkPrefixes: [window.location.origin],
     secureStore: localStore,

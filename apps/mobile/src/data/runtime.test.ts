@@ -10,6 +10,7 @@ import {
 } from '../../../../test/support/test-user.ts';
 import type { Services } from '../platform/services.ts';
 import { createSqlCacheStore } from '../platform/sql-cache-store.ts';
+import { preferencesChanged } from './preferences-slice.ts';
 import { queryApi } from './query-api.ts';
 import { toReadRequest } from './read-request.ts';
 import { createRuntime, restoreState, type Runtime } from './runtime.ts';
@@ -61,6 +62,15 @@ test('each launch continues the session with the rotated refresh token', async (
     await launchApp();
     expect(await fetchProfile()).toMatchObject({ id: user.id });
   }
+});
+
+test('the next launch uses the chosen server', async () => {
+  const serverUrl = server.url.replace('127.0.0.1', 'localhost');
+  runtime.store.dispatch(preferencesChanged({ serverUrl }));
+
+  await launchApp();
+
+  expect(runtime.getServerUrl()).toBe(serverUrl);
 });
 
 test('concurrent requests with an expired access token share one refresh', async () => {

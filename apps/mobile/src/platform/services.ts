@@ -69,6 +69,8 @@ export interface Services {
   defaultServerUrl: string;
   /** Whether the user may choose an `http:` server beyond loopback. */
   allowsCleartext: boolean;
+  /** Leaves for that server's own web app, because a page may call no other server. */
+  openServerPage?(serverUrl: string): void;
   tokenDelivery: TokenDelivery;
   /** The URL prefixes that open the app. */
   linkPrefixes: string[];

@@ -16,16 +16,23 @@ function ServerSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { apiClient, services } = useRuntime();
+  const currentUrl = useServerUrl();
+
+  function switchServer(serverUrl: string) {
+    if (services.openServerPage) return services.openServerPage(serverUrl);
+    dispatch(preferencesChanged({ serverUrl }));
+    void apiClient.probeServer();
+  }
+
   return (
     <Sheet title={t('accounts.server.title')} onClose={onClose}>
       <Form
         schema={serverFormSchema}
-        initialValues={{ address: useServerUrl() }}
+        initialValues={{ address: currentUrl }}
         onSubmit={({ address }, { setFieldError }) => {
           const result = parseServerUrl(address, services.allowsCleartext);
           if (!result.ok) return setFieldError('address', t(`accounts.server.${result.error}`));
-          dispatch(preferencesChanged({ serverUrl: result.url }));
-          void apiClient.probeServer();
+          if (result.url !== currentUrl) switchServer(result.url);
           onClose();
         }}
       >
