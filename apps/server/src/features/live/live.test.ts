@@ -1,5 +1,5 @@
 import { LIVE_CLOSE_CODES, LIVE_SOCKET_PATH } from '@home-energy/core/api/live';
-import { createRoom } from '@home-energy/core/api/rooms';
+import { createZone } from '@home-energy/core/api/rooms';
 import { afterAll, expect, test } from 'vitest';
 import { connectScriptedHub } from '../../../../../test/support/scripted-hub.ts';
 import { createConnectedHome } from '../../../../../test/support/test-home.ts';
@@ -53,13 +53,16 @@ test.each([
   ['member', false, ['device']],
   ['installer', true, ['device', 'power']],
   ['installer', false, ['device']],
-] as const)('a %s with energyAccess %s receives %j', async (role, energyAccess, expectedTypes) => {
-  const { hub, homeId, owner } = await createHome();
-  await owner.openLiveSocket(homeId);
-  const user = await addTestMember(server, homeId, role, { energyAccess });
+] as const)(
+  'role %s with energyAccess %s receives %j',
+  async (role, energyAccess, expectedTypes) => {
+    const { hub, homeId, owner } = await createHome();
+    await owner.openLiveSocket(homeId);
+    const user = await addTestMember(server, homeId, role, { energyAccess });
 
-  expect(await listReportedTypes(hub, await user.openLiveSocket(homeId))).toEqual(expectedTypes);
-});
+    expect(await listReportedTypes(hub, await user.openLiveSocket(homeId))).toEqual(expectedTypes);
+  },
+);
 
 test('a stranger receives nothing', async () => {
   const { hub, homeId } = await createHome();
@@ -106,7 +109,7 @@ test('a write announces its topics', async () => {
   const { homeId, params, owner } = await createHome();
   const live = await owner.openLiveSocket(homeId);
 
-  await owner.call(createRoom, { params, body: { name: 'Hall' } });
+  await owner.call(createZone, { params, body: { name: 'Upstairs' } });
 
   expect(await live.receive('changed')).toEqual({ type: 'changed', topics: ['rooms'] });
 });
