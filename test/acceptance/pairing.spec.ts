@@ -91,6 +91,24 @@ test('ZigBee pairing that adds nothing', async ({ startSystem }) => {
   }
 });
 
+test('moves the shutter that is being named', async ({ startSystem }) => {
+  const system = await startSystem({
+    devices: [
+      { name: 'Node 1', model: 'io-shutter', paired: false },
+      { name: 'Node 2', model: 'io-shutter', paired: false },
+    ],
+  });
+  const page = await openAsInstaller(system, '/add-device');
+  await tapButton(page, /^IO/);
+  await tapButton(page, 'Find devices');
+
+  await tapButton(page, 'Close');
+
+  await expect
+    .poll(() => system.equipment.getDevice('Node 1').receivedCommands)
+    .toMatchObject([{ command: 'close' }]);
+});
+
 test('IO discovery', async ({ startSystem }) => {
   const system = await startSystem({
     roomsByZone,

@@ -17,6 +17,7 @@ import { JobNotice } from '../devices/jobs/job-notice.tsx';
 import type { JobController } from '../devices/jobs/use-job.ts';
 import { IdentityFields } from '../devices/settings/device-fields.tsx';
 import { useUpdateDevice } from '../devices/settings/use-update-device.ts';
+import { IdentifyButton } from './identify-button.tsx';
 
 const formSchema = deviceSettingsSchema.pick({ name: true, roomId: true, meterRole: true });
 
@@ -71,6 +72,7 @@ export function NamingStep({
             ])}
           </Text>
         </Column>
+        {devices.length > 1 && <IdentifyButton device={device} />}
         <IdentityFields device={device} />
       </Screen>
     </Form>

@@ -8,17 +8,11 @@ import { useLiveDevice, useLivePower } from '../../../data/index.ts';
 import { createStyles, Icon, ListSegment, spacing, Text, Touchable } from '../../../ui/index.ts';
 import { DeviceIcon, getActiveTint, getDeviceIcon } from '../parts/device-icon.tsx';
 import { DeviceStateLine } from '../parts/device-state-line.tsx';
+import { getQuickCommand } from '../parts/quick-command.ts';
 import { useDisplayedDevice } from '../parts/use-displayed-device.ts';
 import { useSendCommand } from '../parts/use-send-command.ts';
 
 const ICON_COLUMN_WIDTH = 64;
-
-function getQuickCommand({ kind, state }: Device) {
-  if (kind === 'switch' || kind === 'dimmer') return state.on ? 'off' : 'on';
-  if (kind !== 'cover') return undefined;
-  if (state.motion) return 'stop';
-  return state.position === 0 ? 'open' : 'close';
-}
 
 interface QuickToggleProps {
   device: Device;
