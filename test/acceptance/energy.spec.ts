@@ -120,6 +120,7 @@ test('a meter without a role counts once the owner gives it one', async ({ start
   const page = await (await startMeteredSystem(startSystem, { Clamp }, { devices })).openApp();
 
   await page.getByRole('button', { name: 'Choose its role' }).click();
+  await expect(page.getByRole('radio', { name: 'Not counted' })).toBeVisible();
   await page.getByRole('radio', { name: 'Whole home' }).click();
 
   await expect(page.getByRole('button', { name: /^Today/ })).toContainText('Consumed1.5 kWh');
