@@ -224,6 +224,15 @@ test('the surplus template creates a rule that starts the heater and one that st
   ]);
 });
 
+test('the surplus template warns a home that has no meter for it', async ({ startRuleSystem }) => {
+  const system = await startRuleSystem({ devices: [{ name: 'Boiler', model: 'water-heater' }] });
+  const page = await system.openApp({ path });
+
+  await getButton(page, /^Water heater on solar surplus/).click();
+
+  await expect(page.getByRole('alert')).toContainText('No meter in this home measures that');
+});
+
 test('the open-window template creates a rule that lowers the heating and one that restores it', async ({
   startRuleSystem,
 }) => {

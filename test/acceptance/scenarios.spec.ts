@@ -51,7 +51,7 @@ test('a scenario built in the editor runs its reordered actions with their delay
   await expect(page.getByRole('listitem')).toHaveText([/Turn on.*Done/, /Turn off.*In [45]\smin/]);
   await system.clock.advanceBy(5 * MINUTE_MS);
 
-  await expect(getButton(page, /^Boost/)).toContainText('Done');
+  await expect(page.getByRole('listitem')).toHaveText([/Done$/, /Done\s·\s12:05$/]);
   expect(system.listReceived('Heater')).toEqual(['12:00 on', '12:05 off']);
 });
 

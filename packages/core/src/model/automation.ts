@@ -2,7 +2,13 @@ import * as z from 'zod';
 import { fieldError } from '../api/errors.ts';
 import { TARIFF_BANDS } from '../rules/tariff/tariff.ts';
 import { idSchema, localTimeSchema } from './fields.ts';
-import { ALL_WEEKDAYS, sunScheduleSchema, timeScheduleSchema, weekdaysSchema } from './schedule.ts';
+import {
+  ALL_WEEKDAYS,
+  sunScheduleSchema,
+  timeScheduleSchema,
+  weekdaysSchema,
+  type Schedule,
+} from './schedule.ts';
 
 export const MAX_HOLD_SEC = 3600;
 export const DEFAULT_MARGIN_PCT = 10;
@@ -75,7 +81,18 @@ export const triggerSchema = z.discriminatedUnion('type', [
 ]);
 export type Trigger = z.infer<typeof triggerSchema>;
 /** A trigger that follows the hub's reports rather than the clock. */
-export type StateTrigger = Extract<Trigger, { type: 'device' | 'power' }>;
+export type StateTrigger = Exclude<Trigger, Schedule>;
+
+export type ReportInput = 'device-report' | 'power-report';
+type TriggerInputs = Record<Schedule['type'], 'clock'> & Record<StateTrigger['type'], ReportInput>;
+
+/** What makes the server evaluate each type of trigger. */
+export const TRIGGER_INPUTS: TriggerInputs = {
+  time: 'clock',
+  sun: 'clock',
+  device: 'device-report',
+  power: 'power-report',
+};
 
 export const conditionSchema = z.discriminatedUnion('type', [
   z.object({

@@ -34,7 +34,7 @@ function CommandRow({ command, userName, timeText, deviceId }: CommandRowProps) 
         !deviceId && getDeviceName(command.deviceId),
         describeCommand(command, t, format),
       ])}
-      subtitle={joinPhrases([timeText, cause])}
+      subtitle={joinPhrases([timeText, cause, command.cause.sourceName])}
     >
       <RunStatusLine
         status={status}

@@ -1,9 +1,7 @@
-import { ACTIVITY_RETENTION_DAYS } from '@home-energy/core/api/activity';
 import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../app/navigation.ts';
-import { useHome } from '../../data/index.ts';
 import {
   Button,
   CacheNotice,
@@ -22,10 +20,11 @@ import {
 import { isControllable, useDeviceOptions } from '../devices/index.ts';
 import { ActivityRow } from './activity-row.tsx';
 import { useActivityPages, type ActivityFilter } from './use-activity-pages.ts';
+import { useScopeText } from './use-scope-text.ts';
 
 function ListFooter({ pages }: { pages: ReturnType<typeof useActivityPages> }) {
   const { t } = useTranslation();
-  const { role } = useHome();
+  const scopeText = useScopeText();
   return (
     <Column style={{ paddingTop: spacing.lg }}>
       {pages.hasNextPage && (
@@ -37,7 +36,7 @@ function ListFooter({ pages }: { pages: ReturnType<typeof useActivityPages> }) {
         />
       )}
       <Text variant="caption" color="secondary" align="center">
-        {t(`activity.scopes.${role}`, { dayCount: ACTIVITY_RETENTION_DAYS })}
+        {scopeText}
       </Text>
     </Column>
   );

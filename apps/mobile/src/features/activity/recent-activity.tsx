@@ -5,6 +5,7 @@ import { useHomeQuery } from '../../data/index.ts';
 import { Card, List, ListRow, QueryView, Section, Text, useFormat } from '../../ui/index.ts';
 import { ActivityRow } from './activity-row.tsx';
 import type { ActivityFilter } from './use-activity-pages.ts';
+import { useScopeText } from './use-scope-text.ts';
 
 const ENTRY_COUNT = 3;
 
@@ -13,9 +14,10 @@ export function RecentActivity(filter: ActivityFilter) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
   const navigation = useAppNavigation();
+  const scopeText = useScopeText();
   const query = useHomeQuery(listActivity, { query: { ...filter, limit: ENTRY_COUNT } });
   return (
-    <Section title={t('activity.recent')}>
+    <Section title={t('activity.recent')} footer={filter.deviceId ? scopeText : undefined}>
       <QueryView compact query={query}>
         {({ entries }) =>
           entries.length === 0 ? (

@@ -40,7 +40,7 @@ export function RunPanel({ run, steps = run.steps, trailing }: RunPanelProps) {
   return (
     <Row align="flex-start" gap="none" style={styles.panel}>
       <Column flex style={styles.content}>
-        <RunSteps steps={steps} />
+        <RunSteps steps={steps} startedAt={run.startedAt} />
         {run.status === 'running' && <CancelButton run={run} />}
       </Column>
       {trailing}

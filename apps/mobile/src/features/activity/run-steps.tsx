@@ -1,4 +1,4 @@
-import type { RunStep } from '@home-energy/core/model/run';
+import type { Run, RunStep } from '@home-energy/core/model/run';
 import { useTranslation } from 'react-i18next';
 import { useClock } from '../../data/index.ts';
 import { Column, Icon, Row, Text, useFormat, useToneColors } from '../../ui/index.ts';
@@ -30,25 +30,37 @@ function toDisplayedStep(step: RunStep): RunStep {
   return step.reason === 'sent-early' ? { ...step, status: 'sent' } : step;
 }
 
-function StepLine({ step, title }: { step: RunStep; title: string }) {
+interface StepLineProps {
+  step: RunStep;
+  title: string;
+  startedAt: string;
+}
+
+function StepLine({ step, title, startedAt }: StepLineProps) {
   const { t } = useTranslation();
+  const { formatTime } = useFormat();
   const { icon, tone } = STEP_STYLES[step.status];
   const { color } = useToneColors(tone);
   const statusText = useStatusText(step);
+  const sentTime = formatTime(step.sentAt ?? startedAt);
   return (
     <Row accessible role="listitem" align="flex-start" gap="sm">
       <Icon icon={icon} color={color} size={17} />
       <Column flex gap="none">
         <Text variant="label">{title}</Text>
         <Text variant="caption" color="secondary" tabular>
-          {joinPhrases([statusText, step.reason !== null && describeStepReason(step.reason, t)])}
+          {joinPhrases([
+            statusText,
+            sentTime !== formatTime(startedAt) && sentTime,
+            step.reason !== null && describeStepReason(step.reason, t),
+          ])}
         </Text>
       </Column>
     </Row>
   );
 }
 
-export function RunSteps({ steps }: { steps: RunStep[] }) {
+export function RunSteps({ steps, startedAt }: Pick<Run, 'steps' | 'startedAt'>) {
   const { t, format, getDeviceName } = usePhraseContext();
   return (
     <Column role="list" gap="sm">
@@ -56,6 +68,7 @@ export function RunSteps({ steps }: { steps: RunStep[] }) {
         <StepLine
           key={index}
           step={toDisplayedStep(step)}
+          startedAt={startedAt}
           title={joinPhrases([
             getDeviceName(step.action.deviceId),
             describeCommand(step.action, t, format),

@@ -5,6 +5,7 @@ import { useAppNavigation } from '../../app/navigation.ts';
 import { useHomeQuery, usePermission } from '../../data/index.ts';
 import {
   CacheNotice,
+  ConnectionBanner,
   EmptyState,
   ListScreen,
   ListSegment,
@@ -36,7 +37,12 @@ export function AutomationList() {
   return (
     <ListScreen
       headerActions={<TabActions addLabel={t('automations.add')} onAdd={openEditor} />}
-      header={<CacheNotice query={query} />}
+      header={
+        <>
+          <ConnectionBanner />
+          <CacheNotice query={query} />
+        </>
+      }
       empty={query.data ? emptyState : <QueryFallback query={query} />}
       ListFooterComponent={canEdit && query.data ? TemplatesSection : null}
       ListFooterComponentStyle={{ paddingTop: spacing.lg }}

@@ -82,7 +82,7 @@ export const automations = defineLocale({
     },
     power: {
       quantity: 'What to measure',
-      noMeter: 'This needs a meter, and the home has none yet.',
+      noMeter: 'No meter in this home measures that yet, so this will not run.',
       margin: 'Margin',
       marginHint:
         'It runs again only once the power has gone back past the threshold by this much.',
@@ -178,7 +178,7 @@ export const automations = defineLocale({
     },
     power: {
       quantity: 'À mesurer',
-      noMeter: 'Il faut un compteur, et le logement n’en a pas encore.',
+      noMeter: 'Aucun compteur du logement ne mesure encore cela : rien ne s’exécutera.',
       margin: 'Marge',
       marginHint:
         'Il ne se relance qu’une fois la puissance repassée d’autant de l’autre côté du seuil.',

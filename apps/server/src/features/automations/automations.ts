@@ -12,6 +12,7 @@ import {
   getBaselinePhase,
   type TriggerPhase,
 } from '@home-energy/core/rules/automations/trigger-state';
+import { isSchedule } from '@home-energy/core/rules/schedules/occurrences';
 import { sql } from 'kysely';
 import { translateConstraints } from '../../db/constraints.ts';
 import type { Database } from '../../db/database.ts';
@@ -50,7 +51,7 @@ const reportInvalidField = translateConstraints({
 
 /** A device may not report again until it changes, so its stored state is the baseline. */
 function getInitialPhase(trigger: Trigger, rowsById: DeviceRowsById): TriggerPhase {
-  if (trigger.type !== 'device') return 'unset';
+  if (isSchedule(trigger)) return 'unset';
   const devicesById = new Map(Array.from(rowsById, ([id, row]) => [id, toDevice(row)]));
   return getBaselinePhase(observeReadings(trigger, [], { devicesById, power: null }));
 }

@@ -2,17 +2,27 @@ import { randomUUID } from 'node:crypto';
 import type { Device } from '@home-energy/core/api/devices';
 import type { LivePower } from '@home-energy/core/api/live';
 import type { CancelTimer } from '@home-energy/core/clock';
+import { appendToGroup } from '@home-energy/core/append-to-group';
 import { SECOND_MS } from '@home-energy/core/durations';
 import type { DeviceReport } from '@home-energy/core/hub-protocol/from-hub';
-import type { StateTrigger } from '@home-energy/core/model/automation';
+import {
+  TRIGGER_INPUTS,
+  type ReportInput,
+  type StateTrigger,
+} from '@home-energy/core/model/automation';
 import { COMMANDED_FIELDS } from '@home-energy/core/rules/automations/causes';
-import { observeReadings, type HomeReadings } from '@home-energy/core/rules/automations/readings';
+import {
+  getWatchedDeviceId,
+  observeReadings,
+  type HomeReadings,
+} from '@home-energy/core/rules/automations/readings';
 import {
   advanceTrigger,
   restoreTriggerState,
   type Firing,
   type TriggerState,
 } from '@home-energy/core/rules/automations/trigger-state';
+import { readsPower } from '@home-energy/core/rules/automations/visibility';
 import { mirrorCoverState } from '@home-energy/core/rules/devices';
 import type { Runtime } from '../../runtime/runtime.ts';
 import type { HomeSnapshot } from '../runs/run-statements.ts';
@@ -51,6 +61,7 @@ export class HomeMonitor implements HomeReadings, HomeSnapshot {
   power: LivePower | null = null;
   readonly causes = new CauseTracker();
   private triggers: MonitoredTrigger[] = [];
+  private readonly deviceTriggersByDeviceId = new Map<string | null, MonitoredTrigger[]>();
 
   constructor(
     private readonly dependencies: MonitorDependencies,
@@ -70,6 +81,11 @@ export class HomeMonitor implements HomeReadings, HomeSnapshot {
       return Object.assign(trigger, { automation });
     });
     for (const trigger of outdatedByKey.values()) trigger.cancelHoldTimer?.();
+    this.deviceTriggersByDeviceId.clear();
+    for (const trigger of this.listTriggers('device-report')) {
+      const deviceId = getWatchedDeviceId(trigger.automation.trigger);
+      appendToGroup(this.deviceTriggersByDeviceId, deviceId, trigger);
+    }
   }
 
   /** After a reconnection: compares each stored phase with the devices as they are now. */
@@ -99,29 +115,31 @@ export class HomeMonitor implements HomeReadings, HomeSnapshot {
       this.dependencies.clock.nowMs(),
     );
     this.devicesById.set(id, { ...device, state, reachable });
-    for (const trigger of this.triggers) {
+    for (const trigger of this.deviceTriggersByDeviceId.get(id) ?? []) {
       const subject = trigger.automation.trigger;
-      if (subject.type !== 'device' || subject.deviceId !== device.id) continue;
-      const isCommanded = COMMANDED_FIELDS.includes(subject.state.field);
+      const isCommanded =
+        subject.type === 'device' && COMMANDED_FIELDS.includes(subject.state.field);
       void this.evaluateTrigger(trigger, isCommanded ? automationChain : []);
     }
   }
 
   applyPower(power: LivePower | null): void {
     this.power = power;
-    for (const trigger of this.triggers) {
-      if (trigger.automation.trigger.type === 'power') void this.evaluateTrigger(trigger);
-    }
+    for (const trigger of this.listTriggers('power-report')) void this.evaluateTrigger(trigger);
   }
 
   needsPower(): boolean {
-    return this.triggers.some(({ automation: { trigger, conditions } }) =>
-      [trigger, ...conditions].some(({ type }) => type === 'power'),
-    );
+    return this.triggers.some(({ automation }) => readsPower(automation));
   }
 
   stop(): void {
     this.replaceRules([], []);
+  }
+
+  private listTriggers(input: ReportInput): MonitoredTrigger[] {
+    return this.triggers.filter(
+      ({ automation }) => TRIGGER_INPUTS[automation.trigger.type] === input,
+    );
   }
 
   private createTrigger(automation: StateAutomation): MonitoredTrigger {

@@ -1,6 +1,6 @@
 import type { Home } from '../../api/homes.ts';
 import { MINUTE_MS } from '../../durations.ts';
-import type { Trigger } from '../../model/automation.ts';
+import { TRIGGER_INPUTS, type Trigger } from '../../model/automation.ts';
 import type { NextRun, NoRunReason, Schedule, SunSchedule } from '../../model/schedule.ts';
 import {
   addDays,
@@ -28,7 +28,7 @@ export interface Occurrence {
 }
 
 export function isSchedule(trigger: Trigger): trigger is Schedule {
-  return trigger.type === 'time' || trigger.type === 'sun';
+  return TRIGGER_INPUTS[trigger.type] === 'clock';
 }
 
 function getSunOccurrence(

@@ -3,6 +3,7 @@ import { isMetering } from '@home-energy/core/rules/devices';
 import { useTranslation } from 'react-i18next';
 import { NumberField, SelectField, useFormField } from '../../../ui/index.ts';
 import { useDeviceOptions } from '../../devices/index.ts';
+import { MeterWarning } from '../meter-warning.tsx';
 import { ComparisonField } from './comparison-field.tsx';
 
 /** Edits the power trigger or condition at the path `name`. */
@@ -15,18 +16,19 @@ export function PowerFields({ name }: { name: string }) {
       <SelectField
         name={`${name}.quantity`}
         label={t('automations.power.quantity')}
-        hint={meterOptions.length === 0 ? t('automations.power.noMeter') : undefined}
         options={POWER_QUANTITIES.map((value) => ({
           value,
           label: t(`automations.quantities.${value}`),
         }))}
       />
-      {quantity === 'device' && (
+      {quantity === 'device' ? (
         <SelectField
           name={`${name}.deviceId`}
           label={t('automations.device')}
           options={meterOptions}
         />
+      ) : (
+        <MeterWarning quantity={quantity} />
       )}
       <ComparisonField name={`${name}.comparison`} />
       <NumberField name={`${name}.thresholdW`} label={t('automations.threshold')} unit="W" />

@@ -1,4 +1,5 @@
 import type { Trigger } from '@home-energy/core/model/automation';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Card,
@@ -17,7 +18,7 @@ import { DeviceStateFields } from './device-state-fields.tsx';
 import { PowerFields } from './power-fields.tsx';
 import { SunFields } from './sun-fields.tsx';
 
-function TriggerFields({ type }: Pick<Trigger, 'type'>) {
+function TriggerFields({ type }: Pick<Trigger, 'type'>): ReactElement {
   const { t } = useTranslation();
   const holdField = <DurationField name="trigger.holdSec" label={t('automations.hold')} />;
   switch (type) {

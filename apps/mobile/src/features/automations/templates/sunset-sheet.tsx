@@ -3,6 +3,7 @@ import { idSchema } from '@home-energy/core/model/fields';
 import { createSunsetDraft } from '@home-energy/core/rules/automations/templates';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
+import { useHome } from '../../../data/index.ts';
 import { MultiSelectField } from '../../../ui/index.ts';
 import { useDeviceOptions } from '../../devices/index.ts';
 import { LocationPrompt } from '../location-prompt.tsx';
@@ -12,6 +13,7 @@ const answersSchema = z.object({ coverIds: z.array(idSchema).min(1).max(MAX_ACTI
 
 export function SunsetSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
+  const { coordinates } = useHome();
   const coverOptions = useDeviceOptions(({ kind }) => kind === 'cover');
   const shutterIds = coverOptions
     .filter(({ device }) => device.coverType === 'shutter')
@@ -22,6 +24,7 @@ export function SunsetSheet({ onClose }: { onClose(): void }) {
       schema={answersSchema}
       initialValues={{ coverIds: shutterIds }}
       createDrafts={({ coverIds }) => [createSunsetDraft(t('templates.sunset.title'), coverIds)]}
+      canCreate={coordinates !== null}
       onClose={onClose}
     >
       <LocationPrompt />

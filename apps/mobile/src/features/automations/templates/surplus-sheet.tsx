@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { NumberField, SelectField } from '../../../ui/index.ts';
 import { useDeviceOptions } from '../../devices/index.ts';
+import { MeterWarning } from '../meter-warning.tsx';
 import { TemplateSheet } from './template-sheet.tsx';
 
 const heaterSchema = z.object({ id: idSchema, powerW: z.int().min(100).max(20_000) });
@@ -20,6 +21,7 @@ export function SurplusSheet({ onClose }: { onClose(): void }) {
       createDrafts={(heater) => createSurplusDrafts(names, heater)}
       onClose={onClose}
     >
+      <MeterWarning quantity="surplus" />
       <SelectField name="id" label={t('templates.surplus.heater')} options={switchOptions} />
       <NumberField
         name="powerW"

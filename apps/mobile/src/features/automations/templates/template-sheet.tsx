@@ -18,6 +18,8 @@ interface TemplateSheetProps<Answers> {
   initialValues: FormikValues;
   /** A rule that undoes another comes after it. */
   createDrafts(answers: Answers): AutomationDraft[];
+  /** False while the home lacks something that `children` ask for. */
+  canCreate?: boolean;
   onClose(): void;
   /** The template's fields. */
   children: ReactNode;
@@ -26,6 +28,7 @@ interface TemplateSheetProps<Answers> {
 /** Asks a template's questions, previews the automations that result, and creates them. */
 export function TemplateSheet<Answers>({
   createDrafts,
+  canCreate = true,
   children,
   ...formProps
 }: TemplateSheetProps<Answers>) {
@@ -46,6 +49,7 @@ export function TemplateSheet<Answers>({
   return (
     <FormSheet {...formProps} onSubmit={createAutomations}>
       {({ values }) => {
+        if (!canCreate) return children;
         const answers = formProps.schema.safeParse(values).data;
         const drafts = answers ? createDrafts(answers) : [];
         return (

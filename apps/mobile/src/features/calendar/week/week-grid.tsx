@@ -1,5 +1,5 @@
 import { THERMOSTAT_MODES, type ModeSetpoints } from '@home-energy/core/model/schedule';
-import { toLocalTime, type LocalDate } from '@home-energy/core/rules/time';
+import type { LocalDate } from '@home-energy/core/rules/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Column, Row, spacing, Text, useFormat, useTheme } from '../../../ui/index.ts';
@@ -8,15 +8,15 @@ import type { CalendarDay } from './build-week.ts';
 import { DayColumn } from './day-column.tsx';
 import { GRID_HEIGHT, toGridOffset } from './grid-scale.ts';
 
-const LABEL_STEP_MIN = 3 * 60;
-const LABELLED_MINUTES = [1, 2, 3, 4, 5, 6, 7].map((step) => step * LABEL_STEP_MIN);
+const LABEL_STEP_HOURS = 3;
+const LABELLED_HOURS = [1, 2, 3, 4, 5, 6, 7].map((step) => step * LABEL_STEP_HOURS);
 
 function HourAxis() {
-  const { formatLocalTime } = useFormat();
+  const { formatHour } = useFormat();
   return (
     <View aria-hidden style={styles.axis}>
-      {LABELLED_MINUTES.map((minute) => (
-        <View key={minute} style={styles.axisCell}>
+      {LABELLED_HOURS.map((hour) => (
+        <View key={hour} style={styles.axisCell}>
           <Text
             variant="caption"
             color="secondary"
@@ -25,7 +25,7 @@ function HourAxis() {
             allowFontScaling={false}
             style={styles.axisLabel}
           >
-            {formatLocalTime(toLocalTime(minute))}
+            {formatHour(hour)}
           </Text>
         </View>
       ))}
@@ -97,7 +97,7 @@ export function WeekGrid({ days, modeSetpoints, selectedDate, onSelectDate }: We
 
 const styles = StyleSheet.create({
   axis: { height: GRID_HEIGHT, justifyContent: 'center', paddingRight: spacing.xs },
-  axisCell: { height: toGridOffset(LABEL_STEP_MIN), justifyContent: 'center' },
+  axisCell: { height: toGridOffset(LABEL_STEP_HOURS * 60), justifyContent: 'center' },
   axisLabel: { fontSize: 11 },
   swatch: { width: 12, height: 12, borderRadius: 3 },
 });
