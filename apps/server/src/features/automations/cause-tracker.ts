@@ -12,6 +12,8 @@ interface PendingEffect {
   command: DeviceCommand;
   automationChain: string[];
   expiresAtMs: number;
+  /** The device has reached the commanded state. Its power may be reported later. */
+  isStateReached?: boolean;
 }
 
 /** Follows the cause of each command of one home onto the reports that the command brings about. */
@@ -34,17 +36,29 @@ export class CauseTracker {
 
   /** Returns the automations that led to `newState`: none, if a person made the change. */
   attributeChange(device: DeviceStatus, newState: DeviceState, nowMs: number): string[] {
-    const effect = this.ackedByDeviceId.get(device.id);
-    if (!effect || effect.expiresAtMs < nowMs) return [];
-    if (isEffectComplete(effect.command, device.state, newState)) {
-      this.ackedByDeviceId.delete(device.id);
+    const effect = this.findEffect(device.id, nowMs);
+    if (!effect) return [];
+    if (effect.isStateReached) {
+      if (newState.on !== device.state.on) this.ackedByDeviceId.delete(device.id);
+      return [];
     }
+    effect.isStateReached = isEffectComplete(effect.command, device.state, newState);
     return effect.automationChain;
+  }
+
+  /** Returns the automations that led to the power that a device now draws. */
+  attributePower(deviceId: string, nowMs: number): string[] {
+    return this.findEffect(deviceId, nowMs)?.automationChain ?? [];
   }
 
   recordAck(requestId: string): void {
     const effect = this.unackedByRequestId.get(requestId);
     this.unackedByRequestId.delete(requestId);
     if (effect) this.ackedByDeviceId.set(effect.deviceId, effect);
+  }
+
+  private findEffect(deviceId: string, nowMs: number): PendingEffect | undefined {
+    const effect = this.ackedByDeviceId.get(deviceId);
+    return effect && nowMs <= effect.expiresAtMs ? effect : undefined;
   }
 }

@@ -336,3 +336,16 @@ test('a crash right after a firing does not repeat its switch-off', async () => 
 
   expect(listReceived('Lamp')).toEqual(['12:00 off']);
 });
+
+test('a catch-up that waits for its switch-off does not block the next change', async () => {
+  const { interruptHubLink, openDoor, reopenDoor, listReceived } = await startDoorAutomation(
+    ({ buildAction }) => ({
+      actions: [buildAction('Lamp', 'on'), buildAction('Lamp', 'off', { delaySec: 180 })],
+    }),
+  );
+  await interruptHubLink(openDoor);
+
+  await reopenDoor();
+
+  expect(listReceived('Lamp')).toEqual(['12:00 on']);
+});

@@ -125,7 +125,13 @@ export class HomeMonitor implements HomeReadings, HomeSnapshot {
 
   applyPower(power: LivePower | null): void {
     this.power = power;
-    for (const trigger of this.listTriggers('power-report')) void this.evaluateTrigger(trigger);
+    const nowMs = this.dependencies.clock.nowMs();
+    for (const trigger of this.listTriggers('power-report')) {
+      // The home's total has many causes, so only one device's power is put down to a command.
+      const deviceId = getWatchedDeviceId(trigger.automation.trigger);
+      const automationChain = deviceId ? this.causes.attributePower(deviceId, nowMs) : [];
+      void this.evaluateTrigger(trigger, automationChain);
+    }
   }
 
   needsPower(): boolean {

@@ -1,10 +1,10 @@
 import { createAutomation } from '@home-energy/core/api/automations';
-import { MINUTE_MS } from '@home-energy/core/durations';
+import { MINUTE_MS, SECOND_MS } from '@home-energy/core/durations';
 import { createSurplusDrafts } from '@home-energy/core/rules/automations/templates';
 import { sql } from 'kysely';
 import pg from 'pg';
 import { pino } from 'pino';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { startRuleSystem } from '../../../../../test/support/rule-system.ts';
 import { createConnectedHome } from '../../../../../test/support/test-home.ts';
 import { startTestServer } from '../../../../../test/support/test-server.ts';
@@ -93,6 +93,45 @@ test('keeps a load on although it uses up the surplus that started it', async ()
   await system.clock.advanceBy(10 * MINUTE_MS);
 
   expect(system.listReceived('Heater')).toEqual(['12:00 on']);
+});
+
+describe("rules on a device's own power", () => {
+  /** Each rule is `[comparison, command]`, at 1,000 W. A person then switches the heater on. */
+  async function switchOnWithRules(rules) {
+    const system = await startRuleSystem({ devices: DEVICES });
+    const trigger = { type: 'power', quantity: 'device', deviceId: system.deviceIds.Heater };
+    for (const [comparison, command] of rules) {
+      await system.addAutomation({
+        name: command,
+        trigger: { ...trigger, comparison, thresholdW: 1000 },
+        actions: [system.buildAction('Heater', command)],
+      });
+    }
+    await system.clock.advanceBy(MINUTE_MS);
+    await system.setDeviceState('Heater', { on: true });
+    return system;
+  }
+
+  test('run once each when they set each other off', async () => {
+    const { clock, listReceived } = await switchOnWithRules([
+      ['above', 'off'],
+      ['below', 'on'],
+    ]);
+
+    await clock.advanceBy(MINUTE_MS);
+
+    expect(listReceived('Heater')).toEqual(['12:01 off', '12:01 on']);
+  });
+
+  test('run again when a person switches it back on at once', async () => {
+    const { clock, setDeviceState, listReceived } = await switchOnWithRules([['above', 'off']]);
+    await clock.advanceBy(4 * SECOND_MS);
+
+    await setDeviceState('Heater', { on: true });
+    await clock.advanceBy(4 * SECOND_MS);
+
+    expect(listReceived('Heater')).toEqual(['12:01 off', '12:01 off']);
+  });
 });
 
 test('the surplus template heats while the sun lasts', async () => {

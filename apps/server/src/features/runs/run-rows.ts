@@ -22,6 +22,8 @@ export interface RunRequest {
 
 function getExclusionKey({ source, scenarioId, steps }: RunRequest): string | null {
   if (source.type === 'scenario') return source.id;
+  // A catch-up that left actions out must not keep the next real change from running them.
+  if (steps.some(({ reason }) => reason === 'changed-while-offline')) return null;
   // A rule without delays has sent everything at once, so it need not wait for acks to run again.
   const hasDelay = steps.some(({ action }) => action.delaySec > 0);
   return hasDelay && source.type !== 'away' ? (scenarioId ?? source.id) : null;
