@@ -1,10 +1,9 @@
-import { listNotices } from '@home-energy/core/api/notices';
 import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../app/navigation.ts';
-import { useApiQuery } from '../../data/index.ts';
 import { createStyles, Icon, radius, spacing, Text, Touchable } from '../../ui/index.ts';
+import { useNotices } from './use-notices.ts';
 
 const MAX_SHOWN_COUNT = 99;
 
@@ -12,7 +11,7 @@ export function NoticesBell() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const notices = useApiQuery(listNotices).data ?? [];
+  const notices = useNotices().data ?? [];
   const count = notices.filter(({ isRead }) => !isRead).length;
   return (
     <Touchable

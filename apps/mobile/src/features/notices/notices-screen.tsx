@@ -1,9 +1,9 @@
-import { listNotices, markNoticesRead, type Notice } from '@home-energy/core/api/notices';
+import { markNoticesRead, type Notice } from '@home-energy/core/api/notices';
 import Bell from 'lucide-react-native/icons/bell';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../app/navigation.ts';
-import { useApiMutation, useApiQuery, useIsOnline } from '../../data/index.ts';
+import { useApiMutation, useIsOnline } from '../../data/index.ts';
 import {
   Button,
   CacheNotice,
@@ -16,6 +16,7 @@ import {
   Text,
 } from '../../ui/index.ts';
 import { NoticeRow } from './notice-row.tsx';
+import { useNotices } from './use-notices.ts';
 
 function UnreadSummary({ notices }: { notices: Notice[] }) {
   const { t } = useTranslation();
@@ -40,7 +41,7 @@ function UnreadSummary({ notices }: { notices: Notice[] }) {
 
 export function NoticesScreen({ navigation }: ScreenProps<'Notices'>) {
   const { t } = useTranslation();
-  const query = useApiQuery(listNotices);
+  const query = useNotices();
   const notices = query.data ?? [];
   return (
     <ListScreen
