@@ -102,11 +102,10 @@ test('an alert arrives as a notice while the socket is down', async ({ startRule
   const system = await startRuleSystem({ devices });
   const page = await system.openApp({ path: '/healthz' });
   await page.routeWebSocket('**/api/live', (socket) => socket.close());
-  await page.goto('/');
-  await expect(getButton(page, 'Notices')).toBeVisible();
+  await page.goto('/notices');
+  await expect(getHeading(page, 'Nothing to report')).toBeVisible();
 
   await setFreezerState(system, { on: false });
-  await getButton(page, /^Notices/).click();
 
   await expect(getButton(page, /^Freezer went off/)).toBeVisible();
 });

@@ -7,10 +7,10 @@ import { useApiQuery, useClock, useIsOnline } from '../../data/index.ts';
 export function useNotices() {
   const query = useApiQuery(listNotices);
   const isOnline = useIsOnline();
-  const pollMinute = useClock((nowMs) => (isOnline ? null : Math.floor(nowMs / MINUTE_MS)));
+  const pollMinute = useClock((nowMs) => (isOnline ? undefined : Math.floor(nowMs / MINUTE_MS)));
   const refetchNotices = useEffectEvent(query.refetch);
   useEffect(() => {
-    if (pollMinute !== null) refetchNotices();
+    if (pollMinute !== undefined) refetchNotices();
   }, [pollMinute]);
   return query;
 }
