@@ -1,4 +1,5 @@
 import { HOUR_MS, QUARTER_HOUR_MS } from '@home-energy/core/durations';
+import { floorToMultiple } from '@home-energy/core/numbers';
 import type { TimeRange } from '@home-energy/core/rules/time';
 import { DateTime } from 'luxon';
 import type { DevHome } from '../dev-home.ts';
@@ -36,16 +37,12 @@ function measureRange(range: TimeRange): HistoryEntry[] {
   return [...entriesByName.values()];
 }
 
-function roundDown(instantMs: number, stepMs: number): number {
-  return instantMs - (instantMs % stepMs);
-}
-
 /** Entries cover an hour each, which loads four times faster than quarter-hours. */
 export function generateHistory(range: TimeRange): HistoryEntry[] {
   const entries: HistoryEntry[] = [];
   let { startMs } = range;
   while (startMs < range.endMs) {
-    const endMs = Math.min(range.endMs, roundDown(startMs, HOUR_MS) + HOUR_MS);
+    const endMs = Math.min(range.endMs, floorToMultiple(startMs, HOUR_MS) + HOUR_MS);
     entries.push(...measureRange({ startMs, endMs }));
     startMs = endMs;
   }
@@ -60,7 +57,7 @@ export async function fillHistoryGap({ app, store, installation, params }: DevHo
     .minus({ months: HISTORY_MONTH_COUNT })
     .startOf('month');
   const startMs = (await store.readValue<number>(key)) ?? firstMonth.toMillis();
-  let endMs = roundDown(clock.nowMs(), QUARTER_HOUR_MS);
+  let endMs = floorToMultiple(clock.nowMs(), QUARTER_HOUR_MS);
 
   await installation.hub.uploadHistory(generateHistory({ startMs, endMs }));
   await store.writeValue(key, endMs);

@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@home-energy/core/durations';
-import { computeSum, getOverlapMs } from '@home-energy/core/rules/planner/quantities';
+import { computeSum } from '@home-energy/core/numbers';
+import { getOverlapMs } from '@home-energy/core/rules/planner/quantities';
 import { createSingleTariffPricing } from '@home-energy/core/rules/tariff/pricing';
 import type { TimeRange } from '@home-energy/core/rules/time';
 import fc from 'fast-check';

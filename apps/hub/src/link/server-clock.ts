@@ -1,4 +1,5 @@
 import type { Clock } from '@home-energy/core/clock';
+import { clampToRange } from '@home-energy/core/numbers';
 
 export interface ServerClock extends Clock {
   /** `serverTimeMs` was read from the server's clock at most `maxAgeMs` ago. */
@@ -17,7 +18,7 @@ export function createServerClock(localClock: Clock): ServerClock {
       // Only a proven error is corrected. Otherwise a delayed message would set the clock back,
       // and the expired commands delayed with it would pass as fresh.
       const minOffsetMs = serverTimeMs - localClock.monotonicMs();
-      offsetMs = Math.min(Math.max(offsetMs, minOffsetMs), minOffsetMs + maxAgeMs);
+      offsetMs = clampToRange(offsetMs, minOffsetMs, minOffsetMs + maxAgeMs);
     },
   };
 }

@@ -1,6 +1,7 @@
 import { QUARTER_HOUR_MS } from '@home-energy/core/durations';
 import type { Measurement } from '@home-energy/core/hub-protocol/from-hub';
 import type { DeviceAddress } from '@home-energy/core/model/device';
+import { floorToMultiple } from '@home-energy/core/numbers';
 import * as z from 'zod';
 
 /** Absorbs floating-point error, so that three thirds of a watt-hour make a whole one. */
@@ -21,7 +22,7 @@ export type Energy = Pick<EnergyPeriod, 'inWh' | 'outWh'>;
 export type ClosedPeriod = Omit<Measurement, keyof DeviceAddress>;
 
 export function getQuarterStartMs(timeMs: number): number {
-  return Math.floor(timeMs / QUARTER_HOUR_MS) * QUARTER_HOUR_MS;
+  return floorToMultiple(timeMs, QUARTER_HOUR_MS);
 }
 
 function getBoundsAt(timeMs: number) {

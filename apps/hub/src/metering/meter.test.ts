@@ -1,4 +1,5 @@
 import { MINUTE_MS, QUARTER_HOUR_MS } from '@home-energy/core/durations';
+import { computeSum } from '@home-energy/core/numbers';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import type { ClosedPeriod } from './energy-period.ts';
@@ -133,7 +134,7 @@ describe('a meter with counters', () => {
         }
         periods.push(...flushMeter(meter, nowMs + 60 * MINUTE_MS));
 
-        expect(periods.reduce((sumWh, { inWh }) => sumWh + inWh, 0)).toBe(inCounterWh);
+        expect(computeSum(periods.map(({ inWh }) => inWh))).toBe(inCounterWh);
         for (const [index, { startMs, endMs }] of periods.entries()) {
           expect(startMs).toBe(periods[index - 1]?.endMs ?? parseTime('10:00'));
           expect(endMs % QUARTER_HOUR_MS).toBe(0);

@@ -1,4 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@home-energy/core/durations';
+import { floorToMultiple } from '@home-energy/core/numbers';
 import { toLocalDateTime, type LocalDate } from '@home-energy/core/rules/time';
 import { useCallback, useSyncExternalStore } from 'react';
 import { useRuntime } from './runtime.ts';
@@ -28,16 +29,12 @@ export function useClock<Value extends string | number | boolean | undefined>(
     },
     [store],
   );
-  return useSyncExternalStore(subscribe, () => derive(roundDown(nowMs(), SECOND_MS)));
-}
-
-function roundDown(instantMs: number, resolutionMs: number): number {
-  return instantMs - (instantMs % resolutionMs);
+  return useSyncExternalStore(subscribe, () => derive(floorToMultiple(nowMs(), SECOND_MS)));
 }
 
 /** The server's time, rounded down to `resolutionMs`. */
 export function useNowMs(resolutionMs = MINUTE_MS): number {
-  return useClock((nowMs) => roundDown(nowMs, resolutionMs));
+  return useClock((nowMs) => floorToMultiple(nowMs, resolutionMs));
 }
 
 /** Today's date at the home, wherever the phone is. */

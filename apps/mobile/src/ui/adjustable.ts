@@ -1,3 +1,4 @@
+import { clampToRange } from '@home-energy/core/numbers';
 import { Platform, type ViewProps } from 'react-native';
 
 export interface AdjustableProps {
@@ -25,7 +26,7 @@ const STEP_COUNTS_BY_KEY: Record<string, number> = {
 
 export function addSteps({ value, min, max, step = 1 }: AdjustableProps, stepCount: number) {
   // Rounded, because fractional steps accumulate floating-point error.
-  return Number(Math.min(max, Math.max(min, value + stepCount * step)).toFixed(6));
+  return Number(clampToRange(value + stepCount * step, min, max).toFixed(6));
 }
 
 /** The props that make a `View` a slider for screen readers and keyboards. */

@@ -1,3 +1,4 @@
+import { clampToRange } from '@home-energy/core/numbers';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useTransitionStyle } from './motion.ts';
@@ -13,7 +14,7 @@ interface ProgressBarProps {
 export function ProgressBar({ label, progress, tint }: ProgressBarProps) {
   const styles = useStyles();
   const transition = useTransitionStyle('width');
-  const percent = Math.round(Math.min(1, Math.max(0, progress)) * 100);
+  const percent = Math.round(clampToRange(progress, 0, 1) * 100);
   return (
     <View
       accessible

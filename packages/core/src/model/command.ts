@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { SECOND_MS } from '../durations.ts';
+import { clampToRange } from '../numbers.ts';
 import { percentSchema, type DeviceKind } from './device.ts';
 
 export const COMMAND_TIMEOUT_MS = 10 * SECOND_MS;
@@ -15,7 +16,7 @@ export const setpointSchema = z
 
 const clampedPositionSchema = z
   .number()
-  .overwrite((position) => Math.round(Math.min(100, Math.max(0, position))));
+  .overwrite((position) => Math.round(clampToRange(position, 0, 100)));
 
 /** Commands are absolute, so repeating one is harmless. There is no toggle. */
 export const deviceCommandSchema = z.discriminatedUnion('command', [

@@ -1,5 +1,6 @@
 import type { LivePower } from '../api/live.ts';
 import type { MeterRole } from '../model/device.ts';
+import { computeSum } from '../numbers.ts';
 
 export interface MeterPower {
   deviceId: string;
@@ -9,7 +10,7 @@ export interface MeterPower {
 }
 
 function sumPowerW(meters: MeterPower[]): number {
-  return meters.reduce((sumW, { powerW }) => sumW + (powerW ?? 0), 0);
+  return computeSum(meters.map(({ powerW }) => powerW ?? 0));
 }
 
 /** Undefined if no meter has the role, and null if one of those that have it is silent. */

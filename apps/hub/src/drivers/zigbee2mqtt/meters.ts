@@ -1,3 +1,4 @@
+import { computeSum } from '@home-energy/core/numbers';
 import type { MeterSample } from '../driver.ts';
 import { findFeature, hasAccess, readNumber, type Feature, type Values } from './exposes.ts';
 
@@ -41,7 +42,7 @@ function readQuantity(values: Values, feature: Feature | undefined): number | un
 
 function sumQuantities(values: Values, features: Feature[]): number | undefined {
   const quantities = features.flatMap((feature) => readQuantity(values, feature) ?? []);
-  return quantities.length > 0 ? quantities.reduce((sum, value) => sum + value) : undefined;
+  return quantities.length > 0 ? computeSum(quantities) : undefined;
 }
 
 /** A Linky interface names its features by the meter's own labels, so they are found by property. */

@@ -1,4 +1,5 @@
 import type { DeviceCommand } from '@home-energy/core/model/command';
+import { clampToRange } from '@home-energy/core/numbers';
 import { toBrightness, type ChannelFeatures } from './channel-state.ts';
 import { hasAccess, type Feature } from './exposes.ts';
 import { getSetpointRange } from './traits.ts';
@@ -12,7 +13,7 @@ export interface WriteRequest {
 /** Zigbee2MQTT refuses a value outside the range, and a frost setting must still apply. */
 function toNearestSetpointC(feature: Feature, requestedC: number): number {
   const { minC, maxC, stepC } = getSetpointRange(feature);
-  return Math.min(maxC, Math.max(minC, Math.round(requestedC / stepC) * stepC));
+  return clampToRange(Math.round(requestedC / stepC) * stepC, minC, maxC);
 }
 
 function createRequest(feature: Feature | undefined, value: unknown): WriteRequest | undefined {

@@ -4,6 +4,7 @@ import {
   type PlainTable,
   type ReadingChoices,
 } from '@home-energy/core/model/meter-file';
+import { computeSum } from '@home-energy/core/numbers';
 import { useState } from 'react';
 import { toApiFailure, useHomeMutation, useServices, type ApiFailure } from '../../data/index.ts';
 import type { PickedFile } from '../../platform/services.ts';
@@ -53,7 +54,7 @@ export function useImportDraft(): { draft: ImportDraft | undefined; actions: Dra
   const [draft, setDraft] = useState<ImportDraft>();
 
   async function uploadFiles({ files, choices }: ImportDraft): Promise<Partial<ImportDraft>> {
-    const sizeBytes = files.reduce((sum, file) => sum + file.sizeBytes, 0);
+    const sizeBytes = computeSum(files.map((file) => file.sizeBytes));
     if (sizeBytes > MAX_METER_FILE_BYTES) {
       const message = `sizeBytes ${sizeBytes} exceeds ${MAX_METER_FILE_BYTES}`;
       return { step: { name: 'failed', failure: { code: 'file-too-large', message } } };

@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@home-energy/core/durations';
 import { ZIGBEE_PAIRING_SECONDS } from '@home-energy/core/model/gateway';
+import { clampToRange } from '@home-energy/core/numbers';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { useClock } from '../../data/index.ts';
@@ -27,7 +28,7 @@ import { Instructions } from './instructions.tsx';
 function Countdown({ endsAtMs = Infinity }: { endsAtMs: number | undefined }) {
   const { t } = useTranslation();
   const remainingSeconds = useClock((nowMs) =>
-    Math.min(ZIGBEE_PAIRING_SECONDS, Math.max(0, Math.floor((endsAtMs - nowMs) / SECOND_MS))),
+    clampToRange(Math.floor((endsAtMs - nowMs) / SECOND_MS), 0, ZIGBEE_PAIRING_SECONDS),
   );
   return (
     <Dial fraction={remainingSeconds / ZIGBEE_PAIRING_SECONDS} color="text">

@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@home-energy/core/durations';
 import type { MeterRole } from '@home-energy/core/model/device';
+import { floorToMultiple } from '@home-energy/core/numbers';
 import type { MeterMeasurement } from '@home-energy/core/rules/energy/readings';
 import type { TimeRange } from '@home-energy/core/rules/time';
 import { findRangeIndex, joinRanges } from '@home-energy/core/rules/time-ranges';
@@ -59,7 +60,7 @@ function measureSameEnergy(role: MeterRole, otherRole: MeterRole): boolean {
 
 function listSharedHoursMs(stored: TimeRange, imported: readonly TimeRange[]): number[] {
   const hoursMs: number[] = [];
-  const firstHourMs = Math.floor(stored.startMs / HOUR_MS) * HOUR_MS;
+  const firstHourMs = floorToMultiple(stored.startMs, HOUR_MS);
   for (let hourMs = firstHourMs; hourMs < stored.endMs; hourMs += HOUR_MS) {
     const next = imported[findRangeIndex(imported, Math.max(hourMs, stored.startMs))];
     if (next && next.startMs < Math.min(hourMs + HOUR_MS, stored.endMs)) hoursMs.push(hourMs);

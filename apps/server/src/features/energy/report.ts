@@ -1,5 +1,6 @@
 import type { EnergyComparison, EnergyReport } from '@home-energy/core/api/energy';
 import { HOUR_MS, QUARTER_HOUR_MS } from '@home-energy/core/durations';
+import { floorToMultiple } from '@home-energy/core/numbers';
 import {
   listComparedPeriods,
   summarizeComparedPeriod,
@@ -25,7 +26,7 @@ function selectDays(days: readonly EnergyDay[], period: Period): EnergyDay[] {
 /** The current hour's reading holds only the quarter-hours that have ended. */
 function getReadingsEndMs(days: readonly EnergyDay[], nowMs: number): number {
   const lastEndMs = days.at(-1)?.readings.at(-1)?.endMs ?? Infinity;
-  return Math.min(lastEndMs, nowMs - (nowMs % QUARTER_HOUR_MS));
+  return Math.min(lastEndMs, floorToMultiple(nowMs, QUARTER_HOUR_MS));
 }
 
 function toComparison(period: ComparedPeriod, summary: PeriodSummary): EnergyComparison {

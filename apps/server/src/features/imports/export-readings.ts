@@ -1,4 +1,5 @@
 import type { Home } from '@home-energy/core/api/homes';
+import { computeSum } from '@home-energy/core/numbers';
 import { addDays, type LocalDate } from '@home-energy/core/rules/time';
 import type { Database } from '../../db/database.ts';
 import { findHistoryDates, readEnergyDays } from '../energy/reading-queries.ts';
@@ -26,7 +27,7 @@ export async function exportReadings(db: Database, home: Home, request: ExportRe
       const step = { startDate: date, endDate: addDays(date, DAYS_PER_STEP) };
       const days = (await readEnergyDays(db, home.id, step)).filter((day) => day.date <= lastDate);
       chunks.push(days.map((day) => formatCsvRows(day, home.timezone, separator)).join(''));
-      rowCount += days.reduce((sum, day) => sum + day.readings.length, 0);
+      rowCount += computeSum(days.map((day) => day.readings.length));
     }
   }
   return { rowCount, csv: chunks.join('') };

@@ -2,6 +2,7 @@ import { MAX_LISTED_GAPS, type FileDescription } from '@home-energy/core/api/imp
 import { appendToGroup } from '@home-energy/core/append-to-group';
 import { DAY_MS, HOUR_MS } from '@home-energy/core/durations';
 import { QUANTITIES, type PlainTable } from '@home-energy/core/model/meter-file';
+import { computeSum } from '@home-energy/core/numbers';
 import type { MeterMeasurement } from '@home-energy/core/rules/energy/readings';
 import {
   getLocalHourStartMs,
@@ -77,7 +78,7 @@ function describeFile({ series, ...details }: MeterFile, timezone: string): File
       Object.entries(series).map(([quantity, intervals]) => [quantity, sumWh(intervals)]),
     ),
     gapCount: gaps.length,
-    missingHourCount: gaps.reduce((sum, gap) => sum + gap.hourCount, 0),
+    missingHourCount: computeSum(gaps.map((gap) => gap.hourCount)),
     longestGaps: gaps.slice(0, MAX_LISTED_GAPS),
   };
 }

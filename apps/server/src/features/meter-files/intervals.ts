@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@home-energy/core/durations';
 import type { ValueUnit } from '@home-energy/core/model/meter-file';
+import { clampToRange } from '@home-energy/core/numbers';
 import { advanceCounter, type CounterState } from '@home-energy/core/rules/counter';
 import type { TimeRange } from '@home-energy/core/rules/time';
 import type { Layout } from './layout.ts';
@@ -51,7 +52,7 @@ function listRanges(samples: Sample[], layout: Layout<number>, timezone: string)
   const needsSteps = !layout.end && !layout.stepMs;
   const stepsMs = needsSteps ? inferStepsMs(samples.map((sample) => sample.instantMs)) : [];
   const getStepMs = (index: number) =>
-    layout.stepMs ?? stepsMs[Math.min(Math.max(index, 0), stepsMs.length - 1)] ?? NaN;
+    layout.stepMs ?? stepsMs[clampToRange(index, 0, stepsMs.length - 1)] ?? NaN;
 
   return samples.map(({ instantMs, row }, index) => {
     if (row.end) {

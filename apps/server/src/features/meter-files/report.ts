@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@home-energy/core/durations';
 import { QUANTITIES, type Quantity } from '@home-energy/core/model/meter-file';
+import { computeSum } from '@home-energy/core/numbers';
 import { deriveDays } from '@home-energy/core/rules/energy/derive';
 import { computeBill } from '@home-energy/core/rules/tariff/bill';
 import { createSingleTariffPricing } from '@home-energy/core/rules/tariff/pricing';
@@ -51,7 +52,7 @@ export function buildReport(file: MeterFile, timezone: string, tariff?: Tariff) 
   return {
     timezone,
     ...sumTotals(file),
-    hours: periods.reduce((sum, period) => sum + period.hourCount, 0),
+    hours: computeSum(periods.map((period) => period.hourCount)),
     firstHour: periods[0]?.start,
     firstHourWh: file.resolution === 'hour' ? firstPeriodWh : null,
     ...(file.resolution === 'day' && { days: periods.length, firstDayWh: firstPeriodWh }),

@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@home-energy/core/durations';
 import { RESOLUTIONS, type Quantity, type Resolution } from '@home-energy/core/model/meter-file';
+import { computeSum } from '@home-energy/core/numbers';
 import { getLocalHourStartMs, type TimeRange } from '@home-energy/core/rules/time';
 import { MeterFileError } from './meter-file-error.ts';
 
@@ -32,7 +33,7 @@ export function getResolution(series: Series): Resolution {
 }
 
 export function sumWh(intervals: Interval[]): number {
-  return intervals.reduce((sum, interval) => sum + interval.wh, 0);
+  return computeSum(intervals.map((interval) => interval.wh));
 }
 
 export function compareRanges(left: TimeRange, right: TimeRange): number {

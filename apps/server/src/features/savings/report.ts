@@ -1,7 +1,7 @@
 import { SAVINGS_DAYS, type Savings, type SchedulingSavings } from '@home-energy/core/api/savings';
+import { computeMean, computeSum } from '@home-energy/core/numbers';
 import type { EnergyDay } from '@home-energy/core/rules/energy/readings';
 import { isSwitchedByHub } from '@home-energy/core/rules/planner/plan-home';
-import { computeMean, computeSum } from '@home-energy/core/rules/planner/quantities';
 import { computeAlwaysOnCost, findAlwaysOnLoad } from '@home-energy/core/rules/savings/always-on';
 import { computeDaySavings, type PricedHome } from '@home-energy/core/rules/savings/baseline';
 import { forecastBill } from '@home-energy/core/rules/savings/bill-forecast';

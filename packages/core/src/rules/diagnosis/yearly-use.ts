@@ -1,4 +1,5 @@
 import { HOUR_MS } from '../../durations.ts';
+import { computeSum } from '../../numbers.ts';
 import { addMonths, type DateRange } from '../energy/periods.ts';
 import type { EnergyDay } from '../energy/readings.ts';
 import { sumReadings } from '../energy/totals.ts';
@@ -61,13 +62,13 @@ export function measureYear(
 
   const months = countHoursByMonth(days, year, timezone);
   const coverageByMonth = months.map((month) => month.coveredHourCount / month.hourCount);
-  const yearHourCount = months.reduce((sum, month) => sum + month.hourCount, 0);
+  const yearHourCount = computeSum(months.map((month) => month.hourCount));
   return {
     firstDate,
     lastDate,
     consumedWh: totals.consumedWh,
     coverageByMonth,
-    monthsCovered: coverageByMonth.reduce((sum, coverage) => sum + coverage, 0),
+    monthsCovered: computeSum(coverageByMonth),
     isProvisional:
       firstDate > year.startDate || totals.hourCount < yearHourCount * MIN_FINAL_COVERAGE,
     isLowerBound: totals.bases.includes('grid-only') || totals.bases.includes('devices'),

@@ -10,6 +10,7 @@ import {
   toParisRange,
 } from '../../../../../test/support/energy-fixtures.ts';
 import { QUARTER_HOUR_MS } from '../../durations.ts';
+import { computeSum } from '../../numbers.ts';
 import { getLocalDayRange } from '../time.ts';
 import { deriveDays } from './derive.ts';
 import type { MeterSeries } from './readings.ts';
@@ -195,7 +196,7 @@ describe('for any run of measurements', () => {
   test('the total is kept, in any zone and however often it is imported', () => {
     const property = fc.property(seriesArbitrary, timezoneArbitrary, (series, timezone) => {
       const copy = { ...series, ...IMPORT };
-      const expectedWh = series.measurements.reduce((sum, { inWh }) => sum + inWh!, 0);
+      const expectedWh = computeSum(series.measurements.map(({ inWh }) => inWh!));
       expect(sumReadings(deriveDays([series, copy, copy], timezone)).consumedWh).toBe(expectedWh);
     });
     fc.assert(property);

@@ -1,3 +1,4 @@
+import { computeSum } from '../../numbers.ts';
 import { computeBill, sumBills, type Bill } from '../tariff/bill.ts';
 import type { MeanPrices, Pricing } from '../tariff/pricing.ts';
 import { listBuckets, type Bucket, type Period } from './periods.ts';
@@ -72,6 +73,6 @@ export function computeRemainder(
   homeWh: number,
   devices: readonly { consumedWh: number }[],
 ): Remainder {
-  const devicesWh = Math.round(devices.reduce((sum, device) => sum + device.consumedWh, 0));
+  const devicesWh = Math.round(computeSum(devices.map((device) => device.consumedWh)));
   return { otherWh: Math.max(0, homeWh - devicesWh), excessWh: Math.max(0, devicesWh - homeWh) };
 }

@@ -1,4 +1,5 @@
 import { DAY_MS } from '../../durations.ts';
+import { clampToRange } from '../../numbers.ts';
 import type { HubPlan, LoadSettings, Task, TaskSlot } from './hub-plan.ts';
 import {
   ENERGY_EPSILON_WH,
@@ -23,7 +24,7 @@ function computeBreakEvenSurplusW(
   // The grid alone meets the target, yet the plan left this slot out: only a full surplus beats it.
   if (importPrice <= targetPrice + PRICE_EPSILON) return powerW;
   const share = (importPrice - targetPrice) / (importPrice - exportPrice);
-  return powerW * Math.min(1, Math.max(MIN_SURPLUS_SHARE, share));
+  return powerW * clampToRange(share, MIN_SURPLUS_SHARE, 1);
 }
 
 /** What skipped energy would cost: the lowest price among `laterEntries` with time to spare. */

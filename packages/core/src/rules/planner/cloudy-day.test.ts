@@ -10,9 +10,9 @@ import {
   START_MS,
 } from '../../../../../test/support/planner-fixtures.ts';
 import { MINUTE_MS } from '../../durations.ts';
+import { computeSum } from '../../numbers.ts';
 import { buildHubPlan } from './build-hub-plan.ts';
 import { planLoads } from './plan-loads.ts';
-import { computeSum } from './quantities.ts';
 import { isPlanStale } from './replanning.ts';
 
 // The day runs from 07:00 to 07:00, with off-peak hours from 22:00 to 06:00.

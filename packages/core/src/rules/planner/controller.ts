@@ -1,4 +1,5 @@
 import { HOUR_MS, SECOND_MS } from '../../durations.ts';
+import { computeSum } from '../../numbers.ts';
 import {
   createLoadState,
   type ControllerState,
@@ -10,7 +11,7 @@ import { decideLoad, observeSurplus, type LoadContext } from './decide-load.ts';
 import { getNettedGridW, updateHourBalance } from './hour-balance.ts';
 import type { HubPlan, LoadSettings } from './hub-plan.ts';
 import { observeRelay } from './observe-relay.ts';
-import { computeSum, isInRange } from './quantities.ts';
+import { isInRange } from './quantities.ts';
 
 /** Long enough for one start to show on the meter before the next is decided. */
 export const START_STAGGER_MS = 30 * SECOND_MS;

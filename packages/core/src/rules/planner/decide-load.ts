@@ -1,9 +1,10 @@
 import { MINUTE_MS } from '../../durations.ts';
+import { computeSum } from '../../numbers.ts';
 import type { NettingMode } from '../tariff/tariff.ts';
 import type { Decision, LoadState } from './controller-state.ts';
 import type { Task, TaskSlot } from './hub-plan.ts';
 import { findOverride } from './overrides.ts';
-import { computeSum, PRICE_EPSILON } from './quantities.ts';
+import { PRICE_EPSILON } from './quantities.ts';
 
 const SURPLUS_START_DELAY_MS = 2 * MINUTE_MS;
 const SURPLUS_STOP_DELAY_MS = 3 * MINUTE_MS;

@@ -1,5 +1,5 @@
+import { computeMean } from '../../numbers.ts';
 import {
-  computeMean,
   ENERGY_EPSILON_WH,
   getOverlapMs,
   getRemainingWh,

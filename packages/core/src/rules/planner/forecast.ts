@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from '../../durations.ts';
-import { computeMean } from './quantities.ts';
+import { clampToRange, computeMean } from '../../numbers.ts';
 import type { PlanRequest } from './types.ts';
 
 export const FORECAST_HISTORY_DAYS = 14;
@@ -52,7 +52,7 @@ function createSeriesForecast(
   const presentSpreadW = computeStandardDeviation(presentSamplesW);
   const deviations = presentSamplesW.map((sampleW) => {
     if (liveW === undefined || sampleW === null || presentSpreadW === 0) return 0;
-    return Math.max(-MAX_DEVIATION, Math.min(MAX_DEVIATION, (liveW - sampleW) / presentSpreadW));
+    return clampToRange((liveW - sampleW) / presentSpreadW, -MAX_DEVIATION, MAX_DEVIATION);
   });
 
   return (instantMs) => {

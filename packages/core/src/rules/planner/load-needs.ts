@@ -6,6 +6,7 @@ import {
   getRunPowerW,
   type LoadDefinition,
 } from '../../model/flexible-load.ts';
+import { clampToRange } from '../../numbers.ts';
 import { getAwayInstants, type CalendarContext } from '../schedules/away.ts';
 import { sortByStart } from '../time-ranges.ts';
 import type { TimeRange } from '../time.ts';
@@ -93,7 +94,7 @@ export function deductOverride(need: LoadNeed, override: Override | null, nowMs:
   const overrideMs = getOverlapMs({ startMs: nowMs, endMs: override.endMs }, need.window);
   return {
     ...need,
-    window: { startMs: Math.min(Math.max(startMs, override.endMs), endMs), endMs },
+    window: { startMs: clampToRange(override.endMs, startMs, endMs), endMs },
     deliveredWh: need.deliveredWh + (override.isOn ? toEnergyWh(need.powerW, overrideMs) : 0),
   };
 }

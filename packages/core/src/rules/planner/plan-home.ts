@@ -2,6 +2,7 @@ import type { FlexibleLoad } from '../../api/planner.ts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../durations.ts';
 import type { DeviceAddress } from '../../model/device.ts';
 import { getRequiredRunMs, getWindowLengthMs, LOAD_PRIORITIES } from '../../model/flexible-load.ts';
+import { computeSum } from '../../numbers.ts';
 import type { CalendarContext } from '../schedules/away.ts';
 import type { Pricing } from '../tariff/pricing.ts';
 import { getLocalHourStartMs, toLocalDateTime, type TimeRange } from '../time.ts';
@@ -12,7 +13,6 @@ import { deductOverride, findAwayPause, listLoadNeeds } from './load-needs.ts';
 import type { Override } from './overrides.ts';
 import { planLoads } from './plan-loads.ts';
 import { buildPriceSeries } from './price-series.ts';
-import { computeSum } from './quantities.ts';
 import { buildLoadTimeline, listTimelineSlots, type Timeline } from './timeline.ts';
 import type { HourlyHistory, LivePower, LoadNeed, Plan, PlanRequest } from './types.ts';
 

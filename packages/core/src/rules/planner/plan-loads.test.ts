@@ -9,8 +9,8 @@ import {
   toHourMs,
 } from '../../../../../test/support/planner-fixtures.ts';
 import { MINUTE_MS } from '../../durations.ts';
+import { computeSum } from '../../numbers.ts';
 import { planLoads } from './plan-loads.ts';
-import { computeSum } from './quantities.ts';
 import type { PlanRequest } from './types.ts';
 
 function planSchedule(overrides: Partial<PlanRequest>, needIndex = 0) {

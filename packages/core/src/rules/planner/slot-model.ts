@@ -1,7 +1,8 @@
 import { HOUR_MS } from '../../durations.ts';
+import { computeMean } from '../../numbers.ts';
 import type { NettingMode } from '../tariff/tariff.ts';
 import type { Forecast } from './forecast.ts';
-import { computeMean, ENERGY_EPSILON_WH, toEnergyWh } from './quantities.ts';
+import { ENERGY_EPSILON_WH, toEnergyWh } from './quantities.ts';
 import type { LoadNeed, PlanRequest, PlanSlot } from './types.ts';
 
 /** Energy over the supply limit is costed at this multiple of the highest price. */

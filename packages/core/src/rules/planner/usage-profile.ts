@@ -1,6 +1,6 @@
 import type { UsageProfile } from '../../model/flexible-load.ts';
+import { computeQuantile, computeSum } from '../../numbers.ts';
 import { toLocalTime, type LocalDate } from '../time.ts';
-import { computeQuantile, computeSum } from './quantities.ts';
 
 export const USAGE_PROFILE_DAYS = 28;
 const MIN_DAYS_IN_USE = 3;

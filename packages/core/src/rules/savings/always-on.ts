@@ -1,6 +1,6 @@
 import type { AlwaysOnLoad } from '../../api/savings.ts';
+import { computeQuantile } from '../../numbers.ts';
 import type { EnergyDay } from '../energy/readings.ts';
-import { computeQuantile } from '../planner/quantities.ts';
 import { addDays, type LocalDate } from '../time.ts';
 import type { PricedHome } from './baseline.ts';
 import { isFullyMetered } from './move-load.ts';

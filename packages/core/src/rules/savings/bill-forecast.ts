@@ -1,8 +1,8 @@
 import type { BillForecast } from '../../api/savings.ts';
+import { computeMean, computeSum } from '../../numbers.ts';
 import { countDays, getPeriod, getPeriodDates } from '../energy/periods.ts';
 import type { EnergyDay } from '../energy/readings.ts';
 import { sumReadings } from '../energy/totals.ts';
-import { computeMean, computeSum } from '../planner/quantities.ts';
 import { computeBill } from '../tariff/bill.ts';
 import type { Pricing } from '../tariff/pricing.ts';
 import { addDays, type LocalDate } from '../time.ts';

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '../../durations.ts';
+import { computeSum } from '../../numbers.ts';
 import type { EnergyDay, EnergyReading } from '../energy/readings.ts';
 import { isMeteredHour } from '../planner/load-energy.ts';
-import { computeSum } from '../planner/quantities.ts';
 import { getLocalDayRange } from '../time.ts';
 
 /** Only within such a day can energy be moved from one hour to another. */

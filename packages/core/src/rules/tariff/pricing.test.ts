@@ -7,6 +7,7 @@ import {
   toParisRange,
 } from '../../../../../test/support/energy-fixtures.ts';
 import { MINUTE_MS } from '../../durations.ts';
+import { computeMean } from '../../numbers.ts';
 import { isInTimeWindow, toLocalDateTime, toLocalTime } from '../time.ts';
 import { listImplausibleAmounts } from './plausibility.ts';
 import { createPricing, createSingleTariffPricing, type Pricing } from './pricing.ts';
@@ -86,7 +87,7 @@ describe('windows', () => {
           const local = toLocalDateTime(startMs + minute * MINUTE_MS, PARIS);
           return windows.find((window) => isInTimeWindow(window, local))?.pricePerKwh ?? 20;
         });
-        const expected = minutePrices.reduce((sum, price) => sum + price) / minuteCount;
+        const expected = computeMean(minutePrices);
 
         const { getMeanPrices } = createParisPricing({ kind: 'windows', pricePerKwh: 20, windows });
         const mean = getMeanPrices({ startMs, endMs: startMs + minuteCount * MINUTE_MS });

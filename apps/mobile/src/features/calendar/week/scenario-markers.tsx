@@ -1,3 +1,4 @@
+import { clampToRange } from '@home-energy/core/numbers';
 import { toMinuteOfDay } from '@home-energy/core/rules/time';
 import { View } from 'react-native';
 import { createStyles, Icon, radius, Text } from '../../../ui/index.ts';
@@ -17,7 +18,7 @@ function groupIntoMarkers(slots: Slot[]): Marker[] {
   const markers: Marker[] = [];
   for (const slot of slots) {
     const centredTop = toGridOffset(toMinuteOfDay(slot.routine.time)) - MARKER_SIZE / 2;
-    const top = Math.min(GRID_HEIGHT - MARKER_SIZE, Math.max(0, centredTop));
+    const top = clampToRange(centredTop, 0, GRID_HEIGHT - MARKER_SIZE);
     const lastMarker = markers.at(-1);
     if (lastMarker && top < lastMarker.top + MARKER_SIZE) lastMarker.slots.push(slot);
     else markers.push({ top, slots: [slot] });

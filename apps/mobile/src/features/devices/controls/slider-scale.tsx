@@ -1,3 +1,4 @@
+import { clampToRange } from '@home-energy/core/numbers';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles, spacing, Text, useFormat } from '../../../ui/index.ts';
@@ -18,7 +19,7 @@ export function toOffsetY(percent: number, isInverted = false): number {
 }
 
 export function toPercent(offsetY: number, isInverted: boolean): number {
-  const fraction = Math.min(1, Math.max(0, (offsetY - END_MARGIN) / TRAVEL_HEIGHT));
+  const fraction = clampToRange((offsetY - END_MARGIN) / TRAVEL_HEIGHT, 0, 1);
   return Math.round(100 * (isInverted ? fraction : 1 - fraction));
 }
 

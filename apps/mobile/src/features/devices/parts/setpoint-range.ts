@@ -1,5 +1,6 @@
 import { SETPOINT_RANGE } from '@home-energy/core/model/command';
 import type { DeviceTraits } from '@home-energy/core/model/device';
+import { clampToRange } from '@home-energy/core/numbers';
 
 export const DEFAULT_SETPOINT_C = 19;
 
@@ -16,5 +17,5 @@ export function getSetpointRange({ setpointRange = SETPOINT_RANGE }: DeviceTrait
 /** A setpoint chosen on the device itself may be off the step or outside the range. */
 export function toValidSetpoint(tempC: number, traits: DeviceTraits): number {
   const { minC, maxC, stepC } = getSetpointRange(traits);
-  return Math.min(maxC, Math.max(minC, Math.round(tempC / stepC) * stepC));
+  return clampToRange(Math.round(tempC / stepC) * stepC, minC, maxC);
 }

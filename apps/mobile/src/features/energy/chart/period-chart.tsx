@@ -1,3 +1,4 @@
+import { computeSum } from '@home-energy/core/numbers';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AXIS_WIDTH, BarLabels, LABEL_HEIGHT, PercentLabels } from './axis-labels.tsx';
@@ -18,7 +19,7 @@ interface PeriodChartProps extends BarSelection {
 }
 
 function sumSide({ segments }: ChartBar, keepSide: (value: number, zero: 0) => number): number {
-  return segments.reduce((sum, { value }) => sum + keepSide(value, 0), 0);
+  return computeSum(segments.map(({ value }) => keepSide(value, 0)));
 }
 
 function computeLayout(bars: ChartBar[], width: number, height: number, minStepValue: number) {
