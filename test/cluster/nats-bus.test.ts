@@ -7,8 +7,8 @@ import { NATS_URL } from './support/server-process.ts';
 
 const secret = randomUUID();
 
-async function connectBus(databaseName: string) {
-  const databaseUrl = `postgres://127.0.0.1/${databaseName}`;
+async function connectBus(databaseName: string, authority = '127.0.0.1') {
+  const databaseUrl = `postgres://${authority}/${databaseName}`;
   const bus = await connectNatsBus({ natsUrl: NATS_URL, databaseUrl, secret }, pino());
   onTestFinished(bus.close);
   const messages = [];
@@ -48,4 +48,10 @@ test('delivers nothing to the processes of another database', async () => {
   await synchronizeBuses(strangerPeer, stranger);
 
   expect(stranger.messages).toEqual([]);
+});
+
+test('derives one namespace for a database over TCP and over a Unix socket', async () => {
+  const [tcpBus, socketBus] = [await connectBus('first'), await connectBus('first', 'user@')];
+
+  expect(socketBus.namespace).toBe(tcpBus.namespace);
 });

@@ -61,7 +61,7 @@ const fingerprintSchema = z
 const variablesSchema = z.object({
   DATABASE_URL: databaseEnvironmentSchema.shape.DATABASE_URL.refine(
     isLocalOrStatesSslMode,
-    'Must be a valid URL that, beyond loopback, ends in ?sslmode=verify-full (or ?sslmode=disable on a private network)',
+    'Must be a URL with a percent-encoded password. Beyond loopback it must end in ?sslmode=verify-full (or ?sslmode=disable on a private network)',
   ),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(5).default(10),
   SECRET: z.string('Must be at least 32 random characters').min(32),

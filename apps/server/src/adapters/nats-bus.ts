@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@home-energy/core/durations';
 import { isLoopbackHostname } from '@home-energy/core/loopback';
 import { connect, type NatsConnection } from '@nats-io/transport-node';
+import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Bus } from '../ports/bus.ts';
 import { computeHmac } from '../runtime/secrets.ts';
@@ -15,7 +16,9 @@ export interface NatsBusSettings {
 
 /** Leaves out the database's host, which two processes may know by different names. */
 function deriveNamespace({ databaseUrl, secret }: NatsBusSettings): string {
-  const databaseKey = computeHmac(secret, `bus:${new URL(databaseUrl).pathname}`);
+  // Unlike `URL`, pg also parses a Unix socket's URL, which can have a user and no host.
+  const { database: databaseName } = new pg.Client(databaseUrl);
+  const databaseKey = computeHmac(secret, `bus:${databaseName}`);
   return `home-energy.${databaseKey.slice(0, 12)}`;
 }
 
