@@ -1,8 +1,8 @@
 import { HOUR_MS, MINUTE_MS } from '@home-energy/core/durations';
 import { computeSum } from '@home-energy/core/numbers';
-import { getOverlapMs } from '@home-energy/core/rules/planner/quantities';
 import { createSingleTariffPricing } from '@home-energy/core/rules/tariff/pricing';
 import type { TimeRange } from '@home-energy/core/rules/time';
+import { getOverlapMs } from '@home-energy/core/rules/time-ranges';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { PARIS, toParisMs, toParisRange } from '../support/energy-fixtures.ts';

@@ -30,6 +30,10 @@ export function createSystemClock(onError: (error: unknown) => void): Clock {
   };
 }
 
+export function waitForDelay(clock: Clock, delayMs: number): Promise<void> {
+  return new Promise((resolve) => clock.setTimer(delayMs, resolve));
+}
+
 /** Calls `callback` `intervalMs` after each previous call has settled, so calls never overlap. */
 export function startInterval(
   clock: Clock,

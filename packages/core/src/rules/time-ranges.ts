@@ -1,5 +1,13 @@
 import type { TimeRange } from './time.ts';
 
+export function getOverlapMs(first: TimeRange, second: TimeRange): number {
+  return Math.max(0, Math.min(first.endMs, second.endMs) - Math.max(first.startMs, second.startMs));
+}
+
+export function isInRange(range: TimeRange, instantMs: number): boolean {
+  return instantMs >= range.startMs && instantMs < range.endMs;
+}
+
 /** The index of the first of the sorted `ranges` that ends after `instantMs`, by binary search. */
 export function findRangeIndex(ranges: readonly TimeRange[], instantMs: number): number {
   let low = 0;

@@ -1,8 +1,7 @@
-import type { Clock } from '@home-energy/core/clock';
+import { waitForDelay, type Clock } from '@home-energy/core/clock';
 import { RTS_COMMAND_SPACING_MS, type DeviceCommand } from '@home-energy/core/model/command';
 import type { DeviceAddress } from '@home-energy/core/model/device';
 import type { CommandResult } from '../driver.ts';
-import { waitForDelay } from '../shared/async.ts';
 import { ACKED, createFailure } from '../shared/command-outcome.ts';
 import type { ShadeOrder } from './api.ts';
 import type { EspsomfySession } from './session.ts';

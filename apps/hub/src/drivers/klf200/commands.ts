@@ -1,8 +1,7 @@
-import type { Clock } from '@home-energy/core/clock';
+import { waitForDelay, type Clock } from '@home-energy/core/clock';
 import type { DeviceCommand, FailureReason } from '@home-energy/core/model/command';
 import type { DeviceAddress } from '@home-energy/core/model/device';
 import type { CommandContext } from '../driver.ts';
-import { waitForDelay } from '../shared/async.ts';
 import {
   createCommandOutcome,
   createFailure,

@@ -1,8 +1,8 @@
 import { SECOND_MS } from '@home-energy/core/durations';
-import { createMutex } from '../shared/async.ts';
 import type { ConnectionScope } from '../shared/connection-scope.ts';
 import { GatewayError } from '../shared/gateway-error.ts';
 import { createMessageStream, type MessageStream } from '../shared/message-stream.ts';
+import { createMutex } from '../shared/mutex.ts';
 import { createFrameDecoder, encodeFrame, type Frame } from './frames.ts';
 import { NOTIFICATIONS, REQUESTS } from './protocol.ts';
 import { PASSWORD_FIELD_BYTES, type Klf200Settings } from './settings.ts';

@@ -1,7 +1,7 @@
 import type { DeviceAddress } from '@home-energy/core/model/device';
 import type { DriverListener } from '../driver.ts';
-import { createMutex } from '../shared/async.ts';
 import { toDeviceReport } from '../shared/device-report.ts';
+import { createMutex } from '../shared/mutex.ts';
 import type { Connection } from './connection.ts';
 import { mapNode, mapNodes } from './node-mapping.ts';
 import { readNodes, readNodeStatus, type KlfNode, type NodeStatus } from './nodes.ts';

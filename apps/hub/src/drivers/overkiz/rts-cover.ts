@@ -1,10 +1,9 @@
-import type { CancelTimer, Clock } from '@home-energy/core/clock';
+import { waitForDelay, type CancelTimer, type Clock } from '@home-energy/core/clock';
 import { SECOND_MS } from '@home-energy/core/durations';
 import { RTS_COMMAND_SPACING_MS, type DeviceCommand } from '@home-energy/core/model/command';
 import { travelTimesSchema, type TravelTimes } from '@home-energy/core/model/device';
 import * as z from 'zod';
 import type { CommandContext, CommandResult } from '../driver.ts';
-import { waitForDelay } from '../shared/async.ts';
 import { ACKED, createFailure } from '../shared/command-outcome.ts';
 import {
   applyButton,

@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '@home-energy/core/durations';
-import { createMutex } from '../shared/async.ts';
 import type { ConnectionScope } from '../shared/connection-scope.ts';
+import { createMutex } from '../shared/mutex.ts';
 import { createActionQueue } from './action-queue.ts';
 import { createOverkizApi } from './api.ts';
 import { createExecutionTracker, type Action } from './execution-tracker.ts';

@@ -1,6 +1,6 @@
 import * as api from '@home-energy/core/api/commands';
 import type { LiveMessage } from '@home-energy/core/api/live';
-import type { Clock } from '@home-energy/core/clock';
+import { waitForDelay, type Clock } from '@home-energy/core/clock';
 import { SECOND_MS } from '@home-energy/core/durations';
 import { COMMAND_TIMEOUT_MS } from '@home-energy/core/model/command';
 import type { ApiClient } from '../api-client.ts';
@@ -33,8 +33,6 @@ export function createCommandSender(dependencies: CommandSenderDependencies) {
   const { commandStore, apiClient, clock, createUuid, reloadDevices } = dependencies;
   const { isPending, applyResult } = commandStore;
   const queueTailsByDeviceId = new Map<string, Promise<void>>();
-  const delay = (delayMs: number) =>
-    new Promise<void>((resolve) => clock.setTimer(delayMs, resolve));
 
   function trackCommand(intent: CommandIntent): TrackedCommand {
     const command = { ...intent, requestId: createUuid(), status: 'sent', reason: null } as const;
@@ -57,7 +55,7 @@ export function createCommandSender(dependencies: CommandSenderDependencies) {
         return (await post(commands.filter(isPending))).forEach(applyResult);
       } catch (error) {
         const requestFailure = toApiFailure(error);
-        if (requestFailure.code === 'unreachable') await delay(RETRY_DELAY_MS);
+        if (requestFailure.code === 'unreachable') await waitForDelay(clock, RETRY_DELAY_MS);
         else finishPending(commands, { status: 'failed', requestFailure });
       }
     }
@@ -89,7 +87,8 @@ export function createCommandSender(dependencies: CommandSenderDependencies) {
   function enqueuePost(command: TrackedCommand, post: () => Promise<void>) {
     const previousTail = queueTailsByDeviceId.get(command.deviceId) ?? Promise.resolve();
     const tail = previousTail.then(async () => {
-      if (isPending(command)) await Promise.all([post(), delay(MIN_POST_INTERVAL_MS)]);
+      if (isPending(command))
+        await Promise.all([post(), waitForDelay(clock, MIN_POST_INTERVAL_MS)]);
     });
     queueTailsByDeviceId.set(command.deviceId, tail);
   }

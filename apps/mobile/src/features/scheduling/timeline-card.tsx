@@ -1,6 +1,6 @@
 import type { FlexibleLoad } from '@home-energy/core/api/planner';
-import { getOverlapMs, isInRange } from '@home-energy/core/rules/planner/quantities';
 import type { LoadPeriod, Timeline, TimelineSlot } from '@home-energy/core/rules/planner/timeline';
+import { getOverlapMs, isInRange } from '@home-energy/core/rules/time-ranges';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,6 +1,7 @@
 import { computeSum } from '../../numbers.ts';
 import { computeBill, sumBills, type Bill } from '../tariff/bill.ts';
 import type { MeanPrices, Pricing } from '../tariff/pricing.ts';
+import { isInRange } from '../time-ranges.ts';
 import { listBuckets, type Bucket, type Period } from './periods.ts';
 import type { EnergyDay } from './readings.ts';
 import { sumReadings, type EnergyTotals } from './totals.ts';
@@ -27,10 +28,10 @@ function selectHour(days: readonly EnergyDay[], { date, startMs }: Bucket): Ener
   return reading ? [{ date, readings: [reading] }] : [];
 }
 
-function selectDays(days: readonly EnergyDay[], { startMs, endMs }: Bucket): EnergyDay[] {
+function selectDays(days: readonly EnergyDay[], bucket: Bucket): EnergyDay[] {
   return days.filter(({ readings }) => {
     const first = readings[0];
-    return first && first.startMs >= startMs && first.startMs < endMs;
+    return first && isInRange(bucket, first.startMs);
   });
 }
 

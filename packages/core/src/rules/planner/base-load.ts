@@ -3,11 +3,11 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../durations.ts';
 import { getRunPowerW } from '../../model/flexible-load.ts';
 import { computeSum } from '../../numbers.ts';
 import type { EnergyDay } from '../energy/readings.ts';
+import { isInRange } from '../time-ranges.ts';
 import { getLocalHourStartMs, type TimeRange } from '../time.ts';
 import { FORECAST_HISTORY_DAYS } from './forecast.ts';
 import { isMeteredHour, listLoadEnergiesWh, type LoadRecord } from './load-energy.ts';
 import type { HomeLoad } from './plan-home.ts';
-import { isInRange } from './quantities.ts';
 import type { HourlyHistory, LivePower } from './types.ts';
 
 /** The time constant of the live mean. A kettle hardly moves it, and an oven does. */

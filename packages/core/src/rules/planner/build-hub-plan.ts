@@ -1,13 +1,8 @@
 import { DAY_MS } from '../../durations.ts';
 import { clampToRange } from '../../numbers.ts';
+import { getOverlapMs } from '../time-ranges.ts';
 import type { HubPlan, LoadSettings, Task, TaskSlot } from './hub-plan.ts';
-import {
-  ENERGY_EPSILON_WH,
-  getOverlapMs,
-  PRICE_EPSILON,
-  toDurationMs,
-  toEnergyWh,
-} from './quantities.ts';
+import { ENERGY_EPSILON_WH, PRICE_EPSILON, toDurationMs, toEnergyWh } from './quantities.ts';
 import type { LoadNeed, LoadSchedule, Plan, PlanSlot, ScheduleEntry } from './types.ts';
 
 /** A surplus below this share of the load's power is not worth a relay cycle. */

@@ -1,5 +1,6 @@
 import { HOUR_MS, SECOND_MS } from '../../durations.ts';
 import { computeSum } from '../../numbers.ts';
+import { isInRange } from '../time-ranges.ts';
 import {
   createLoadState,
   type ControllerState,
@@ -11,7 +12,6 @@ import { decideLoad, observeSurplus, type LoadContext } from './decide-load.ts';
 import { getNettedGridW, updateHourBalance } from './hour-balance.ts';
 import type { HubPlan, LoadSettings } from './hub-plan.ts';
 import { observeRelay } from './observe-relay.ts';
-import { isInRange } from './quantities.ts';
 
 /** Long enough for one start to show on the meter before the next is decided. */
 export const START_STAGGER_MS = 30 * SECOND_MS;

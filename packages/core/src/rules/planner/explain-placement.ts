@@ -1,11 +1,6 @@
 import { computeMean } from '../../numbers.ts';
-import {
-  ENERGY_EPSILON_WH,
-  getOverlapMs,
-  getRemainingWh,
-  hasCycleStarted,
-  PRICE_EPSILON,
-} from './quantities.ts';
+import { getOverlapMs } from '../time-ranges.ts';
+import { ENERGY_EPSILON_WH, getRemainingWh, hasCycleStarted, PRICE_EPSILON } from './quantities.ts';
 import { getHeadroomWh, getNettedPowerW, type Placement, type SlotModel } from './slot-model.ts';
 import type { LoadNeed, ScheduleEntry, SlotReason } from './types.ts';
 

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { HOUR_MS, MINUTE_MS } from '../../durations.ts';
-import { getOverlapMs, toEnergyWh } from './quantities.ts';
+import { getOverlapMs } from '../time-ranges.ts';
+import { toEnergyWh } from './quantities.ts';
 
 /** Keeps a small balance from counting as a large power in an hour's last seconds. */
 const MIN_REMAINING_MS = 5 * MINUTE_MS;

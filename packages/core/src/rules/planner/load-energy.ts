@@ -2,9 +2,9 @@ import { HOUR_MS } from '../../durations.ts';
 import { getRunPowerW, type LoadDefinition } from '../../model/flexible-load.ts';
 import { computeSum } from '../../numbers.ts';
 import type { EnergyDay, EnergyReading } from '../energy/readings.ts';
-import { findRangeIndex } from '../time-ranges.ts';
+import { findRangeIndex, getOverlapMs } from '../time-ranges.ts';
 import { getLocalDayRange, type LocalDate, type TimeRange } from '../time.ts';
-import { getOverlapMs, toEnergyWh } from './quantities.ts';
+import { toEnergyWh } from './quantities.ts';
 
 /** What is known of a flexible load's past. */
 export interface LoadRecord {

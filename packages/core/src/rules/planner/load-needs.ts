@@ -8,10 +8,10 @@ import {
 } from '../../model/flexible-load.ts';
 import { clampToRange } from '../../numbers.ts';
 import { getAwayInstants, type CalendarContext } from '../schedules/away.ts';
-import { sortByStart } from '../time-ranges.ts';
+import { getOverlapMs, sortByStart } from '../time-ranges.ts';
 import type { TimeRange } from '../time.ts';
 import type { Override } from './overrides.ts';
-import { getOverlapMs, hasCycleStarted, toEnergyWh } from './quantities.ts';
+import { hasCycleStarted, toEnergyWh } from './quantities.ts';
 import { listUpcomingWindows } from './replanning.ts';
 import { getCountedRunMs } from './task-progress.ts';
 import type { LoadNeed } from './types.ts';

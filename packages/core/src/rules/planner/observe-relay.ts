@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '../../durations.ts';
+import { getOverlapMs } from '../time-ranges.ts';
 import type { TimeRange } from '../time.ts';
 import type { LoadState, RelaySample } from './controller-state.ts';
 import type { LoadSettings, Task } from './hub-plan.ts';
-import { getOverlapMs } from './quantities.ts';
 import { findShortfall, getCountedRunMs } from './task-progress.ts';
 
 /** Across a longer gap between samples the relay's state is unknown, so no run time is counted. */

@@ -1,6 +1,6 @@
+import { getOverlapMs } from '../time-ranges.ts';
 import {
   ENERGY_EPSILON_WH,
-  getOverlapMs,
   getRemainingWh,
   hasCycleStarted,
   PRICE_EPSILON,

@@ -1,10 +1,5 @@
-import {
-  ENERGY_EPSILON_WH,
-  getOverlapMs,
-  getRemainingWh,
-  PRICE_EPSILON,
-  toEnergyWh,
-} from './quantities.ts';
+import { getOverlapMs } from '../time-ranges.ts';
+import { ENERGY_EPSILON_WH, getRemainingWh, PRICE_EPSILON, toEnergyWh } from './quantities.ts';
 import {
   computeAddedPrice,
   getEnergyToPriceRiseWh,

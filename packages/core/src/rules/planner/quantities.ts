@@ -1,5 +1,4 @@
 import { HOUR_MS } from '../../durations.ts';
-import type { TimeRange } from '../time.ts';
 import type { LoadNeed } from './types.ts';
 
 /** Smaller differences are floating-point error. */
@@ -12,14 +11,6 @@ export function toEnergyWh(powerW: number, durationMs: number): number {
 
 export function toDurationMs(energyWh: number, powerW: number): number {
   return (energyWh * HOUR_MS) / powerW;
-}
-
-export function getOverlapMs(first: TimeRange, second: TimeRange): number {
-  return Math.max(0, Math.min(first.endMs, second.endMs) - Math.max(first.startMs, second.startMs));
-}
-
-export function isInRange(range: TimeRange, instantMs: number): boolean {
-  return instantMs >= range.startMs && instantMs < range.endMs;
 }
 
 export function getRemainingWh(need: LoadNeed): number {

@@ -1,4 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '../../durations.ts';
+import { getOverlapMs } from '../time-ranges.ts';
 import {
   addDays,
   getWeekday,
@@ -8,7 +9,6 @@ import {
   type TimeRange,
   type TimeWindow,
 } from '../time.ts';
-import { getOverlapMs } from './quantities.ts';
 import type { LivePower, Plan } from './types.ts';
 
 const MIN_REPLAN_INTERVAL_MS = 5 * MINUTE_MS;

@@ -1,9 +1,10 @@
 import * as z from 'zod';
 import { DAY_MS } from '../../durations.ts';
 import { idSchema } from '../../model/fields.ts';
+import { getOverlapMs } from '../time-ranges.ts';
 import type { TimeRange } from '../time.ts';
 import { overrideSchema, type Override } from './overrides.ts';
-import { getOverlapMs, toDurationMs } from './quantities.ts';
+import { toDurationMs } from './quantities.ts';
 import {
   IDLE_REASONS,
   RUN_REASONS,

@@ -2,9 +2,10 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../durations.ts';
 import { getRunPowerW, type UsageProfile } from '../../model/flexible-load.ts';
 import type { EnergyDay, EnergyReading } from '../energy/readings.ts';
 import { listLoadEnergiesWh, type LoadRecord } from '../planner/load-energy.ts';
-import { getOverlapMs, toDurationMs } from '../planner/quantities.ts';
+import { toDurationMs } from '../planner/quantities.ts';
 import { computeBill } from '../tariff/bill.ts';
 import type { Pricing } from '../tariff/pricing.ts';
+import { getOverlapMs } from '../time-ranges.ts';
 import { getUtcOffsetMs, toMinuteOfDay, type LocalDate } from '../time.ts';
 import { distributeEnergy, isFullyMetered, moveLoad, type PlaceEnergy } from './move-load.ts';
 

@@ -1,5 +1,3 @@
-import type { Clock } from '@home-energy/core/clock';
-
 export type RunExclusive = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Runs tasks one at a time, in the order of the calls. */
@@ -10,8 +8,4 @@ export function createMutex(): RunExclusive {
     lastTask = result.catch(() => undefined);
     return result;
   };
-}
-
-export function waitForDelay(clock: Clock, delayMs: number): Promise<void> {
-  return new Promise((resolve) => clock.setTimer(delayMs, resolve));
 }
