@@ -1,6 +1,5 @@
 import type { CancelTimer, Clock } from '@home-energy/core/clock';
 import { SECOND_MS } from '@home-energy/core/durations';
-import type { DeviceCommand } from '@home-energy/core/model/command';
 import type { DeviceState } from '@home-energy/core/model/device';
 import { COVER_TRAVEL_TIMES } from '../models.ts';
 
@@ -19,13 +18,6 @@ export interface CoverMotor {
   moveTo(targetPosition: number): number;
   /** Without `position`, the motor stops where it is. */
   stop(position?: number): void;
-}
-
-/** Undefined for Stop and Favourite, which name no position. */
-export function getTargetPosition(command: DeviceCommand): number | undefined {
-  if (command.command === 'open') return 100;
-  if (command.command === 'close') return 0;
-  return command.command === 'set-position' ? command.value : undefined;
 }
 
 export function createCoverMotor(

@@ -1,7 +1,8 @@
 import type { CancelTimer, Clock } from '@home-energy/core/clock';
 import { RTS_COMMAND_SPACING_MS } from '@home-energy/core/model/command';
+import { getTargetPosition } from '@home-energy/core/rules/devices';
 import type { Actuator, ActuatorContext } from './actuator.ts';
-import { createCoverMotor, getTargetPosition } from './cover-motor.ts';
+import { createCoverMotor } from './cover-motor.ts';
 
 // On a real clock, commands that the server spaced correctly arrive with some jitter.
 const SPACING_TOLERANCE_MS = 50;

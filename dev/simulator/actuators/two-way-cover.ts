@@ -1,6 +1,7 @@
 import type { CancelTimer } from '@home-energy/core/clock';
+import { getTargetPosition } from '@home-energy/core/rules/devices';
 import type { Actuator, ActuatorContext } from './actuator.ts';
-import { createCoverMotor, getTargetPosition } from './cover-motor.ts';
+import { createCoverMotor } from './cover-motor.ts';
 
 /** An IO or ZigBee cover, which reports its position. An obstacle stops it halfway. */
 export function createTwoWayCover(context: ActuatorContext): Actuator {

@@ -1,6 +1,6 @@
 export { ApiError, hasErrorCode, toApiFailure, type ApiFailure } from './api-error.ts';
 export type { CommandResult } from './commands/command-store.ts';
-export { getExpectedMotion, getTargetPosition } from './commands/expected-state.ts';
+export { getExpectedMotion, getExpectedPosition } from './commands/expected-state.ts';
 export { useLatestCommand, useOptimisticDevice } from './commands/use-commands.ts';
 export { useRuntime, useServices } from './runtime.ts';
 export { useAppDispatch, useAppSelector } from './store.ts';

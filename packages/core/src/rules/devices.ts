@@ -38,3 +38,10 @@ export function mirrorCoverCommand(command: DeviceCommand): DeviceCommand {
   if (command.command === 'set-position') return { ...command, value: 100 - command.value };
   return command;
 }
+
+/** Undefined for Stop and Favourite, which name no position. */
+export function getTargetPosition(command: DeviceCommand): number | undefined {
+  if (command.command === 'open') return 100;
+  if (command.command === 'close') return 0;
+  return command.command === 'set-position' ? command.value : undefined;
+}

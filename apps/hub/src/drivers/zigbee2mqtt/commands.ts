@@ -1,4 +1,5 @@
 import type { DeviceCommand } from '@home-energy/core/model/command';
+import { getTargetPosition } from '@home-energy/core/rules/devices';
 import type { CommandContext, CommandResult } from '../driver.ts';
 import { createFailure } from '../shared/command-outcome.ts';
 import { readChannelState } from './channel-state.ts';
@@ -20,12 +21,6 @@ interface Order extends ChannelTarget, WriteRequest {
 function requestPosition({ broker }: Session, { unit, channel }: ChannelTarget): boolean {
   const { position } = channel.features;
   return position !== undefined && requestValues(broker, unit, [position]);
-}
-
-function getTargetPosition({ command, value }: DeviceCommand): number | undefined {
-  if (command === 'set-position') return value;
-  if (command === 'open') return 100;
-  return command === 'close' ? 0 : undefined;
 }
 
 function isForSleepingValve({ unit, channel }: Order): boolean {

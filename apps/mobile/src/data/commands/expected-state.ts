@@ -1,18 +1,17 @@
 import type { Device } from '@home-energy/core/api/devices';
 import type { DeviceCommand } from '@home-energy/core/model/command';
 import type { DeviceState } from '@home-energy/core/model/device';
+import { getTargetPosition } from '@home-energy/core/rules/devices';
 import type { TrackedCommand } from './command-store.ts';
 
 /** Undefined for a command that names no position, such as Stop. */
-export function getTargetPosition(cover: Device, command: DeviceCommand): number | undefined {
-  if (command.command === 'open') return 100;
-  if (command.command === 'close') return 0;
+export function getExpectedPosition(cover: Device, command: DeviceCommand): number | undefined {
   if (command.command === 'favourite') return cover.favouritePosition ?? undefined;
-  return command.command === 'set-position' ? command.value : undefined;
+  return getTargetPosition(command);
 }
 
 export function getExpectedMotion(cover: Device, command: DeviceCommand): DeviceState['motion'] {
-  const targetPosition = getTargetPosition(cover, command);
+  const targetPosition = getExpectedPosition(cover, command);
   const { position = null } = cover.state;
   if (targetPosition === undefined || targetPosition === position) return undefined;
   if (targetPosition === 100) return 'opening';

@@ -3,7 +3,7 @@ import { supportsCommand } from '@home-energy/core/rules/devices';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getExpectedMotion, getTargetPosition, useLatestCommand } from '../../../data/index.ts';
+import { getExpectedMotion, getExpectedPosition, useLatestCommand } from '../../../data/index.ts';
 import { useFormat, useTheme } from '../../../ui/index.ts';
 import { describePosition } from '../parts/describe-state.ts';
 import type { ControlProps } from './control-props.ts';
@@ -25,7 +25,7 @@ function useTargetPosition(cover: Device): number | undefined {
   const { motion } = cover.state;
   const isOnItsWay = motion !== undefined && motion === getExpectedMotion(cover, latest.command);
   if (latest.status === 'sent' || (latest.status === 'acked' && isOnItsWay)) {
-    return getTargetPosition(cover, latest.command);
+    return getExpectedPosition(cover, latest.command);
   }
   // A later move that someone else starts must not bring this target back.
   setFinishedRequestId(latest.requestId);
