@@ -17,7 +17,7 @@ interface GatewayModel {
   createJobs?(gateway: SimulatedGateway): JobHandlers;
 }
 
-export const GATEWAY_MODELS: Record<Protocol, GatewayModel> = {
+const GATEWAY_MODELS: Record<Protocol, GatewayModel> = {
   zigbee: { label: 'Simulated ZigBee gateway', hasMeters: true, createJobs: createZigbeeJobs },
   io: { label: 'Simulated IO gateway', createJobs: createIoJobs },
   rts: { label: 'Simulated RTS gateway', createJobs: createRtsJobs },

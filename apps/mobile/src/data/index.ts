@@ -1,4 +1,4 @@
-export { ApiError, hasErrorCode, toApiFailure, type ApiFailure } from './api-error.ts';
+export { hasErrorCode, toApiFailure, type ApiFailure } from './api-error.ts';
 export type { CommandResult } from './commands/command-store.ts';
 export { getExpectedMotion, getExpectedPosition } from './commands/expected-state.ts';
 export { useLatestCommand, useOptimisticDevice } from './commands/use-commands.ts';

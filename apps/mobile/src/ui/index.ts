@@ -8,7 +8,6 @@ export { Checkbox, CheckboxRow, RadioRow } from './choice-rows.tsx';
 export { useConfirm } from './confirm.tsx';
 export { ConnectionBanner } from './connection-banner.tsx';
 export { DeleteButton } from './delete-button.tsx';
-export { Dialog } from './dialog.tsx';
 export { EmptyState } from './empty-state.tsx';
 export {
   CheckboxField,
@@ -63,4 +62,3 @@ export {
 export { showErrorToast, showToast } from './toast.tsx';
 export { Touchable } from './touchable.tsx';
 export { useFormat } from './use-format.ts';
-export { useIsNarrow } from './use-is-narrow.ts';

@@ -8,7 +8,7 @@ import { ApiError } from './api-error.ts';
 import { getClientNetwork } from './client-address.ts';
 
 const DEFAULT_MAX_REQUESTS_PER_MINUTE = 30_000;
-export const MAX_UPLOADS_PER_PROCESS = 8;
+const MAX_UPLOADS_PER_PROCESS = 8;
 export const MAX_UPLOADS_PER_USER = 2;
 
 /** Counts each request against its user, or against its address if it has no valid access token. */

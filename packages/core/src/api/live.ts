@@ -63,7 +63,7 @@ const homeMessageSchema = z.discriminatedUnion('type', [
 ]);
 export type HomeMessage = z.infer<typeof homeMessageSchema>;
 
-export const HOME_MESSAGE_PERMISSIONS: Record<HomeMessage['type'], Permission> = {
+const HOME_MESSAGE_PERMISSIONS: Record<HomeMessage['type'], Permission> = {
   changed: 'home.view',
   device: 'home.view',
   command: 'home.view',

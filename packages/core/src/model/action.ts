@@ -4,7 +4,7 @@ import { extendCommandSchema } from './command.ts';
 import { idSchema } from './fields.ts';
 
 export const MAX_ACTIONS = 30;
-export const MAX_DELAY_SEC = 3600;
+const MAX_DELAY_SEC = 3600;
 
 export const actionSchema = extendCommandSchema({
   deviceId: idSchema,

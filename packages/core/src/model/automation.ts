@@ -10,7 +10,7 @@ import {
   type Schedule,
 } from './schedule.ts';
 
-export const MAX_HOLD_SEC = 3600;
+const MAX_HOLD_SEC = 3600;
 export const DEFAULT_MARGIN_PCT = 10;
 
 export const COMPARISONS = ['above', 'below'] as const;
@@ -113,6 +113,6 @@ export const conditionSchema = z.discriminatedUnion('type', [
 export type Condition = z.infer<typeof conditionSchema>;
 
 /** Why the server disabled an automation or a routine. */
-export const DISABLED_REASONS = ['device-deleted', 'scenario-deleted', 'too-frequent'] as const;
+const DISABLED_REASONS = ['device-deleted', 'scenario-deleted', 'too-frequent'] as const;
 export const disabledReasonSchema = z.enum(DISABLED_REASONS);
 export type DisabledReason = z.infer<typeof disabledReasonSchema>;

@@ -5,7 +5,7 @@ export const PROTOCOLS = ['zigbee', 'io', 'rts', 'lan'] as const;
 export const protocolSchema = z.enum(PROTOCOLS);
 export type Protocol = z.infer<typeof protocolSchema>;
 
-export const DEVICE_KINDS = ['switch', 'dimmer', 'cover', 'thermostat', 'meter', 'sensor'] as const;
+const DEVICE_KINDS = ['switch', 'dimmer', 'cover', 'thermostat', 'meter', 'sensor'] as const;
 export const deviceKindSchema = z.enum(DEVICE_KINDS);
 export type DeviceKind = z.infer<typeof deviceKindSchema>;
 

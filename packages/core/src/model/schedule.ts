@@ -5,7 +5,7 @@ import { localDateSchema, localTimeSchema, timestampSchema, weekdaySchema } from
 
 export const ALL_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 export const MAX_SUN_OFFSET_MIN = 180;
-export const MAX_RESUME_BEFORE_MIN = 48 * 60;
+const MAX_RESUME_BEFORE_MIN = 48 * 60;
 
 export const weekdaysSchema = z
   .array(weekdaySchema)

@@ -12,7 +12,7 @@ import { createDispatcher } from './dispatcher.ts';
 import { defineLogStatement, type CommandRequest, type LoggedCommand } from './log-statement.ts';
 import { createOutcomes } from './outcomes.ts';
 
-export const LOG_RETENTION_MS = 90 * DAY_MS;
+const LOG_RETENTION_MS = 90 * DAY_MS;
 
 export interface PreparedCommand {
   outcome: CommandOutcome;

@@ -5,8 +5,8 @@ import type { Database } from '../../db/database.ts';
 import { requireFound } from '../../http/api-error.ts';
 
 /** Counted apart, so that a busy feed cannot displace the operator's articles. */
-export const MAX_LISTED_ARTICLES = 30;
-export const MAX_LISTED_FEED_ITEMS = 50;
+const MAX_LISTED_ARTICLES = 30;
+const MAX_LISTED_FEED_ITEMS = 50;
 
 export async function listNews(
   db: Database,

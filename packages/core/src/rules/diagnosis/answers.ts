@@ -1,8 +1,8 @@
 import * as z from 'zod';
 
-export const MIN_AREA_M2 = 10;
-export const MAX_AREA_M2 = 2000;
-export const MIN_YEAR_BUILT = 1800;
+const MIN_AREA_M2 = 10;
+const MAX_AREA_M2 = 2000;
+const MIN_YEAR_BUILT = 1800;
 const MAX_FUEL_KWH_PER_YEAR = 1_000_000;
 
 export const HEATING_TYPES = [

@@ -14,7 +14,7 @@ import type { HubPlan, LoadSettings } from './hub-plan.ts';
 import { observeRelay } from './observe-relay.ts';
 
 /** Long enough for one start to show on the meter before the next is decided. */
-export const START_STAGGER_MS = 30 * SECOND_MS;
+const START_STAGGER_MS = 30 * SECOND_MS;
 /** A shed load is restored only if it fits under this share of the supply limit. */
 const RESTORE_LIMIT_RATIO = 0.95;
 /** A clock that is further behind the plan's creation has lost the date, as after a power cut. */

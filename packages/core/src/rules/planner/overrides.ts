@@ -3,7 +3,7 @@ import { HOUR_MS } from '../../durations.ts';
 import type { LoadState } from './controller-state.ts';
 import { instantMsSchema } from './hub-plan.ts';
 
-export const MANUAL_OVERRIDE_MS = 2 * HOUR_MS;
+const MANUAL_OVERRIDE_MS = 2 * HOUR_MS;
 
 export const overrideSchema = z.object({
   reason: z.enum(['manual', 'run-now']),
