@@ -45,7 +45,7 @@ test.each([
 ])('says that %s is unreachable, without its password', async (service, variable, scheme) => {
   const cluster = await createCluster();
   const link = await startLinkProxy(() => `${scheme}://user:hidden-password@127.0.0.1`);
-  link.cut();
+  link.disconnect();
 
   const { message } = await cluster.startServer({ [variable]: link.url }).catch((error) => error);
 
@@ -79,7 +79,7 @@ test('starts without NATS straight after the only process was killed', async () 
 test('answers 503 while PostgreSQL is away', async () => {
   const { server, home } = await startHome();
 
-  server.links.postgres.cut();
+  server.links.postgres.disconnect();
 
   await expect(home.call(server, listHomes)).rejects.toMatchObject({ status: 503 });
 });
@@ -87,7 +87,7 @@ test('answers 503 while PostgreSQL is away', async () => {
 test.each(['postgres', 'nats'])('is alive but not ready until %s is back', async (service) => {
   const { server } = await startHome();
 
-  server.links[service].cut();
+  server.links[service].disconnect();
   await expect.poll(() => fetchStatus(`${server.url}/readyz`)).toBe(503);
   expect(await fetchStatus(`${server.url}/healthz`)).toBe(200);
 

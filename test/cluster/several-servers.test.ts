@@ -107,7 +107,7 @@ test("a killed process's hub is marked offline by another", async () => {
 
 test('a sign-out during a NATS outage closes the socket on another process afterwards', async () => {
   const { home, hubServer, live } = await startSplitHome();
-  hubServer.links.nats.cut();
+  hubServer.links.nats.disconnect();
   await home.call(hubServer, signOut, { body: {} });
 
   hubServer.links.nats.restore();

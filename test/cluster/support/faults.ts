@@ -31,10 +31,10 @@ async function killHub(hub, durationMs: number) {
   hub.startWithBacklog();
 }
 
-async function cutLinks(links: LinkProxy[], durationMs: number) {
+async function disconnectLinks(links: LinkProxy[], durationMs: number) {
   for (const link of links) link.stallReplies();
   await delay(REPLY_LOSS_MS);
-  for (const link of links) link.cut();
+  for (const link of links) link.disconnect();
   await delay(durationMs);
   for (const link of links) link.restore();
 }
@@ -48,8 +48,8 @@ function listFaults({ servers, homes }: FaultSystem): ((durationMs: number) => P
   return [
     ...servers.map((server) => killServer.bind(null, server)),
     ...homes.map(({ hub }) => killHub.bind(null, hub)),
-    ...linkGroups.map((links) => cutLinks.bind(null, links)),
-    cutLinks.bind(null, hubLinks),
+    ...linkGroups.map((links) => disconnectLinks.bind(null, links)),
+    disconnectLinks.bind(null, hubLinks),
   ];
 }
 

@@ -3,14 +3,14 @@ import { listenOnLoopback, LOOPBACK_HOST } from '../../gateways/loopback.ts';
 
 const DEFAULT_PORTS = { 'postgres:': 5432, 'postgresql:': 5432, 'nats:': 4222 };
 
-/** A TCP proxy that can be cut, or hold back replies. It stops with the test. */
+/** A TCP proxy that can drop its connections or stall replies. It stops with the test. */
 export async function startLinkProxy(getTargetUrl: () => string) {
   const targets = new Set<Socket>();
-  let status: 'up' | 'stalled' | 'cut' = 'up';
+  let status: 'up' | 'stalled' | 'disconnected' = 'up';
 
   function forwardConnection(client: Socket) {
     client.on('error', () => client.destroy());
-    if (status === 'cut') return void client.destroy();
+    if (status === 'disconnected') return void client.destroy();
     const { hostname: host, port, protocol } = new URL(getTargetUrl());
     const target = connect({ host, port: Number(port || DEFAULT_PORTS[protocol]), noDelay: true });
     targets.add(target);
@@ -28,13 +28,13 @@ export async function startLinkProxy(getTargetUrl: () => string) {
   const port = await listenOnLoopback(createServer({ noDelay: true }, forwardConnection));
   return {
     url: Object.assign(new URL(getTargetUrl()), { hostname: LOOPBACK_HOST, port }).href,
-    /** Requests still arrive. Whatever the target sends waits for `restore`, or is lost in `cut`. */
+    /** Requests still arrive. Replies are buffered until `restore`, or lost on `disconnect`. */
     stallReplies() {
       status = 'stalled';
       for (const target of targets) target.pause();
     },
-    cut() {
-      status = 'cut';
+    disconnect() {
+      status = 'disconnected';
       for (const target of targets) target.destroy();
     },
     restore() {

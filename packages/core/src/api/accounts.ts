@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { emailSchema, idSchema, languageSchema, timestampSchema } from '../model/fields.ts';
 import { nameSchema } from '../model/names.ts';
 import { defineEndpoint } from './endpoint.ts';
-import { fieldError } from './errors.ts';
+import { withErrorCode } from './errors.ts';
 
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 200;
@@ -16,17 +16,20 @@ export const MAILED_LINK_PATHS = {
 
 export const newPasswordSchema = z
   .string()
-  .min(MIN_PASSWORD_LENGTH, fieldError('password-length'))
-  .max(MAX_PASSWORD_LENGTH, fieldError('password-length'));
+  .min(MIN_PASSWORD_LENGTH, withErrorCode('password-length'))
+  .max(MAX_PASSWORD_LENGTH, withErrorCode('password-length'));
 
-const existingPasswordSchema = z.string().min(1, fieldError('required')).max(MAX_PASSWORD_LENGTH);
+const existingPasswordSchema = z
+  .string()
+  .min(1, withErrorCode('required'))
+  .max(MAX_PASSWORD_LENGTH);
 
 /** Spaces and dashes do not matter. */
 export const mailedCodeSchema = z
   .string()
   .max(40)
   .overwrite((code) => code.replace(/[\s-]/g, ''))
-  .length(MAILED_CODE_LENGTH, fieldError('invalid-code'));
+  .length(MAILED_CODE_LENGTH, withErrorCode('invalid-code'));
 
 /** Proof of reading a mail: the secret in its link, or the code beside it. */
 const mailProofSchema = z.union([

@@ -6,7 +6,7 @@ import { nameSchema } from '../model/names.ts';
 import { RUN_RESULTS } from '../model/run.ts';
 import { nextRunSchema } from '../model/schedule.ts';
 import { defineEndpoint } from './endpoint.ts';
-import { fieldError } from './errors.ts';
+import { withErrorCode } from './errors.ts';
 
 export const MAX_AUTOMATIONS_PER_HOME = 500;
 export const MAX_CONDITIONS = 10;
@@ -25,11 +25,11 @@ export const automationDraftSchema = z
   })
   .refine(({ actions, scenarioId }) => actions.length > 0 || scenarioId !== null, {
     path: ['actions'],
-    ...fieldError('no-actions'),
+    ...withErrorCode('no-actions'),
   })
   .refine(({ actions, scenarioId }) => actions.length === 0 || scenarioId === null, {
     path: ['scenarioId'],
-    ...fieldError('invalid-input'),
+    ...withErrorCode('invalid-input'),
   });
 export type AutomationDraft = z.infer<typeof automationDraftSchema>;
 

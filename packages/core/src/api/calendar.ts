@@ -11,7 +11,7 @@ import {
   weekdaysSchema,
 } from '../model/schedule.ts';
 import { defineEndpoint } from './endpoint.ts';
-import { fieldError } from './errors.ts';
+import { withErrorCode } from './errors.ts';
 
 export const MAX_ROUTINES_PER_HOME = 300;
 export const MAX_EXCEPTIONS = 100;
@@ -34,15 +34,15 @@ export const routineDraftSchema = z
   })
   .refine(({ scenarioId, mode }) => scenarioId !== null || mode !== null, {
     path: ['scenarioId'],
-    ...fieldError('required'),
+    ...withErrorCode('required'),
   })
   .refine(({ mode, thermostatIds }) => mode === null || thermostatIds.length > 0, {
     path: ['thermostatIds'],
-    ...fieldError('required'),
+    ...withErrorCode('required'),
   })
   .refine(({ scenarioId, thermostatIds }) => scenarioId === null || thermostatIds.length === 0, {
     path: ['thermostatIds'],
-    ...fieldError('invalid-input'),
+    ...withErrorCode('invalid-input'),
   });
 export type RoutineDraft = z.infer<typeof routineDraftSchema>;
 

@@ -6,7 +6,7 @@ import { READING_BASES } from '../rules/energy/readings.ts';
 import type { EnergyTotals } from '../rules/energy/totals.ts';
 import type { Bill } from '../rules/tariff/bill.ts';
 import { defineEndpoint } from './endpoint.ts';
-import { fieldError } from './errors.ts';
+import { withErrorCode } from './errors.ts';
 
 export const MIN_ENERGY_DATE = '1980-01-01';
 const MAX_ENERGY_DATE = '2199-12-31';
@@ -14,7 +14,7 @@ export const MAX_CORRECTED_WH = 1_000_000;
 
 export const energyDateSchema = localDateSchema.refine(
   (date) => date >= MIN_ENERGY_DATE && date <= MAX_ENERGY_DATE,
-  fieldError('out-of-range'),
+  withErrorCode('out-of-range'),
 );
 
 const totalsSchema = z.object({

@@ -123,7 +123,7 @@ export const errorBodySchema = z.object({
 export type ErrorBody = z.infer<typeof errorBodySchema>;
 
 /** Gives a zod check the code that the form and the server both report for it. */
-export function fieldError(code: ErrorCode): { error: ErrorCode } {
+export function withErrorCode(code: ErrorCode): { error: ErrorCode } {
   return { error: code };
 }
 

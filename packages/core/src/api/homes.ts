@@ -5,7 +5,7 @@ import { gatewaySchema } from '../model/gateway.ts';
 import { nameSchema } from '../model/names.ts';
 import { ROLES } from '../rules/permissions.ts';
 import { defineEndpoint } from './endpoint.ts';
-import { fieldError } from './errors.ts';
+import { withErrorCode } from './errors.ts';
 
 /** The banner and the alert wait for a longer outage than this. Controls are disabled at once. */
 export const HUB_OFFLINE_GRACE_MS = 2 * MINUTE_MS;
@@ -15,7 +15,7 @@ export function normalizeHubCode(code: string): string {
   return code.replace(/[^a-z0-9]/gi, '').toUpperCase();
 }
 
-const hubCodeSchema = z.string().trim().min(1, fieldError('required')).max(60);
+const hubCodeSchema = z.string().trim().min(1, withErrorCode('required')).max(60);
 
 /** Rounded to about a kilometre, which is enough for sun times and names no house. */
 function createCoordinateSchema(maxDegrees: number) {

@@ -10,7 +10,7 @@ import {
 } from '../model/meter-file.ts';
 import { parseJson } from '../parse-json.ts';
 import { defineEndpoint } from './endpoint.ts';
-import { fieldError } from './errors.ts';
+import { withErrorCode } from './errors.ts';
 
 export const MAX_IMPORTS_PER_HOME = 200;
 export const MAX_LISTED_GAPS = 3;
@@ -120,7 +120,7 @@ export const exportReadings = defineEndpoint({
       separator: z.enum([',', ';']).default(','),
     })
     .refine(({ firstDate, lastDate }) => firstDate <= lastDate, {
-      ...fieldError('out-of-range'),
+      ...withErrorCode('out-of-range'),
       path: ['lastDate'],
     }),
   response: z.object({ rowCount: z.int(), csv: z.string() }),

@@ -1,12 +1,12 @@
 import * as z from 'zod';
 import { MAX_PASSWORD_LENGTH } from './accounts.ts';
 import { defineEndpoint } from './endpoint.ts';
-import { fieldError } from './errors.ts';
+import { withErrorCode } from './errors.ts';
 import { hubClaimSchema } from './homes.ts';
 
 /** The owner types the home's name before anything that erases its data. */
 export const homeConfirmationSchema = z.object({
-  homeName: z.string().trim().min(1, fieldError('required')).max(200),
+  homeName: z.string().trim().min(1, withErrorCode('required')).max(200),
 });
 
 export const resetHome = defineEndpoint({

@@ -4,7 +4,7 @@ import { idSchema } from '../model/fields.ts';
 import { nameSchema } from '../model/names.ts';
 import { runSchema } from '../model/run.ts';
 import { defineEndpoint } from './endpoint.ts';
-import { fieldError } from './errors.ts';
+import { withErrorCode } from './errors.ts';
 
 export const MAX_SCENARIOS_PER_HOME = 200;
 
@@ -34,7 +34,7 @@ export type ScenarioIcon = (typeof SCENARIO_ICONS)[number];
 export const scenarioDraftSchema = z.object({
   name: nameSchema,
   icon: z.enum(SCENARIO_ICONS).default('play'),
-  actions: actionsSchema.min(1, fieldError('no-actions')),
+  actions: actionsSchema.min(1, withErrorCode('no-actions')),
 });
 export type ScenarioDraft = z.infer<typeof scenarioDraftSchema>;
 

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { fieldError } from '../api/errors.ts';
+import { withErrorCode } from '../api/errors.ts';
 import { TARIFF_BANDS } from '../rules/tariff/tariff.ts';
 import { idSchema, localTimeSchema } from './fields.ts';
 import {
@@ -62,7 +62,7 @@ const powerConditionSchema = z
   })
   .refine(({ quantity, deviceId }) => quantity !== 'device' || deviceId !== null, {
     path: ['deviceId'],
-    ...fieldError('required'),
+    ...withErrorCode('required'),
   });
 export type PowerCondition = z.infer<typeof powerConditionSchema>;
 

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { fieldError } from '../api/errors.ts';
+import { withErrorCode } from '../api/errors.ts';
 import { isValidTimezone } from '../rules/time.ts';
 
 export const LANGUAGES = ['en', 'fr'] as const;
@@ -16,14 +16,14 @@ export const weekdaySchema = z.int().min(1).max(7);
 export const timezoneSchema = z
   .string()
   .max(64)
-  .refine(isValidTimezone, fieldError('invalid-timezone'));
+  .refine(isValidTimezone, withErrorCode('invalid-timezone'));
 
 export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
-  .max(254, fieldError('invalid-email'))
-  .regex(z.regexes.email, fieldError('invalid-email'));
+  .max(254, withErrorCode('invalid-email'))
+  .regex(z.regexes.email, withErrorCode('invalid-email'));
 
 /** A request body that is a file, sent as `application/octet-stream`. */
 export const fileBytesSchema = z.instanceof(Uint8Array).meta({ type: 'string', format: 'binary' });

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { fieldError } from '../api/errors.ts';
+import { withErrorCode } from '../api/errors.ts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../durations.ts';
 import { toMinuteOfDay, type TimeWindow } from '../rules/time.ts';
 import { localDateSchema, localTimeSchema, weekdaySchema } from './fields.ts';
@@ -41,7 +41,7 @@ export const loadFieldsSchema = z.object({
   window: z.object({
     start: localTimeSchema,
     end: localTimeSchema,
-    days: z.array(weekdaySchema).min(1, fieldError('required')).max(7),
+    days: z.array(weekdaySchema).min(1, withErrorCode('required')).max(7),
   }),
   /** When it started before it was scheduled. The baseline of a load without a measured one. */
   usualStart: localTimeSchema,
@@ -49,7 +49,7 @@ export const loadFieldsSchema = z.object({
   hasContactor: z.boolean(),
   /** Of the relay or contactor that carries the load. */
   ratingW: powerWSchema,
-  isRatingConfirmed: z.boolean().refine(Boolean, fieldError('rating-unconfirmed')),
+  isRatingConfirmed: z.boolean().refine(Boolean, withErrorCode('rating-unconfirmed')),
   priority: z.enum(LOAD_PRIORITIES),
   minOnMinutes: dwellMinutesSchema,
   minOffMinutes: dwellMinutesSchema,
@@ -82,11 +82,11 @@ export function getWindowLengthMs({ start, end }: TimeWindow): number {
 
 export const loadDefinitionSchema = loadFieldsSchema
   .refine(({ powerW, ratingW }) => powerW <= ratingW, {
-    ...fieldError('above-rating'),
+    ...withErrorCode('above-rating'),
     path: ['powerW'],
   })
   .refine((load) => getRequiredRunMs(load) <= getWindowLengthMs(load.window), {
-    ...fieldError('window-too-short'),
+    ...withErrorCode('window-too-short'),
     path: ['window', 'end'],
   });
 

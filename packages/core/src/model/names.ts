@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { fieldError } from '../api/errors.ts';
+import { withErrorCode } from '../api/errors.ts';
 
 export const MAX_NAME_LENGTH = 40;
 
@@ -23,9 +23,9 @@ export const nameSchema = z
   .normalize('NFC')
   .refine(
     (name) => name !== '' && countCharacters(name) <= MAX_NAME_LENGTH,
-    fieldError('name-length'),
+    withErrorCode('name-length'),
   )
-  .refine((name) => name.search(UNPRINTABLE_CHARACTERS) === -1, fieldError('name-characters'));
+  .refine((name) => name.search(UNPRINTABLE_CHARACTERS) === -1, withErrorCode('name-characters'));
 
 /** Names with equal keys are duplicates. Stored, because SQL's `lower` depends on the locale. */
 export function toNameKey(name: string): string {

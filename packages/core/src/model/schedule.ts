@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { fieldError } from '../api/errors.ts';
+import { withErrorCode } from '../api/errors.ts';
 import { setpointSchema } from './command.ts';
 import { localDateSchema, localTimeSchema, timestampSchema, weekdaySchema } from './fields.ts';
 
@@ -9,7 +9,7 @@ const MAX_RESUME_BEFORE_MIN = 48 * 60;
 
 export const weekdaysSchema = z
   .array(weekdaySchema)
-  .min(1, fieldError('required'))
+  .min(1, withErrorCode('required'))
   .max(7)
   .overwrite((days) => [...new Set(days)].sort((first, second) => first - second));
 
@@ -36,7 +36,7 @@ export const sunScheduleSchema = z
   })
   .refine(({ notBefore, notAfter }) => !notBefore || !notAfter || notBefore <= notAfter, {
     path: ['notAfter'],
-    ...fieldError('end-before-start'),
+    ...withErrorCode('end-before-start'),
   });
 
 export type SunSchedule = z.infer<typeof sunScheduleSchema>;
@@ -45,7 +45,7 @@ export type Schedule = z.infer<typeof timeScheduleSchema> | SunSchedule;
 /** Both dates are included. A single date has `from` equal to `to`. */
 export const dateRangeSchema = z
   .object({ from: localDateSchema, to: localDateSchema })
-  .refine(({ from, to }) => from <= to, { path: ['to'], ...fieldError('end-before-start') });
+  .refine(({ from, to }) => from <= to, { path: ['to'], ...withErrorCode('end-before-start') });
 export type DateRange = z.infer<typeof dateRangeSchema>;
 
 export const NO_RUN_REASONS = [
@@ -74,7 +74,7 @@ export const modeSetpointsSchema = z.record(thermostatModeSchema, setpointSchema
 export type ModeSetpoints = z.infer<typeof modeSetpointsSchema>;
 export const DEFAULT_MODE_SETPOINTS: ModeSetpoints = { comfort: 20, eco: 17, frost: 7 };
 
-const awayDateSchema = localDateSchema.startsWith('20', fieldError('out-of-range'));
+const awayDateSchema = localDateSchema.startsWith('20', withErrorCode('out-of-range'));
 
 /** Dates and times are the home's. */
 export const awayPeriodSchema = z
@@ -88,6 +88,6 @@ export const awayPeriodSchema = z
   })
   .refine((away) => away.startDate + away.startTime < away.returnDate + away.returnTime, {
     path: ['returnDate'],
-    ...fieldError('end-before-start'),
+    ...withErrorCode('end-before-start'),
   });
 export type AwayPeriod = z.infer<typeof awayPeriodSchema>;

@@ -20,7 +20,7 @@ const DATE_SPELLINGS = {
   american: (year, month, day) => `${Number(month)}/${Number(day)}/${year}`,
 };
 
-function respellDate(cell: string, spelling: string, isMonthFirst: boolean): string {
+function reformatDate(cell: string, spelling: string, isMonthFirst: boolean): string {
   const formatDate = DATE_SPELLINGS[spelling];
   return cell.replace(/^(\d+)[-/](\d+)[-/](\d+)(?= |$)/, (_date, first, second, third) => {
     if (first.length === 4) return formatDate(first, second, third);
@@ -34,7 +34,7 @@ function resaveSample(fileName: string, { decimalMark, dateSpelling, ...csvOptio
   const rows = data.map((row) =>
     row
       .map((cell) => cell.trim().replace(/^(\d+)[.,](\d+)$/, `$1${decimalMark}$2`))
-      .map((cell) => respellDate(cell, dateSpelling, fileName.startsWith('enphase'))),
+      .map((cell) => reformatDate(cell, dateSpelling, fileName.startsWith('enphase'))),
   );
   return Buffer.from(Papa.unparse(rows, csvOptions));
 }

@@ -13,7 +13,7 @@ import { computeBill } from './bill.ts';
 import { createSingleTariffPricing } from './pricing.ts';
 import { tariffSchema } from './tariff.ts';
 
-function billSeries(series: MeterSeries[], tariff: object, published = {}) {
+function computeSeriesBill(series: MeterSeries[], tariff: object, published = {}) {
   const pricing = createSingleTariffPricing(tariffSchema.parse(tariff), PARIS, published);
   return computeBill(deriveDays(series, PARIS), pricing);
 }
@@ -26,12 +26,12 @@ test('an hour that a band edge cuts is split by minutes', () => {
     createHour('2027-01-13 06:00', 1000),
   ]);
   const tariff = { ...OFF_PEAK_TARIFF, offPeakStart: '22:30', offPeakEnd: '06:30' };
-  expect(billSeries([load], tariff).cost).toBeCloseTo(1.425, 9);
+  expect(computeSeriesBill([load], tariff).cost).toBeCloseTo(1.425, 9);
 });
 
 test('a daily total is priced at the mean price of its day', () => {
   const grid = createSeries('grid', [createSpan('2027-01-12', '2027-01-13', 24_000)]);
-  expect(billSeries([grid], OFF_PEAK_TARIFF).cost).toBeCloseTo(4.4, 9);
+  expect(computeSeriesBill([grid], OFF_PEAK_TARIFF).cost).toBeCloseTo(4.4, 9);
 });
 
 test('the bill takes off solar and export, and adds the standing charge', () => {
@@ -46,7 +46,7 @@ test('the bill takes off solar and export, and adds the standing charge', () => 
   ]);
   const tariff = { ...OFF_PEAK_TARIFF, standingChargePerDay: 0.6, exportPrice: 0.04 };
 
-  expect(billSeries([load, solar], tariff)).toEqual({
+  expect(computeSeriesBill([load, solar], tariff)).toEqual({
     cost: expect.closeTo(1, 9),
     solarSaving: expect.closeTo(0.2, 9),
     exportIncome: expect.closeTo(0.08, 9),
@@ -63,7 +63,7 @@ test.each([
 ])('with %s netting, 1 kWh in and 0.4 kWh out in one hour cost %d', (netting, expected) => {
   const grid = createSeries('grid', [createHour('2027-06-15 12:00', 1000, 400)]);
   const tariff = { ...OFF_PEAK_TARIFF, exportPrice: 0.04, netting };
-  expect(billSeries([grid], tariff).total).toBeCloseTo(expected, 9);
+  expect(computeSeriesBill([grid], tariff).total).toBeCloseTo(expected, 9);
 });
 
 describe('day colours', () => {
@@ -81,12 +81,12 @@ describe('day colours', () => {
       createHour('2027-01-13 05:00', 3000),
       createHour('2027-01-13 06:00', 1000),
     ]);
-    expect(billSeries([load], TEMPO_TARIFF, { coloursByDate }).cost).toBeCloseTo(2.6, 9);
+    expect(computeSeriesBill([load], TEMPO_TARIFF, { coloursByDate }).cost).toBeCloseTo(2.6, 9);
   });
 
   test('energy on a day without a colour is flagged instead of priced', () => {
     const load = createSeries('load', [createHour('2027-01-14 12:00', 1000)]);
-    const bill = billSeries([load], TEMPO_TARIFF, { coloursByDate });
+    const bill = computeSeriesBill([load], TEMPO_TARIFF, { coloursByDate });
     expect(bill).toMatchObject({ cost: 0, unpricedWh: 1000 });
   });
 });

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { fieldError } from '../../api/errors.ts';
+import { withErrorCode } from '../../api/errors.ts';
 import { localTimeSchema, weekdaySchema } from '../../model/fields.ts';
 
 export const MAX_WINDOWS_PER_TARIFF = 24;
@@ -44,11 +44,11 @@ export const simpleTariffSchema = z
     offPeakEnd: localTimeSchema.nullable().default(null),
   })
   .refine((tariff) => tariff.offPeakPrice === null || tariff.offPeakStart !== null, {
-    ...fieldError('required'),
+    ...withErrorCode('required'),
     path: ['offPeakStart'],
   })
   .refine((tariff) => tariff.offPeakPrice === null || tariff.offPeakEnd !== null, {
-    ...fieldError('required'),
+    ...withErrorCode('required'),
     path: ['offPeakEnd'],
   });
 export type SimpleTariff = z.infer<typeof simpleTariffSchema>;
@@ -58,9 +58,9 @@ const priceWindowSchema = z.object({
   /** Equal to `start` for a window of 24 hours. */
   end: localTimeSchema,
   /** The weekdays on which the window starts. Every day if absent. */
-  days: z.array(weekdaySchema).min(1, fieldError('required')).max(7).optional(),
+  days: z.array(weekdaySchema).min(1, withErrorCode('required')).max(7).optional(),
   /** The season, as months from 1 to 12. All year if absent. */
-  months: z.array(z.int().min(1).max(12)).min(1, fieldError('required')).max(12).optional(),
+  months: z.array(z.int().min(1).max(12)).min(1, withErrorCode('required')).max(12).optional(),
   pricePerKwh: priceSchema,
 });
 export type PriceWindow = z.infer<typeof priceWindowSchema>;

@@ -18,15 +18,15 @@ interface PeriodChartProps extends BarSelection {
   description: string;
 }
 
-function sumSide({ segments }: ChartBar, keepSide: (value: number, zero: 0) => number): number {
+function sumSegments({ segments }: ChartBar, keepSide: (value: number, zero: 0) => number): number {
   return computeSum(segments.map(({ value }) => keepSide(value, 0)));
 }
 
 function computeLayout(bars: ChartBar[], width: number, height: number, minStepValue: number) {
   const highest = Math.max(
-    ...bars.flatMap((bar) => [sumSide(bar, Math.max), bar.comparedValue ?? 0]),
+    ...bars.flatMap((bar) => [sumSegments(bar, Math.max), bar.comparedValue ?? 0]),
   );
-  const lowest = Math.min(...bars.map((bar) => sumSide(bar, Math.min)));
+  const lowest = Math.min(...bars.map((bar) => sumSegments(bar, Math.min)));
   const axis = computeAxis(highest, lowest, minStepValue);
   const sectionHeight = height / (axis.sectionsAbove + axis.sectionsBelow);
   const plot: PlotGeometry = {
