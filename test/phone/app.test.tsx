@@ -176,6 +176,16 @@ test('the Energy tab draws its chart', async () => {
   expect(screen.getAllByRole('slider')).not.toHaveLength(0);
 });
 
+test("a screen reader's swipe selects a bar of the chart", async () => {
+  await launchApp(system, { path: 'energy' });
+  reportLayouts();
+  const chart = screen.getByRole('slider', { name: 'Consumption chart' });
+
+  fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+
+  expect(chart).toHaveAccessibilityValue({ text: /^00:00 – 01:00/ });
+});
+
 test('the Automate tab shows its calendar', async () => {
   await launchApp(system, { path: 'automate?section=calendar' });
 
