@@ -26,7 +26,7 @@ export function Sheet({ fullHeight = false, children, ...overlayProps }: SheetPr
         style={[styles.sheet, fullHeight && styles.fullHeight, { paddingBottom: insets.bottom }]}
       >
         <Row justify="space-between" style={styles.header}>
-          <Text variant="heading" role="heading" aria-level={2}>
+          <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
             {overlayProps.title}
           </Text>
           <IconButton icon={X} label={t('common.close')} onPress={overlayProps.onClose} />
@@ -55,5 +55,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   fullHeight: { flex: 1 },
   header: { padding: spacing.sm, paddingLeft: spacing.lg },
+  title: { paddingVertical: spacing.sm },
   content: { padding: spacing.lg, paddingTop: spacing.xs, gap: spacing.lg },
 }));
