@@ -1,5 +1,6 @@
 import { MAX_MEASUREMENTS_PER_BATCH } from '@home-energy/core/hub-protocol/connection';
 import type { Measurement } from '@home-energy/core/hub-protocol/from-hub';
+import { splitIntoChunks } from '@home-energy/core/split-into-chunks';
 import type { HubNetwork } from './hub-network.ts';
 
 /** The hub's own batch ids are positive, so it ignores the confirmation of this one. */
@@ -18,7 +19,7 @@ async function uploadBatch(network: HubNetwork, measurements: Measurement[]): Pr
 
 /** Sends past measurements over the hub link, as a hub sends its buffer after an outage. */
 export async function uploadHistory(network: HubNetwork, measurements: Measurement[]) {
-  for (let offset = 0; offset < measurements.length; offset += MAX_MEASUREMENTS_PER_BATCH) {
-    await uploadBatch(network, measurements.slice(offset, offset + MAX_MEASUREMENTS_PER_BATCH));
+  for (const batch of splitIntoChunks(measurements, MAX_MEASUREMENTS_PER_BATCH)) {
+    await uploadBatch(network, batch);
   }
 }

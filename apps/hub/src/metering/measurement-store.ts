@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { DAY_MS, QUARTER_HOUR_MS } from '@home-energy/core/durations';
 import { MAX_MEASUREMENTS_PER_BATCH } from '@home-energy/core/hub-protocol/connection';
 import { measurementSchema, type Measurement } from '@home-energy/core/hub-protocol/from-hub';
+import { splitIntoChunks } from '@home-energy/core/split-into-chunks';
 import type { Logger } from 'pino';
 import * as z from 'zod';
 import { readStateFile, writeStateFile } from '../storage/state-file.ts';
@@ -83,9 +84,8 @@ export function createMeasurementStore(
       deleteSegments((segmentId) => segmentId <= lastEvictedId);
     }
     const newIds: number[] = [];
-    for (let index = 0; index < measurements.length; index += MAX_MEASUREMENTS_PER_BATCH) {
+    for (const segment of splitIntoChunks(measurements, MAX_MEASUREMENTS_PER_BATCH)) {
       const segmentId = checkpoint.nextSegmentId + newIds.length;
-      const segment = measurements.slice(index, index + MAX_MEASUREMENTS_PER_BATCH);
       writeStateFile(getSegmentPath(segmentId), segment);
       newIds.push(segmentId);
     }

@@ -13,9 +13,3 @@ export function groupByUtcDay<Range extends TimeRange>(ranges: readonly Range[])
   for (const range of ranges) appendToGroup(rangesByDay, toUtcDay(range.startMs), range);
   return [...rangesByDay];
 }
-
-export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
-    items.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
-}

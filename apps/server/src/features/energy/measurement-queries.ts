@@ -6,8 +6,9 @@ import type {
 } from '@home-energy/core/rules/energy/readings';
 import type { TimeRange } from '@home-energy/core/rules/time';
 import { DAY_MS } from '@home-energy/core/durations';
+import { splitIntoChunks } from '@home-energy/core/split-into-chunks';
 import type { Database } from '../../db/database.ts';
-import { groupByUtcDay, splitIntoChunks, toUtcDay } from '../../db/utc-days.ts';
+import { groupByUtcDay, toUtcDay } from '../../db/utc-days.ts';
 import { packMeasurement, unpackMeasurement } from './packing.ts';
 
 /** Keeps the packing of each statement to a few milliseconds. */

@@ -1,7 +1,7 @@
 import type { MeasurementSource, MeterMeasurement } from '@home-energy/core/rules/energy/readings';
 import { overlayRanges, sortByStart } from '@home-energy/core/rules/time-ranges';
+import { splitIntoChunks } from '@home-energy/core/split-into-chunks';
 import type { Database } from '../../db/database.ts';
-import { splitIntoChunks } from '../../db/utc-days.ts';
 import {
   readMeasurementDays,
   toMeasurementDays,

@@ -1,8 +1,8 @@
 import type { DateRange } from '@home-energy/core/rules/energy/periods';
 import type { DayColour } from '@home-energy/core/rules/tariff/tariff';
 import { addDays, type LocalDate } from '@home-energy/core/rules/time';
+import { splitIntoChunks } from '@home-energy/core/split-into-chunks';
 import type { Database } from '../../db/database.ts';
-import { splitIntoChunks } from '../../db/utc-days.ts';
 
 const ROWS_PER_STATEMENT = 2000;
 

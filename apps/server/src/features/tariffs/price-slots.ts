@@ -2,9 +2,10 @@ import { DAY_MS, MINUTE_MS } from '@home-energy/core/durations';
 import type { PriceSlot } from '@home-energy/core/rules/tariff/rates';
 import type { TimeRange } from '@home-energy/core/rules/time';
 import { overlayRanges } from '@home-energy/core/rules/time-ranges';
+import { splitIntoChunks } from '@home-energy/core/split-into-chunks';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
-import { groupByUtcDay, splitIntoChunks, toUtcDay } from '../../db/utc-days.ts';
+import { groupByUtcDay, toUtcDay } from '../../db/utc-days.ts';
 import type { PriceDirection } from './feed-client.ts';
 import type { PackedSlot } from './tables.ts';
 
