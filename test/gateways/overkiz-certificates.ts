@@ -1,8 +1,5 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { generate } from 'selfsigned';
-import { onTestFinished } from 'vitest';
+import { writeTemporaryFile } from '../support/temporary-files.ts';
 
 const KEY_OPTIONS = { keyType: 'ec', algorithm: 'sha256' } as const;
 
@@ -17,9 +14,6 @@ export async function createCertificates(hostname: string) {
     ca: { key: authority.private, cert: authority.cert },
     extensions: [{ name: 'subjectAltName', altNames: [{ type: 2, value: hostname }] }],
   });
-  const directory = await mkdtemp(join(tmpdir(), 'overkiz-authority-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  const authorityFile = join(directory, 'authority.crt');
-  await writeFile(authorityFile, authority.cert);
+  const authorityFile = writeTemporaryFile(authority.cert, 'authority.crt');
   return { authorityFile, key: certificate.private, cert: certificate.cert };
 }

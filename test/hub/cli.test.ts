@@ -1,7 +1,5 @@
 import { execFile } from 'node:child_process';
-import { writeFileSync } from 'node:fs';
 import { createServer } from 'node:https';
-import { join } from 'node:path';
 import { listDevices } from '@home-energy/core/api/devices';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { WebSocketServer } from 'ws';
@@ -10,9 +8,9 @@ import { listenOnLoopback } from '../gateways/loopback.ts';
 import { createCertificates } from '../gateways/overkiz-certificates.ts';
 import { startBridge } from '../gateways/zigbee2mqtt-harness.ts';
 import { createUnit, toListEntry } from '../gateways/zigbee2mqtt-units.ts';
+import { writeTemporaryFile } from '../support/temporary-files.ts';
 import { createTestHome } from '../support/test-home.ts';
 import { startTestServer, type TestServer } from '../support/test-server.ts';
-import { createTemporaryDirectory } from './hub-harness.ts';
 
 let bundlePath: string;
 let server: TestServer;
@@ -23,9 +21,7 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 function writeJsonFile(value: unknown): string {
-  const path = join(createTemporaryDirectory(), 'input.json');
-  writeFileSync(path, JSON.stringify(value));
-  return path;
+  return writeTemporaryFile(JSON.stringify(value), 'input.json');
 }
 
 function startCli(...args: string[]) {

@@ -1,7 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { hubMessageSchema, type HubMessage } from '@home-energy/core/hub-protocol/from-hub';
 import { COMMAND_TIMEOUT_MS } from '@home-energy/core/model/command';
@@ -10,15 +7,10 @@ import { createHub, type HubOptions } from '@home-energy/hub/hub';
 import type { ConnectionListener, OpenConnection } from '@home-energy/hub/link/connection';
 import { pino } from 'pino';
 import { onTestFinished, vi } from 'vitest';
+import { createTemporaryDirectory } from '../support/temporary-files.ts';
 import { createTestClock, type TestClock } from '../support/test-clock.ts';
 
 export const PLUG = { protocol: 'zigbee', address: 'plug' } as const;
-
-export function createTemporaryDirectory(): string {
-  const directory = mkdtempSync(join(tmpdir(), 'hub-test-'));
-  onTestFinished(() => rmSync(directory, { recursive: true, force: true }));
-  return directory;
-}
 
 export function createPlug(overrides?: Partial<DriverDevice>): DriverDevice {
   const traits = { metering: true, maxPowerW: 3680 };

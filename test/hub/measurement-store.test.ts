@@ -3,7 +3,8 @@ import { join } from 'node:path';
 import { createMeasurementStore } from '@home-energy/hub/metering/measurement-store';
 import { pino } from 'pino';
 import { expect, it } from 'vitest';
-import { createTemporaryDirectory, PLUG } from './hub-harness.ts';
+import { createTemporaryDirectory } from '../support/temporary-files.ts';
+import { PLUG } from './hub-harness.ts';
 
 const createMeasurement = (inWh: number) => ({ ...PLUG, startMs: 0, endMs: 1, inWh, outWh: null });
 

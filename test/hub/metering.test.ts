@@ -2,13 +2,8 @@ import { cpSync, mkdirSync, readdirSync, rmdirSync, writeFileSync } from 'node:f
 import { join } from 'node:path';
 import { MINUTE_MS, SECOND_MS } from '@home-energy/core/durations';
 import { describe, expect, it } from 'vitest';
-import {
-  connectHub,
-  createHubHarness,
-  createPlug,
-  createTemporaryDirectory,
-  PLUG,
-} from './hub-harness.ts';
+import { createTemporaryDirectory } from '../support/temporary-files.ts';
+import { connectHub, createHubHarness, createPlug, PLUG } from './hub-harness.ts';
 
 describe('live power', () => {
   const listPowersW = (server) =>

@@ -2,7 +2,7 @@ import { writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { readSettings } from '@home-energy/hub/settings';
 import { expect, it } from 'vitest';
-import { createTemporaryDirectory } from './hub-harness.ts';
+import { createTemporaryDirectory } from '../support/temporary-files.ts';
 
 const VALID_TEXT = `serverUrl: https://home.example.org
 serial: HUB-1

@@ -1,23 +1,14 @@
 import { execFile } from 'node:child_process';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it } from 'vitest';
 import { getExpectedReport, getSamplePath } from '../../../../test/support/meter-files.ts';
+import { writeTemporaryFile } from '../../../../test/support/temporary-files.ts';
 
 function runCommand(...args: string[]) {
   const command = ['--import', 'tsx', join(import.meta.dirname, 'main.ts'), 'read-meter-file'];
   const env = { ...process.env, DATABASE_URL: '' };
   return promisify(execFile)(process.execPath, [...command, ...args], { env });
-}
-
-async function writeTemporaryFile(content: string): Promise<string> {
-  const directory = await mkdtemp(join(tmpdir(), 'read-meter-file-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  const path = join(directory, 'file');
-  await writeFile(path, content);
-  return path;
 }
 
 it('prints the totals and the series of a file', async () => {
@@ -27,8 +18,8 @@ it('prints the totals and the series of a file', async () => {
 });
 
 it('prints the unrounded cost, splitting an hour that a band edge cuts', async () => {
-  const filePath = await writeTemporaryFile('Fecha;Hora;AE_kWh\n13/01/2027;23;2\n14/01/2027;7;1');
-  const tariffPath = await writeTemporaryFile(
+  const filePath = writeTemporaryFile('Fecha;Hora;AE_kWh\n13/01/2027;23;2\n14/01/2027;7;1');
+  const tariffPath = writeTemporaryFile(
     JSON.stringify({
       pricePerKwh: 0.2,
       offPeakPrice: 0.15,
@@ -56,11 +47,9 @@ it('warns on standard error when it assumed the date order', async () => {
 });
 
 it('exits with the cause of a refusal on standard error', async () => {
-  await expect(runCommand(await writeTemporaryFile(''), '--timezone', 'UTC')).rejects.toMatchObject(
-    {
-      code: 1,
-      stdout: '',
-      stderr: expect.stringContaining('no electricity readings'),
-    },
-  );
+  await expect(runCommand(writeTemporaryFile(''), '--timezone', 'UTC')).rejects.toMatchObject({
+    code: 1,
+    stdout: '',
+    stderr: expect.stringContaining('no electricity readings'),
+  });
 });
