@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { createServer, type IncomingMessage } from 'node:http';
 import { listenOnLoopback, LOOPBACK_HOST } from './loopback.ts';
 
@@ -25,7 +25,7 @@ export function createThreePhaseStatus(powerW: number, inWh: number, outWh: numb
 }
 
 function hashText(text: string) {
-  return createHash('sha256').update(text).digest('hex');
+  return hash('sha256', text, 'hex');
 }
 
 /** A Shelly EM with digest authentication turned on. Tests edit the returned fields. */

@@ -1,10 +1,10 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 
 /** Shelly devices have one fixed user. */
 const USERNAME = 'admin';
 
 function hashFields(...fields: string[]): string {
-  return createHash('sha256').update(fields.join(':')).digest('hex');
+  return hash('sha256', fields.join(':'), 'hex');
 }
 
 function readParameter(challenge: string, name: string): string | undefined {
