@@ -40,14 +40,14 @@ test('delivers a message once to the sender and once to another process', async 
 
 test('delivers nothing to the processes of another database', async () => {
   const [sender, senderPeer] = [await connectBus('first'), await connectBus('first')];
-  const [stranger, strangerPeer] = [await connectBus('second'), await connectBus('second')];
-  await synchronizeBuses(strangerPeer, stranger);
+  const [foreignBus, foreignPeer] = [await connectBus('second'), await connectBus('second')];
+  await synchronizeBuses(foreignPeer, foreignBus);
 
   sender.publish('subject', { level: 40 });
   await synchronizeBuses(sender, senderPeer);
-  await synchronizeBuses(strangerPeer, stranger);
+  await synchronizeBuses(foreignPeer, foreignBus);
 
-  expect(stranger.messages).toEqual([]);
+  expect(foreignBus.messages).toEqual([]);
 });
 
 test('derives one namespace for a database over TCP and over a Unix socket', async () => {

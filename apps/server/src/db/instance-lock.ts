@@ -44,7 +44,7 @@ async function connectClient(client: pg.Client) {
   }
 }
 
-async function takeLocks(client: pg.Client, instanceId: number, busNamespace: string) {
+async function acquireLocks(client: pg.Client, instanceId: number, busNamespace: string) {
   const busKey = hash('sha256', busNamespace, 'buffer').readUInt32BE() >>> 1;
   await client.query(`BEGIN; SELECT pg_advisory_xact_lock(${ADMISSION_LOCK_CLASS}, 0)`);
   const { rows } = await client.query<{ key: number }>(buildLockKeysQuery(BUS_LOCK_CLASS));
@@ -76,7 +76,7 @@ export function createInstanceLock(databaseUrl: string, busNamespace: string) {
       });
       try {
         await connectClient(client);
-        await takeLocks(client, instanceId, busNamespace);
+        await acquireLocks(client, instanceId, busNamespace);
         lockHolder = client;
       } catch (error) {
         await client.end();

@@ -78,7 +78,7 @@ export function createRouter(http: FastifyInstance, { access, live }: RouterDepe
       schema: buildSchema(endpoint),
       // Only reads: other responses can hold a token, which their compressed size would leak.
       compress: endpoint.method === 'GET' && { encodings: ['gzip'] },
-      // Before the body is read, so that a stranger cannot make us parse one.
+      // Before the body is read, so that no unauthorized request has its body parsed.
       async onRequest(request, reply) {
         const authorization = await authorize(request);
         request.setDecorator('authorization', authorization);

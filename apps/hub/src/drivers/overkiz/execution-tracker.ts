@@ -38,7 +38,7 @@ function toFailureReason(failureType: string | null | undefined): FailureReason 
   return match?.[1] ?? 'gateway-error';
 }
 
-function ackIfUnderway(action: Action) {
+function ackStartedAction(action: Action) {
   if (action.getProgress() !== 'none') action.outcome.ack();
 }
 
@@ -83,7 +83,7 @@ export function createExecutionTracker(clock: Clock) {
     /** Some boxes send no execution events, so a matching state also acks. */
     handleStateChange(deviceUrl: string) {
       for (const { actions } of executions.values()) {
-        actions.filter((action) => action.deviceUrl === deviceUrl).forEach(ackIfUnderway);
+        actions.filter((action) => action.deviceUrl === deviceUrl).forEach(ackStartedAction);
       }
     },
 
@@ -92,7 +92,7 @@ export function createExecutionTracker(clock: Clock) {
       for (const [execId, { actions, acceptedAtMs }] of executions) {
         const isRecent = clock.monotonicMs() - acceptedAtMs < MAX_EXECUTION_AGE_MS;
         if (runningIds?.includes(execId) ?? isRecent) continue;
-        actions.forEach(ackIfUnderway);
+        actions.forEach(ackStartedAction);
         executions.delete(execId);
       }
     },

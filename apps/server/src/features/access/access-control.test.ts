@@ -53,12 +53,12 @@ describe.each(endpoints.filter(({ access }) => access !== 'public'))(
 
     if (access === 'public' || access === 'signed-in') return;
 
-    test('hides the home from a stranger', async () => {
-      const [{ homeId }, stranger] = await Promise.all([
+    test('hides the home from a non-member', async () => {
+      const [{ homeId }, nonMember] = await Promise.all([
         createTestHome(server),
         createTestUser(server),
       ]);
-      expect(await probeAccess(stranger.call, endpoint, homeId)).toBe('home-not-found');
+      expect(await probeAccess(nonMember.call, endpoint, homeId)).toBe('home-not-found');
     });
 
     test.each(MEMBERSHIPS)('follows the permission table for %j', async (membership) => {

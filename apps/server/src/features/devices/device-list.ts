@@ -28,7 +28,7 @@ const REPORTED_COLUMNS = [
 ] as const;
 
 /** A device that is missing from the list is unreachable. One with no state yet keeps its last. */
-function completeList(
+function mergeWithStoredDevices(
   { gateways, devices }: HubMessageOf<'devices'>,
   rowsByKey: Map<string, DeviceRow>,
 ): ReportedDevice[] {
@@ -125,7 +125,7 @@ export async function storeDeviceList(
   const nameKeys = new Set(storedRows.filter((row) => !row.deletedAt).map((row) => row.nameKey));
 
   const changedRows: ReturnType<typeof buildRow>[] = [];
-  for (const device of completeList(message, rowsByKey)) {
+  for (const device of mergeWithStoredDevices(message, rowsByKey)) {
     const storedRow = rowsByKey.get(toAddressKey(device));
     if (!needsWrite(device, storedRow)) continue;
     const name = storedRow?.name ?? createUniqueName(device.name, nameKeys);

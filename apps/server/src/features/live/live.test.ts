@@ -64,7 +64,7 @@ test.each([
   },
 );
 
-test('a stranger receives nothing', async () => {
+test('a non-member receives nothing', async () => {
   const { hub, homeId } = await createHome();
   const live = await (await createTestUser(server)).openLiveSocket(homeId);
 

@@ -20,7 +20,7 @@ export function startsWithNumber(cell: Cell): boolean {
   return typeof cell === 'number' || /^[+-]?[.,]?\p{Nd}/u.test(cell);
 }
 
-function cleanNumber(text: string, unit: ValueUnit): string {
+function normalizeNumberText(text: string, unit: ValueUnit): string {
   if (/^[\d.,]*$/.test(text)) return text;
   const compact = text.normalize('NFKC').toLowerCase().replace(GROUPING_SPACES, '');
   return compact.endsWith(unit.toLowerCase()) ? compact.slice(0, -unit.length).trim() : compact;
@@ -35,7 +35,7 @@ function findDecimalMark(text: string): Mark | undefined {
 function inferIsDecimal(mark: Mark, cells: Cell[], unit: ValueUnit): boolean | undefined {
   const texts = cells
     .filter((cell) => typeof cell === 'string')
-    .map((text) => cleanNumber(text, unit))
+    .map((text) => normalizeNumberText(text, unit))
     .filter((text) => !AMBIGUOUS_NUMBER.test(text));
   const decimalMarks = texts
     .filter((text) => /[.,]/.test(text))
@@ -60,7 +60,7 @@ export function createNumberParser(unit: ValueUnit, listCells: () => Cell[]): Nu
 
   return (cell) => {
     if (typeof cell === 'number') return cell;
-    const text = cleanNumber(cell, unit);
+    const text = normalizeNumberText(cell, unit);
     if (GAP.test(text)) return null;
     if (AMBIGUOUS_NUMBER.test(text)) return parseAmbiguousNumber(text);
 

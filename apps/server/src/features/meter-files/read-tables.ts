@@ -57,7 +57,7 @@ function unpackTableFiles(file: Uint8Array): Uint8Array[] {
   return files;
 }
 
-function cleanText(text: string): string {
+function normalizeCellText(text: string): string {
   const trimmed = text.trim().slice(0, MAX_CELL_LENGTH);
   // After a separator and a space, the CSV parser takes quotes literally.
   return trimmed.startsWith('"') && trimmed.endsWith('"') ? trimmed.slice(1, -1) : trimmed;
@@ -94,7 +94,7 @@ function parseCsv(bytes: Uint8Array): Table {
       if (hasUnclosedQuote) throw new MeterFileError('file-unreadable');
       // A spreadsheet that expected another separator saves each line as one quoted cell.
       const cells = data.length === 1 ? data.join().split(separator) : data;
-      rows.push(cells.map(cleanText));
+      rows.push(cells.map(normalizeCellText));
     },
   });
   return { rows };
@@ -110,7 +110,7 @@ function formatDateCell(date: Date): string {
 function toCell(value: unknown): Cell {
   if (value instanceof Date) return formatDateCell(value);
   if (typeof value === 'number') return value;
-  return typeof value === 'string' ? cleanText(value) : '';
+  return typeof value === 'string' ? normalizeCellText(value) : '';
 }
 
 async function parseWorkbook(bytes: Uint8Array): Promise<Table[]> {

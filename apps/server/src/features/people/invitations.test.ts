@@ -78,9 +78,9 @@ describe('an open invitation', () => {
     const { server, inviteUser } = await startHome();
     await inviteUser({ email: ' New@Example.com ' });
 
-    const newcomer = await createTestUser(server, { email: 'new@example.com' });
-    expect(await listMailsTo(server, newcomer)).toHaveLength(1);
-    expect(await newcomer.call(listReceivedInvitations)).toMatchObject([
+    const newUser = await createTestUser(server, { email: 'new@example.com' });
+    expect(await listMailsTo(server, newUser)).toHaveLength(1);
+    expect(await newUser.call(listReceivedInvitations)).toMatchObject([
       { homeName: 'Rose Cottage', ownerName: 'Alex', role: 'member' },
     ]);
   });
@@ -99,8 +99,8 @@ describe('an open invitation', () => {
     const { server, guest, inviteUser } = await startHome();
     const invitation = await inviteUser(guest);
 
-    const stranger = await createTestUser(server);
-    await expect(stranger.call(acceptInvitation, invitation)).rejects.toMatchObject({
+    const uninvitedUser = await createTestUser(server);
+    await expect(uninvitedUser.call(acceptInvitation, invitation)).rejects.toMatchObject({
       status: 404,
     });
   });

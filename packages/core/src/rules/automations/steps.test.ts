@@ -10,7 +10,7 @@ const OPEN_WINDOW = { deviceId: 'window', command: 'open', delaySec: 0 };
 const SET_ECO = { deviceId: 'radiator', command: 'set-setpoint', value: 17, delaySec: 0 };
 
 /** Advances a run that started at minute 0, once at each of `minutes`. */
-function advanceAt(steps, minutes, overrides = {}) {
+function advanceRunAt(steps, minutes, overrides = {}) {
   const devicesById = new Map([
     ['heater', { kind: 'switch' }],
     ['window', { kind: 'cover' }],
@@ -37,21 +37,23 @@ describe('advanceSteps', () => {
     ['sends only an owed "off" later than that', [0, 66], ['sent', 'sent', 'missed']],
     ['owes no "off" whose "on" was missed', [80], ['missed', 'missed', 'missed']],
   ])('%s', (_label, minutes, expected) => {
-    expect(listOutcomes(advanceAt(steps, minutes))).toEqual(expected);
+    expect(listOutcomes(advanceRunAt(steps, minutes))).toEqual(expected);
   });
 
   it('keeps the length of a delay after a late start', () => {
-    expect(advanceAt(steps, [4])[1].dueAt).toBe(toTimestamp(64 * MINUTE_MS));
+    expect(advanceRunAt(steps, [4])[1].dueAt).toBe(toTimestamp(64 * MINUTE_MS));
   });
 
   it('keeps later steps on time after a very late "off"', () => {
     const actions = [HEATER_ON, HEATER_OFF_LATER, { ...OPEN_WINDOW, delaySec: 3600 }];
 
-    expect(advanceAt(actions.map(createStep), [0, 80])[2].dueAt).toBe(toTimestamp(120 * MINUTE_MS));
+    expect(advanceRunAt(actions.map(createStep), [0, 80])[2].dueAt).toBe(
+      toTimestamp(120 * MINUTE_MS),
+    );
   });
 
   it('sends nothing while the hub is offline', () => {
-    const advancedSteps = advanceAt(steps, [0], { isHubOnline: false });
+    const advancedSteps = advanceRunAt(steps, [0], { isHubOnline: false });
 
     expect(listOutcomes(advancedSteps)).toEqual(['hub-offline', 'waiting', 'waiting']);
   });
@@ -59,7 +61,7 @@ describe('advanceSteps', () => {
   it('goes on after a deleted device', () => {
     const actions = [{ ...HEATER_ON, deviceId: 'deleted' }, OPEN_WINDOW];
 
-    expect(listOutcomes(advanceAt(actions.map(createStep), [0]))).toEqual([
+    expect(listOutcomes(advanceRunAt(actions.map(createStep), [0]))).toEqual([
       'device-deleted',
       'sent',
     ]);
@@ -71,7 +73,7 @@ describe('advanceSteps', () => {
   ])('at minute %i of a two-hour slot leaves its mode %s', (minute, expected) => {
     const modeStep = { ...createStep(SET_ECO), slotEndMs: 120 * MINUTE_MS };
 
-    expect(listOutcomes(advanceAt([modeStep], [minute]))).toEqual([expected]);
+    expect(listOutcomes(advanceRunAt([modeStep], [minute]))).toEqual([expected]);
   });
 });
 
@@ -85,7 +87,7 @@ describe('cancelSteps', () => {
       ['sent', 'sent-early', 'cancelled', 'cancelled'],
     ],
   ])('%s', (_label, actions, expected) => {
-    const steps = advanceAt(actions.map(createStep), [0]);
+    const steps = advanceRunAt(actions.map(createStep), [0]);
 
     expect(listOutcomes(cancelSteps(steps, MINUTE_MS))).toEqual(expected);
   });
@@ -108,9 +110,9 @@ it('never leaves on a device whose last action is "off", whatever the outages an
       let minute = 0;
       for (const { gapMinutes, isHubOnline } of checks) {
         minute += gapMinutes;
-        steps = advanceAt(steps, [minute], { isHubOnline });
+        steps = advanceRunAt(steps, [minute], { isHubOnline });
       }
-      steps = isCancelled ? cancelSteps(steps, minute * MINUTE_MS) : advanceAt(steps, [10_000]);
+      steps = isCancelled ? cancelSteps(steps, minute * MINUTE_MS) : advanceRunAt(steps, [10_000]);
 
       const lastSentStep = steps.findLast(
         ({ action, sentAt }) => action.deviceId === 'heater' && sentAt,

@@ -13,13 +13,15 @@ const UNIMPROVED_HOME: Answers = {
   glazing: 'single',
 };
 
-function diagnoseWith(answers: Partial<Answers>, kwhPerYear = 10_000) {
+function diagnoseAnswers(answers: Partial<Answers>, kwhPerYear = 10_000) {
   const year = { consumedWh: kwhPerYear * 1000, coverageByMonth: Array(12).fill(1) };
   return diagnoseHome({ ...UNIMPROVED_HOME, ...answers }, year, 'north');
 }
 
 function listSavings(answers: Partial<Answers>) {
-  return diagnoseWith(answers).recommendations.map(({ work, savingPct }) => `${work} ${savingPct}`);
+  return diagnoseAnswers(answers).recommendations.map(
+    ({ work, savingPct }) => `${work} ${savingPct}`,
+  );
 }
 
 describe('the class', () => {
@@ -33,18 +35,18 @@ describe('the class', () => {
     [42_000, 'F'],
     [42_001, 'G'],
   ])('of %i kWh over 100 m² is %s', (kwhPerYear, energyClass) => {
-    expect(diagnoseWith({}, kwhPerYear).energyClass).toBe(energyClass);
+    expect(diagnoseAnswers({}, kwhPerYear).energyClass).toBe(energyClass);
   });
 
   it('for all energy adds the heating fuel', () => {
-    expect(diagnoseWith({ heating: 'gas', fuelKwhPerYear: 17_000 }, 3000)).toMatchObject({
+    expect(diagnoseAnswers({ heating: 'gas', fuelKwhPerYear: 17_000 }, 3000)).toMatchObject({
       energyClass: 'A',
       allEnergy: { kwhPerM2Year: 200, energyClass: 'D' },
     });
   });
 
   it('ignores a fuel figure where electricity heats the home', () => {
-    expect(diagnoseWith({ fuelKwhPerYear: 17_000 }).allEnergy).toBeNull();
+    expect(diagnoseAnswers({ fuelKwhPerYear: 17_000 }).allEnergy).toBeNull();
   });
 });
 
@@ -73,7 +75,7 @@ describe('the works', () => {
   });
 
   it('save fuel, not electricity, by insulating a home heated by gas', () => {
-    const { recommendations } = diagnoseWith({ heating: 'gas' });
+    const { recommendations } = diagnoseAnswers({ heating: 'gas' });
 
     expect(recommendations[0]).toMatchObject({
       work: 'roof',

@@ -29,7 +29,7 @@ function buildLoad(definition?: Partial<LoadDefinition>, index = 0): HomeLoad {
   };
 }
 
-function planAt(time: string, overrides: Partial<HomePlanInput> = {}) {
+function planHomeAt(time: string, overrides: Partial<HomePlanInput> = {}) {
   const result = planHome({
     nowMs: toParisMs(time),
     loads: [buildLoad()],
@@ -56,26 +56,26 @@ describe('Away from 10 January until 18:00 on the 20th', () => {
   const calendar = { timezone: PARIS, away };
 
   it('still meets the last deadline before leaving', () => {
-    expect(planAt('2027-01-09 12:00', { calendar }).runsByLoad[0]).toMatchObject([
+    expect(planHomeAt('2027-01-09 12:00', { calendar }).runsByLoad[0]).toMatchObject([
       toParisRange('2027-01-09 22:00', '2027-01-10 00:00'),
     ]);
   });
 
   it('is ready for a departure shortly before the deadline', () => {
     const earlyCalendar = { ...calendar, away: { ...away, startTime: '05:00' } };
-    const { hubPlan } = planAt('2027-01-09 12:00', { calendar: earlyCalendar });
+    const { hubPlan } = planHomeAt('2027-01-09 12:00', { calendar: earlyCalendar });
     expect(hubPlan.loads[0].tasks).toMatchObject([{ endMs: toParisMs('2027-01-10 05:00') }]);
   });
 
   it('reheats a water heater before the return', () => {
-    expect(planAt('2027-01-19 19:00', { calendar }).runsByLoad[0][0]).toMatchObject(
+    expect(planHomeAt('2027-01-19 19:00', { calendar }).runsByLoad[0][0]).toMatchObject(
       toParisRange('2027-01-20 15:00', '2027-01-20 17:00'),
     );
   });
 
   it('does not pause a load that runs while away', () => {
     const loads = [buildLoad({ runsWhileAway: true })];
-    expect(planAt('2027-01-12 07:00', { calendar, loads }).runsByLoad[0]).toHaveLength(1);
+    expect(planHomeAt('2027-01-12 07:00', { calendar, loads }).runsByLoad[0]).toHaveLength(1);
   });
 });
 
@@ -87,13 +87,13 @@ it("plans only what the hub's report leaves to deliver", () => {
     override: null,
     reportedAtMs: toParisMs('2027-01-12 22:00'),
   };
-  const { runsByLoad } = planAt('2027-01-12 22:30', { loads: [{ ...buildLoad(), status }] });
+  const { runsByLoad } = planHomeAt('2027-01-12 22:30', { loads: [{ ...buildLoad(), status }] });
   expect(runsByLoad[0][0]).toMatchObject(toParisRange('2027-01-12 22:30', '2027-01-12 23:00'));
 });
 
 it('gives the first cheap hours to the higher priority when only one load fits', () => {
   const loads = [buildLoad({ priority: 'low', requiredKwh: 9.6 }), buildLoad({}, 1)];
-  const { runsByLoad } = planAt('2027-01-12 07:00', { loads, supplyLimitW: 3000 });
+  const { runsByLoad } = planHomeAt('2027-01-12 07:00', { loads, supplyLimitW: 3000 });
   expect(runsByLoad).toMatchObject([
     [toParisRange('2027-01-13 00:00', '2027-01-13 04:00')],
     [toParisRange('2027-01-12 22:00', '2027-01-13 00:00')],
@@ -104,7 +104,7 @@ it("suggests a start when the sun covers a cycle's peak, not only its mean", () 
   const dayWh = Array.from({ length: 24 }, (_value, hour) => ({ 9: 1000, 13: 2500 })[hour] ?? 0);
   const history = { startMs: toParisMs('2027-06-14'), baseWh: [], producedWh: dayWh };
   const loads = [buildLoad({ mode: 'suggestion', requiredKwh: 0.8, cycleMinutes: 60 })];
-  expect(planAt('2027-06-15 08:00', { history, loads }).runsByLoad[0]).toMatchObject([
+  expect(planHomeAt('2027-06-15 08:00', { history, loads }).runsByLoad[0]).toMatchObject([
     { ...toParisRange('2027-06-15 13:00', '2027-06-15 14:00'), reason: 'solar-surplus' },
   ]);
 });
@@ -114,14 +114,14 @@ it('does not suggest the sun that a switched load will take', () => {
   const history = { startMs: toParisMs('2027-06-14'), baseWh: [], producedWh: dayWh };
   const dishwasher = { mode: 'suggestion', requiredKwh: 0.8, cycleMinutes: 60 } as const;
   const loads = [buildLoad({ requiredKwh: 2.4 }), buildLoad(dishwasher, 1)];
-  expect(planAt('2027-06-15 07:00', { history, loads }).runsByLoad).toMatchObject([
+  expect(planHomeAt('2027-06-15 07:00', { history, loads }).runsByLoad).toMatchObject([
     [toParisRange('2027-06-15 12:00', '2027-06-15 13:00')],
     [toParisRange('2027-06-15 14:00', '2027-06-15 15:00')],
   ]);
 });
 
 it('reports the energy that no longer fits before the deadline', () => {
-  expect(planAt('2027-01-12 06:00').timeline.loads[0].shortfall).toEqual({
+  expect(planHomeAt('2027-01-12 06:00').timeline.loads[0].shortfall).toEqual({
     deadlineMs: toParisMs('2027-01-12 07:00'),
     energyWh: 2400,
   });
@@ -129,7 +129,7 @@ it('reports the energy that no longer fits before the deadline', () => {
 
 it("ends a load's plan before a window that the plan does not cover", () => {
   const window = { start: '13:00', end: '17:00', days: [1, 2, 3, 4, 5, 6, 7] };
-  const { hubPlan } = planAt('2027-01-12 12:00', {
+  const { hubPlan } = planHomeAt('2027-01-12 12:00', {
     loads: [buildLoad(), buildLoad({ window }, 1)],
   });
   expect(hubPlan.loads.map(({ expiresAtMs }) => expiresAtMs)).toEqual([
@@ -159,7 +159,7 @@ it('makes a valid plan for any load at any time around a clock change', () => {
     fc.property(scenarioArbitrary, ({ definition, date, minute, overrides }) => {
       const nowMs = toParisMs(date) + minute * MINUTE_MS;
       const loads = [buildLoad(definition)];
-      const { hubPlan, timeline } = planAt(date, { ...overrides, nowMs, loads });
+      const { hubPlan, timeline } = planHomeAt(date, { ...overrides, nowMs, loads });
       expect(hubPlanSchema.safeParse(hubPlan).error).toBeUndefined();
       expect(timelineSchema.parse(timeline).slots).toHaveLength(48);
     }),
