@@ -36,9 +36,10 @@ export function createPathOpener(page: Page, ids: Record<string, string> = {}) {
       history.replaceState(null, '', url);
       dispatchEvent(new PopStateEvent('popstate'));
     }, path);
+    // The app gives the history entry a state once it has navigated, and ignores an unknown path.
+    await expect.poll(() => page.evaluate(() => history.state), { message: path }).not.toBeNull();
     await expect.poll(countPendingLoads, { intervals: [0] }).toBe(0);
     await waitForPaint(page);
-    // The app replaces a path that it does not know.
     expect(new URL(page.url()).pathname).toBe(path.split('?')[0]);
   };
 }
