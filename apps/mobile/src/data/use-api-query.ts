@@ -14,8 +14,6 @@ interface QueryOptions {
   skip?: boolean;
   /** For a reader of `listDevices` that shows no state: device reports then do not redraw it. */
   ignoresReports?: boolean;
-  /** For a screen that must be current even if the live socket is down. */
-  refetchesOnMount?: boolean;
 }
 
 export interface QueryResult<Data> {
@@ -46,11 +44,10 @@ function selectUnpatchedState({ currentData, error, isFetching }: QueryState): Q
 function useQuery<Data>(
   endpoint: Endpoint,
   input: RequestInput | undefined,
-  { skip = false, ignoresReports = false, refetchesOnMount = false }: QueryOptions = {},
+  { skip = false, ignoresReports = false }: QueryOptions = {},
 ): QueryResult<Data> {
   const request = skip ? skipToken : toReadRequest(endpoint, input);
   const serverQuery = queryApi.useServerQuery(request, {
-    refetchOnMountOrArgChange: refetchesOnMount,
     selectFromResult: ignoresReports ? selectUnpatchedState : selectState,
   });
   const cacheQuery = queryApi.useOfflineCacheQuery(serverQuery.currentData ? skipToken : request);

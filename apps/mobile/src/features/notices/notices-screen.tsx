@@ -41,7 +41,7 @@ function UnreadSummary({ notices }: { notices: Notice[] }) {
 
 export function NoticesScreen({ navigation }: ScreenProps<'Notices'>) {
   const { t } = useTranslation();
-  const query = useNotices({ refetchesOnMount: true });
+  const query = useNotices();
   const notices = query.data ?? [];
   return (
     <ListScreen

@@ -4,8 +4,8 @@ import { useEffect, useEffectEvent } from 'react';
 import { useApiQuery, useClock, useIsOnline } from '../../data/index.ts';
 
 /** The user's notices. No alert arrives while the socket is down, so they are then polled. */
-export function useNotices({ refetchesOnMount = false } = {}) {
-  const query = useApiQuery(listNotices, {}, { refetchesOnMount });
+export function useNotices() {
+  const query = useApiQuery(listNotices);
   const isOnline = useIsOnline();
   const pollMinute = useClock((nowMs) => (isOnline ? undefined : Math.floor(nowMs / MINUTE_MS)));
   const refetchNotices = useEffectEvent(query.refetch);
