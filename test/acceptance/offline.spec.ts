@@ -130,7 +130,7 @@ test('a form cannot be saved offline, and keeps its draft until it can', async (
 
   await page.context().setOffline(false);
   await getButton(page, 'Save').click();
-  await expect(getButton(page, 'Attic')).toBeVisible();
+  await expect(getButton(page, 'Attic 0 devices')).toBeVisible();
 });
 
 test('settings can be saved while only the hub is down', async ({ startSystem }) => {
@@ -143,7 +143,7 @@ test('settings can be saved while only the hub is down', async ({ startSystem })
   await getButton(page, 'Add room').click();
   await submitForm(page, { Name: 'Attic' }, 'Save');
 
-  await expect(getButton(page, 'Attic')).toBeVisible();
+  await expect(getButton(page, 'Attic 0 devices')).toBeVisible();
 });
 
 test('signing out wipes the cache, even offline', async ({ startSystem }) => {
