@@ -9,7 +9,7 @@ import { toReadRequest } from '../../apps/mobile/src/data/read-request.ts';
 import { createSqlCacheStore } from '../../apps/mobile/src/platform/sql-cache-store.ts';
 import { createApiClient } from '../../dev/api-client.ts';
 import { dropDatabase, ensureDatabase } from '../../dev/postgres.ts';
-import { createTemporaryDirectory } from '../hub/hub-harness.ts';
+import { createTemporaryDirectory } from '../support/temporary-files.ts';
 import { openSqliteDatabase } from '../support/sqlite-database.ts';
 import { createTestClock } from '../support/test-clock.ts';
 import { startTestServer, type TestServer } from '../support/test-server.ts';
