@@ -36,6 +36,8 @@ declare module 'fastify' {
 const MAX_BODY_BYTES = 256 * 1024;
 /** Enough to upload the largest file at 1 Mbit/s. */
 const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
+/** After a restart every hub connects at once, and one that finds the queue full backs off. */
+const LISTEN_BACKLOG = 4096;
 const DRAIN_TIMEOUT_MS = 5 * SECOND_MS;
 const CORS_MAX_AGE_SECONDS = 7200;
 const SOCKET_OPTIONS = { maxPayload: MAX_HUB_MESSAGE_BYTES, closeTimeout: 2 * SECOND_MS };
@@ -133,7 +135,7 @@ export async function createHttpServer(runtime: Runtime): Promise<FastifyInstanc
 
 /** Resolves to the server's URL. */
 export function listenOn(http: FastifyInstance, address: { host: string; port: number }) {
-  return http.listen(address).catch((error: unknown) => {
+  return http.listen({ ...address, backlog: LISTEN_BACKLOG }).catch((error: unknown) => {
     if (!(error instanceof Error && 'syscall' in error)) throw error;
     throw StartupError.fromCause(`Cannot listen on ${address.host}:${address.port}`, error);
   });

@@ -13,6 +13,8 @@ import { applyRoleChange, applyTimezoneChange } from './derivation.ts';
 import { countSpanDays, storeHubBatch } from './hub-measurements.ts';
 
 const MAX_SPAN_DAYS_PER_MINUTE = 1000;
+/** Every hub uploads in the same minute. Batches can wait, unlike requests and reconnections. */
+const MAX_CONCURRENT_BATCHES = 2;
 
 interface EnergyDependencies {
   hubLink: HubLink;
@@ -29,8 +31,7 @@ export function createEnergy(
   const measured = createEvent<{ homeId: string }>(runtime, 'measurements stored');
   const getSpanLimit = createTokenBuckets(runtime.clock, MAX_SPAN_DAYS_PER_MINUTE);
   const enqueueForHome = createKeyedQueue();
-  // Every hub uploads in the same minute, and must leave connections for people's requests.
-  const limitConcurrency = pLimit(Math.floor(runtime.settings.databasePoolSize / 2));
+  const limitConcurrency = pLimit(MAX_CONCURRENT_BATCHES);
   let isStopping = false;
   runtime.supervisor.onStop(() => (isStopping = true));
 
