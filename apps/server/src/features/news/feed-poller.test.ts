@@ -5,7 +5,8 @@ import { expect, onTestFinished, test } from 'vitest';
 import { publishTestArticle } from '../../../../../test/support/news.ts';
 import { startTestServer } from '../../../../../test/support/test-server.ts';
 import { createTestUser } from '../../../../../test/support/test-user.ts';
-import { MAX_FEED_BYTES, NEWS_POLL_INTERVAL_MS } from './feed-poller.ts';
+import { MAX_FEED_BYTES } from '../../runtime/fetch-feed.ts';
+import { NEWS_POLL_INTERVAL_MS } from './feed-poller.ts';
 
 function buildRss(...titles: string[]) {
   const items = titles.map((title) => `<item><title>${title}</title><link>/${title}</link></item>`);

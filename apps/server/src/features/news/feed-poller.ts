@@ -1,32 +1,21 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import { HOUR_MS, SECOND_MS } from '@home-energy/core/durations';
+import { HOUR_MS } from '@home-energy/core/durations';
 import { toTimestamp } from '@home-energy/core/rules/time';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { createDueWorker } from '../../runtime/due-worker.ts';
+import { fetchFeed } from '../../runtime/fetch-feed.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
 import type { FeedItem } from './parse-feed.ts';
 
 export const NEWS_POLL_INTERVAL_MS = HOUR_MS;
-export const MAX_FEED_BYTES = 2 * 1024 * 1024;
-const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
 
 /** In the Content-Type header or the XML declaration. */
 const DECLARED_ENCODING = /(?:charset|encoding)=["']?([\w-]+)/i;
 
-async function fetchFeed(feedUrl: string): Promise<string> {
-  const response = await fetch(feedUrl, { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) });
-  if (!response.ok || !response.body) throw new Error(`The status is ${response.status}`);
-
-  const chunks: Uint8Array[] = [];
-  let byteCount = 0;
-  for await (const chunk of response.body as AsyncIterable<Uint8Array>) {
-    byteCount += chunk.length;
-    if (byteCount > MAX_FEED_BYTES) throw new Error(`The feed is over ${MAX_FEED_BYTES} bytes`);
-    chunks.push(chunk);
-  }
-  const bytes = Buffer.concat(chunks);
-  const declarations = `${response.headers.get('content-type')} ${bytes.toString('latin1', 0, 100)}`;
+async function fetchFeedText(feedUrl: string): Promise<string> {
+  const { bytes, contentType } = await fetchFeed(feedUrl);
+  const declarations = `${contentType} ${bytes.toString('latin1', 0, 100)}`;
   return legacyHookDecode(bytes, DECLARED_ENCODING.exec(declarations)?.[1]);
 }
 
@@ -58,7 +47,7 @@ export function pollNewsFeeds(runtime: Runtime): void {
     try {
       // Imported on demand, since the parsers are large and most servers have no feed.
       const { parseFeedItems } = await import('./parse-feed.ts');
-      const items = parseFeedItems(await fetchFeed(feedUrl), feedUrl);
+      const items = parseFeedItems(await fetchFeedText(feedUrl), feedUrl);
       await replaceFeedItems(db, feedUrl, items, clock.nowMs());
     } catch (err) {
       log.warn({ err, feedUrl }, 'News feed failed, and keeps its items until the next poll');

@@ -1,12 +1,11 @@
-import { SECOND_MS } from '@home-energy/core/durations';
 import { localDateSchema } from '@home-energy/core/model/fields';
 import type { PriceSlot } from '@home-energy/core/rules/tariff/rates';
 import { DAY_COLOURS, priceSchema, type DayColour } from '@home-energy/core/rules/tariff/tariff';
 import { toTimestamp, type LocalDate, type TimeRange } from '@home-energy/core/rules/time';
 import * as z from 'zod';
+import { fetchFeed } from '../../runtime/fetch-feed.ts';
 import type { PriceFeedSettings } from '../../runtime/runtime.ts';
 
-const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
 /** The largest page that Octopus serves. */
 const AGILE_PAGE_SIZE = 1500;
 const MAX_AGILE_PAGES = 100;
@@ -30,13 +29,9 @@ const agilePageSchema = z.object({
 });
 
 async function fetchJson<Body>(url: string, schema: z.ZodType<Body>): Promise<Body> {
-  const response = await fetch(url, {
-    // Without this header, the Tempo service answers in JSON-LD.
-    headers: { accept: 'application/json' },
-    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
-  });
-  if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}`);
-  return schema.parse(await response.json());
+  // Without this header, the Tempo service answers in JSON-LD.
+  const { bytes } = await fetchFeed(url, { accept: 'application/json' });
+  return schema.parse(JSON.parse(new TextDecoder().decode(bytes)));
 }
 
 /** A Tempo season runs from 1 September to 31 August. */
