@@ -28,7 +28,7 @@ function TodayFigures({ report }: { report: EnergyReport }) {
                 {t('energy.soFar', { amount: formatMoney(bill.total, currency) })}
               </Text>
             )}
-          </Row>{' '}
+          </Row>
           <Icon icon={ChevronRight} color="outline" />
         </Row>
         <Row wrap align="flex-start">
