@@ -11,6 +11,7 @@ import { openDevStore, type DevStore } from './dev-store.ts';
 import { startHouseholdHome, type Household } from './household/household-home.ts';
 import { startInstallation } from './installation.ts';
 import { startMailbox } from './mailbox.ts';
+import { bundleWorkerOnce } from './worker-bundles.ts';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 const MAIL_FROM = 'Home Energy Control <server@example.com>';
@@ -50,6 +51,7 @@ export async function startDevSystem(options: DevSystemOptions) {
     ...appOptions,
     bus: createInProcessBus(),
     mailer: createSmtpMailer({ smtpUrl: mailbox.smtpUrl, from: MAIL_FROM }),
+    resolveWorkerPath: bundleWorkerOnce,
     settings: {
       databaseUrl,
       databasePoolSize: 5,

@@ -1,7 +1,14 @@
 import { join } from 'node:path';
+import type { WorkerName } from '@home-energy/server/runtime/runtime';
 import { build, type BuildOptions } from 'esbuild';
 
 export const ROOT_DIRECTORY = join(import.meta.dirname, '..');
+
+export const WORKER_ENTRY_POINTS: Record<WorkerName, string> = {
+  'export-worker': 'apps/server/src/features/data-export/export-worker.ts',
+  'parse-worker': 'apps/server/src/features/imports/parse-worker.ts',
+  'price-file-worker': 'apps/server/src/features/tariffs/price-file-worker.ts',
+};
 
 /** Bundles Node programs with their libraries, which makes them start faster and use less memory. */
 export async function bundlePrograms(
@@ -35,9 +42,7 @@ export async function bundleServer(): Promise<string> {
   const entryPoints = {
     main: 'apps/server/src/main.ts',
     admin: 'apps/server/src/admin/main.ts',
-    'export-worker': 'apps/server/src/features/data-export/export-worker.ts',
-    'parse-worker': 'apps/server/src/features/imports/parse-worker.ts',
-    'price-file-worker': 'apps/server/src/features/tariffs/price-file-worker.ts',
+    ...WORKER_ENTRY_POINTS,
   };
   // What is imported on demand goes into files of its own, which are not read at start.
   await bundlePrograms(entryPoints, 'apps/server/dist', { splitting: true });

@@ -5,6 +5,7 @@ import { createApp, type AppOptions } from '@home-energy/server/app';
 import { pino } from 'pino';
 import { createApiClient } from '../../dev/api-client.ts';
 import { startMailbox } from '../../dev/mailbox.ts';
+import { bundleWorkerOnce } from '../../dev/worker-bundles.ts';
 import { createTestClock, type TestClock } from './test-clock.ts';
 import { createTestDatabase } from './test-database.ts';
 
@@ -61,6 +62,7 @@ export async function startTestServer({ settings, ...overrides }: TestServerOpti
     bus: createInProcessBus(),
     mailer: createSmtpMailer({ smtpUrl: mailbox.smtpUrl, from: 'server@example.com' }),
     createAlertSender: createLiveAlertSender,
+    resolveWorkerPath: bundleWorkerOnce,
     ...overrides,
     settings: {
       databaseUrl: database.url,

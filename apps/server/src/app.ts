@@ -10,7 +10,10 @@ import { schedulePruning } from './runtime/pruning.ts';
 import type { Runtime } from './runtime/runtime.ts';
 import { createSupervisor } from './runtime/supervisor.ts';
 
-export interface AppOptions extends Pick<Runtime, 'settings' | 'clock' | 'log' | 'bus' | 'mailer'> {
+export interface AppOptions extends Pick<
+  Runtime,
+  'settings' | 'clock' | 'log' | 'bus' | 'mailer' | 'resolveWorkerPath'
+> {
   createAlertSender: AlertSenderFactory;
 }
 

@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { setFlagsFromString } from 'node:v8';
 import { createSystemClock } from '@home-energy/core/clock';
 import { SECOND_MS } from '@home-energy/core/durations';
@@ -51,6 +52,7 @@ const app = await createApp({
   bus: natsBus ?? createInProcessBus(),
   mailer: createSmtpMailer({ smtpUrl: environment.SMTP_URL, from: environment.MAIL_FROM }),
   createAlertSender: createLiveAlertSender,
+  resolveWorkerPath: (name) => join(import.meta.dirname, `${name}.mjs`),
 });
 const metricsUrl = await serveMetrics(app);
 const url = await app.start({ host: environment.HOST, port: environment.PORT });

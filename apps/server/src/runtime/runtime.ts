@@ -11,6 +11,8 @@ import type { Supervisor } from './supervisor.ts';
 
 export const DEFAULT_POLL_INTERVAL_MS = 5000;
 
+export type WorkerName = 'export-worker' | 'parse-worker' | 'price-file-worker';
+
 export interface PriceFeedSettings {
   tempoUrl: string;
   octopusUrl: string;
@@ -59,4 +61,6 @@ export interface Runtime {
   clock: Clock;
   log: Logger;
   supervisor: Supervisor;
+  /** The path of the bundled program that a worker process runs. */
+  resolveWorkerPath: (name: WorkerName) => string | Promise<string>;
 }

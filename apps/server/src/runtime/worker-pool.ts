@@ -3,6 +3,7 @@ import { totalmem } from 'node:os';
 import { MINUTE_MS } from '@home-energy/core/durations';
 import pLimit from 'p-limit';
 import { ApiError } from '../http/api-error.ts';
+import type { Runtime, WorkerName } from './runtime.ts';
 import type { WorkerReply } from './worker-reply.ts';
 
 /** A waiting upload holds its bytes in memory, also after its client has gone. */
@@ -22,11 +23,9 @@ function getWorkerHeapMiB(): number {
   return Math.min(MAX_WORKER_HEAP_MIB, Math.floor(memoryBytes / 2 ** 20 / 5));
 }
 
-function startWorker(entryUrl: URL, heapMiB: number) {
-  const isBundled = !import.meta.url.endsWith('.ts');
-  const loaderArguments = isBundled ? [] : ['--import', 'tsx'];
-  return fork(new URL(entryUrl.href + (isBundled ? '.mjs' : '.ts')), {
-    execArgv: [...loaderArguments, `--max-old-space-size=${heapMiB}`],
+function startWorker(entryPath: string, heapMiB: number) {
+  return fork(entryPath, {
+    execArgv: [`--max-old-space-size=${heapMiB}`],
     // A parser needs none of the server's secrets.
     env: {},
     serialization: 'advanced',
@@ -36,14 +35,14 @@ function startWorker(entryUrl: URL, heapMiB: number) {
   });
 }
 
-function runWorker<Result>(entryUrl: URL, heapMiB: number, request: Serializable) {
-  const worker = startWorker(entryUrl, heapMiB);
+function runWorker<Result>(entryPath: string, heapMiB: number, request: Serializable) {
+  const worker = startWorker(entryPath, heapMiB);
   const reply = new Promise<WorkerReply<Result>>((resolve, reject) => {
     worker.on('message', resolve).on('error', reject);
     worker.on('exit', (code) =>
       reject(
         code === UNCAUGHT_EXCEPTION_CODE
-          ? new Error(`Worker ${entryUrl.pathname} exited with code ${code}`)
+          ? new Error(`Worker ${entryPath} exited with code ${code}`)
           : new ApiError('file-too-large', 'The worker exceeded its memory or time limit'),
       ),
     );
@@ -54,17 +53,19 @@ function runWorker<Result>(entryUrl: URL, heapMiB: number, request: Serializable
 
 /**
  * Serves each request in a process of its own. Unlike a thread, it cannot end the server by running
- * out of memory. `entryUrl` is the worker's entry file, without its extension.
+ * out of memory.
  */
 export function createWorkerRunner<Request extends object, Result>(
-  entryUrl: URL,
+  { resolveWorkerPath }: Pick<Runtime, 'resolveWorkerPath'>,
+  name: WorkerName,
   heapMiB = getWorkerHeapMiB(),
 ) {
   return async function runInWorker(request: Request): Promise<Result> {
+    const entryPath = await resolveWorkerPath(name);
     if (limitWorkers.pendingCount >= MAX_WAITING_REQUESTS) {
       throw new ApiError('rate-limited', `${MAX_WAITING_REQUESTS} requests await a worker`);
     }
-    const reply = await limitWorkers(() => runWorker<Result>(entryUrl, heapMiB, request));
+    const reply = await limitWorkers(() => runWorker<Result>(entryPath, heapMiB, request));
     if ('result' in reply) return reply.result;
     if ('error' in reply) throw reply.error;
     const { code, message, details } = reply.refusal;

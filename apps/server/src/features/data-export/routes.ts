@@ -13,9 +13,7 @@ export function registerDataExportRoutes(router: Router, runtime: Runtime) {
   const exportLimit = createRateLimit(runtime, EXPORT_RATE_LIMIT);
   const { databaseUrl } = runtime.settings;
   // Years of readings take seconds of computation, which would delay other homes' commands.
-  const buildArchive = createWorkerRunner<ArchiveRequest, Buffer>(
-    new URL('./export-worker', import.meta.url),
-  );
+  const buildArchive = createWorkerRunner<ArchiveRequest, Buffer>(runtime, 'export-worker');
 
   router.handle(exportAccountData, async ({ caller }) => {
     await exportLimit.consumeAttempt(caller.userId);

@@ -18,7 +18,7 @@ import type { ReadOptions } from '../meter-files/read-series.ts';
 import { sumWh, type Series } from '../meter-files/series.ts';
 import { toMeasurements } from '../meter-files/to-measurements.ts';
 
-/** Whole UTC days, few enough that the main thread handles a part in milliseconds. */
+/** Whole UTC days, few enough that the server handles a part in milliseconds. */
 const PART_DURATION_MS = 120 * DAY_MS;
 
 export interface Upload {
@@ -30,7 +30,7 @@ export interface Upload {
 export interface ParsedReadings {
   kind: 'readings';
   description: FileDescription;
-  /** Each is an `ImportedSeries[]` as JSON, which crosses threads far faster than objects do. */
+  /** Each is an `ImportedSeries[]` as JSON, which crosses processes far faster than objects do. */
   parts: string[];
 }
 
@@ -101,7 +101,7 @@ function splitIntoParts(meters: ImportedSeries[]): string[] {
   return [...metersByPart.values()].map((part) => JSON.stringify(part));
 }
 
-/** All the work on an upload that needs no database. It runs in a worker thread. */
+/** All the work on an upload that needs no database. It runs in a worker process. */
 export async function parseUpload(upload: Upload): Promise<ParsedUpload> {
   const result = await readMeterFile(upload.bytes, upload.options);
   if (result.kind === 'plain-table') return result;

@@ -1,9 +1,14 @@
 import { expect, test } from 'vitest';
+import { bundleWorkerOnce } from '../../../../../dev/worker-bundles.ts';
 import { buildDailyFile, toBytes } from '../../../../../test/support/meter-files.ts';
 import { createWorkerRunner } from '../../runtime/worker-pool.ts';
 
 const HEAP_MIB = 64;
-const parseInWorker = createWorkerRunner(new URL('./parse-worker', import.meta.url), HEAP_MIB);
+const parseInWorker = createWorkerRunner(
+  { resolveWorkerPath: bundleWorkerOnce },
+  'parse-worker',
+  HEAP_MIB,
+);
 
 function parseFile(content) {
   const upload = { bytes: toBytes(content), options: { timezone: 'Europe/Paris' } };

@@ -10,10 +10,10 @@ import { runTransaction } from '../../db/transaction.ts';
 import { schedulePruning } from '../../runtime/pruning.ts';
 import { createRateLimit } from '../../runtime/rate-limit.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
+import { createWorkerRunner } from '../../runtime/worker-pool.ts';
 import { countOverlap, type ImportedSeries } from '../energy/imported-measurements.ts';
 import { lockHome, requireCapacity } from '../homes/queries.ts';
 import type { ReadOptions } from '../meter-files/read-series.ts';
-import { createWorkerRunner } from '../../runtime/worker-pool.ts';
 import type { ParsedReadings, ParsedUpload, Upload } from './parse-upload.ts';
 
 export const PREVIEW_LIFETIME_MS = 2 * HOUR_MS;
@@ -31,9 +31,7 @@ async function sumOverlap(db: Database, homeId: string, parts: string[]) {
 
 export function createPreviews(runtime: Runtime) {
   const { db, clock } = runtime;
-  const parseInWorker = createWorkerRunner<Upload, ParsedUpload>(
-    new URL('./parse-worker', import.meta.url),
-  );
+  const parseInWorker = createWorkerRunner<Upload, ParsedUpload>(runtime, 'parse-worker');
   const uploadLimit = createRateLimit(runtime, UPLOAD_RATE_LIMIT);
   schedulePruning(runtime, 'imports', 'expiresAt');
 

@@ -9,11 +9,8 @@ import type { PriceFileUpload } from './read-price-file.ts';
 import type { Tariffs } from './tariffs.ts';
 import { createVersion, deleteVersion, listVersions, updateVersion } from './versions.ts';
 
-export function registerTariffRoutes(
-  router: Router,
-  { db, clock }: Runtime,
-  { announceEdit }: Tariffs,
-) {
+export function registerTariffRoutes(router: Router, runtime: Runtime, { announceEdit }: Tariffs) {
+  const { db, clock } = runtime;
   router.handle(api.listTariffVersions, async ({ home }) => {
     const [versions, currentRate, files] = await Promise.all([
       listVersions(db, home.id),
@@ -34,7 +31,8 @@ export function registerTariffRoutes(
   );
 
   const parsePriceFile = createWorkerRunner<PriceFileUpload, PublishedPrices>(
-    new URL('./price-file-worker', import.meta.url),
+    runtime,
+    'price-file-worker',
   );
   router.handle(
     api.uploadPriceFile,
