@@ -37,8 +37,30 @@ export function Chip({ label, role = 'button', selected = false, icon, ...props 
   );
 }
 
-/** One choice among any number, on a line that scrolls sideways. */
-export function ChipGroup<Value extends OptionValue>(props: SingleChoiceProps<Value>) {
+interface ChipGroupProps<Value extends OptionValue> extends SingleChoiceProps<Value> {
+  /** Takes several lines instead of scrolling sideways. */
+  wrap?: boolean;
+}
+
+/** One choice among any number. */
+export function ChipGroup<Value extends OptionValue>({ wrap, ...props }: ChipGroupProps<Value>) {
+  const chips = (
+    <Row wrap={wrap} role="radiogroup" aria-label={props.label} gap="sm" style={{ rowGap: 0 }}>
+      {props.options.map(({ value, label, icon }) => (
+        <Chip
+          key={String(value)}
+          role="radio"
+          label={label}
+          icon={icon}
+          selected={value === props.value}
+          disabled={props.disabled}
+          onPress={() => value !== props.value && props.onChange(value)}
+        />
+      ))}
+    </Row>
+  );
+  if (wrap) return chips;
+
   return (
     <ScrollView
       horizontal
@@ -46,19 +68,7 @@ export function ChipGroup<Value extends OptionValue>(props: SingleChoiceProps<Va
       showsHorizontalScrollIndicator={false}
       style={{ flexGrow: 0 }}
     >
-      <Row role="radiogroup" aria-label={props.label} gap="sm">
-        {props.options.map(({ value, label, icon }) => (
-          <Chip
-            key={String(value)}
-            role="radio"
-            label={label}
-            icon={icon}
-            selected={value === props.value}
-            disabled={props.disabled}
-            onPress={() => props.onChange(value)}
-          />
-        ))}
-      </Row>
+      {chips}
     </ScrollView>
   );
 }

@@ -62,3 +62,4 @@ export {
 export { showErrorToast, showToast } from './toast.tsx';
 export { Touchable } from './touchable.tsx';
 export { useFormat } from './use-format.ts';
+export { useIsNarrow } from './use-is-narrow.ts';

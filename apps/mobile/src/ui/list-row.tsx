@@ -1,5 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View, type AccessibilityProps } from 'react-native';
@@ -27,6 +29,12 @@ export interface ListRowProps extends RowAccessibilityProps {
   onPress?(): void;
   disabled?: boolean;
   destructive?: boolean;
+}
+
+/** `isExpanded` is undefined for a row that navigates. */
+function getChevron(isExpanded: boolean | undefined): LucideIcon {
+  if (isExpanded === undefined) return ChevronRight;
+  return isExpanded ? ChevronUp : ChevronDown;
 }
 
 export function ListRow(props: ListRowProps) {
@@ -58,7 +66,8 @@ export function ListRow(props: ListRowProps) {
         )}
         {props.children}
       </View>
-      {accessory ?? (hasChevron && <Icon icon={ChevronRight} color="outline" />)}
+      {accessory ??
+        (hasChevron && <Icon icon={getChevron(props['aria-expanded'])} color="outline" />)}
     </>
   );
 

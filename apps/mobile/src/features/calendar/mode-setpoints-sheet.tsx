@@ -1,5 +1,4 @@
 import { updateModeSetpoints } from '@home-energy/core/api/calendar';
-import { SETPOINT_RANGE } from '@home-energy/core/model/command';
 import {
   modeSetpointsSchema,
   THERMOSTAT_MODES,
@@ -8,33 +7,16 @@ import {
 } from '@home-energy/core/model/schedule';
 import { useTranslation } from 'react-i18next';
 import { useHomeMutation } from '../../data/index.ts';
-import {
-  Field,
-  FormSheet,
-  Stepper,
-  SubmitButton,
-  Text,
-  useFormat,
-  useFormField,
-} from '../../ui/index.ts';
+import { Field, FormSheet, SubmitButton, Text, useFormField } from '../../ui/index.ts';
+import { SetpointStepper } from '../devices/index.ts';
 
 function SetpointField({ mode }: { mode: ThermostatMode }) {
   const { t } = useTranslation();
-  const { formatTemperature } = useFormat();
   const { value, setValue } = useFormField<number>(mode);
   const label = t(`calendar.modes.${mode}`);
-  const { minC, maxC, stepC } = SETPOINT_RANGE;
   return (
     <Field name={mode} label={label}>
-      <Stepper
-        label={label}
-        value={value}
-        min={minC}
-        max={maxC}
-        step={stepC}
-        formatValue={formatTemperature}
-        onChange={setValue}
-      />
+      <SetpointStepper label={label} value={value} onChange={setValue} />
     </Field>
   );
 }

@@ -19,10 +19,15 @@ interface NumberFieldProps extends FieldProps {
   placeholder?: string;
   /** Offers a keyboard with a minus sign. */
   signed?: boolean;
+  /** The field shows the form's value times this, to edit it in another unit. */
+  scale?: number;
+  /** Rounds what the field shows, and never the form's value. */
+  maximumFractionDigits?: number;
 }
 
 /** The form's value is a number, or null while the field is empty. */
-export function NumberField({ unit, placeholder, signed, ...fieldProps }: NumberFieldProps) {
+export function NumberField(props: NumberFieldProps) {
+  const { unit, placeholder, signed, scale = 1, maximumFractionDigits = 10, ...fieldProps } = props;
   const {
     value = null,
     setValue,
@@ -31,14 +36,22 @@ export function NumberField({ unit, placeholder, signed, ...fieldProps }: Number
   const { locale } = useFormat();
   const [typedText, setTypedText] = useState('');
 
+  function parseValue(input: string): number | null {
+    const typedValue = parseDecimal(input);
+    return typedValue === null ? null : typedValue / scale;
+  }
+
+  function formatValue(): string {
+    if (value === null) return '';
+    return (value * scale).toLocaleString(locale, { useGrouping: false, maximumFractionDigits });
+  }
+
   // "1," must stay as typed, unless something else has changed the value since.
-  const text = Object.is(parseDecimal(typedText), value)
-    ? typedText
-    : (value?.toLocaleString(locale, { useGrouping: false, maximumFractionDigits: 10 }) ?? '');
+  const text = Object.is(parseValue(typedText), value) ? typedText : formatValue();
 
   function handleChangeText(nextText: string) {
     setTypedText(nextText);
-    setValue(parseDecimal(nextText));
+    setValue(parseValue(nextText));
   }
 
   return (

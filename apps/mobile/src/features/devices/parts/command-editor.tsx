@@ -2,8 +2,9 @@ import type { Device } from '@home-energy/core/api/devices';
 import type { CommandName, DeviceCommand } from '@home-energy/core/model/command';
 import { listSupportedCommands } from '@home-energy/core/rules/devices';
 import { useTranslation } from 'react-i18next';
-import { Chip, Column, Row, Slider, Stepper, useFormat } from '../../../ui/index.ts';
-import { DEFAULT_SETPOINT_C, getSetpointRange, toValidSetpoint } from './setpoint-range.ts';
+import { ChipGroup, Column, Slider, useFormat } from '../../../ui/index.ts';
+import { DEFAULT_SETPOINT_C, toValidSetpoint } from './setpoint-range.ts';
+import { SetpointStepper } from './setpoint-stepper.tsx';
 
 const DEFAULT_PERCENT = 50;
 
@@ -35,20 +36,16 @@ interface CommandEditorProps {
 
 function ValueEditor({ device, value: { command, value }, onChange }: CommandEditorProps) {
   const { t } = useTranslation();
-  const { formatPercent, formatTemperature } = useFormat();
+  const { formatPercent } = useFormat();
   const label = t(`devices.commands.${command}`);
 
   if (command === 'set-setpoint') {
-    const { minC, maxC, stepC } = getSetpointRange(device.traits);
     return (
-      <Stepper
+      <SetpointStepper
         label={label}
+        traits={device.traits}
         value={value}
-        min={minC}
-        max={maxC}
-        step={stepC}
-        formatValue={formatTemperature}
-        onChange={(tempC) => onChange({ command, value: toValidSetpoint(tempC, device.traits) })}
+        onChange={(setpointC) => onChange({ command, value: setpointC })}
       />
     );
   }
@@ -75,23 +72,13 @@ export function CommandEditor(props: CommandEditorProps) {
   return (
     <Column gap="sm">
       {commands.length > 1 && (
-        <Row
+        <ChipGroup
           wrap
-          role="radiogroup"
-          aria-label={t('devices.command')}
-          gap="sm"
-          style={{ rowGap: 0 }}
-        >
-          {commands.map((command) => (
-            <Chip
-              key={command}
-              role="radio"
-              label={t(`devices.commands.${command}`)}
-              selected={command === value.command}
-              onPress={() => command !== value.command && onChange(createCommand(device, command))}
-            />
-          ))}
-        </Row>
+          label={t('devices.command')}
+          options={commands.map((name) => ({ value: name, label: t(`devices.commands.${name}`) }))}
+          value={value.command}
+          onChange={(command) => onChange(createCommand(device, command))}
+        />
       )}
       <ValueEditor {...props} />
     </Column>

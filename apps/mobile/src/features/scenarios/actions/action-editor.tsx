@@ -2,20 +2,10 @@ import { listDevices } from '@home-energy/core/api/devices';
 import type { Action } from '@home-energy/core/model/action';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useHomeQuery } from '../../../data/index.ts';
-import {
-  Column,
-  FieldError,
-  Icon,
-  IconButton,
-  Row,
-  spacing,
-  useFormField,
-} from '../../../ui/index.ts';
+import { Column, FieldError, IconButton, Row, spacing, useFormField } from '../../../ui/index.ts';
 import { DurationField } from '../../automate/parts/duration-field.tsx';
 import { CommandEditor } from '../../devices/index.ts';
 import { ActionRow } from './action-row.tsx';
@@ -88,12 +78,7 @@ export function ActionEditor(props: ActionEditorProps) {
   const action = useFormField<Action>(name).value;
   return (
     <>
-      <ActionRow
-        action={action}
-        aria-expanded={isExpanded}
-        accessory={<Icon icon={isExpanded ? ChevronUp : ChevronDown} color="outline" />}
-        onPress={onToggle}
-      />
+      <ActionRow action={action} aria-expanded={isExpanded} onPress={onToggle} />
       {isExpanded && (
         <Column gap="sm" style={{ paddingHorizontal: spacing.lg, paddingBottom: spacing.lg }}>
           <ActionFields name={name} />

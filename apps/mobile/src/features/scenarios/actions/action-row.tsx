@@ -22,7 +22,7 @@ function describeSafeguard(action: Action, device: Device, { t, getDeviceName }:
   );
 }
 
-interface ActionRowProps extends Pick<ListRowProps, 'accessory' | 'aria-expanded' | 'onPress'> {
+interface ActionRowProps extends Pick<ListRowProps, 'aria-expanded' | 'onPress'> {
   action: Action;
 }
 
