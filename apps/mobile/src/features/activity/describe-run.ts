@@ -2,17 +2,8 @@ import { failureReasonSchema, type FailureReason } from '@home-energy/core/model
 import type { Run, RunSource, StepReason } from '@home-energy/core/model/run';
 import type { TFunction } from 'i18next';
 import type { PhraseContext } from '../automate/parts/phrase-context.ts';
-import { describeCondition, describeTrigger } from '../automations/sentence/describe-clauses.ts';
-
-export function getSourceName(
-  source: RunSource,
-  { t, format }: Pick<PhraseContext, 't' | 'format'>,
-): string {
-  if (source.type === 'away') return t(`activity.away.${source.phase}`);
-  if (source.type !== 'routine') return source.name;
-  const name = source.mode ? t(`calendar.modes.${source.mode}`) : source.scenarioName;
-  return t('calendar.routineName', { name, time: format.formatLocalTime(source.time) });
-}
+import { describeCondition } from '../automations/condition-definitions.tsx';
+import { describeTrigger } from '../automations/triggers/trigger-definitions.ts';
 
 /** Who or what started a run. */
 export function describeRunCause(

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHomeMutation, useIsOnline } from '../../data/index.ts';
 import { Button, Column, createStyles, radius, Row, spacing, useFormat } from '../../ui/index.ts';
-import { getSourceName } from './describe-run.ts';
 import { RunSteps } from './run-steps.tsx';
+import { getSourceName } from './source-name.ts';
 
 function CancelButton({ run }: { run: Run }) {
   const { t } = useTranslation();

@@ -1,14 +1,13 @@
 import type { Run, RunStep } from '@home-energy/core/model/run';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { useLiveRun } from '../../data/index.ts';
-import { Icon, ListRow } from '../../ui/index.ts';
+import { ListRow } from '../../ui/index.ts';
 import { usePhraseContext } from '../automate/parts/use-phrase-context.ts';
 import { joinPhrases } from '../devices/index.ts';
-import { describeRunCause, describeSkipReason, getSourceName } from './describe-run.ts';
+import { describeRunCause, describeSkipReason } from './describe-run.ts';
 import { RunPanel } from './run-panel.tsx';
 import { RunStatusLine } from './run-status-line.tsx';
+import { getSourceName } from './source-name.ts';
 
 /** What a collapsed row shows: the steps of one device, or else those that did not succeed. */
 function listNotableSteps({ status, steps }: Run, deviceId?: string): RunStep[] {
@@ -38,7 +37,6 @@ export function RunRow({ userName, timeText, deviceId, ...props }: RunRowProps) 
         title={getSourceName(run.source, context)}
         subtitle={joinPhrases([timeText, describeRunCause(run.source, userName, context)])}
         aria-expanded={isExpanded}
-        accessory={<Icon icon={isExpanded ? ChevronUp : ChevronDown} color="outline" />}
         onPress={() => setExpandedRunId(isExpanded ? undefined : run.id)}
       >
         <RunStatusLine status={run.status} detail={describeSkipReason(run, context)} />

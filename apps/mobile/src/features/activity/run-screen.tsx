@@ -6,9 +6,10 @@ import { useHomeQuery, useLiveRun } from '../../data/index.ts';
 import { List, ListRow, QueryView, Screen } from '../../ui/index.ts';
 import { usePhraseContext } from '../automate/parts/use-phrase-context.ts';
 import { joinPhrases } from '../devices/index.ts';
-import { describeRunCause, describeSkipReason, getSourceName } from './describe-run.ts';
+import { describeRunCause, describeSkipReason } from './describe-run.ts';
 import { RunPanel } from './run-panel.tsx';
 import { RunStatusLine } from './run-status-line.tsx';
+import { getSourceName } from './source-name.ts';
 
 function SourceLink({ source }: { source: RunSource }) {
   const { t } = useTranslation();

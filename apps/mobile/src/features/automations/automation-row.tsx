@@ -6,11 +6,15 @@ import { usePermission } from '../../data/index.ts';
 import { ListRow } from '../../ui/index.ts';
 import { LastRunLine } from '../activity/run-status-line.tsx';
 import { NextRunLine } from '../automate/parts/next-run-line.tsx';
+import { RuleIcon } from '../automate/parts/rule-icon.tsx';
 import { StatusLine } from '../automate/parts/status-line.tsx';
 import { usePhraseContext } from '../automate/parts/use-phrase-context.ts';
 import { EnableSwitch } from './enable-switch.tsx';
-import { describeTrigger } from './sentence/describe-clauses.ts';
-import { getTriggerKind, TRIGGER_ICONS } from './trigger-kinds.ts';
+import {
+  describeTrigger,
+  getTriggerKind,
+  TRIGGER_DEFINITIONS,
+} from './triggers/trigger-definitions.ts';
 
 function AutomationStatus({ automation }: { automation: Automation }) {
   const { t } = useTranslation();
@@ -42,7 +46,7 @@ export function AutomationRow({ automation }: { automation: Automation }) {
   const { id: automationId, name, trigger } = automation;
   return (
     <ListRow
-      icon={TRIGGER_ICONS[getTriggerKind(trigger)]}
+      leading={<RuleIcon icon={TRIGGER_DEFINITIONS[getTriggerKind(trigger)].icon} />}
       title={name}
       subtitle={context.t('activity.triggeredBy', { trigger: describeTrigger(trigger, context) })}
       trailing={canEdit && <EnableSwitch automation={automation} label={name} />}

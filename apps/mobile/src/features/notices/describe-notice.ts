@@ -1,7 +1,7 @@
 import type { NoticeContent } from '@home-energy/core/api/notices';
 import type { TFunction } from 'i18next';
 import type { Formatters } from '../../ui/index.ts';
-import { getSourceName } from '../activity/describe-run.ts';
+import { getSourceName } from '../activity/source-name.ts';
 
 /** A type whose wording depends on its content has one entry for each variant. */
 function getMessageKey(content: NoticeContent) {

@@ -7,6 +7,7 @@ import { useLiveRun } from '../../data/index.ts';
 import { IconButton, ListRow } from '../../ui/index.ts';
 import { RunPanel } from '../activity/run-panel.tsx';
 import { LastRunLine } from '../activity/run-status-line.tsx';
+import { RuleIcon } from '../automate/parts/rule-icon.tsx';
 import { LaunchButton } from './launch-button.tsx';
 import { SCENARIO_GLYPHS } from './scenario-glyphs.ts';
 
@@ -30,7 +31,7 @@ export function ScenarioRow({ scenario }: { scenario: Scenario }) {
   return (
     <>
       <ListRow
-        icon={SCENARIO_GLYPHS[scenario.icon]}
+        leading={<RuleIcon icon={SCENARIO_GLYPHS[scenario.icon]} />}
         title={scenario.name}
         subtitle={run ? undefined : t('scenarios.actionCount', { count: scenario.actions.length })}
         trailing={

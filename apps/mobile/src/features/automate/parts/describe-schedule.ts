@@ -10,6 +10,15 @@ export function describeDays(days: readonly number[], { t, format }: PhraseConte
   return t('automate.days.some', { days: format.formatList(names) });
 }
 
+/** Leaves `clause` as it is if `days` is the whole week. */
+export function appendDays(
+  clause: string,
+  days: readonly number[],
+  context: PhraseContext,
+): string {
+  return days.length === ALL_WEEKDAYS.length ? clause : `${clause} ${describeDays(days, context)}`;
+}
+
 export function describeNextRun({ at, reason }: NextRun, { t, format }: PhraseContext): string {
   const sentences = [
     reason && t(`automate.noRunReasons.${reason}`),

@@ -4,34 +4,33 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddRow, List, OptionSheet, Section, useFormField } from '../../../ui/index.ts';
 import { RemovableCard } from '../../automate/parts/removable-card.tsx';
-import { CONDITION_FIELDS } from './condition-fields.tsx';
-import { DEFAULT_CONDITIONS } from './defaults.ts';
+import { CONDITION_DEFINITIONS } from '../condition-definitions.tsx';
 
 export function ConditionsSection() {
   const { t } = useTranslation();
   const { value: conditions, setValue } = useFormField<Condition[]>('conditions');
   const [isAdding, setIsAdding] = useState(false);
-  const typeOptions = Object.values(DEFAULT_CONDITIONS).map(({ type }) => ({
+  const typeOptions = Object.values(CONDITION_DEFINITIONS).map(({ defaultValue: { type } }) => ({
     value: type,
     label: t(`automations.conditions.${type}`),
   }));
 
   function addCondition(type: Condition['type']) {
     setIsAdding(false);
-    setValue([...conditions, DEFAULT_CONDITIONS[type]]);
+    setValue([...conditions, CONDITION_DEFINITIONS[type].defaultValue]);
   }
 
   return (
     <Section title={t('automations.if')} footer={t('automations.conditionsHint')}>
       {conditions.map(({ type }, index) => {
-        const ConditionFields = CONDITION_FIELDS[type];
+        const { Fields } = CONDITION_DEFINITIONS[type];
         return (
           <RemovableCard
             key={index}
             title={t(`automations.conditions.${type}`)}
             onRemove={() => setValue(conditions.filter((_, otherIndex) => otherIndex !== index))}
           >
-            <ConditionFields name={`conditions.${index}`} />
+            <Fields name={`conditions.${index}`} />
           </RemovableCard>
         );
       })}

@@ -1,11 +1,33 @@
-import type { DeviceCondition, StatePredicate } from '@home-energy/core/model/automation';
+import type {
+  DeviceCondition,
+  StateField,
+  StatePredicate,
+} from '@home-energy/core/model/automation';
 import { listStateFields } from '@home-energy/core/rules/automations/readings';
 import { useTranslation } from 'react-i18next';
 import { Field, NumberField, SegmentedField, Select, useFormField } from '../../../ui/index.ts';
 import { useDeviceOptions } from '../../devices/index.ts';
-import { isTemperatureField } from '../sentence/describe-clauses.ts';
+import { isTemperatureField } from '../sentence/describe-reading.ts';
 import { ComparisonField } from './comparison-field.tsx';
-import { DEFAULT_PREDICATES } from './defaults.ts';
+
+export const DEFAULT_PREDICATES: Record<StateField, StatePredicate> = {
+  on: { field: 'on', equals: true },
+  open: { field: 'open', equals: true },
+  occupied: { field: 'occupied', equals: true },
+  alarm: { field: 'alarm', equals: true },
+  level: { field: 'level', comparison: 'above', threshold: 50 },
+  position: { field: 'position', comparison: 'above', threshold: 50 },
+  tempC: { field: 'tempC', comparison: 'above', threshold: 25 },
+  setpoint: { field: 'setpoint', comparison: 'above', threshold: 21 },
+  humidityPct: { field: 'humidityPct', comparison: 'above', threshold: 70 },
+  batteryPct: { field: 'batteryPct', comparison: 'below', threshold: 15 },
+};
+
+export const DEFAULT_DEVICE_CONDITION: DeviceCondition = {
+  type: 'device',
+  deviceId: '',
+  state: DEFAULT_PREDICATES.on,
+};
 
 function PredicateFields({ name }: { name: string }) {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import {
   type AutomationDraft,
 } from '@home-energy/core/api/automations';
 import * as z from 'zod';
-import { DEFAULT_TRIGGERS } from './defaults.ts';
+import { timeTrigger } from '../triggers/time-trigger.tsx';
 
 export const EFFECTS = ['actions', 'scenario'] as const;
 
@@ -18,7 +18,7 @@ export interface AutomationFormValues extends AutomationDraft {
 export const EMPTY_FORM_VALUES: AutomationFormValues = {
   name: '',
   enabled: true,
-  trigger: DEFAULT_TRIGGERS.time,
+  trigger: timeTrigger.defaultValue,
   conditions: [],
   effect: 'actions',
   actions: [],

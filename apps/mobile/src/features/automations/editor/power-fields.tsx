@@ -1,10 +1,23 @@
-import { POWER_QUANTITIES, type PowerQuantity } from '@home-energy/core/model/automation';
+import {
+  POWER_QUANTITIES,
+  type PowerCondition,
+  type PowerQuantity,
+} from '@home-energy/core/model/automation';
 import { isMetering } from '@home-energy/core/rules/devices';
 import { useTranslation } from 'react-i18next';
 import { NumberField, SelectField, useFormField } from '../../../ui/index.ts';
 import { useDeviceOptions } from '../../devices/index.ts';
 import { MeterWarning } from '../meter-warning.tsx';
 import { ComparisonField } from './comparison-field.tsx';
+
+export const DEFAULT_POWER_CONDITION: PowerCondition = {
+  type: 'power',
+  quantity: 'load',
+  deviceId: null,
+  comparison: 'above',
+  thresholdW: 2000,
+  unmeteredLoadW: 0,
+};
 
 /** Edits the power trigger or condition at the path `name`. */
 export function PowerFields({ name }: { name: string }) {

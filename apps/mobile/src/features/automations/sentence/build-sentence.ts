@@ -3,8 +3,9 @@ import { actionsSchema } from '@home-energy/core/model/action';
 import { conditionSchema, triggerSchema } from '@home-energy/core/model/automation';
 import type * as z from 'zod';
 import { PLACEHOLDER, type PhraseContext } from '../../automate/parts/phrase-context.ts';
+import { describeCondition } from '../condition-definitions.tsx';
+import { describeTrigger } from '../triggers/trigger-definitions.ts';
 import { describeActions } from './describe-actions.ts';
-import { describeCondition, describeTrigger } from './describe-clauses.ts';
 
 export interface Clause {
   keyword: string;

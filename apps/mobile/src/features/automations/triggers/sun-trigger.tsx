@@ -1,6 +1,13 @@
 import { MINUTE_MS } from '@home-energy/core/durations';
-import { MAX_SUN_OFFSET_MIN, SUN_EVENTS, type SunEvent } from '@home-energy/core/model/schedule';
+import {
+  ALL_WEEKDAYS,
+  MAX_SUN_OFFSET_MIN,
+  SUN_EVENTS,
+  type SunEvent,
+  type SunSchedule,
+} from '@home-energy/core/model/schedule';
 import type { LocalTime } from '@home-energy/core/rules/time';
+import Sunset from 'lucide-react-native/icons/sunset';
 import { useTranslation } from 'react-i18next';
 import {
   Checkbox,
@@ -12,7 +19,10 @@ import {
   useFormField,
   WeekdaysField,
 } from '../../../ui/index.ts';
+import { appendDays } from '../../automate/parts/describe-schedule.ts';
+import type { PhraseContext } from '../../automate/parts/phrase-context.ts';
 import { LocationPrompt } from '../location-prompt.tsx';
+import type { TriggerDefinition, TriggerOfType } from './trigger-definition.ts';
 
 const OFFSET_STEP_MIN = 5;
 
@@ -62,7 +72,7 @@ function LimitField({ limit }: { limit: 'notBefore' | 'notAfter' }) {
   );
 }
 
-export function SunFields() {
+function SunFields() {
   const { t } = useTranslation();
   return (
     <>
@@ -81,3 +91,33 @@ export function SunFields() {
     </>
   );
 }
+
+function describeSunEvent(
+  { event, offsetMin, notBefore, notAfter }: SunSchedule,
+  { t, format }: PhraseContext,
+): string {
+  const direction = offsetMin < 0 ? 'before' : 'after';
+  const duration = format.formatDuration(Math.abs(offsetMin) * MINUTE_MS);
+  const clause = t(`sentence.${event}.${offsetMin === 0 ? 'at' : direction}`, { duration });
+  const limits = [
+    notBefore && t('sentence.notBefore', { time: format.formatLocalTime(notBefore) }),
+    notAfter && t('sentence.notAfter', { time: format.formatLocalTime(notAfter) }),
+  ].filter(Boolean);
+  return limits.length > 0 ? `${clause} (${limits.join(', ')})` : clause;
+}
+
+export const sunTrigger: TriggerDefinition<TriggerOfType<'sun'>> = {
+  labelKey: 'automations.triggers.sun',
+  icon: Sunset,
+  defaultValue: {
+    type: 'sun',
+    event: 'sunset',
+    offsetMin: 0,
+    notBefore: null,
+    notAfter: null,
+    days: ALL_WEEKDAYS,
+  },
+  Fields: SunFields,
+  describeTrigger: (trigger, context) =>
+    appendDays(describeSunEvent(trigger, context), trigger.days, context),
+};

@@ -1,9 +1,10 @@
 import { getFixedT } from 'i18next';
-import { expect, test } from 'vitest';
-import { initI18n } from '../../../locales/i18n.ts';
-import { createFormatters } from '../../../ui/formatters.ts';
-import { DEFAULT_CONDITIONS, DEFAULT_PREDICATES, DEFAULT_TRIGGERS } from '../editor/defaults.ts';
-import { buildSentence } from './build-sentence.ts';
+import { CONDITION_DEFINITIONS } from '../../apps/mobile/src/features/automations/condition-definitions.tsx';
+import { DEFAULT_PREDICATES } from '../../apps/mobile/src/features/automations/editor/device-state-fields.tsx';
+import { buildSentence } from '../../apps/mobile/src/features/automations/sentence/build-sentence.ts';
+import { TRIGGER_DEFINITIONS } from '../../apps/mobile/src/features/automations/triggers/trigger-definitions.ts';
+import { initI18n } from '../../apps/mobile/src/locales/i18n.ts';
+import { createFormatters } from '../../apps/mobile/src/ui/formatters.ts';
 
 const LAMP_ID = '5b0c3f0e-6c1d-4a5e-9f3b-2d7a8c9e1f40';
 const FAN_ID = '9d2e7a41-0b6f-4c38-8a15-f3c4d5e6a7b8';
@@ -20,7 +21,7 @@ function renderSentence(fields: object, language = 'en') {
     getScenarioName: () => 'Evening',
   };
   const rule = {
-    trigger: DEFAULT_TRIGGERS.time,
+    trigger: TRIGGER_DEFINITIONS.time.defaultValue,
     conditions: [],
     actions: [{ deviceId: LAMP_ID, command: 'on', delaySec: 0 }],
     ...fields,
@@ -40,8 +41,16 @@ test.each([
   ],
 ])('a rule reads as one sentence in %s', (language, expected) => {
   const rule = {
-    trigger: { ...DEFAULT_TRIGGERS.sun, offsetMin: -30, notAfter: '21:00', days: [1, 2, 3, 4, 5] },
-    conditions: [{ ...DEFAULT_CONDITIONS.device, deviceId: FAN_ID }, DEFAULT_CONDITIONS.away],
+    trigger: {
+      ...TRIGGER_DEFINITIONS.sun.defaultValue,
+      offsetMin: -30,
+      notAfter: '21:00',
+      days: [1, 2, 3, 4, 5],
+    },
+    conditions: [
+      { ...CONDITION_DEFINITIONS.device.defaultValue, deviceId: FAN_ID },
+      CONDITION_DEFINITIONS.away.defaultValue,
+    ],
     scenarioId: 'evening',
   };
 
@@ -49,7 +58,7 @@ test.each([
 });
 
 test('a threshold with a hold time reads as a state', () => {
-  expect(renderSentence({ trigger: DEFAULT_TRIGGERS.solar })).toContain(
+  expect(renderSentence({ trigger: TRIGGER_DEFINITIONS.solar.defaultValue })).toContain(
     'When solar production is above 2,000 W for 1 min,',
   );
 });
@@ -68,8 +77,8 @@ test('simultaneous equal commands share a verb, and a delay separates them', () 
 
 test('the incomplete parts of a draft become placeholders', () => {
   const draft = {
-    trigger: { ...DEFAULT_TRIGGERS.time, time: '' },
-    conditions: [DEFAULT_CONDITIONS.device],
+    trigger: { ...TRIGGER_DEFINITIONS.time.defaultValue, time: '' },
+    conditions: [CONDITION_DEFINITIONS.device.defaultValue],
     actions: [],
   };
 
@@ -78,9 +87,17 @@ test('the incomplete parts of a draft become placeholders', () => {
 
 test.each(['en', 'fr'])('every condition is fully interpolated in %s', (language) => {
   const conditions = [
-    ...Object.values(DEFAULT_CONDITIONS),
+    ...Object.values(CONDITION_DEFINITIONS).map(({ defaultValue }) => defaultValue),
     ...Object.values(DEFAULT_PREDICATES).map((state) => ({ type: 'device', state })),
   ].map((condition) => ({ ...condition, deviceId: FAN_ID }));
 
   expect(renderSentence({ conditions }, language)).not.toMatch(/{{|…|sentence\./);
+});
+
+test.each(['en', 'fr'])('every trigger is fully interpolated in %s', (language) => {
+  for (const { defaultValue } of Object.values(TRIGGER_DEFINITIONS)) {
+    const trigger = { ...defaultValue, deviceId: FAN_ID };
+
+    expect(renderSentence({ trigger }, language)).not.toMatch(/{{|…|sentence\./);
+  }
 });
