@@ -21,3 +21,11 @@ export function clampToRange(value: number, min: number, max: number): number {
 export function floorToMultiple(value: number, step: number): number {
   return Math.floor(value / step) * step;
 }
+
+/** Rounds half away from zero, which not every engine's Intl does, and never returns -0. */
+export function roundDecimal(value: number, fractionDigits: number): number {
+  const scale = 10 ** fractionDigits;
+  // A sum that should be 1.425 may be 1.4249999999999998, so floating-point error goes first.
+  const scaledMagnitude = Number((Math.abs(value) * scale).toPrecision(13));
+  return (Math.sign(value) * Math.round(scaledMagnitude)) / scale || 0;
+}

@@ -1,3 +1,4 @@
+import { roundDecimal } from '@home-energy/core/numbers';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@home-energy/core/durations';
 import {
   addDays,
@@ -29,14 +30,6 @@ const NO_BREAK_SPACE = '\u00a0';
 
 /** Epoch milliseconds, or a timestamp from the API. */
 type Instant = number | string;
-
-/** Rounds half away from zero, which not every engine's Intl does, and never returns -0. */
-function roundDecimal(value: number, fractionDigits: number): number {
-  const scale = 10 ** fractionDigits;
-  // A sum that should be 1.425 may be 1.4249999999999998, so floating-point error goes first.
-  const scaledMagnitude = Number((Math.abs(value) * scale).toPrecision(13));
-  return (Math.sign(value) * Math.round(scaledMagnitude)) / scale || 0;
-}
 
 /** For a date that starts a line: French writes weekdays and months in lower case. */
 export function capitalize(text: string): string {

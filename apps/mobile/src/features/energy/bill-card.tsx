@@ -1,5 +1,6 @@
 import type { EnergyReport } from '@home-energy/core/api/energy';
 import type { Bill } from '@home-energy/core/rules/tariff/bill';
+import { roundBill } from '@home-energy/core/rules/tariff/round-bill';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../app/navigation.ts';
@@ -94,5 +95,9 @@ function Receipt({
 export function BillCard({ report }: { report: EnergyReport }) {
   const { bill, currency, totals } = report;
   if (bill === null || currency === null) return <MissingTariff />;
-  return totals.bases.length > 0 && <Receipt report={report} bill={bill} currency={currency} />;
+  return (
+    totals.bases.length > 0 && (
+      <Receipt report={report} bill={roundBill(bill, currency)} currency={currency} />
+    )
+  );
 }
