@@ -1,5 +1,9 @@
-import { afterAll, expect, test } from 'vitest';
-import { createHours, OFF_PEAK_TARIFF } from '../../../../../test/support/energy-fixtures.ts';
+import { afterAll, describe, expect, test } from 'vitest';
+import {
+  createHour,
+  createHours,
+  OFF_PEAK_TARIFF,
+} from '../../../../../test/support/energy-fixtures.ts';
 import { createMeteredHome } from '../../../../../test/support/metered-home.ts';
 import { startTestServer } from '../../../../../test/support/test-server.ts';
 
@@ -63,4 +67,43 @@ test('refuses a date outside the supported years', async () => {
   const { readReport } = await createHome();
 
   await expect(readReport('year', '0001-01-01')).rejects.toMatchObject({ status: 400 });
+});
+
+describe('the standing charge', () => {
+  /** It has readings on 5 and 20 November, and on 10 January. */
+  async function createHomeWithGaps() {
+    const home = await createHome();
+    await home.addTariff({ ...OFF_PEAK_TARIFF, standingChargePerDay: 0.5 });
+    const dates = ['2026-11-05', '2026-11-20', '2027-01-10'];
+    await home.sendMeasurements({ House: dates.map((date) => createHour(date, 0)) });
+    return home;
+  }
+
+  test.each([
+    { days: 'every day from the first reading', unit: 'month', date: '2026-11-01', dayCount: 26 },
+    { days: 'a month without readings', unit: 'year', date: '2026-01-01', dayCount: 26 + 31 },
+    { days: 'no day after today', unit: 'month', date: '2027-01-01', dayCount: 12 },
+    { days: 'no day before the first reading', unit: 'month', date: '2026-10-01', dayCount: 0 },
+  ])('counts $days', async ({ unit, date, dayCount }) => {
+    const { readReport } = await createHomeWithGaps();
+
+    expect((await readReport(unit, date)).bill).toMatchObject({ dayCount, total: dayCount * 0.5 });
+  });
+
+  test('leaves a day without readings a gap in the chart', async () => {
+    const { readReport } = await createHomeWithGaps();
+
+    const { buckets } = await readReport('month', '2026-11-01');
+
+    expect(buckets[5]).toMatchObject({ date: '2026-11-06', totals: null, bill: null });
+  });
+
+  test('counts as many days in the month that a running one is compared with', async () => {
+    const { readReport, sendMeasurements } = await createHomeWithGaps();
+    await sendMeasurements({ House: [createHour('2026-12-02', 0)] });
+
+    const { comparisons } = await readReport('month', '2027-01-01');
+
+    expect(comparisons).toMatchObject([{ bill: { dayCount: 12 } }]);
+  });
 });

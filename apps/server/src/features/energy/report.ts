@@ -6,22 +6,24 @@ import {
   summarizeComparedPeriod,
   type ComparedPeriod,
 } from '@home-energy/core/rules/energy/comparison';
-import { getPeriodDates, toTimeRange, type Period } from '@home-energy/core/rules/energy/periods';
+import {
+  getPeriodDates,
+  selectDays,
+  toTimeRange,
+  type Period,
+} from '@home-energy/core/rules/energy/periods';
 import type { EnergyDay } from '@home-energy/core/rules/energy/readings';
 import {
   computeRemainder,
   summarizePeriod,
   type PeriodSummary,
 } from '@home-energy/core/rules/energy/summary';
+import { getBilledDates } from '@home-energy/core/rules/tariff/bill';
+import { toLocalDateTime } from '@home-energy/core/rules/time';
 import type { Runtime } from '../../runtime/runtime.ts';
 import { loadVersionPricing } from '../tariffs/load-pricing.ts';
 import type { EnergyHome } from './derivation.ts';
 import { readReportInputs, sumDevices } from './report-query.ts';
-
-function selectDays(days: readonly EnergyDay[], period: Period): EnergyDay[] {
-  const { startDate, endDate } = getPeriodDates(period);
-  return days.filter(({ date }) => date >= startDate && date < endDate);
-}
 
 /** The current hour's reading holds only the quarter-hours that have ended. */
 function getReadingsEndMs(days: readonly EnergyDay[], nowMs: number): number {
@@ -52,13 +54,14 @@ async function summarizeHome(runtime: Runtime, home: EnergyHome, period: Period)
   const dateRanges = [period, ...comparedPeriods].map(getPeriodDates);
   const { days, versions, history } = await readReportInputs(runtime, home.id, dateRanges);
   const pricing = await loadVersionPricing(db, home, versions, dateRanges);
-  const periodDays = selectDays(days, period);
+  const periodDays = selectDays(days, getPeriodDates(period));
 
   const nowMs = clock.nowMs();
   const { startMs, endMs } = toTimeRange(getPeriodDates(period), timezone);
   const isRunning = nowMs < endMs;
   const runningUntilMs = isRunning ? getReadingsEndMs(periodDays, nowMs) : null;
-  const context = { pricing, timezone, runningUntilMs };
+  const billedDates = getBilledDates(history?.firstDate, toLocalDateTime(nowMs, timezone).date);
+  const context = { pricing, timezone, billedDates, runningUntilMs };
   return {
     period,
     history,
@@ -66,11 +69,11 @@ async function summarizeHome(runtime: Runtime, home: EnergyHome, period: Period)
     elapsedHourCount: Math.max(0, Math.floor((Math.min(nowMs, endMs) - startMs) / HOUR_MS)),
     currency: pricing?.currency ?? null,
     comparisons: comparedPeriods.flatMap((compared) => {
-      const comparedDays = selectDays(days, compared);
+      const comparedDays = selectDays(days, getPeriodDates(compared));
       if (comparedDays.length === 0) return [];
       return toComparison(compared, summarizeComparedPeriod(compared, comparedDays, context));
     }),
-    ...summarizePeriod(period, periodDays, pricing, timezone),
+    ...summarizePeriod(period, periodDays, context),
   };
 }
 

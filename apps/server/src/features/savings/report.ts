@@ -7,6 +7,7 @@ import { computeDaySavings, type PricedHome } from '@home-energy/core/rules/savi
 import { forecastBill } from '@home-energy/core/rules/savings/bill-forecast';
 import type { Runtime } from '../../runtime/runtime.ts';
 import type { EnergyHome } from '../energy/derivation.ts';
+import { findHistoryDates } from '../energy/reading-queries.ts';
 import { mapYielding } from './map-yielding.ts';
 import {
   findAlertSettings,
@@ -64,6 +65,7 @@ export async function buildSavingsReport(
     clock.nowMs(),
   );
   const loads = await listLoadsWithRecords(db, home, dates);
+  const history = await findHistoryDates(db, home.id);
   const pricedHome = pricing && { pricing, timezone: home.timezone };
   const endedDays = days.filter(({ date }) => date < today);
   const alwaysOn = findAlwaysOnLoad(endedDays, today, home.timezone);
@@ -76,7 +78,7 @@ export async function buildSavingsReport(
       costPerYear:
         pricedHome && (await estimateCostPerYear(endedDays, alwaysOn.powerW, pricedHome)),
     },
-    forecast: pricing && forecastBill(days, today, pricing),
+    forecast: pricing && forecastBill(days, today, pricing, history?.firstDate),
     monthlyBudget: (await findAlertSettings(db, home.id))?.monthlyBudget ?? null,
   };
 }

@@ -1,6 +1,6 @@
 import { HOUR_MS } from '../../durations.ts';
 import { computeSum } from '../../numbers.ts';
-import { addMonths, type DateRange } from '../energy/periods.ts';
+import { addMonths, listDates, type DateRange } from '../energy/periods.ts';
 import type { EnergyDay } from '../energy/readings.ts';
 import { sumReadings } from '../energy/totals.ts';
 import { addDays, getLocalDayRange, type LocalDate } from '../time.ts';
@@ -39,7 +39,7 @@ export function getYearEndingOn(lastDate: LocalDate): DateRange {
 function countHoursByMonth(days: readonly EnergyDay[], year: DateRange, timezone: string) {
   const coveredHoursByDate = new Map(days.map((day) => [day.date, sumReadings([day]).hourCount]));
   const months = Array.from({ length: 12 }, () => ({ hourCount: 0, coveredHourCount: 0 }));
-  for (let date = year.startDate; date < year.endDate; date = addDays(date, 1)) {
+  for (const date of listDates(year)) {
     const month = months[new Date(date).getUTCMonth()];
     if (!month) continue;
     const { startMs, endMs } = getLocalDayRange(date, timezone);

@@ -1,9 +1,12 @@
-import { computeBill } from '../tariff/bill.ts';
-import type { Pricing } from '../tariff/pricing.ts';
-import { toInstantMs, toLocalDateTime, type LocalDate } from '../time.ts';
+import { addDays, toInstantMs, toLocalDateTime, type LocalDate } from '../time.ts';
 import { addUnits, type Period, type PeriodUnit } from './periods.ts';
 import type { EnergyDay, EnergyReading } from './readings.ts';
-import { summarizePeriod } from './summary.ts';
+import {
+  computePeriodBill,
+  summarizePeriod,
+  type PeriodSummary,
+  type SummaryContext,
+} from './summary.ts';
 import { sumReadings, type EnergyTotals } from './totals.ts';
 
 /** Lets February be compared with January, but no period with one that has long gaps. */
@@ -50,29 +53,30 @@ function truncateDays(days: readonly EnergyDay[], endMs: number): EnergyDay[] {
     .filter(({ readings }) => readings.length > 0);
 }
 
-interface ComparisonContext {
-  pricing: Pricing | null;
-  timezone: string;
+interface ComparisonContext extends SummaryContext {
   /** Where the readings of a period that is still running end. Null once the period has ended. */
   runningUntilMs: number | null;
 }
 
-/** Totals stop at the point that a running period has reached, so that like meets like. */
+/** Totals stop at the point that a running period has reached. */
 export function summarizeComparedPeriod(
   period: ComparedPeriod,
   days: readonly EnergyDay[],
-  { pricing, timezone, runningUntilMs }: ComparisonContext,
-) {
-  const summary = summarizePeriod(period, days, pricing, timezone);
+  context: ComparisonContext,
+): PeriodSummary {
+  const { timezone, billedDates, runningUntilMs } = context;
+  const summary = summarizePeriod(period, days, context);
   if (runningUntilMs === null) return summary;
 
   const { date, minuteOfDay } = toLocalDateTime(runningUntilMs, timezone);
   const endMs = toInstantMs(shiftDate(date, period.unit, period.kind), minuteOfDay, timezone);
   const elapsedDays = truncateDays(days, endMs);
+  const lastBilledDate = shiftDate(addDays(billedDates.endDate, -1), period.unit, period.kind);
+  const elapsedDates = { startDate: period.startDate, endDate: addDays(lastBilledDate, 1) };
   return {
     buckets: summary.buckets,
     totals: sumReadings(elapsedDays),
-    bill: pricing && computeBill(elapsedDays, pricing),
+    bill: computePeriodBill(elapsedDates, elapsedDays, context),
   };
 }
 

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '../../durations.ts';
+import { DAY_MS } from '../../durations.ts';
 import {
   addDays,
   toInstantMs,
@@ -61,6 +61,17 @@ export function getPeriodDates(period: Period): DateRange {
   return { startDate: period.startDate, endDate: shiftPeriod(period, 1).startDate };
 }
 
+/** The months of a year, or the days of a month. */
+export function listSubperiods(period: Period): Period[] {
+  const unit = period.unit === 'year' ? 'month' : 'day';
+  const { startDate, endDate } = getPeriodDates(period);
+  const subperiods: Period[] = [];
+  for (let date = startDate; date < endDate; date = addUnits(date, unit, 1)) {
+    subperiods.push({ unit, startDate: date });
+  }
+  return subperiods;
+}
+
 export function toTimeRange({ startDate, endDate }: DateRange, timezone: string): TimeRange {
   return { startMs: toInstantMs(startDate, 0, timezone), endMs: toInstantMs(endDate, 0, timezone) };
 }
@@ -77,22 +88,32 @@ export function countDays({ startDate, endDate }: DateRange): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
 
-/** The hours of a day (23, 24 or 25), the days of a month or the months of a year. */
-export function listBuckets(period: Period, timezone: string): Bucket[] {
-  const range = toTimeRange(getPeriodDates(period), timezone);
-  const buckets: Bucket[] = [];
-  let date = period.startDate;
-  let startMs = range.startMs;
-  while (startMs < range.endMs) {
-    const nextDate =
-      period.unit === 'day' ? date : addUnits(date, period.unit === 'month' ? 'day' : 'month', 1);
-    const endMs =
-      period.unit === 'day'
-        ? Math.min(range.endMs, startMs + HOUR_MS)
-        : toInstantMs(nextDate, 0, timezone);
-    buckets.push({ date, startMs, endMs });
-    date = nextDate;
-    startMs = endMs;
+export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
+  const dates = [];
+  for (let date = startDate; date < endDate; date = addDays(date, 1)) dates.push(date);
+  return dates;
+}
+
+/** If the ranges share no day, the result ends before it starts. */
+export function intersectDates(first: DateRange, second: DateRange): DateRange {
+  return {
+    startDate: first.startDate > second.startDate ? first.startDate : second.startDate,
+    endDate: first.endDate < second.endDate ? first.endDate : second.endDate,
+  };
+}
+
+/** Consecutive ranges of at most `maxDayCount` days. */
+export function splitDates(dates: DateRange, maxDayCount: number): DateRange[] {
+  const parts = [];
+  for (let date = dates.startDate; date < dates.endDate; date = addDays(date, maxDayCount)) {
+    parts.push(intersectDates(dates, { startDate: date, endDate: addDays(date, maxDayCount) }));
   }
-  return buckets;
+  return parts;
+}
+
+export function selectDays<Day extends { date: LocalDate }>(
+  days: readonly Day[],
+  { startDate, endDate }: DateRange,
+): Day[] {
+  return days.filter(({ date }) => date >= startDate && date < endDate);
 }

@@ -17,10 +17,12 @@ import { computeRemainder, summarizePeriod } from './summary.ts';
 const steadyLoad = createSeries('load', createHours('2027-01-01', '2028-01-01', 1000));
 const dailyTotal = createSeries('grid', [createSpan('2027-01-12', '2027-01-13', 9000)]);
 
-function summarize(unit: PeriodUnit, date: string, ...series: MeterSeries[]) {
+function summarizeSeries(unit: PeriodUnit, date: string, ...series: MeterSeries[]) {
   const period = getPeriod(unit, date);
-  const days = deriveDays(series, PARIS, toTimeRange(getPeriodDates(period), PARIS));
-  return summarizePeriod(period, days, createSingleTariffPricing(OFF_PEAK_TARIFF, PARIS), PARIS);
+  const dates = getPeriodDates(period);
+  const days = deriveDays(series, PARIS, toTimeRange(dates, PARIS));
+  const pricing = createSingleTariffPricing(OFF_PEAK_TARIFF, PARIS);
+  return summarizePeriod(period, days, { pricing, timezone: PARIS, billedDates: dates });
 }
 
 test.each([
@@ -28,7 +30,7 @@ test.each([
   ['2027-03-28', 23, 4.25],
   ['2027-10-31', 25, 4.55],
 ])('%s has %i hours and costs %d', (date, hourCount, cost) => {
-  const { buckets, bill } = summarize('day', date, steadyLoad);
+  const { buckets, bill } = summarizeSeries('day', date, steadyLoad);
   expect(buckets.map(({ totals }) => totals?.consumedWh)).toEqual(Array(hourCount).fill(1000));
   expect(bill?.cost).toBeCloseTo(cost, 9);
 });
@@ -37,11 +39,11 @@ test.each([
   ['2027-03-15', 743_000],
   ['2027-10-15', 745_000],
 ])('the month of %s totals %i Wh', (date, consumedWh) => {
-  expect(summarize('month', date, steadyLoad).totals.consumedWh).toBe(consumedWh);
+  expect(summarizeSeries('month', date, steadyLoad).totals.consumedWh).toBe(consumedWh);
 });
 
 test('a year has a bucket for each month', () => {
-  const { buckets } = summarize('year', '2027-06-01', steadyLoad);
+  const { buckets } = summarizeSeries('year', '2027-06-01', steadyLoad);
   expect(buckets.map(({ totals }) => totals?.hourCount)).toEqual([
     744, 672, 743, 720, 744, 720, 744, 744, 720, 745, 720, 744,
   ]);
@@ -49,18 +51,18 @@ test('a year has a bucket for each month', () => {
 
 test('a missing hour is a gap, and a measured zero is not', () => {
   const load = createSeries('load', [createHour('2027-01-12 00:00', 0)]);
-  const { buckets } = summarize('day', '2027-01-12', load);
+  const { buckets } = summarizeSeries('day', '2027-01-12', load);
   expect(buckets.slice(0, 2)).toMatchObject([{ totals: { consumedWh: 0 } }, { totals: null }]);
 });
 
 test('a daily total counts in its day but fills no hour', () => {
-  const { totals, buckets } = summarize('day', '2027-01-12', dailyTotal);
+  const { totals, buckets } = summarizeSeries('day', '2027-01-12', dailyTotal);
   expect(totals).toMatchObject({ consumedWh: 9000, spanConsumedWh: 9000 });
   expect(buckets.filter((bucket) => bucket.totals)).toEqual([]);
 });
 
 test('a daily total fills its bucket of the month', () => {
-  const { buckets } = summarize('month', '2027-01-12', dailyTotal);
+  const { buckets } = summarizeSeries('month', '2027-01-12', dailyTotal);
   expect(buckets[11]).toMatchObject({ date: '2027-01-12', totals: { consumedWh: 9000 } });
 });
 
@@ -74,7 +76,7 @@ test('self-consumption nets each hour separately', () => {
     createHour('2027-06-15 12:00', 2500),
     createHour('2027-06-15 13:00', 500),
   ]);
-  expect(summarize('day', '2027-06-15', load, solar).totals).toMatchObject({
+  expect(summarizeSeries('day', '2027-06-15', load, solar).totals).toMatchObject({
     exportedWh: 2000,
     selfConsumptionPct: expect.closeTo(33.33),
   });

@@ -1,12 +1,32 @@
+import { HOUR_MS } from '../../durations.ts';
 import { computeSum } from '../../numbers.ts';
 import { computeBill, sumBills, type Bill } from '../tariff/bill.ts';
 import type { MeanPrices, Pricing } from '../tariff/pricing.ts';
-import { isInRange } from '../time-ranges.ts';
-import { listBuckets, type Bucket, type Period } from './periods.ts';
+import { getLocalDayRange } from '../time.ts';
+import {
+  getPeriodDates,
+  intersectDates,
+  listDates,
+  listSubperiods,
+  selectDays,
+  toTimeRange,
+  type Bucket,
+  type DateRange,
+  type Period,
+} from './periods.ts';
 import type { EnergyDay } from './readings.ts';
 import { sumReadings, type EnergyTotals } from './totals.ts';
 
-export interface BucketSummary extends Bucket {
+export interface SummaryContext {
+  /** Null without a tariff. */
+  pricing: Pricing | null;
+  timezone: string;
+  /** The days that have a standing charge, with or without readings. */
+  billedDates: DateRange;
+}
+
+/** An hour of a day, a day of a month, or a month of a year. */
+interface BucketSummary extends Bucket {
   /** Null is a gap. */
   totals: EnergyTotals | null;
   /** Null in a gap or without a tariff. An hour's bill has no standing charge. */
@@ -22,48 +42,66 @@ export interface PeriodSummary {
   buckets: BucketSummary[];
 }
 
-/** The reading of the hour, unless only a span covers it. */
-function selectHour(days: readonly EnergyDay[], { date, startMs }: Bucket): EnergyDay[] {
-  const reading = days[0]?.readings.find((item) => item.startMs === startMs && !item.isSpan);
-  return reading ? [{ date, readings: [reading] }] : [];
+export function computePeriodBill(
+  dates: DateRange,
+  days: readonly EnergyDay[],
+  { pricing, billedDates }: SummaryContext,
+): Bill | null {
+  return pricing && computeBill(days, pricing, listDates(intersectDates(dates, billedDates)));
 }
 
-function selectDays(days: readonly EnergyDay[], bucket: Bucket): EnergyDay[] {
-  return days.filter(({ readings }) => {
-    const first = readings[0];
-    return first && isInRange(bucket, first.startMs);
-  });
+/** Hours leave out spans and the standing charge, so a day is not the sum of its buckets. */
+function summarizeDay(period: Period, days: readonly EnergyDay[], context: SummaryContext) {
+  const { pricing, timezone } = context;
+  const date = period.startDate;
+  const dayRange = getLocalDayRange(date, timezone);
+  const buckets: BucketSummary[] = [];
+  for (let startMs = dayRange.startMs; startMs < dayRange.endMs; startMs += HOUR_MS) {
+    const endMs = Math.min(dayRange.endMs, startMs + HOUR_MS);
+    const reading = days[0]?.readings.find((item) => item.startMs === startMs && !item.isSpan);
+    const hour = reading ? { date, readings: [reading] } : null;
+    buckets.push({
+      date,
+      startMs,
+      endMs,
+      totals: hour && sumReadings([hour]),
+      bill: hour && pricing && computeBill([hour], pricing, []),
+      prices: pricing && pricing.getMeanPrices({ startMs, endMs }),
+    });
+  }
+  return { buckets, bill: computePeriodBill(getPeriodDates(period), days, context) };
 }
 
-/** `days` are those of `period`, oldest first. Spans count in days and months, never in an hour. */
+function summarizeMonthOrYear(period: Period, days: readonly EnergyDay[], context: SummaryContext) {
+  const buckets: BucketSummary[] = [];
+  const bills: Bill[] = [];
+  for (const dates of listSubperiods(period).map(getPeriodDates)) {
+    const bucketDays = selectDays(days, dates);
+    const isGap = bucketDays.length === 0;
+    const bill = computePeriodBill(dates, bucketDays, context);
+    if (bill) bills.push(bill);
+    buckets.push({
+      date: dates.startDate,
+      ...toTimeRange(dates, context.timezone),
+      totals: isGap ? null : sumReadings(bucketDays),
+      bill: isGap ? null : bill,
+      prices: null,
+    });
+  }
+  return { buckets, bill: context.pricing && sumBills(bills) };
+}
+
+/** `days` are those of `period`, oldest first. */
 export function summarizePeriod(
   period: Period,
   days: readonly EnergyDay[],
-  pricing: Pricing | null,
-  timezone: string,
+  context: SummaryContext,
 ): PeriodSummary {
-  const isHourly = period.unit === 'day';
-  const buckets = listBuckets(period, timezone).map((bucket): BucketSummary => {
-    const selected = isHourly ? selectHour(days, bucket) : selectDays(days, bucket);
-    const isGap = selected.length === 0;
-    const billOptions = { includesStandingCharge: !isHourly };
-    return {
-      date: bucket.date,
-      startMs: bucket.startMs,
-      endMs: bucket.endMs,
-      totals: isGap ? null : sumReadings(selected),
-      bill: pricing && !isGap ? computeBill(selected, pricing, billOptions) : null,
-      prices: pricing && isHourly ? pricing.getMeanPrices(bucket) : null,
-    };
-  });
-
-  // Hours leave out spans and the standing charge, so a day is not the sum of its buckets.
-  const bucketBills = buckets.flatMap((bucket) => bucket.bill ?? []);
-  const bill = pricing && (isHourly ? computeBill(days, pricing) : sumBills(bucketBills));
-  return { totals: sumReadings(days), bill, buckets };
+  const summarize = period.unit === 'day' ? summarizeDay : summarizeMonthOrYear;
+  return { totals: sumReadings(days), ...summarize(period, days, context) };
 }
 
-export interface Remainder {
+interface Remainder {
   /** What the home used beyond its metered devices. Never negative. */
   otherWh: number;
   /** What the devices report beyond the home, which means that a meter or its role is wrong. */

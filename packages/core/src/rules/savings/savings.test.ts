@@ -147,6 +147,13 @@ describe('the forecast bill, at 4.40 for a day of 1 kW', () => {
     expect(forecastBill(days, DATE, pricing).total).toBeCloseTo(34 * 4.4);
   });
 
+  it('has so far a standing charge for every day since the first reading', () => {
+    const days = buildDays('2027-06-10', [0, 0, 0]);
+    const tariff = { ...OFF_PEAK_TARIFF, standingChargePerDay: 0.5 };
+    const forecast = forecastBill(days, DATE, createSingleTariffPricing(tariff, PARIS));
+    expect(forecast.totalSoFar).toBe(6 * 0.5);
+  });
+
   it('needs three days', () => {
     expect(forecastBill(buildDays('2027-06-10', [1000, 1000]), DATE, pricing)).toBeNull();
   });

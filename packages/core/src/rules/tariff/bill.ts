@@ -1,4 +1,6 @@
+import type { DateRange } from '../energy/periods.ts';
 import type { EnergyDay, EnergyReading } from '../energy/readings.ts';
+import { addDays, type LocalDate } from '../time.ts';
 import type { Pricing } from './pricing.ts';
 import type { NettingMode } from './tariff.ts';
 
@@ -49,21 +51,30 @@ function addReading(bill: Bill, reading: EnergyReading, pricing: Pricing, nettin
   else bill.exportIncome += (soldWh * exportPrice) / WH_PER_KWH;
 }
 
-/** Prices each reading, a span at its mean price, and adds one standing charge for each day. */
+/** A supplier bills every day, so the standing charge also runs through gaps in the readings. */
+export function getBilledDates(
+  firstReadingDate: LocalDate | undefined,
+  today: LocalDate,
+): DateRange {
+  const tomorrow = addDays(today, 1);
+  return { startDate: firstReadingDate ?? tomorrow, endDate: tomorrow };
+}
+
+/** Prices each reading, a span at its mean price. Each of `billedDates` has a standing charge. */
 export function computeBill(
   days: readonly EnergyDay[],
   pricing: Pricing,
-  { includesStandingCharge = true } = {},
+  billedDates: readonly LocalDate[] = days.map(({ date }) => date),
 ): Bill {
   const bill = createEmptyBill();
   for (const { date, readings } of days) {
-    const { netting, standingChargePerDay } = pricing.getTariff(date);
+    const { netting } = pricing.getTariff(date);
     for (const reading of readings) addReading(bill, reading, pricing, netting);
-    if (includesStandingCharge) {
-      bill.standingCharge += standingChargePerDay;
-      bill.dayCount += 1;
-    }
   }
+  for (const date of billedDates) {
+    bill.standingCharge += pricing.getTariff(date).standingChargePerDay;
+  }
+  bill.dayCount = billedDates.length;
   bill.total = bill.cost - bill.solarSaving - bill.exportIncome + bill.standingCharge;
   return bill;
 }
