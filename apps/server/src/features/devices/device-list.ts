@@ -10,9 +10,9 @@ import { runTransaction } from '../../db/transaction.ts';
 import type { HubConnection } from '../../ports/hub-link.ts';
 import type { DeviceRow } from './tables.ts';
 
-export interface StoredChange {
+interface StoredChange {
   /** Undefined for a new device. */
-  previous: DeviceRow | undefined;
+  previous: StoredDevice | undefined;
   current: DeviceRow;
 }
 
@@ -26,11 +26,22 @@ const REPORTED_COLUMNS = [
   'reachable',
   'wasUnpaired',
 ] as const;
+/** Only what a comparison needs, because every hub's list is compared after a restart. */
+const STORED_COLUMNS = [
+  ...REPORTED_COLUMNS,
+  'protocol',
+  'address',
+  'name',
+  'nameKey',
+  'deletedAt',
+] as const;
+
+type StoredDevice = Pick<DeviceRow, (typeof STORED_COLUMNS)[number]>;
 
 /** A device that is missing from the list is unreachable. One with no state yet keeps its last. */
 function mergeWithStoredDevices(
   { gateways, devices }: HubMessageOf<'devices'>,
-  rowsByKey: Map<string, DeviceRow>,
+  rowsByKey: Map<string, StoredDevice>,
 ): ReportedDevice[] {
   const onlineGatewayIds = new Set(gateways.filter(({ online }) => online).map(({ id }) => id));
   const devicesByKey = new Map<string, ReportedDevice>();
@@ -48,7 +59,7 @@ function mergeWithStoredDevices(
   return [...devicesByKey.values()].slice(0, MAX_DEVICES_PER_HOME);
 }
 
-function needsWrite(device: ReportedDevice, row: DeviceRow | undefined): boolean {
+function needsWrite(device: ReportedDevice, row: StoredDevice | undefined): boolean {
   return !row || REPORTED_COLUMNS.some((column) => !isDeepStrictEqual(device[column], row[column]));
 }
 
@@ -119,7 +130,7 @@ export async function storeDeviceList(
   now: string,
 ): Promise<StoredChange[]> {
   const { homeId } = connection;
-  const query = db.selectFrom('devices').selectAll().where('homeId', '=', homeId);
+  const query = db.selectFrom('devices').select(STORED_COLUMNS).where('homeId', '=', homeId);
   const storedRows = await query.execute();
   const rowsByKey = new Map(storedRows.map((row) => [toAddressKey(row), row]));
   const nameKeys = new Set(storedRows.filter((row) => !row.deletedAt).map((row) => row.nameKey));

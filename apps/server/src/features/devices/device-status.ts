@@ -46,7 +46,7 @@ export function createDeviceStatus(runtime: Runtime, dependencies: Dependencies)
       if (!previous || current.deletedAt) continue;
       statusReported.emit({
         homeId,
-        previous: toDeviceStatus(previous),
+        previous: toDeviceStatus({ ...current, ...previous }),
         current: toDeviceStatus(current),
         source: 'list',
       });

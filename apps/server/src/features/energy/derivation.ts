@@ -2,19 +2,20 @@ import type { MeterRole } from '@home-energy/core/model/device';
 import { deriveDays } from '@home-energy/core/rules/energy/derive';
 import {
   countDays,
+  splitDates,
   toDateRange,
   toTimeRange,
   type DateRange,
 } from '@home-energy/core/rules/energy/periods';
-import { addDays, type TimeRange } from '@home-energy/core/rules/time';
+import type { TimeRange } from '@home-energy/core/rules/time';
 import type { Database } from '../../db/database.ts';
-import { findMeasuredRange, readMeters, readMeterSeries } from './measurement-queries.ts';
+import { findMeasuredRange, readMeterSeries } from './measurement-queries.ts';
+import { readMeters, type HomeMeters } from './meters.ts';
 import {
   deleteAllReadings,
   deleteDeviceDays,
   deleteHomeDays,
-  writeDeviceDays,
-  writeHomeDays,
+  writeDerivedDays,
 } from './reading-queries.ts';
 
 // Together these keep each step to a few milliseconds, between which other requests are served.
@@ -26,45 +27,43 @@ export interface EnergyHome {
   timezone: string;
 }
 
-function splitDates({ startDate, endDate }: DateRange, meterCount: number): DateRange[] {
-  const dayCount = Math.min(MAX_DAYS_PER_STEP, Math.ceil(MAX_METER_DAYS_PER_STEP / meterCount));
-  const steps: DateRange[] = [];
-  for (let date = startDate; date < endDate; date = addDays(date, dayCount)) {
-    const nextDate = addDays(date, dayCount);
-    steps.push({ startDate: date, endDate: nextDate < endDate ? nextDate : endDate });
-  }
-  return steps;
+interface DerivationOptions {
+  /** An appliance for which this is false is read only for days without a home meter. */
+  hasChanged?: (deviceId: string) => boolean;
+  /** The result of `readMeters`, if the caller has read it under the same lock. */
+  meters?: HomeMeters;
 }
 
-/**
- * Derives and stores the local days that overlap `range`. The caller holds the home's lock.
- * An appliance that `hasChanged` rejects is read only for days without a home meter.
- */
+function splitIntoSteps(dates: DateRange, meterCount: number): DateRange[] {
+  const dayCount = Math.ceil(MAX_METER_DAYS_PER_STEP / meterCount);
+  return splitDates(dates, Math.min(MAX_DAYS_PER_STEP, dayCount));
+}
+
+/** Derives and stores the local days that overlap `range`. The caller holds the home's lock. */
 export async function deriveRange(
   transaction: Database,
   home: EnergyHome,
   range: TimeRange,
-  hasChanged: (deviceId: string) => boolean = () => false,
+  { hasChanged = () => false, meters }: DerivationOptions = {},
 ): Promise<void> {
-  const { roles: allRoles, serviceRanges } = await readMeters(transaction, home.id);
+  const { roles: allRoles, serviceRanges } = meters ?? (await readMeters(transaction, home.id));
 
   async function deriveStep(dates: DateRange, roles: ReadonlyMap<string, MeterRole>) {
     const stepRange = toTimeRange(dates, home.timezone);
     const series = await readMeterSeries(transaction, home.id, stepRange, roles);
     const days = deriveDays(series, home.timezone, stepRange, serviceRanges);
-    await writeHomeDays(transaction, home.id, days);
-    await writeDeviceDays(transaction, home.id, days);
+    await writeDerivedDays(transaction, home.id, days);
     return days;
   }
 
   const neededRoles = new Map(
     [...allRoles].filter(([deviceId, role]) => role !== 'appliance' || hasChanged(deviceId)),
   );
-  for (const dates of splitDates(toDateRange(range, home.timezone), neededRoles.size)) {
+  for (const dates of splitIntoSteps(toDateRange(range, home.timezone), neededRoles.size)) {
     const days = await deriveStep(dates, neededRoles);
     const isFullyMetered = days.filter((day) => day.hasHomeMeter).length === countDays(dates);
     if (isFullyMetered || neededRoles.size === allRoles.size) continue;
-    for (const part of splitDates(dates, allRoles.size)) await deriveStep(part, allRoles);
+    for (const part of splitIntoSteps(dates, allRoles.size)) await deriveStep(part, allRoles);
   }
 }
 
@@ -73,10 +72,10 @@ export async function replaceRange(
   transaction: Database,
   home: EnergyHome,
   range: TimeRange,
-  hasChanged?: (deviceId: string) => boolean,
+  options?: DerivationOptions,
 ): Promise<void> {
   await deleteHomeDays(transaction, home.id, toDateRange(range, home.timezone));
-  await deriveRange(transaction, home, range, hasChanged);
+  await deriveRange(transaction, home, range, options);
 }
 
 export async function applyRoleChange(transaction: Database, home: EnergyHome, deviceId: string) {
@@ -86,11 +85,11 @@ export async function applyRoleChange(transaction: Database, home: EnergyHome, d
   // A home meter also decides what the days after its last measurement show.
   const range = { startMs: meterRange.startMs, endMs: homeRange.endMs };
   await deleteDeviceDays(transaction, home.id, deviceId);
-  await replaceRange(transaction, home, range, (id) => id === deviceId);
+  await replaceRange(transaction, home, range, { hasChanged: (id) => id === deviceId });
 }
 
 export async function applyTimezoneChange(transaction: Database, home: EnergyHome) {
   const range = await findMeasuredRange(transaction, { homeId: home.id });
   await deleteAllReadings(transaction, home.id);
-  if (range) await deriveRange(transaction, home, range, () => true);
+  if (range) await deriveRange(transaction, home, range, { hasChanged: () => true });
 }

@@ -1,20 +1,12 @@
-import type { HubMessageOf } from '@home-energy/core/hub-protocol/from-hub';
-import pLimit from 'p-limit';
-import type { HubConnection, HubLink } from '../../ports/hub-link.ts';
+import type { HubLink } from '../../ports/hub-link.ts';
 import { createEvent } from '../../runtime/event.ts';
-import { createKeyedQueue } from '../../runtime/keyed-queue.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
-import { createTokenBuckets } from '../../runtime/token-bucket.ts';
 import type { Devices } from '../devices/devices.ts';
 import type { Homes } from '../homes/homes.ts';
 import { lockHome } from '../homes/queries.ts';
 import type { Live } from '../live/live.ts';
+import { handleHubBatches } from './batch-queue.ts';
 import { applyRoleChange, applyTimezoneChange } from './derivation.ts';
-import { countSpanDays, storeHubBatch } from './hub-measurements.ts';
-
-const MAX_SPAN_DAYS_PER_MINUTE = 1000;
-/** Every hub uploads in the same minute. Batches can wait, unlike requests and reconnections. */
-const MAX_CONCURRENT_BATCHES = 2;
 
 interface EnergyDependencies {
   hubLink: HubLink;
@@ -29,27 +21,11 @@ export function createEnergy(
   { hubLink, live, homes, devices }: EnergyDependencies,
 ) {
   const measured = createEvent<{ homeId: string }>(runtime, 'measurements stored');
-  const getSpanLimit = createTokenBuckets(runtime.clock, MAX_SPAN_DAYS_PER_MINUTE);
-  const enqueueForHome = createKeyedQueue();
-  const limitConcurrency = pLimit(MAX_CONCURRENT_BATCHES);
-  let isStopping = false;
-  runtime.supervisor.onStop(() => (isStopping = true));
 
-  /** A batch that is skipped stays unconfirmed, so the hub sends it again. */
-  async function handleBatch(connection: HubConnection, message: HubMessageOf<'measurements'>) {
-    if (isStopping || hubLink.findConnection(connection.homeId) !== connection) return;
-    const spanDayCount = countSpanDays(message.measurements, runtime.clock.nowMs());
-    if (spanDayCount > 0 && !getSpanLimit(connection.serial).tryOverdraw(spanDayCount)) return;
-    if (!(await storeHubBatch(runtime, connection, message))) return;
-    connection.send({ type: 'measurements-stored', batchId: message.batchId });
-    live.publishChange(connection.homeId, ['energy']);
-    measured.emit({ homeId: connection.homeId });
-  }
-
-  // Queued here, or each batch would hold a database connection while it waits for the home's lock.
-  hubLink.handleMessage('measurements', 'concurrent', (connection, message) =>
-    enqueueForHome(connection.homeId, () => limitConcurrency(handleBatch, connection, message)),
-  );
+  handleHubBatches(runtime, hubLink, (homeId) => {
+    live.publishChange(homeId, ['energy']);
+    measured.emit({ homeId });
+  });
 
   devices.onUpdate(async (transaction, { previous, current }) => {
     if (previous.meterRole === current.meterRole) return;

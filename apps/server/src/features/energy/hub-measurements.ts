@@ -11,6 +11,7 @@ import type { Runtime } from '../../runtime/runtime.ts';
 import { lockHome } from '../homes/queries.ts';
 import { deriveRange } from './derivation.ts';
 import { mergeMeasurements, type MeterBatch } from './merge-measurements.ts';
+import { readMeters, type HomeMeters } from './meters.ts';
 
 const MAX_SPAN_MS = 400 * DAY_MS;
 
@@ -33,22 +34,15 @@ async function readEpoch(db: Database, serial: string): Promise<number> {
 }
 
 /** Leaves out unknown devices, and what a device measured after it was deleted. */
-async function groupByDevice(db: Database, homeId: string, measurements: Measurement[]) {
+function groupByDevice(measurements: Measurement[], { devices }: HomeMeters): MeterBatch[] {
   const measurementsByAddress = new Map<string, Measurement[]>();
   for (const measurement of measurements) {
     appendToGroup(measurementsByAddress, toAddressKey(measurement), measurement);
   }
-  const devices = await db
-    .selectFrom('devices')
-    .select(['id', 'protocol', 'address', 'deletedAt'])
-    .where('homeId', '=', homeId)
-    .execute();
-
-  return devices.flatMap((device): MeterBatch[] => {
-    const deletedAtMs = device.deletedAt === null ? Infinity : Date.parse(device.deletedAt);
+  return devices.flatMap((device) => {
     const kept = measurementsByAddress
       .get(toAddressKey(device))
-      ?.filter(({ startMs }) => startMs < deletedAtMs);
+      ?.filter(({ startMs }) => startMs < device.deletedAtMs);
     return kept?.length ? [{ meterId: device.id, role: null, measurements: kept }] : [];
   });
 }
@@ -64,7 +58,8 @@ export function storeHubBatch(
     if (epoch !== (await readEpoch(transaction, serial))) return false;
 
     const valid = measurements.filter((measurement) => hasValidTimes(measurement, clock.nowMs()));
-    const batches = await groupByDevice(transaction, homeId, valid);
+    const meters = await readMeters(transaction, homeId);
+    const batches = groupByDevice(valid, meters);
     const kept = batches.flatMap((batch) => batch.measurements);
     // Refusing the batch would make the hub send it forever, and hold up the valid ones behind it.
     const ignoredCount = measurements.length - kept.length;
@@ -72,8 +67,9 @@ export function storeHubBatch(
 
     await mergeMeasurements(transaction, homeId, 'hub', batches);
     const deviceIds = new Set(batches.map((batch) => batch.meterId));
+    const hasChanged = (deviceId: string) => deviceIds.has(deviceId);
     for (const range of joinRanges(kept, DAY_MS)) {
-      await deriveRange(transaction, home, range, (deviceId) => deviceIds.has(deviceId));
+      await deriveRange(transaction, home, range, { hasChanged, meters });
     }
     return true;
   });

@@ -4,7 +4,8 @@ import { createHour, createHours } from '../../../../../test/support/energy-fixt
 import { createMeteredHome } from '../../../../../test/support/metered-home.ts';
 import { startTestServer } from '../../../../../test/support/test-server.ts';
 import { runTransaction } from '../../db/transaction.ts';
-import { countOverlap, removeImport, storeImport } from './imported-measurements.ts';
+import { countOverlap } from '../imports/overlap.ts';
+import { removeImport, storeImport } from './imported-measurements.ts';
 
 const server = await startTestServer();
 afterAll(server.stop);
@@ -69,5 +70,5 @@ test.each([
 
   const series = [{ role, measurements: createHours(DAY, '2026-06-16', 100) }];
 
-  expect(await countOverlap(server.getDb(), homeId, series)).toEqual(expected);
+  expect(await countOverlap(server.getDb(), homeId, [JSON.stringify(series)])).toEqual(expected);
 });

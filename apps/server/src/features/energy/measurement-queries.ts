@@ -1,4 +1,4 @@
-import { METER_ROLES, type MeterRole } from '@home-energy/core/model/device';
+import type { MeterRole } from '@home-energy/core/model/device';
 import type {
   MeasurementSource,
   MeterMeasurement,
@@ -30,39 +30,6 @@ export function toMeasurementDays(
   all: readonly MeterMeasurement[],
 ): MeasurementDay[] {
   return groupByUtcDay(all).map(([utcDay, measurements]) => ({ ...meter, utcDay, measurements }));
-}
-
-/**
- * Includes deleted devices, whose history stays. A grid or whole-load meter is in service from its
- * first measured day until its deletion.
- */
-export async function readMeters(db: Database, homeId: string) {
-  const meters = await db
-    .selectFrom('devices')
-    .select((eb) => [
-      'id',
-      'meterRole',
-      'deletedAt',
-      eb
-        .selectFrom('measurementDays')
-        .select('utcDay')
-        .where('devices.meterRole', 'in', ['grid', 'load'])
-        .where('measurementDays.homeId', '=', homeId)
-        .whereRef('meterId', '=', 'devices.id')
-        .orderBy('utcDay')
-        .limit(1)
-        .as('firstServiceDay'),
-    ])
-    .where('homeId', '=', homeId)
-    .where('meterRole', 'in', METER_ROLES)
-    .$narrowType<{ meterRole: MeterRole }>()
-    .execute();
-
-  const serviceRanges = meters.flatMap(({ firstServiceDay, deletedAt }): TimeRange[] => {
-    const endMs = deletedAt === null ? Infinity : Date.parse(deletedAt);
-    return firstServiceDay === null ? [] : [{ startMs: firstServiceDay * DAY_MS, endMs }];
-  });
-  return { roles: new Map(meters.map(({ id, meterRole }) => [id, meterRole])), serviceRanges };
 }
 
 /** Replaces each of these rows whole. */

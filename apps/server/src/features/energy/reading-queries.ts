@@ -2,51 +2,40 @@ import type { DerivedDay } from '@home-energy/core/rules/energy/derive';
 import type { DateRange } from '@home-energy/core/rules/energy/periods';
 import type { EnergyDay } from '@home-energy/core/rules/energy/readings';
 import type { LocalDate } from '@home-energy/core/rules/time';
+import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { packReading, roundWh, unpackDay } from './packing.ts';
 
-export async function writeHomeDays(db: Database, homeId: string, days: DerivedDay[]) {
-  const rows = days
+/** Replaces the home's and the appliances' rows in one statement, since every upload ends here. */
+export async function writeDerivedDays(db: Database, homeId: string, days: DerivedDay[]) {
+  const homeRows = days
     .filter(({ readings }) => readings.length > 0)
     .map(({ date, startMs, readings }) => ({
-      homeId,
       date,
       startMs,
-      readings: JSON.stringify(readings.map((reading) => packReading(reading, startMs))),
+      readings: readings.map((reading) => packReading(reading, startMs)),
     }));
-  if (rows.length === 0) return;
-  await db
-    .insertInto('homeReadingDays')
-    .values(rows)
-    .onConflict((conflict) =>
-      conflict
-        .columns(['homeId', 'date'])
-        .doUpdateSet((eb) => ({ readings: eb.ref('excluded.readings') })),
-    )
-    .execute();
-}
-
-export async function writeDeviceDays(db: Database, homeId: string, days: DerivedDay[]) {
-  const rows = days.flatMap(({ date, devices }) =>
+  const deviceRows = days.flatMap(({ date, devices }) =>
     devices.map(({ deviceId, consumedWh, hourlyWh }) => ({
-      homeId,
       date,
       deviceId,
       consumedWh,
-      hourlyWh: JSON.stringify(hourlyWh.map((energyWh) => energyWh && roundWh(energyWh))),
+      hourlyWh: hourlyWh.map((energyWh) => energyWh && roundWh(energyWh)),
     })),
   );
-  if (rows.length === 0) return;
-  await db
-    .insertInto('deviceReadingDays')
-    .values(rows)
-    .onConflict((conflict) =>
-      conflict.columns(['homeId', 'date', 'deviceId']).doUpdateSet((eb) => ({
-        consumedWh: eb.ref('excluded.consumedWh'),
-        hourlyWh: eb.ref('excluded.hourlyWh'),
-      })),
+  await sql`
+    WITH home_days AS (
+      INSERT INTO home_reading_days (home_id, date, start_ms, readings)
+      SELECT ${homeId}, * FROM json_to_recordset(${JSON.stringify(homeRows)})
+        AS day (date date, "startMs" bigint, readings json)
+      ON CONFLICT (home_id, date) DO UPDATE SET readings = excluded.readings
     )
-    .execute();
+    INSERT INTO device_reading_days (home_id, date, device_id, consumed_wh, hourly_wh)
+    SELECT ${homeId}, * FROM json_to_recordset(${JSON.stringify(deviceRows)})
+      AS day (date date, "deviceId" uuid, "consumedWh" double precision, "hourlyWh" json)
+    ON CONFLICT (home_id, date, device_id)
+      DO UPDATE SET consumed_wh = excluded.consumed_wh, hourly_wh = excluded.hourly_wh
+  `.execute(db);
 }
 
 export async function deleteHomeDays(db: Database, homeId: string, dates: DateRange) {

@@ -5,29 +5,18 @@ import {
 } from '@home-energy/core/api/imports';
 import { HOUR_MS, MINUTE_MS } from '@home-energy/core/durations';
 import { toTimestamp } from '@home-energy/core/rules/time';
-import type { Database } from '../../db/database.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { schedulePruning } from '../../runtime/pruning.ts';
 import { createRateLimit } from '../../runtime/rate-limit.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
 import { createWorkerRunner } from '../../runtime/worker-pool.ts';
-import { countOverlap, type ImportedSeries } from '../energy/imported-measurements.ts';
 import { lockHome, requireCapacity } from '../homes/queries.ts';
 import type { ReadOptions } from '../meter-files/read-series.ts';
+import { countOverlap } from './overlap.ts';
 import type { ParsedReadings, ParsedUpload, Upload } from './parse-upload.ts';
 
 export const PREVIEW_LIFETIME_MS = 2 * HOUR_MS;
 const UPLOAD_RATE_LIMIT = { name: 'meter-file-upload', maxAttempts: 100, windowMs: 10 * MINUTE_MS };
-
-async function sumOverlap(db: Database, homeId: string, parts: string[]) {
-  const total = { hubHourCount: 0, importHourCount: 0 };
-  for (const part of parts) {
-    const overlap = await countOverlap(db, homeId, JSON.parse(part) as ImportedSeries[]);
-    total.hubHourCount += overlap.hubHourCount;
-    total.importHourCount += overlap.importHourCount;
-  }
-  return total;
-}
 
 export function createPreviews(runtime: Runtime) {
   const { db, clock } = runtime;
@@ -76,7 +65,7 @@ export function createPreviews(runtime: Runtime) {
     if (parsed.kind === 'plain-table') return parsed;
 
     const id = await savePreview(homeId, parsed);
-    const overlap = await sumOverlap(db, homeId, parsed.parts);
+    const overlap = await countOverlap(db, homeId, parsed.parts);
     return { kind: 'preview', preview: { id, ...parsed.description, ...overlap } };
   }
 
