@@ -8,70 +8,24 @@ import {
 import { addDays, getWeekday, type LocalDate } from '@home-energy/core/rules/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useToday } from '../../data/index.ts';
 import {
   Button,
   Column,
   Divider,
-  radius,
   Row,
   Sheet,
+  spacing,
+  TARGET_SIZE,
   Text,
-  Touchable,
   useFormat,
-  useTheme,
 } from '../../ui/index.ts';
+import { DateGrid } from './date-grid.tsx';
 
+const COLUMN_COUNT = 6;
 const DAYS_PER_WEEK = 7;
 const MONTHS_PER_YEAR = 12;
-
-interface DateGridProps {
-  label: string;
-  dates: LocalDate[];
-  selectedDate: LocalDate;
-  columnCount: number;
-  /** Empty cells before the first date. */
-  skippedCount?: number;
-  formatCell(date: LocalDate): string;
-  onSelect(date: LocalDate): void;
-}
-
-function DateGrid({ dates, columnCount, skippedCount = 0, ...props }: DateGridProps) {
-  const { colors } = useTheme();
-  const today = useToday();
-  // Rounded down, so that a full row never wraps.
-  const cellPct = Math.floor(10_000 / columnCount) / 100;
-  return (
-    <Row role="radiogroup" aria-label={props.label} wrap gap="none">
-      <View style={{ width: `${cellPct * skippedCount}%` }} />
-      {dates.map((date) => {
-        const isSelected = date === props.selectedDate;
-        return (
-          <Touchable
-            key={date}
-            role="radio"
-            aria-checked={isSelected}
-            disabled={date > today}
-            onPress={() => props.onSelect(date)}
-            style={[
-              { width: `${cellPct}%`, minWidth: 0, borderRadius: radius.control },
-              isSelected && { backgroundColor: colors.text },
-            ]}
-          >
-            <Text
-              align="center"
-              color={isSelected ? 'background' : 'text'}
-              maxFontSizeMultiplier={1.3}
-            >
-              {props.formatCell(date)}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </Row>
-  );
-}
 
 function WeekdayHeader() {
   const { formatWeekday } = useFormat();
@@ -88,6 +42,32 @@ function WeekdayHeader() {
 
 function listDates(count: number, getDate: (index: number) => LocalDate): LocalDate[] {
   return Array.from({ length: count }, (_, index) => getDate(index));
+}
+
+interface DayGridProps {
+  month: LocalDate;
+  selectedDate: LocalDate;
+  onSelect(date: LocalDate): void;
+}
+
+/** Laid out by week, except on a screen too narrow for seven targets. */
+function DayGrid({ month, ...gridProps }: DayGridProps) {
+  const { t } = useTranslation();
+  const showsWeeks = useWindowDimensions().width - 2 * spacing.sm >= DAYS_PER_WEEK * TARGET_SIZE;
+  const dayCount = countDays(getPeriodDates({ unit: 'month', startDate: month }));
+  return (
+    <>
+      {showsWeeks && <WeekdayHeader />}
+      <DateGrid
+        {...gridProps}
+        label={t('energy.units.day')}
+        dates={listDates(dayCount, (index) => addDays(month, index))}
+        columnCount={showsWeeks ? DAYS_PER_WEEK : COLUMN_COUNT}
+        skippedCount={showsWeeks ? getWeekday(month) - 1 : 0}
+        formatCell={(date) => String(Number(date.slice(8)))}
+      />
+    </>
+  );
 }
 
 const getYear = (date: LocalDate) => Number(date.slice(0, 4));
@@ -107,11 +87,10 @@ export function PeriodSheet({ period, firstDate, onSelect, onClose }: PeriodShee
   const today = useToday();
   const [month, setMonth] = useState(getPeriod('month', period.startDate).startDate);
   const year = getPeriod('year', month).startDate;
-  const dayCount = countDays(getPeriodDates({ unit: 'month', startDate: month }));
 
   return (
     <Sheet title={t(`energy.choose.${period.unit}`)} onClose={onClose}>
-      <Column gap="sm">
+      <Column gap="sm" style={{ marginHorizontal: -spacing.sm }}>
         <DateGrid
           label={t('energy.units.year')}
           dates={listDates(
@@ -119,7 +98,7 @@ export function PeriodSheet({ period, firstDate, onSelect, onClose }: PeriodShee
             (index) => `${getYear(firstDate) + index}-01-01`,
           )}
           selectedDate={year}
-          columnCount={6}
+          columnCount={COLUMN_COUNT}
           formatCell={(date) => date.slice(0, 4)}
           onSelect={
             period.unit === 'year'
@@ -134,7 +113,7 @@ export function PeriodSheet({ period, firstDate, onSelect, onClose }: PeriodShee
               label={t('energy.units.month')}
               dates={listDates(MONTHS_PER_YEAR, (index) => addMonths(year, index))}
               selectedDate={month}
-              columnCount={6}
+              columnCount={COLUMN_COUNT}
               formatCell={(date) => formatDate(date, 'monthShort')}
               onSelect={period.unit === 'month' ? onSelect : setMonth}
             />
@@ -143,16 +122,7 @@ export function PeriodSheet({ period, firstDate, onSelect, onClose }: PeriodShee
         {period.unit === 'day' && (
           <>
             <Divider />
-            <WeekdayHeader />
-            <DateGrid
-              label={t('energy.units.day')}
-              dates={listDates(dayCount, (index) => addDays(month, index))}
-              selectedDate={period.startDate}
-              columnCount={DAYS_PER_WEEK}
-              skippedCount={getWeekday(month) - 1}
-              formatCell={(date) => String(Number(date.slice(8)))}
-              onSelect={onSelect}
-            />
+            <DayGrid month={month} selectedDate={period.startDate} onSelect={onSelect} />
           </>
         )}
       </Column>
