@@ -104,7 +104,6 @@ function createDateFormatters(locale: string, timezone: string) {
     getFormat(DATE_STYLES[style]).format(new Date(date));
   const formatLocalTime = (time: LocalTime) =>
     getFormat({ timeStyle: 'short' }).format(new Date(`${REFERENCE_MONDAY}T${time}:00Z`));
-  const formatHour = (hour: number) => getFormat({ hour: 'numeric' }).format(hour * HOUR_MS);
   const formatInstantDate = (instant: Instant, style?: keyof typeof DATE_STYLES) =>
     formatDate(toLocal(instant).date, style);
   const formatTime = (instant: Instant) =>
@@ -113,7 +112,6 @@ function createDateFormatters(locale: string, timezone: string) {
   return {
     formatDate,
     formatLocalTime,
-    formatHour,
     formatInstantDate,
     formatTime,
     formatDateTime: (instant: Instant, style: keyof typeof DATE_STYLES = 'weekdayDayMonth') =>

@@ -4,6 +4,8 @@ import { setpointSchema } from './command.ts';
 import { localDateSchema, localTimeSchema, timestampSchema, weekdaySchema } from './fields.ts';
 
 export const ALL_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+export const WORKDAYS = [1, 2, 3, 4, 5];
+export const WEEKEND_DAYS = [6, 7];
 export const MAX_SUN_OFFSET_MIN = 180;
 const MAX_RESUME_BEFORE_MIN = 48 * 60;
 

@@ -1,5 +1,5 @@
 import type { Condition } from '@home-energy/core/model/automation';
-import { ALL_WEEKDAYS } from '@home-energy/core/model/schedule';
+import { ALL_WEEKDAYS, WORKDAYS } from '@home-energy/core/model/schedule';
 import { TARIFF_BANDS } from '@home-energy/core/rules/tariff/tariff';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -96,7 +96,7 @@ export const CONDITION_DEFINITIONS: ConditionDefinitions = {
     },
   },
   weekday: {
-    defaultValue: { type: 'weekday', days: [1, 2, 3, 4, 5] },
+    defaultValue: { type: 'weekday', days: WORKDAYS },
     Fields: WeekdayFields,
     describeCondition: ({ days }, context) =>
       context.t('sentence.weekday', { days: describeDays(days, context) }),

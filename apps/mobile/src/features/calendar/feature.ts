@@ -4,7 +4,7 @@ import { RoutineEditorScreen } from './routine/routine-editor-screen.tsx';
 
 declare module '../../app/navigation.ts' {
   interface ScreenParams {
-    /** `date` is the day that was selected in the week view. */
+    /** `date` is the day that was expanded in the week view. */
     RoutineEditor: { routineId?: string; date?: LocalDate } | undefined;
   }
 }

@@ -6,7 +6,7 @@ import Snowflake from 'lucide-react-native/icons/snowflake';
 import { addOpacity, fills } from '../../ui/index.ts';
 
 export const MODE_STYLES: Record<ThermostatMode, { icon: LucideIcon; fill: string }> = {
-  comfort: { icon: Flame, fill: addOpacity(fills.heating, 0.55) },
-  eco: { icon: Leaf, fill: addOpacity(fills.heating, 0.16) },
-  frost: { icon: Snowflake, fill: addOpacity(fills.grid, 0.25) },
+  comfort: { icon: Flame, fill: addOpacity(fills.heating, 0.85) },
+  eco: { icon: Leaf, fill: addOpacity(fills.heating, 0.14) },
+  frost: { icon: Snowflake, fill: addOpacity(fills.grid, 0.3) },
 };

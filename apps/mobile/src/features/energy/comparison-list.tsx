@@ -26,10 +26,10 @@ interface ComparisonListProps {
 export function ComparisonList({ report, chartedKind, onChangeCharted }: ComparisonListProps) {
   const { t } = useTranslation();
   const { formatEnergy, formatMoney, formatPercent } = useFormat();
-  const { namePeriod } = usePeriodNames();
+  const { formatPeriod } = usePeriodNames();
 
   function describeComparison({ startDate, totals, bill }: EnergyComparison): string {
-    const name = namePeriod({ ...report.period, startDate });
+    const name = formatPeriod({ ...report.period, startDate });
     if (totals.bases.length === 0) return name;
 
     const amount =

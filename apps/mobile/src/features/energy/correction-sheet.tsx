@@ -25,7 +25,7 @@ const correctionFormSchema = z.object({ consumed: typedEnergySchema, produced: t
 export function CorrectionSheet({ hour, onClose }: { hour: EnergyBucket; onClose(): void }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const { nameBucket } = usePeriodNames();
+  const { formatBucket } = usePeriodNames();
   const isOnline = useIsOnline();
   const correctMutation = useHomeMutation(correctHour);
   const deleteMutation = useHomeMutation(deleteCorrection);
@@ -48,7 +48,7 @@ export function CorrectionSheet({ hour, onClose }: { hour: EnergyBucket; onClose
       <Text color="secondary">
         {t('energy.correction.hint', {
           date: formatDate(hour.date),
-          hour: nameBucket('day', hour),
+          hour: formatBucket('day', hour),
         })}
       </Text>
       <NumberField name="consumed" label={t('energy.consumed')} unit="kWh" />

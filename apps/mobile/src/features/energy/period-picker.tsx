@@ -35,7 +35,7 @@ interface PeriodPickerProps {
 export function PeriodPicker({ period, onChangeUnit, onChangeDate }: PeriodPickerProps) {
   const { t } = useTranslation();
   const today = useToday();
-  const name = usePeriodNames().namePeriod(period);
+  const name = usePeriodNames().formatPeriod(period);
   const firstDate = useTodayReport().data?.history?.firstDate ?? today;
   const [isChoosing, setIsChoosing] = useState(false);
   const previousDate = shiftPeriod(period, -1).startDate;

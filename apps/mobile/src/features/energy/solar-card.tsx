@@ -2,7 +2,7 @@ import type { EnergyBucket, EnergyReport } from '@home-energy/core/api/energy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Row, Section, Text, useFormat } from '../../ui/index.ts';
-import { ChartKey } from './chart/chart-key.tsx';
+import { ChartLegend } from './chart/chart-legend.tsx';
 import { PeriodChart } from './chart/period-chart.tsx';
 import { LabelledFigure, NO_VALUE } from './labelled-figure.tsx';
 import { PRODUCTION } from './series.ts';
@@ -20,13 +20,13 @@ function getLinePoint({ totals }: EnergyBucket) {
 export function SolarCard({ report }: { report: EnergyReport }) {
   const { t } = useTranslation();
   const { formatKwh, formatPercent } = useFormat();
-  const { namePeriod, nameBucket } = usePeriodNames();
+  const { formatPeriod, formatBucket } = usePeriodNames();
   const [selectedIndex, setSelectedIndex] = useState<number>();
   const bars = useChartBars(report, PRODUCTION, getLinePoint);
 
   const bucket = selectedIndex === undefined ? undefined : report.buckets[selectedIndex];
   const { totals } = bucket ?? report;
-  const title = bucket ? nameBucket(report.period.unit, bucket) : namePeriod(report.period);
+  const title = bucket ? formatBucket(report.period.unit, bucket) : formatPeriod(report.period);
   const produced = totals ? formatKwh(totals.producedWh) : NO_VALUE;
   const sharePct = totals?.selfConsumptionPct ?? null;
   const share = sharePct === null ? NO_VALUE : formatPercent(sharePct, 1);
@@ -52,7 +52,7 @@ export function SolarCard({ report }: { report: EnergyReport }) {
           selectedIndex={selectedIndex}
           onSelect={setSelectedIndex}
         />
-        <ChartKey bars={bars} />
+        <ChartLegend bars={bars} />
       </Card>
     </Section>
   );

@@ -6,7 +6,8 @@ import { Card, Column, Row, SegmentedControl, Text, useFormat } from '../../ui/i
 import { useTariffText } from '../tariffs/use-tariff-text.ts';
 import type { BarSelection } from './chart/bar-selector.tsx';
 import type { SeriesColor } from './chart/chart-bar.ts';
-import { ChartKey } from './chart/chart-key.tsx';
+import { ChartLegend } from './chart/chart-legend.tsx';
+import { LegendItem } from './chart/legend-item.tsx';
 import { PeriodChart } from './chart/period-chart.tsx';
 import { Swatch } from './chart/swatch.tsx';
 import { LabelledFigure, NO_VALUE } from './labelled-figure.tsx';
@@ -21,12 +22,9 @@ const MIN_STEP_AMOUNT = 0.01;
 function SeriesValue({ color, label, text }: { color: SeriesColor; label: string; text: string }) {
   return (
     <Column accessible gap="none" style={{ flexGrow: 1 }}>
-      <Row gap="xs">
+      <LegendItem label={label}>
         <Swatch color={color} />
-        <Text variant="caption" color="secondary">
-          {label}
-        </Text>
-      </Row>
+      </LegendItem>
       <Text variant="strong" tabular>
         {text}
       </Text>
@@ -60,7 +58,7 @@ function useReadout({ report, selectedIndex }: UsageCardProps, currency: string 
   const { t } = useTranslation();
   const { formatEnergy, formatKwh, formatMoney } = useFormat();
   const { formatPrice } = useTariffText();
-  const { nameBucket } = usePeriodNames();
+  const { formatBucket } = usePeriodNames();
   const measure = currency ? MONEY : CONSUMPTION;
   const bucket = selectedIndex === undefined ? undefined : report.buckets[selectedIndex];
 
@@ -73,7 +71,7 @@ function useReadout({ report, selectedIndex }: UsageCardProps, currency: string 
   const price = bucket?.prices?.importPrice ?? null;
   const priceText =
     price !== null && report.currency ? ` · ${formatPrice(price, report.currency)}/kWh` : '';
-  const title = bucket ? nameBucket(report.period.unit, bucket) + priceText : t(measure.labelKey);
+  const title = bucket ? formatBucket(report.period.unit, bucket) + priceText : t(measure.labelKey);
   const values = measure.series
     .filter((series) => series.color === 'grid' || series.getValue(report))
     .map((series) => ({
@@ -99,7 +97,7 @@ export function UsageCard(props: UsageCardProps) {
   const { report, comparison } = props;
   const { t } = useTranslation();
   const { formatCurrencySymbol, formatKwh, formatNumber } = useFormat();
-  const { namePeriod } = usePeriodNames();
+  const { formatPeriod } = usePeriodNames();
   const [prefersMoney, setPrefersMoney] = usePreference('energy.showsMoney');
   const currency = prefersMoney ? report.currency : null;
   const bars = useUsageBars(props, currency !== null);
@@ -134,7 +132,7 @@ export function UsageCard(props: UsageCardProps) {
       />
       <Row>
         <Column flex>
-          <ChartKey bars={bars} comparedLabel={comparedPeriod && namePeriod(comparedPeriod)} />
+          <ChartLegend bars={bars} comparedLabel={comparedPeriod && formatPeriod(comparedPeriod)} />
         </Column>
         {report.currency !== null && (
           <SegmentedControl

@@ -15,7 +15,7 @@ export function usePeriodNames() {
   const today = useToday();
 
   return useMemo(() => {
-    function namePeriod({ unit, startDate }: Period): string {
+    function formatPeriod({ unit, startDate }: Period): string {
       if (unit === 'year') return startDate.slice(0, 4);
       if (unit === 'month') return capitalize(formatDate(startDate, 'monthYear'));
       if (startDate === today) return t('energy.today');
@@ -24,9 +24,9 @@ export function usePeriodNames() {
       return capitalize(formatDate(startDate, isThisYear ? 'weekdayDayMonth' : 'medium'));
     }
 
-    function nameBucket(unit: PeriodUnit, { date, startMs, endMs }: Bucket): string {
+    function formatBucket(unit: PeriodUnit, { date, startMs, endMs }: Bucket): string {
       if (unit === 'day') return `${formatTime(startMs)} – ${formatTime(endMs)}`;
-      return namePeriod({ unit: unit === 'month' ? 'day' : 'month', startDate: date });
+      return formatPeriod({ unit: unit === 'month' ? 'day' : 'month', startDate: date });
     }
 
     /** Undefined for the bars between two labels. */
@@ -38,6 +38,6 @@ export function usePeriodNames() {
       return minuteOfDay % MINUTES_PER_HOUR_LABEL === 0 ? formatTime(startMs) : undefined;
     }
 
-    return { namePeriod, nameBucket, getAxisLabel };
+    return { formatPeriod, formatBucket, getAxisLabel };
   }, [t, formatDate, formatTime, timezone, today]);
 }

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useNowMs } from '../../data/index.ts';
 import { Card, Column, Row, Text, useFormat } from '../../ui/index.ts';
 import { BarSelector } from '../energy/chart/bar-selector.tsx';
+import { LegendItem } from '../energy/chart/legend-item.tsx';
 import { Swatch } from '../energy/chart/swatch.tsx';
 import { useTariffText } from '../tariffs/use-tariff-text.ts';
 import { HourLabels, PricePlot, RunLane } from './timeline-plot.tsx';
@@ -50,17 +51,6 @@ function useSlotText({ timeline, loads }: TimelineCardProps) {
   };
 }
 
-function LegendItem({ color, label }: { color: 'grid' | 'solar'; label: string }) {
-  return (
-    <Row gap="xs">
-      <Swatch color={color} />
-      <Text variant="caption" tabular>
-        {label}
-      </Text>
-    </Row>
-  );
-}
-
 /** The plan over prices and expected sun. Sliding across it gives each slot's reasons. */
 export function TimelineCard(props: TimelineCardProps) {
   const { t } = useTranslation();
@@ -86,8 +76,14 @@ export function TimelineCard(props: TimelineCardProps) {
           {title}
         </Text>
         <Row wrap gap="lg" style={{ rowGap: 0 }}>
-          <LegendItem color="grid" label={price} />
-          {sun !== undefined && <LegendItem color="solar" label={sun} />}
+          <LegendItem label={price}>
+            <Swatch color="grid" />
+          </LegendItem>
+          {sun !== undefined && (
+            <LegendItem label={sun}>
+              <Swatch color="solar" />
+            </LegendItem>
+          )}
         </Row>
       </Column>
       <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>

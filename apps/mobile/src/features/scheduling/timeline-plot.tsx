@@ -3,14 +3,13 @@ import { toLocalDateTime, type TimeRange } from '@home-energy/core/rules/time';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { useHome } from '../../data/index.ts';
-import { fills, Text, useFormat, useTheme } from '../../ui/index.ts';
-import { AXIS_FONT_SIZE, LABEL_HEIGHT } from '../energy/chart/axis-labels.tsx';
+import { fills, useFormat, useTheme } from '../../ui/index.ts';
+import { AxisLabel, LABEL_HEIGHT, LABEL_WIDTH } from '../energy/chart/axis-labels.tsx';
 
 const PLOT_HEIGHT = 96;
 const LANE_HEIGHT = 16;
 const STROKE_WIDTH = 1.5;
 const LABEL_INTERVAL_MINUTES = 6 * 60;
-const LABEL_WIDTH = 64;
 /** The top of the sun's scale is at least this, so that a dim day looks dim. */
 const MIN_SOLAR_SCALE_W = 2000;
 
@@ -118,21 +117,9 @@ export function HourLabels({ slots, scale }: { slots: TimelineSlot[]; scale: Tim
   return (
     <View style={{ height: LABEL_HEIGHT }}>
       {labelledSlots.map(({ startMs }) => {
-        const left = toX(scale, startMs) - LABEL_WIDTH / 2;
-        const fits = left > -LABEL_WIDTH / 4 && left < scale.width - (LABEL_WIDTH * 3) / 4;
-        return (
-          fits && (
-            <Text
-              key={startMs}
-              color="secondary"
-              align="center"
-              maxFontSizeMultiplier={1.2}
-              style={{ position: 'absolute', left, width: LABEL_WIDTH, fontSize: AXIS_FONT_SIZE }}
-            >
-              {formatTime(startMs)}
-            </Text>
-          )
-        );
+        const centerX = toX(scale, startMs);
+        const isInside = centerX > LABEL_WIDTH / 4 && centerX < scale.width - LABEL_WIDTH / 4;
+        return isInside && <AxisLabel key={startMs} text={formatTime(startMs)} centerX={centerX} />;
       })}
     </View>
   );

@@ -1,3 +1,4 @@
+import { WEEKEND_DAYS, WORKDAYS } from '@home-energy/core/model/schedule';
 import type { AgileRegion, Tariff } from '@home-energy/core/rules/tariff/tariff';
 
 /** `Value` while it is being typed: a number or the region may still be empty. */
@@ -11,8 +12,6 @@ type Draft<Value> = Value extends number
 
 export type TariffDraft = Draft<Tariff>;
 
-const WORKING_DAYS = [1, 2, 3, 4, 5];
-const WEEKEND = [6, 7];
 const NOVEMBER_TO_MARCH = [1, 2, 3, 11, 12];
 const ALL_DAY = { start: '00:00', end: '00:00', pricePerKwh: null };
 export const NIGHT_WINDOW = { start: '22:00', end: '06:00', pricePerKwh: null };
@@ -25,15 +24,12 @@ const PRESETS = {
   windows: {
     kind: 'windows',
     pricePerKwh: null,
-    windows: [
-      { start: '16:00', end: '20:00', days: WORKING_DAYS, pricePerKwh: null },
-      NIGHT_WINDOW,
-    ],
+    windows: [{ start: '16:00', end: '20:00', days: WORKDAYS, pricePerKwh: null }, NIGHT_WINDOW],
   },
   weekend: {
     kind: 'windows',
     pricePerKwh: null,
-    windows: [{ ...ALL_DAY, days: WEEKEND }, NIGHT_WINDOW],
+    windows: [{ ...ALL_DAY, days: WEEKEND_DAYS }, NIGHT_WINDOW],
   },
   seasons: {
     kind: 'windows',

@@ -1,11 +1,16 @@
-import { ALL_WEEKDAYS, type NextRun } from '@home-energy/core/model/schedule';
+import {
+  ALL_WEEKDAYS,
+  WEEKEND_DAYS,
+  WORKDAYS,
+  type NextRun,
+} from '@home-energy/core/model/schedule';
 import type { PhraseContext } from './phrase-context.ts';
 
 /** "on weekdays", "on Monday and Friday". `days` is sorted. */
 export function describeDays(days: readonly number[], { t, format }: PhraseContext): string {
   if (days.length === ALL_WEEKDAYS.length) return t('automate.days.all');
-  if (days.join() === '1,2,3,4,5') return t('automate.days.weekdays');
-  if (days.join() === '6,7') return t('automate.days.weekend');
+  if (days.join() === WORKDAYS.join()) return t('automate.days.weekdays');
+  if (days.join() === WEEKEND_DAYS.join()) return t('automate.days.weekend');
   const names = days.map((day) => format.formatWeekday(day));
   return t('automate.days.some', { days: format.formatList(names) });
 }

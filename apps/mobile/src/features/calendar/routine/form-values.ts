@@ -3,11 +3,11 @@ import {
   type Routine,
   type RoutineDraft,
 } from '@home-energy/core/api/calendar';
-import type { ThermostatMode } from '@home-energy/core/model/schedule';
+import { ALL_WEEKDAYS, type ThermostatMode } from '@home-energy/core/model/schedule';
 import { getWeekday, type LocalDate } from '@home-energy/core/rules/time';
 import * as z from 'zod';
 
-export const EFFECTS = ['scenario', 'mode'] as const;
+export const EFFECTS = ['mode', 'scenario'] as const;
 
 export interface ExceptionFormValues {
   from: LocalDate;
@@ -24,14 +24,18 @@ export interface RoutineFormValues extends Omit<RoutineDraft, 'exceptions'> {
   exceptions: ExceptionFormValues[];
 }
 
-export function createFormValues(date: LocalDate): RoutineFormValues {
+/** A new routine sets every thermostat, if there is one. Without `date`, it runs every day. */
+export function createFormValues(
+  date: LocalDate | undefined,
+  thermostatIds: string[],
+): RoutineFormValues {
   return {
-    effect: 'scenario',
+    effect: thermostatIds.length > 0 ? 'mode' : 'scenario',
     scenarioId: '',
     mode: 'comfort',
-    thermostatIds: [],
+    thermostatIds,
     time: '07:00',
-    days: [getWeekday(date)],
+    days: date ? [getWeekday(date)] : ALL_WEEKDAYS,
     exceptions: [],
     runsWhenAway: false,
     enabled: true,

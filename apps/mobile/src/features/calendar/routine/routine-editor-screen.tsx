@@ -19,6 +19,7 @@ import { MissingRuleScreen } from '../../automate/parts/missing-rule-screen.tsx'
 import { RepairBanner } from '../../automate/parts/repair-banner.tsx';
 import { usePhraseContext } from '../../automate/parts/use-phrase-context.ts';
 import { describeRoutine } from '../describe-routine.ts';
+import { useThermostatOptions } from '../use-thermostat-options.ts';
 import { createFormValues, routineFormSchema, toFormValues } from './form-values.ts';
 import { RoutineFields } from './routine-fields.tsx';
 import { useConfirmClashes } from './use-confirm-clashes.ts';
@@ -28,7 +29,9 @@ export function RoutineEditorScreen({ route }: ScreenProps<'RoutineEditor'>) {
   const { t } = context;
   const goBack = useGoBack();
   const routineId = route.params?.routineId;
-  const date = localDateSchema.catch(useToday()).parse(route.params?.date);
+  const date = localDateSchema.safeParse(route.params?.date).data;
+  const today = useToday();
+  const thermostatIds = useThermostatOptions().map(({ value }) => value);
   const query = useHomeQuery(getCalendar);
   const createMutation = useHomeMutation(createRoutine);
   const updateMutation = useHomeMutation(updateRoutine);
@@ -47,7 +50,7 @@ export function RoutineEditorScreen({ route }: ScreenProps<'RoutineEditor'>) {
   return (
     <Form
       schema={routineFormSchema}
-      initialValues={routine ? toFormValues(routine) : createFormValues(date)}
+      initialValues={routine ? toFormValues(routine) : createFormValues(date, thermostatIds)}
       onSubmit={saveRoutine}
     >
       <UnsavedChangesGuard disabled={deleteMutation.isPending} />
@@ -56,7 +59,7 @@ export function RoutineEditorScreen({ route }: ScreenProps<'RoutineEditor'>) {
         footer={<SubmitButton />}
       >
         {routine?.disabledReason && <RepairBanner reason={routine.disabledReason} />}
-        <RoutineFields date={date} />
+        <RoutineFields date={date ?? today} />
         {routine && (
           <DeleteButton
             label={t('calendar.deleteRoutine')}

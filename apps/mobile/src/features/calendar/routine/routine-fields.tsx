@@ -14,14 +14,14 @@ import {
   WeekdaysField,
 } from '../../../ui/index.ts';
 import { NextRunLine } from '../../automate/parts/next-run-line.tsx';
-import { useDeviceOptions } from '../../devices/index.ts';
 import { ScenarioField } from '../../scenarios/scenario-field.tsx';
+import { useThermostatOptions } from '../use-thermostat-options.ts';
 import { ExceptionsSection } from './exceptions-section.tsx';
 import { EFFECTS, routineFormSchema, type RoutineFormValues } from './form-values.ts';
 
 function ModeFields() {
   const { t } = useTranslation();
-  const thermostatOptions = useDeviceOptions(({ kind }) => kind === 'thermostat');
+  const thermostatOptions = useThermostatOptions();
   return (
     <>
       <SegmentedField
@@ -47,17 +47,20 @@ function NextRunPreview({ values }: { values: RoutineFormValues }) {
   return draft && <NextRunLine nextRun={previewRoutine(draft, { timezone, away }, nowMs)} />;
 }
 
-/** `date` is the day that was selected in the week view. */
+/** A new exception starts on `date`. */
 export function RoutineFields({ date }: { date: LocalDate }) {
   const { t } = useTranslation();
-  const { values } = useFormikContext<RoutineFormValues>();
+  const { values, initialValues } = useFormikContext<RoutineFormValues>();
+  const canSetHeating = useThermostatOptions().length > 0 || initialValues.effect === 'mode';
   return (
     <>
-      <SegmentedField
-        name="effect"
-        label={t('calendar.effect')}
-        options={EFFECTS.map((value) => ({ value, label: t(`calendar.effects.${value}`) }))}
-      />
+      {canSetHeating && (
+        <SegmentedField
+          name="effect"
+          label={t('calendar.effect')}
+          options={EFFECTS.map((value) => ({ value, label: t(`calendar.effects.${value}`) }))}
+        />
+      )}
       {values.effect === 'mode' ? <ModeFields /> : <ScenarioField />}
       <TimeField name="time" label={t('automate.time')} />
       <WeekdaysField name="days" label={t('automate.weekdays')} />

@@ -4,22 +4,16 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Copy from 'lucide-react-native/icons/copy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useAppNavigation } from '../../../app/navigation.ts';
 import { usePermission } from '../../../data/index.ts';
-import {
-  AddRow,
-  Button,
-  capitalize,
-  List,
-  ListRow,
-  Section,
-  useFormat,
-} from '../../../ui/index.ts';
+import { AddRow, createStyles, ListRow, spacing } from '../../../ui/index.ts';
 import { StatusLine } from '../../automate/parts/status-line.tsx';
 import { usePhraseContext } from '../../automate/parts/use-phrase-context.ts';
 import { joinPhrases } from '../../devices/index.ts';
 import { CopyDaySheet } from '../copy-day-sheet.tsx';
 import { getRoutineTitle } from '../describe-routine.ts';
+import { useThermostatOptions } from '../use-thermostat-options.ts';
 import type { CalendarDay, Slot } from './build-week.ts';
 import { useRoutineIcon } from './use-routine-icon.ts';
 
@@ -31,6 +25,10 @@ function SlotRow({ slot, modeSetpoints }: { slot: Slot; modeSetpoints: ModeSetpo
   const navigation = useAppNavigation();
   const canEdit = usePermission('rules.edit');
   const icon = useRoutineIcon(routine);
+  const thermostatOptions = useThermostatOptions();
+  const setsAllThermostats =
+    thermostatOptions.length > 1 &&
+    thermostatOptions.every(({ value }) => thermostatIds.includes(value));
 
   return (
     <ListRow
@@ -38,7 +36,9 @@ function SlotRow({ slot, modeSetpoints }: { slot: Slot; modeSetpoints: ModeSetpo
       title={getRoutineTitle(routine, context)}
       subtitle={joinPhrases([
         mode !== null && format.formatTemperature(modeSetpoints[mode]),
-        format.formatList(thermostatIds.map(getDeviceName)),
+        setsAllThermostats
+          ? t('calendar.allThermostats')
+          : format.formatList(thermostatIds.map(getDeviceName)),
       ])}
       value={format.formatLocalTime(routine.time)}
       onPress={
@@ -60,49 +60,46 @@ function SlotRow({ slot, modeSetpoints }: { slot: Slot; modeSetpoints: ModeSetpo
   );
 }
 
-export function DayAgenda({
-  day: { date, slots },
-  modeSetpoints,
-}: {
+interface DayAgendaProps {
   day: CalendarDay;
   modeSetpoints: ModeSetpoints;
-}) {
+}
+
+/** The routines of an expanded day. */
+export function DayAgenda({ day: { date, slots }, modeSetpoints }: DayAgendaProps) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
+  const styles = useStyles();
   const navigation = useAppNavigation();
   const canEdit = usePermission('rules.edit');
   const [isCopying, setIsCopying] = useState(false);
   const hasSlots = slots.length > 0;
 
-  const copyButton = (
-    <Button
-      variant="plain"
-      icon={Copy}
-      label={t('calendar.copy.button')}
-      onPress={() => setIsCopying(true)}
-    />
-  );
-
   return (
-    <Section
-      title={capitalize(formatDate(date, 'weekdayDayMonth'))}
-      action={canEdit && hasSlots && copyButton}
-      footer={hasSlots ? undefined : t('calendar.emptyDay')}
-    >
-      {(hasSlots || canEdit) && (
-        <List>
-          {slots.map((slot) => (
-            <SlotRow key={slot.routine.id} slot={slot} modeSetpoints={modeSetpoints} />
-          ))}
-          {canEdit && (
-            <AddRow
-              title={t('calendar.addOnDay')}
-              onPress={() => navigation.navigate('RoutineEditor', { date })}
-            />
-          )}
-        </List>
+    <View style={styles.agenda}>
+      {slots.map((slot) => (
+        <SlotRow key={slot.routine.id} slot={slot} modeSetpoints={modeSetpoints} />
+      ))}
+      {!hasSlots && <ListRow title={t('calendar.emptyDay')} subtitle={t('calendar.routineHint')} />}
+      {canEdit && (
+        <AddRow
+          title={t('calendar.addOnDay')}
+          onPress={() => navigation.navigate('RoutineEditor', { date })}
+        />
+      )}
+      {canEdit && hasSlots && (
+        <AddRow icon={Copy} title={t('calendar.copy.button')} onPress={() => setIsCopying(true)} />
       )}
       {isCopying && <CopyDaySheet fromDay={getWeekday(date)} onClose={() => setIsCopying(false)} />}
-    </Section>
+    </View>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  agenda: {
+    marginTop: spacing.xs,
+    marginBottom: spacing.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.background,
+  },
+}));

@@ -2,14 +2,16 @@ import { clampToRange } from '@home-energy/core/numbers';
 import { toMinuteOfDay } from '@home-energy/core/rules/time';
 import { View } from 'react-native';
 import { createStyles, Icon, radius, Text } from '../../../ui/index.ts';
-import type { Slot } from './build-week.ts';
-import { GRID_HEIGHT, toGridOffset } from './grid-scale.ts';
+import { MINUTES_PER_DAY, type Slot } from './build-week.ts';
+import { toTrackPercent, TRACK_HEIGHT } from './track-scale.ts';
 import { useRoutineIcon } from './use-routine-icon.ts';
 
-const MARKER_SIZE = 22;
+const MARKER_SIZE = TRACK_HEIGHT;
+/** The time that a marker covers on the narrowest screen. */
+const MARKER_MINUTES = 126;
 
 interface Marker {
-  top: number;
+  centerMinute: number;
   slots: [Slot, ...Slot[]];
 }
 
@@ -17,22 +19,28 @@ interface Marker {
 function groupIntoMarkers(slots: Slot[]): Marker[] {
   const markers: Marker[] = [];
   for (const slot of slots) {
-    const centredTop = toGridOffset(toMinuteOfDay(slot.routine.time)) - MARKER_SIZE / 2;
-    const top = clampToRange(centredTop, 0, GRID_HEIGHT - MARKER_SIZE);
+    const centerMinute = clampToRange(
+      toMinuteOfDay(slot.routine.time),
+      MARKER_MINUTES / 2,
+      MINUTES_PER_DAY - MARKER_MINUTES / 2,
+    );
     const lastMarker = markers.at(-1);
-    if (lastMarker && top < lastMarker.top + MARKER_SIZE) lastMarker.slots.push(slot);
-    else markers.push({ top, slots: [slot] });
+    const overlapsLast = lastMarker && centerMinute < lastMarker.centerMinute + MARKER_MINUTES;
+    if (overlapsLast) lastMarker.slots.push(slot);
+    else markers.push({ centerMinute, slots: [slot] });
   }
   return markers;
 }
 
-function ScenarioMarker({ top, slots }: Marker) {
+function ScenarioMarker({ centerMinute, slots }: Marker) {
   const styles = useStyles();
   const icon = useRoutineIcon(slots[0].routine);
   const isSkipped = slots.every(({ noRunReason }) => noRunReason);
   const color = isSkipped ? 'secondary' : 'background';
   return (
-    <View style={[styles.marker, isSkipped && styles.skipped, { top }]}>
+    <View
+      style={[styles.marker, isSkipped && styles.skipped, { left: toTrackPercent(centerMinute) }]}
+    >
       {slots.length === 1 ? (
         <Icon icon={icon} color={color} size={14} />
       ) : (
@@ -46,13 +54,13 @@ function ScenarioMarker({ top, slots }: Marker) {
 
 export function ScenarioMarkers({ slots }: { slots: Slot[] }) {
   const markers = groupIntoMarkers(slots.filter(({ routine }) => !routine.mode));
-  return markers.map((marker) => <ScenarioMarker key={marker.top} {...marker} />);
+  return markers.map((marker) => <ScenarioMarker key={marker.centerMinute} {...marker} />);
 }
 
 const useStyles = createStyles(({ colors }) => ({
   marker: {
     position: 'absolute',
-    alignSelf: 'center',
+    marginLeft: -MARKER_SIZE / 2,
     width: MARKER_SIZE,
     height: MARKER_SIZE,
     alignItems: 'center',

@@ -4,27 +4,24 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../data/index.ts';
 import { IconButton, Row, Text, useFormat } from '../../../ui/index.ts';
-import { getWeekStart } from './build-week.ts';
+
+interface WeekPickerProps {
+  weekStart: LocalDate;
+  onChange(weekStart: LocalDate): void;
+}
 
 /** Stops at the current week: what ran before it is in the activity log, not in today's routines. */
-export function WeekPicker({
-  date,
-  onChange,
-}: {
-  date: LocalDate;
-  onChange(date: LocalDate): void;
-}) {
+export function WeekPicker({ weekStart, onChange }: WeekPickerProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const today = useToday();
-  const weekStart = getWeekStart(date);
   return (
     <Row justify="space-between" gap="none">
       <IconButton
         icon={ChevronLeft}
         label={t('calendar.previousWeek')}
         disabled={weekStart <= today}
-        onPress={() => onChange(addDays(date, -7))}
+        onPress={() => onChange(addDays(weekStart, -7))}
       />
       <Text variant="strong" align="center" aria-live="polite">
         {`${formatDate(weekStart, 'dayMonth')} – ${formatDate(addDays(weekStart, 6), 'dayMonth')}`}
@@ -32,7 +29,7 @@ export function WeekPicker({
       <IconButton
         icon={ChevronRight}
         label={t('calendar.nextWeek')}
-        onPress={() => onChange(addDays(date, 7))}
+        onPress={() => onChange(addDays(weekStart, 7))}
       />
     </Row>
   );

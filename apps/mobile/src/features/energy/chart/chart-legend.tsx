@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Row, spacing, Text } from '../../../ui/index.ts';
+import { Row, spacing } from '../../../ui/index.ts';
 import type { ChartBar, PlotGeometry } from './chart-bar.ts';
 import { BackgroundLayer, LineLayer } from './chart-layers.tsx';
+import { LegendItem } from './legend-item.tsx';
 
 const SAMPLE_PLOT: PlotGeometry = {
   width: 14,
@@ -13,22 +13,17 @@ const SAMPLE_PLOT: PlotGeometry = {
 };
 const EMPTY_BAR: ChartBar = { segments: [], axisLabel: undefined, isGap: false };
 
-function KeyItem({ label, sample }: { label: string; sample: Partial<ChartBar> }) {
+function LayerItem({ label, sample }: { label: string; sample: Partial<ChartBar> }) {
   const Layer = sample.linePct === undefined ? BackgroundLayer : LineLayer;
   return (
-    <Row gap="xs">
-      <View aria-hidden>
-        <Layer bars={[{ ...EMPTY_BAR, ...sample }]} plot={SAMPLE_PLOT} />
-      </View>
-      <Text variant="caption" color="secondary">
-        {label}
-      </Text>
-    </Row>
+    <LegendItem label={label}>
+      <Layer bars={[{ ...EMPTY_BAR, ...sample }]} plot={SAMPLE_PLOT} />
+    </LegendItem>
   );
 }
 
 /** Names whatever `bars` draw besides their segments. */
-export function ChartKey({ bars, comparedLabel }: { bars: ChartBar[]; comparedLabel?: string }) {
+export function ChartLegend({ bars, comparedLabel }: { bars: ChartBar[]; comparedLabel?: string }) {
   const { t } = useTranslation();
   const items = [
     bars.some((bar) => bar.offPeakShare) && {
@@ -47,7 +42,7 @@ export function ChartKey({ bars, comparedLabel }: { bars: ChartBar[]; comparedLa
   return (
     <Row wrap gap="lg" style={{ rowGap: spacing.xs }}>
       {items.map((item) => (
-        <KeyItem key={item.label} {...item} />
+        <LayerItem key={item.label} {...item} />
       ))}
     </Row>
   );
