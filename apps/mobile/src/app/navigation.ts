@@ -2,14 +2,14 @@ import type { Access } from '@home-energy/core/api/endpoint';
 import type { PeriodUnit } from '@home-energy/core/rules/energy/periods';
 import type { Permission } from '@home-energy/core/rules/permissions';
 import type { LocalDate } from '@home-energy/core/rules/time';
-import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import { useIsFocused, useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ComponentType } from 'react';
+import { useState, type ComponentType } from 'react';
 
 export const TAB_NAMES = ['Dashboard', 'Devices', 'Automate', 'Energy', 'News'] as const;
 type TabName = (typeof TAB_NAMES)[number];
@@ -47,8 +47,6 @@ export interface TabDefinition {
   access: Permission;
   /** Reads the tab's queries and draws nothing, so that they are cached before the tab opens. */
   Prefetcher?: ComponentType;
-  /** For a tab whose first render is slow: it mounts in the background after launch. */
-  preloads?: boolean;
 }
 
 export interface Feature {
@@ -68,4 +66,12 @@ export function useGoBack(): () => void {
     if (navigation.canGoBack()) navigation.goBack();
     else navigation.reset({ routes: [{ name: firstScreen }] });
   };
+}
+
+/** False while a screen has only been mounted in the background. */
+export function useWasFocused(): boolean {
+  const isFocused = useIsFocused();
+  const [wasFocused, setWasFocused] = useState(isFocused);
+  if (isFocused && !wasFocused) setWasFocused(true);
+  return wasFocused;
 }

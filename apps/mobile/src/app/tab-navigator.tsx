@@ -8,17 +8,20 @@ import { useHome } from '../data/index.ts';
 import { Row, spacing, Text, useTheme } from '../ui/index.ts';
 import { MAX_CONTENT_WIDTH } from '../ui/theme.ts';
 import type { TabParamList } from './navigation.ts';
-import { PreloadedTab } from './preloaded-tab.tsx';
 import { TABS } from './routes.ts';
 import { renderInErrorBoundary } from './screen-error-boundary.tsx';
+import { TabScene, useHiddenTabStyle } from './tab-scene.tsx';
 
 const BAR_HEIGHT = 56;
+/** Hidden tabs mount one at a time, so that no commit delays a tap for long. */
+const PRELOAD_INTERVAL_MS = 50;
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 function TabHeader({ options }: BottomTabHeaderProps) {
+  const hiddenStyle = useHiddenTabStyle();
   return (
-    <SafeAreaView edges={['top', 'left', 'right']}>
+    <SafeAreaView edges={['top', 'left', 'right']} style={hiddenStyle}>
       <Row justify="space-between" gap="xs" style={styles.header}>
         <Text variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {options.title}
@@ -46,6 +49,7 @@ export function TabNavigator() {
         </>
       )}
       screenOptions={{
+        lazy: false,
         header: (props) => <TabHeader {...props} />,
         tabBarActiveTintColor: colors.text,
         tabBarInactiveTintColor: colors.secondary,
@@ -53,16 +57,17 @@ export function TabNavigator() {
         tabBarLabelStyle: styles.label,
       }}
     >
-      {tabs.map((tab) => (
+      {tabs.map((tab, index) => (
         <Tab.Screen
           key={tab.name}
           name={tab.name}
           component={tab.component}
           layout={(props) => (
-            <PreloadedTab canPreload={areTabsVisible}>{renderInErrorBoundary(props)}</PreloadedTab>
+            <TabScene preloadDelayMs={areTabsVisible ? (index + 1) * PRELOAD_INTERVAL_MS : null}>
+              {renderInErrorBoundary(props)}
+            </TabScene>
           )}
           options={{
-            lazy: !tab.preloads,
             title: t(tab.title),
             tabBarLabel: t(tab.title),
             tabBarIcon: ({ color, focused }) => (

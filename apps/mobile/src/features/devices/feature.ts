@@ -23,7 +23,6 @@ export const devicesFeature: Feature = {
     path: 'devices',
     access: 'home.view',
     Prefetcher: DevicesPrefetcher,
-    preloads: true,
   },
   screens: {
     DeviceDetail: {

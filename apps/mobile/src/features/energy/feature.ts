@@ -10,6 +10,5 @@ export const energyFeature: Feature = {
     icon: ChartColumn,
     path: 'energy',
     access: 'energy.view',
-    preloads: true,
   },
 };
