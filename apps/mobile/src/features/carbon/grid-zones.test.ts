@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { guessGridZone } from './grid-zones.ts';
+import { guessGridZone, listGridZoneOptions } from './grid-zones.ts';
 
 test.each([
   ['the only grid of a time zone', 'Europe/Paris', 'FR'],
@@ -9,4 +9,12 @@ test.each([
   ['nothing outside the table', 'America/Martinique', null],
 ])('guessGridZone selects %s', (_description, timezone, expected) => {
   expect(guessGridZone(timezone)).toBe(expected);
+});
+
+test.each([
+  ['IT-SAR', 'en', 'Italy · Sardinia'],
+  ['IT-SAR', 'fr', 'Italie · Sardaigne'],
+  ['US-CAL-CISO', 'fr', 'États-Unis · CAISO'],
+] as const)('listGridZoneOptions labels %s in %s as "%s"', (value, language, label) => {
+  expect(listGridZoneOptions(language)).toContainEqual({ value, label });
 });

@@ -2,9 +2,12 @@ import type { Language } from '@home-energy/core/model/fields';
 import type { Option } from '../../ui/index.ts';
 import countryNames from './country-names.json';
 import zones from './data/zones.json';
+import frenchRegionNames from './french-region-names.json';
 
 // From Unicode CLDR. Hermes has no Intl.DisplayNames.
 const COUNTRY_NAMES: Record<string, Record<Language, string>> = countryNames;
+// Only the names that differ from those of `zones`. A utility keeps its own in every language.
+const REGION_NAMES: Record<Language, Record<string, string>> = { en: {}, fr: frenchRegionNames };
 
 /** A zone's code is its country's, followed by `-REGION` if it covers only a part. */
 function isWholeCountry(zone: string): boolean {
@@ -22,7 +25,8 @@ export function listGridZoneOptions(language: Language): Option<string>[] {
   return zones
     .map(({ zone, name }) => {
       const country = COUNTRY_NAMES[zone.slice(0, 2)]?.[language] ?? zone;
-      return { value: zone, label: isWholeCountry(zone) ? country : `${country} · ${name}` };
+      const region = REGION_NAMES[language][zone] ?? name;
+      return { value: zone, label: isWholeCountry(zone) ? country : `${country} · ${region}` };
     })
     .sort((first, second) => collator.compare(first.label, second.label));
 }
