@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Icon } from './icon.tsx';
@@ -8,7 +8,8 @@ import { Text } from './text.tsx';
 import { createStyles, radius, spacing, TARGET_SIZE, typography, useTheme } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 
-export interface InputProps extends Omit<TextInputProps, 'style'> {
+export interface InputProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  ref?: Ref<TextInput>;
   label: string;
   invalid?: boolean;
   /** A unit or a button at the end of the box. */
@@ -19,14 +20,17 @@ export interface InputProps extends Omit<TextInputProps, 'style'> {
 export function Input({ label, invalid, trailing, ...inputProps }: InputProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={[styles.box, invalid && styles.invalid]}>
+    <View style={[styles.box, isFocused && styles.focused, invalid && styles.invalid]}>
       <TextInput
         aria-label={label}
         aria-invalid={invalid}
         placeholderTextColor={colors.secondary}
         cursorColor={colors.text}
         {...inputProps}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         style={styles.input}
       />
       {trailing}
@@ -75,13 +79,21 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.inset,
   },
-  invalid: { borderColor: colors.danger },
+  focused: {
+    borderColor: colors.text,
+    outlineColor: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+  },
+  invalid: { borderColor: colors.danger, outlineColor: colors.danger },
   input: {
     flex: 1,
     alignSelf: 'stretch',
     minWidth: 0,
     padding: spacing.md,
-    borderRadius: radius.control,
+    // The box draws the focus ring, so that it includes `trailing`.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     color: colors.text,
     fontSize: typography.body.fontSize,
   },

@@ -42,7 +42,7 @@ export function Switch({ label, value, onChange, disabled }: SwitchProps) {
   );
 }
 
-export type SwitchRowProps = SwitchProps & Pick<ListRowProps, 'subtitle' | 'icon'>;
+type SwitchRowProps = SwitchProps & Pick<ListRowProps, 'subtitle' | 'icon'>;
 
 export function SwitchRow({ subtitle, icon, ...switchProps }: SwitchRowProps) {
   const trailing = <Switch {...switchProps} />;

@@ -1,5 +1,7 @@
 import { changePassword } from '@home-energy/core/api/accounts';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { useGoBack } from '../../app/navigation.ts';
 import { useApiMutation, useUser } from '../../data/index.ts';
 import { Form, PasswordField, Screen, showToast, SubmitButton, Text } from '../../ui/index.ts';
@@ -10,6 +12,7 @@ export function ChangePasswordScreen() {
   const { hasPassword } = useUser();
   const goBack = useGoBack();
   const changeMutation = useApiMutation(changePassword);
+  const newPasswordRef = useRef<TextInput>(null);
 
   return (
     <Form
@@ -28,9 +31,14 @@ export function ChangePasswordScreen() {
             name="currentPassword"
             label={t('accounts.currentPassword')}
             autoComplete="current-password"
+            nextFieldRef={newPasswordRef}
           />
         )}
-        <NewPasswordField name="newPassword" label={t('accounts.newPassword')} />
+        <NewPasswordField
+          ref={newPasswordRef}
+          name="newPassword"
+          label={t('accounts.newPassword')}
+        />
       </Screen>
     </Form>
   );

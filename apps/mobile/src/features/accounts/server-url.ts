@@ -1,7 +1,6 @@
 import { isLoopbackHostname } from '@home-energy/core/loopback';
 
-export type ServerUrlResult =
-  { ok: true; url: string } | { ok: false; error: 'invalid' | 'cleartext' };
+type ServerUrlResult = { ok: true; url: string } | { ok: false; error: 'invalid' | 'cleartext' };
 
 /** Turns a typed address into an origin. Without a scheme, it is `https:`. */
 export function parseServerUrl(text: string, allowsCleartext: boolean): ServerUrlResult {

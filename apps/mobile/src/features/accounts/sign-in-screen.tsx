@@ -1,6 +1,8 @@
 import { signIn } from '@home-energy/core/api/accounts';
 import Mail from 'lucide-react-native/icons/mail';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '../../app/navigation.ts';
 import { useApiMutation, useRuntime } from '../../data/index.ts';
@@ -26,6 +28,7 @@ function SignInForm() {
   const navigation = useAppNavigation();
   const { session, services } = useRuntime();
   const signInMutation = useApiMutation(signIn);
+  const passwordRef = useRef<TextInput>(null);
 
   return (
     <Form
@@ -35,8 +38,14 @@ function SignInForm() {
     >
       {({ values: { email } }) => (
         <ReachabilityGate>
-          <EmailField name="email" label={t('accounts.email')} textContentType="username" />
+          <EmailField
+            name="email"
+            label={t('accounts.email')}
+            textContentType="username"
+            nextFieldRef={passwordRef}
+          />
           <PasswordField
+            ref={passwordRef}
             name="password"
             label={t('accounts.password')}
             autoComplete="current-password"

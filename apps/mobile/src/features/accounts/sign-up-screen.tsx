@@ -1,5 +1,7 @@
 import { signUp } from '@home-energy/core/api/accounts';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { useApiMutation, useRuntime } from '../../data/index.ts';
 import { EmailField, Form, Screen, SubmitButton, TextField } from '../../ui/index.ts';
 import { NewPasswordField } from './account-fields.tsx';
@@ -13,6 +15,8 @@ export function SignUpScreen() {
   const { tokenDelivery } = services;
   const language = useLanguage();
   const signUpMutation = useApiMutation(signUp);
+  const emailRef = useRef<TextInput>(null);
+  const passwordRef = useRef<TextInput>(null);
 
   return (
     <Screen>
@@ -27,9 +31,16 @@ export function SignUpScreen() {
             label={t('accounts.displayName')}
             autoComplete="name"
             autoCapitalize="words"
+            nextFieldRef={emailRef}
           />
-          <EmailField name="email" label={t('accounts.email')} textContentType="username" />
-          <NewPasswordField name="password" label={t('accounts.password')} />
+          <EmailField
+            ref={emailRef}
+            name="email"
+            label={t('accounts.email')}
+            textContentType="username"
+            nextFieldRef={passwordRef}
+          />
+          <NewPasswordField ref={passwordRef} name="password" label={t('accounts.password')} />
           <SubmitButton label={t('accounts.createAccount')} />
         </ReachabilityGate>
       </Form>

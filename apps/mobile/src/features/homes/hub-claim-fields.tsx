@@ -1,4 +1,6 @@
+import { useRef, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { TextField } from '../../ui/index.ts';
 
 const CODE_INPUT_PROPS = {
@@ -7,15 +9,15 @@ const CODE_INPUT_PROPS = {
   autoCorrect: false,
 } as const;
 
-export function ClaimCodeField({ hint }: { hint?: string }) {
+export function ClaimCodeField(props: { hint?: string; ref?: Ref<TextInput> }) {
   const { t } = useTranslation();
   return (
     <TextField
       name="claimCode"
       label={t('homes.claimCode')}
-      hint={hint}
       submitsForm
       {...CODE_INPUT_PROPS}
+      {...props}
     />
   );
 }
@@ -23,10 +25,16 @@ export function ClaimCodeField({ hint }: { hint?: string }) {
 /** The fields of `hubClaimSchema`. */
 export function HubClaimFields() {
   const { t } = useTranslation();
+  const claimCodeRef = useRef<TextInput>(null);
   return (
     <>
-      <TextField name="hubSerial" label={t('homes.hubSerial')} {...CODE_INPUT_PROPS} />
-      <ClaimCodeField />
+      <TextField
+        name="hubSerial"
+        label={t('homes.hubSerial')}
+        nextFieldRef={claimCodeRef}
+        {...CODE_INPUT_PROPS}
+      />
+      <ClaimCodeField ref={claimCodeRef} />
     </>
   );
 }

@@ -1,8 +1,9 @@
 import { useFormikContext } from 'formik';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState } from 'react';
+import { useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { IconButton } from '../button.tsx';
 import { Input, type InputProps } from '../input.tsx';
 import { Field, useFormField, type FieldProps } from './field.tsx';
@@ -10,19 +11,34 @@ import { Field, useFormField, type FieldProps } from './field.tsx';
 interface TextFieldProps extends FieldProps, InputProps {
   /** The keyboard's return key submits the form. For its last field. */
   submitsForm?: boolean;
+  /** The field that the keyboard's return key moves to. */
+  nextFieldRef?: RefObject<TextInput | null>;
 }
 
-export function TextField({ name, hint, submitsForm, ...inputProps }: TextFieldProps) {
+export function TextField(props: TextFieldProps) {
+  const { name, hint, submitsForm, nextFieldRef, ...inputProps } = props;
   const { value, setValue, error } = useFormField<string | undefined>(name);
   const { submitForm, isSubmitting } = useFormikContext();
+
+  function getReturnKeyProps(): Partial<InputProps> {
+    if (nextFieldRef) {
+      const onSubmitEditing = () => nextFieldRef.current?.focus();
+      return { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing };
+    }
+    if (!submitsForm) return { enterKeyHint: 'done' };
+    return {
+      enterKeyHint: 'go',
+      onSubmitEditing: isSubmitting ? undefined : () => void submitForm(),
+    };
+  }
+
   return (
     <Field name={name} label={inputProps.label} hint={hint}>
       <Input
         value={value ?? ''}
         onChangeText={setValue}
         invalid={error !== undefined}
-        enterKeyHint={submitsForm ? 'go' : 'done'}
-        onSubmitEditing={submitsForm && !isSubmitting ? () => void submitForm() : undefined}
+        {...getReturnKeyProps()}
         {...inputProps}
       />
     </Field>
