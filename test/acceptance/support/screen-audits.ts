@@ -33,7 +33,7 @@ export async function listSmallTargets(page: Page): Promise<string[]> {
 
 /** The elements that cross a side of the viewport, other than those in a horizontal scroller. */
 export function listOverflowingElements(page: Page): Promise<string[]> {
-  return page.locator('#root *:visible:not(svg *)').evaluateAll((elements) => {
+  return page.locator('body *:visible:not(svg *)').evaluateAll((elements) => {
     const scrollers = elements.filter((element) => getComputedStyle(element).overflowX === 'auto');
     return elements
       .filter((element) => !scrollers.some((scroller) => scroller.contains(element.parentElement)))

@@ -38,7 +38,7 @@ export interface ScreenDefinition<Name extends ScreenName = ScreenName> {
   headerShown?: boolean;
 }
 
-export interface TabDefinition {
+interface TabDefinition {
   name: keyof TabParamList;
   component: ComponentType;
   title: ParseKeys;

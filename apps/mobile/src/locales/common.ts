@@ -84,7 +84,7 @@ export const common = defineLocale({
     save: 'Enregistrer',
     saved: 'Enregistré',
     search: 'Rechercher',
-    star: 'Épingler au tableau de bord',
+    star: 'Épingler à l’accueil',
     alerts: 'Alertes',
     deleteTitle: 'Supprimer « {{name}} » ?',
     increase: 'Augmenter : {{label}}',

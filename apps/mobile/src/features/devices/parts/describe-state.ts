@@ -52,7 +52,7 @@ function describeThermostat(state: DeviceState, t: TFunction, { formatTemperatur
   ]);
 }
 
-export interface SensorReading {
+interface SensorReading {
   label: string;
   value: string;
   /** Replaces `value` where it appears without `label`. */
