@@ -42,7 +42,7 @@ export function OptionSheet<Value extends OptionValue>(props: OptionSheetProps<V
     );
   }
 
-  const doneButton = <Button label={t('common.done')} onPress={onClose} />;
+  const doneButton = multiple && <Button label={t('common.done')} onPress={onClose} />;
   const emptyText = (
     <Text color="secondary" align="center" style={styles.padded}>
       {t(searchText ? 'common.noMatch' : 'common.noOptions')}
@@ -51,15 +51,14 @@ export function OptionSheet<Value extends OptionValue>(props: OptionSheetProps<V
 
   if (options.length <= MAX_OPTIONS_WITHOUT_SEARCH) {
     return (
-      <Sheet title={title} onClose={onClose}>
+      <Sheet title={title} footer={doneButton} onClose={onClose}>
         {options.length > 0 ? <List>{options.map(renderOption)}</List> : emptyText}
-        {multiple && doneButton}
       </Sheet>
     );
   }
 
   return (
-    <Sheet title={title} onClose={onClose} fullHeight>
+    <Sheet title={title} footer={doneButton} onClose={onClose} fullHeight>
       <View style={styles.search}>
         <Input
           label={t('common.search')}
@@ -78,7 +77,6 @@ export function OptionSheet<Value extends OptionValue>(props: OptionSheetProps<V
         initialNumToRender={30}
         keyboardShouldPersistTaps="handled"
       />
-      {multiple && <View style={styles.padded}>{doneButton}</View>}
     </Sheet>
   );
 }

@@ -1,4 +1,5 @@
 import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,10 +14,12 @@ import { createStyles, MAX_CONTENT_WIDTH, radius, spacing } from './theme.ts';
 interface SheetProps extends OverlayProps {
   /** Takes the full height and leaves scrolling to `children`, for a virtualized list. */
   fullHeight?: boolean;
+  /** Stays under the content while that scrolls: the main button of a long sheet. */
+  footer?: ReactNode;
 }
 
 /** A panel at the bottom of the screen, for a short form or a choice. */
-export function Sheet({ fullHeight = false, children, ...overlayProps }: SheetProps) {
+export function Sheet({ fullHeight = false, footer, children, ...overlayProps }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -38,6 +41,7 @@ export function Sheet({ fullHeight = false, children, ...overlayProps }: SheetPr
           ) : (
             <ScrollArea contentContainerStyle={styles.content}>{children}</ScrollArea>
           )}
+          {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
         </ConfirmProvider>
       </View>
     </Overlay>
@@ -57,4 +61,11 @@ const useStyles = createStyles(({ colors }) => ({
   header: { padding: spacing.sm, paddingLeft: spacing.lg },
   title: { paddingVertical: spacing.sm },
   content: { padding: spacing.lg, paddingTop: spacing.xs, gap: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    padding: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
 }));

@@ -1,5 +1,5 @@
 import type { FormikValues } from 'formik';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 import { ConfirmDialog } from '../confirm.tsx';
@@ -9,9 +9,9 @@ import { getDiscardOptions } from './unsaved-changes-guard.tsx';
 
 /** A form in a sheet, rendered while it is open. It closes once saved, and guards its draft. */
 export function FormSheet<Values extends FormikValues, Schema extends z.ZodType>(
-  props: FormProps<Values, Schema> & { title: string; onClose(): void },
+  props: FormProps<Values, Schema> & { title: string; footer?: ReactNode; onClose(): void },
 ) {
-  const { title, onClose, onSubmit, children, ...formProps } = props;
+  const { title, footer, onClose, onSubmit, children, ...formProps } = props;
   const { t } = useTranslation();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
@@ -24,7 +24,11 @@ export function FormSheet<Values extends FormikValues, Schema extends z.ZodType>
       }}
     >
       {(formik) => (
-        <Sheet title={title} onClose={formik.dirty ? () => setIsConfirmingDiscard(true) : onClose}>
+        <Sheet
+          title={title}
+          footer={footer}
+          onClose={formik.dirty ? () => setIsConfirmingDiscard(true) : onClose}
+        >
           {typeof children === 'function' ? children(formik) : children}
           {isConfirmingDiscard && (
             <ConfirmDialog
