@@ -30,8 +30,9 @@ function formatLine(entry: JournalEntry): string {
 }
 
 /**
- * Recent request ids and their results, in an append-only file. Appends are not flushed: they
- * survive a crash of the program, and a reboot outlasts every command.
+ * Recent request ids and their results, in an append-only file. Appends survive a crash of the
+ * program, and are not flushed: after a power cut the server repeats only a step that has no ack,
+ * and commands are absolute, so a lost entry at most asks for the same state again.
  */
 export function createRequestJournal(path: string, clock: Clock, log: Logger) {
   const entriesById = new Map<string, JournalEntry>();
