@@ -31,14 +31,16 @@ export async function openEventSocket(
   const waitForEvent = (name: 'open' | 'pong') =>
     events.waitForMessage((event) => event.name === name, { timeoutMs: REPLY_TIMEOUT_MS });
 
+  function handleMessage(data: Buffer) {
+    const event = parseSocketMessage(data.toString());
+    if (event) events.emit(event);
+  }
+
   socket.on('error', handleError);
   socket.on('close', () => handleError(new Error('closed by the gateway')));
   socket.on('open', () => events.emit({ name: 'open' }));
   socket.on('pong', () => events.emit({ name: 'pong' }));
-  socket.on('message', (data: Buffer) => {
-    const event = parseSocketMessage(data.toString());
-    if (event) events.emit(event);
-  });
+  socket.on('message', scope.guardListener(handleMessage));
   scope.onClose(() => socket.terminate());
 
   await waitForEvent('open');

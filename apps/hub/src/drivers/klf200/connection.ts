@@ -40,7 +40,10 @@ export async function openConnection(
   const decodeFrames = createFrameDecoder();
   // An error does not name its request, so only one may be unconfirmed.
   const runExclusive = createMutex();
-  socket.on('data', (chunk: Buffer) => decodeFrames(chunk).forEach(frames.emit));
+  socket.on(
+    'data',
+    scope.guardListener((chunk: Buffer) => decodeFrames(chunk).forEach(frames.emit)),
+  );
 
   function writeFrame(command: number, data: Buffer = NO_DATA) {
     if (!scope.signal.aborted) socket.write(encodeFrame({ command, data }));

@@ -9,6 +9,8 @@ export interface ConnectionScope {
   onClose(release: () => unknown): void;
   /** Repeats `task` until the scope closes. A failed task closes the scope. */
   startPolling(intervalMs: number, task: () => unknown): void;
+  /** Wraps a socket's event listener, so that a throw closes the scope instead of the process. */
+  guardListener<Args extends unknown[]>(listener: (...args: Args) => void): (...args: Args) => void;
   /** Resolves once every resource is released. Later calls only wait. */
   close(cause?: unknown): Promise<void>;
 }
@@ -35,6 +37,15 @@ export function createConnectionScope(clock: Clock): ConnectionScope {
     onClose,
     startPolling(intervalMs, task) {
       onClose(startInterval(clock, intervalMs, () => Promise.resolve().then(task).catch(close)));
+    },
+    guardListener(listener) {
+      return (...args) => {
+        try {
+          listener(...args);
+        } catch (error) {
+          void close(error);
+        }
+      };
     },
     close,
   };

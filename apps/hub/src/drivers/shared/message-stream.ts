@@ -50,14 +50,10 @@ export function createMessageStream<Message>(scope: ConnectionScope): MessageStr
   }
 
   return {
-    emit(message) {
+    emit: scope.guardListener((message) => {
       if (scope.signal.aborted) return;
-      try {
-        for (const listener of listeners) listener(message);
-      } catch (error) {
-        void scope.close(error);
-      }
-    },
+      for (const listener of listeners) listener(message);
+    }),
     subscribe,
     waitForMessage,
   };
