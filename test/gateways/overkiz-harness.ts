@@ -18,6 +18,7 @@ export async function connectBox(devices = OVERKIZ_DEVICES) {
     signal?: AbortSignal,
   ) {
     const result = hub.sendCommand(device, command, signal && { signal });
+    await hub.clock.advanceBy(0);
     await waitForRequests();
     return { result };
   }

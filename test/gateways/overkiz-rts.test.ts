@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@home-energy/core/durations';
-import { RTS_COMMAND_SPACING_MS } from '@home-energy/core/model/command';
+import { COMMAND_TIMEOUT_MS, RTS_COMMAND_SPACING_MS } from '@home-energy/core/model/command';
 import { overkizGatewayType } from '@home-energy/hub/drivers/overkiz/overkiz';
 import { describe, expect, it } from 'vitest';
 import { startDriver } from './driver-harness.ts';
@@ -8,16 +8,20 @@ import { connectBox } from './overkiz-harness.ts';
 
 const TRAVEL_TIMES = { closeSeconds: 20, openSeconds: 25 };
 
-/** A timed RTS shutter, fully open and idle. */
-async function connectOpenShutter() {
-  const { box, hub } = await connectBox();
-  await hub.sendCommand(RTS_SHUTTER, { command: 'open' });
-  await hub.runJob({ type: 'travel-times', device: RTS_SHUTTER, travelTimes: TRAVEL_TIMES });
+/** Timed RTS shutters, fully open and idle. */
+async function connectOpenShutters(devices = [RTS_SHUTTER]) {
+  const { box, hub } = await connectBox(devices);
+  for (const device of devices) {
+    await hub.sendCommand(device, { command: 'open' });
+    await hub.runJob({ type: 'travel-times', device, travelTimes: TRAVEL_TIMES });
+    await hub.clock.advanceBy(RTS_COMMAND_SPACING_MS);
+  }
   box.acceptedActions = [];
   return {
     box,
     hub,
-    moveTo: (value: number) => hub.sendCommand(RTS_SHUTTER, { command: 'set-position', value }),
+    moveTo: (value: number, device = devices[0]) =>
+      hub.sendCommand(device, { command: 'set-position', value }),
     advanceSeconds: (seconds: number) => hub.clock.advanceBy(seconds * SECOND_MS),
     listButtons: () => box.listCommands().map(({ name }) => name),
   };
@@ -25,7 +29,7 @@ async function connectOpenShutter() {
 
 describe('a timed move', () => {
   it('is offered once the travel times are known', async () => {
-    const { hub } = await connectOpenShutter();
+    const { hub } = await connectOpenShutters();
 
     expect(hub.getDevice(RTS_SHUTTER)!.traits).toMatchObject({
       positionable: true,
@@ -34,7 +38,7 @@ describe('a timed move', () => {
   });
 
   it('ends with Stop at the target', async () => {
-    const { hub, moveTo, advanceSeconds, listButtons } = await connectOpenShutter();
+    const { hub, moveTo, advanceSeconds, listButtons } = await connectOpenShutters();
 
     await moveTo(50);
     await advanceSeconds(9.5);
@@ -46,7 +50,7 @@ describe('a timed move', () => {
   });
 
   it('reports its progress', async () => {
-    const { hub, moveTo, advanceSeconds } = await connectOpenShutter();
+    const { hub, moveTo, advanceSeconds } = await connectOpenShutters();
 
     await moveTo(50);
     await advanceSeconds(4);
@@ -55,7 +59,7 @@ describe('a timed move', () => {
   });
 
   it('loses its Stop to a later command', async () => {
-    const { hub, moveTo, advanceSeconds, listButtons } = await connectOpenShutter();
+    const { hub, moveTo, advanceSeconds, listButtons } = await connectOpenShutters();
     await moveTo(50);
     await advanceSeconds(2);
 
@@ -66,7 +70,7 @@ describe('a timed move', () => {
   });
 
   it('runs to the end when its Stop cannot go out before the motor is idle', async () => {
-    const { hub, moveTo, advanceSeconds, listButtons } = await connectOpenShutter();
+    const { hub, moveTo, advanceSeconds, listButtons } = await connectOpenShutters();
     await moveTo(10);
 
     await hub.clock.jumpTo(new Date(hub.clock.nowMs() + 21 * SECOND_MS).toISOString());
@@ -77,7 +81,7 @@ describe('a timed move', () => {
   });
 
   it('starts from the stored position and times after a restart', async () => {
-    const { box, hub, moveTo, advanceSeconds } = await connectOpenShutter();
+    const { box, hub, moveTo, advanceSeconds } = await connectOpenShutters();
     await moveTo(50);
     await advanceSeconds(10);
     await hub.driver.stop();
@@ -91,9 +95,70 @@ describe('a timed move', () => {
   });
 });
 
+describe('the radio', () => {
+  const shutters = Array.from({ length: 9 }, (_, index) => createRtsShutter(index));
+  const [first, second] = shutters;
+
+  it("delays a timed Stop that closely follows another cover's frame", async () => {
+    const { hub, moveTo, advanceSeconds, listButtons } = await connectOpenShutters([first, second]);
+    await moveTo(50, first);
+    await advanceSeconds(9.5);
+    await moveTo(0, second);
+
+    await advanceSeconds(1.4);
+    expect(listButtons()).toEqual(['close', 'close']);
+
+    await advanceSeconds(0.1);
+    expect(listButtons()).toEqual(['close', 'close', 'stop']);
+    expect(hub.getState(first)).toEqual({ position: 45, estimated: true });
+  });
+
+  it('delays a command that closely follows a timed Stop', async () => {
+    const { moveTo, advanceSeconds, listButtons } = await connectOpenShutters([first, second]);
+    await moveTo(50, first);
+    await advanceSeconds(10);
+
+    const result = moveTo(0, second);
+    await advanceSeconds(1.4);
+    expect(listButtons()).toEqual(['close', 'stop']);
+
+    await advanceSeconds(0.1);
+    expect(await result).toEqual({ status: 'acked' });
+  });
+
+  it('drops a waiting Stop when its cover gets a later command', async () => {
+    const { moveTo, advanceSeconds, listButtons } = await connectOpenShutters([first, second]);
+    await moveTo(50, first);
+    await advanceSeconds(9.5);
+    await moveTo(0, second);
+    await advanceSeconds(1);
+
+    const result = moveTo(100, first);
+    await advanceSeconds(5);
+    await result;
+
+    expect(listButtons()).toEqual(['close', 'close', 'open']);
+  });
+
+  it('sends nine paced timed moves within their timeouts, and stops each', async () => {
+    const { hub, moveTo, advanceSeconds, listButtons } = await connectOpenShutters(shutters);
+
+    const ackDelays = [];
+    for (const shutter of shutters) {
+      const startMs = hub.clock.nowMs();
+      ackDelays.push(moveTo(50, shutter).then(() => hub.clock.nowMs() - startMs));
+      await hub.clock.advanceBy(RTS_COMMAND_SPACING_MS);
+    }
+    await advanceSeconds(25);
+
+    expect(Math.max(...(await Promise.all(ackDelays)))).toBeLessThan(COMMAND_TIMEOUT_MS);
+    expect(listButtons().filter((button) => button === 'stop')).toHaveLength(shutters.length);
+  });
+});
+
 describe('Favourite', () => {
   it('stops a moving cover first', async () => {
-    const { hub, moveTo, advanceSeconds, listButtons } = await connectOpenShutter();
+    const { hub, moveTo, advanceSeconds, listButtons } = await connectOpenShutters();
     await moveTo(0);
     await advanceSeconds(2);
 

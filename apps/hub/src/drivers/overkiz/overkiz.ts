@@ -14,11 +14,13 @@ import { mapSetup } from './device-mapping.ts';
 import { createInventory } from './inventory.ts';
 import { setupSchema } from './messages.ts';
 import { createRtsCovers, isRtsCover } from './rts-covers.ts';
+import { createRtsRadio } from './rts-radio.ts';
 import { sendCommand } from './send-command.ts';
 import { openSession } from './session.ts';
 import { createSettingsSchema, type OverkizSettings } from './settings.ts';
 
 function createDriver(settings: OverkizSettings, driverContext: DriverContext): Driver {
+  const rtsRadio = createRtsRadio(driverContext.clock);
   const rtsCovers = createRtsCovers(driverContext, {
     transmitButton: (deviceUrl, command, context) =>
       transmitCommand(deviceUrl, { command }, context),
@@ -35,9 +37,13 @@ function createDriver(settings: OverkizSettings, driverContext: DriverContext): 
     command: DeviceCommand,
     context: CommandContext,
   ): Promise<CommandResult> {
-    return loop.runCommand(context.signal, (session) =>
-      sendCommand({ session, inventory }, deviceUrl, command, context),
-    );
+    const { signal } = context;
+    const transmit = () =>
+      loop.runCommand(signal, (session) =>
+        sendCommand({ session, inventory }, deviceUrl, command, context),
+      );
+    if (inventory.getDevice(deviceUrl)?.protocol !== 'rts') return transmit();
+    return rtsRadio.sendFrame({ deviceUrl, isStop: command.command === 'stop', signal, transmit });
   }
 
   return {
@@ -46,6 +52,7 @@ function createDriver(settings: OverkizSettings, driverContext: DriverContext): 
     start: loop.start,
     async stop() {
       await loop.stop();
+      rtsRadio.stop();
       rtsCovers.stop();
     },
     executeCommand: ({ address }, command, context) =>

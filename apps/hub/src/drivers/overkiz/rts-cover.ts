@@ -85,7 +85,7 @@ export function createRtsCover(stored: StoredCover, dependencies: Dependencies) 
     const expiry = new AbortController();
     const cancelExpiry = clock.setTimer(remainingMs, () => expiry.abort());
     const context = { signal: expiry.signal, reportRefusal: () => undefined };
-    return pressButton('stop', context).finally(cancelExpiry);
+    void pressButton('stop', context).finally(cancelExpiry);
   }
 
   async function executeCommand(command: DeviceCommand, context: CommandContext) {
