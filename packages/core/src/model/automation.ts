@@ -2,13 +2,7 @@ import * as z from 'zod';
 import { withErrorCode } from '../api/errors.ts';
 import { TARIFF_BANDS } from '../rules/tariff/tariff.ts';
 import { idSchema, localTimeSchema } from './fields.ts';
-import {
-  ALL_WEEKDAYS,
-  sunScheduleSchema,
-  timeScheduleSchema,
-  weekdaysSchema,
-  type Schedule,
-} from './schedule.ts';
+import { ALL_WEEKDAYS, sunScheduleSchema, timeScheduleSchema, weekdaysSchema } from './schedule.ts';
 
 const MAX_HOLD_SEC = 3600;
 export const DEFAULT_MARGIN_PCT = 10;
@@ -69,6 +63,7 @@ export type PowerCondition = z.infer<typeof powerConditionSchema>;
 /** How long the new state must last before the trigger fires. */
 const holdSecSchema = z.int().min(0).max(MAX_HOLD_SEC).default(0);
 
+/** Each type also has an entry in `rules/automations/trigger-types.ts`. */
 export const triggerSchema = z.discriminatedUnion('type', [
   timeScheduleSchema,
   sunScheduleSchema,
@@ -80,19 +75,6 @@ export const triggerSchema = z.discriminatedUnion('type', [
   }),
 ]);
 export type Trigger = z.infer<typeof triggerSchema>;
-/** A trigger that follows the hub's reports rather than the clock. */
-export type StateTrigger = Exclude<Trigger, Schedule>;
-
-export type ReportInput = 'device-report' | 'power-report';
-type TriggerInputs = Record<Schedule['type'], 'clock'> & Record<StateTrigger['type'], ReportInput>;
-
-/** What makes the server evaluate each type of trigger. */
-export const TRIGGER_INPUTS: TriggerInputs = {
-  time: 'clock',
-  sun: 'clock',
-  device: 'device-report',
-  power: 'power-report',
-};
 
 export const conditionSchema = z.discriminatedUnion('type', [
   z.object({

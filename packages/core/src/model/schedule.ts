@@ -21,6 +21,8 @@ export const timeScheduleSchema = z.object({
   days: weekdaysSchema.default(ALL_WEEKDAYS),
 });
 
+export type TimeSchedule = z.infer<typeof timeScheduleSchema>;
+
 export const SUN_EVENTS = ['sunrise', 'sunset'] as const;
 export type SunEvent = (typeof SUN_EVENTS)[number];
 
@@ -42,7 +44,6 @@ export const sunScheduleSchema = z
   });
 
 export type SunSchedule = z.infer<typeof sunScheduleSchema>;
-export type Schedule = z.infer<typeof timeScheduleSchema> | SunSchedule;
 
 /** Both dates are included. A single date has `from` equal to `to`. */
 export const dateRangeSchema = z

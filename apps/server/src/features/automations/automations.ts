@@ -7,12 +7,11 @@ import {
 } from '@home-energy/core/api/automations';
 import type { DisabledReason, Trigger } from '@home-energy/core/model/automation';
 import { toNameKey } from '@home-energy/core/model/names';
-import { observeReadings, watchesDevice } from '@home-energy/core/rules/automations/readings';
 import {
   getBaselinePhase,
   type TriggerPhase,
 } from '@home-energy/core/rules/automations/trigger-state';
-import { isSchedule } from '@home-energy/core/rules/schedules/occurrences';
+import { isSchedule, listWatchedDeviceIds, observeReadings } from '@home-energy/core/rules/automations/trigger-types';
 import { sql } from 'kysely';
 import { translateConstraints } from '../../db/constraints.ts';
 import type { Database } from '../../db/database.ts';
@@ -190,7 +189,8 @@ export function createAutomations(
   });
   devices.onDelete(async (transaction, { homeId, id }) => {
     for (const row of await selectAutomations(transaction, homeId).execute()) {
-      if (watchesDevice(row, id)) await disableAutomation(transaction, row, 'device-deleted');
+      const isDependent = listWatchedDeviceIds(row).includes(id);
+      if (isDependent) await disableAutomation(transaction, row, 'device-deleted');
     }
   });
   homes.onUpdate(async (transaction, { previous, current: home }) => {

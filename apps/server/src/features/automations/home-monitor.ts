@@ -5,24 +5,20 @@ import type { CancelTimer } from '@home-energy/core/clock';
 import { appendToGroup } from '@home-energy/core/append-to-group';
 import { SECOND_MS } from '@home-energy/core/durations';
 import type { DeviceReport } from '@home-energy/core/hub-protocol/from-hub';
-import {
-  TRIGGER_INPUTS,
-  type ReportInput,
-  type StateTrigger,
-} from '@home-energy/core/model/automation';
-import { COMMANDED_FIELDS } from '@home-energy/core/rules/automations/causes';
-import {
-  getWatchedDeviceId,
-  observeReadings,
-  type HomeReadings,
-} from '@home-energy/core/rules/automations/readings';
+import type { HomeReadings } from '@home-energy/core/rules/automations/readings';
 import {
   advanceTrigger,
   restoreTriggerState,
   type Firing,
   type TriggerState,
 } from '@home-energy/core/rules/automations/trigger-state';
-import { readsPower } from '@home-energy/core/rules/automations/visibility';
+import {
+  getStateType,
+  getWatchedDeviceId,
+  observeReadings,
+  readsPower,
+  type StateTrigger,
+} from '@home-energy/core/rules/automations/trigger-types';
 import { mirrorCoverState } from '@home-energy/core/rules/devices';
 import type { Runtime } from '../../runtime/runtime.ts';
 import type { HomeSnapshot } from '../runs/run-statements.ts';
@@ -61,6 +57,7 @@ export class HomeMonitor implements HomeReadings, HomeSnapshot {
   power: LivePower | null = null;
   readonly causes = new CauseTracker();
   private triggers: MonitoredTrigger[] = [];
+  private powerTriggers: MonitoredTrigger[] = [];
   private readonly deviceTriggersByDeviceId = new Map<string | null, MonitoredTrigger[]>();
 
   constructor(
@@ -82,9 +79,11 @@ export class HomeMonitor implements HomeReadings, HomeSnapshot {
     });
     for (const trigger of outdatedByKey.values()) trigger.cancelHoldTimer?.();
     this.deviceTriggersByDeviceId.clear();
-    for (const trigger of this.listTriggers('device-report')) {
-      const deviceId = getWatchedDeviceId(trigger.automation.trigger);
-      appendToGroup(this.deviceTriggersByDeviceId, deviceId, trigger);
+    this.powerTriggers = [];
+    for (const trigger of this.triggers) {
+      const clause = trigger.automation.trigger;
+      if (getStateType(clause).input === 'power-report') this.powerTriggers.push(trigger);
+      else appendToGroup(this.deviceTriggersByDeviceId, getWatchedDeviceId(clause), trigger);
     }
   }
 
@@ -116,18 +115,14 @@ export class HomeMonitor implements HomeReadings, HomeSnapshot {
     );
     this.devicesById.set(id, { ...device, state, reachable });
     for (const trigger of this.deviceTriggersByDeviceId.get(id) ?? []) {
-      const subject = trigger.automation.trigger;
-      const isCommanded =
-        subject.type === 'device' && COMMANDED_FIELDS.includes(subject.state.field);
-      void this.evaluateTrigger(trigger, isCommanded ? automationChain : []);
+      void this.evaluateTrigger(trigger, automationChain);
     }
   }
 
   applyPower(power: LivePower | null): void {
     this.power = power;
     const nowMs = this.dependencies.clock.nowMs();
-    for (const trigger of this.listTriggers('power-report')) {
-      // The home's total has many causes, so only one device's power is put down to a command.
+    for (const trigger of this.powerTriggers) {
       const deviceId = getWatchedDeviceId(trigger.automation.trigger);
       const automationChain = deviceId ? this.causes.attributePower(deviceId, nowMs) : [];
       void this.evaluateTrigger(trigger, automationChain);
@@ -140,12 +135,6 @@ export class HomeMonitor implements HomeReadings, HomeSnapshot {
 
   stop(): void {
     this.replaceRules([], []);
-  }
-
-  private listTriggers(input: ReportInput): MonitoredTrigger[] {
-    return this.triggers.filter(
-      ({ automation }) => TRIGGER_INPUTS[automation.trigger.type] === input,
-    );
   }
 
   private createTrigger(automation: StateAutomation): MonitoredTrigger {
@@ -176,12 +165,15 @@ export class HomeMonitor implements HomeReadings, HomeSnapshot {
     const { clock, supervisor } = this.dependencies;
     const { automation, state: previousState, nextRunId: runId } = trigger;
     const nowMs = clock.nowMs();
-    const holdMs = automation.trigger.holdSec * SECOND_MS;
-    const observation = observeReadings(automation.trigger, automation.actions, this);
+    const clause = automation.trigger;
+    const holdMs = clause.holdSec * SECOND_MS;
+    const observation = observeReadings(clause, automation.actions, this);
     const { state, firing } = advanceTrigger(previousState, observation, holdMs, nowMs);
 
     this.setTriggerState(trigger, state);
-    if (previousState.matchedSinceMs === null) trigger.automationChain = automationChain;
+    if (previousState.matchedSinceMs === null) {
+      trigger.automationChain = getStateType(clause).followsCommands(clause) ? automationChain : [];
+    }
     trigger.cancelHoldTimer?.();
     if (state.matchedSinceMs !== null) {
       const remainingMs = state.matchedSinceMs + holdMs - nowMs;

@@ -1,7 +1,9 @@
 import type { Device } from '@home-energy/core/api/devices';
 import { SECOND_MS } from '@home-energy/core/durations';
-import { getWatchedDeviceId } from '@home-energy/core/rules/automations/readings';
-import { isSchedule } from '@home-energy/core/rules/schedules/occurrences';
+import {
+  isSchedule,
+  listWatchedDeviceIds,
+} from '@home-energy/core/rules/automations/trigger-types';
 import type { HubConnection, HubLink } from '../../ports/hub-link.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
 import type { Commands } from '../commands/commands.ts';
@@ -42,9 +44,7 @@ async function listStateAutomations(
 function filterUsedDevices(devices: Device[], automations: StateAutomation[]): Device[] {
   const usedIds = new Set([
     ...automations.flatMap(({ actions }) => actions.map(({ deviceId }) => deviceId)),
-    ...automations.flatMap(({ trigger, conditions }) =>
-      [trigger, ...conditions].map(getWatchedDeviceId),
-    ),
+    ...automations.flatMap(listWatchedDeviceIds),
     ...devices.map(({ doorContactId }) => doorContactId),
   ]);
   return devices.filter(({ id }) => usedIds.has(id));

@@ -4,11 +4,9 @@ import { RUN_RESULTS, type RunResult } from '@home-energy/core/model/run';
 import type { NextRun } from '@home-energy/core/model/schedule';
 import { canViewAutomation } from '@home-energy/core/rules/automations/visibility';
 import type { TriggerPhase } from '@home-energy/core/rules/automations/trigger-state';
-import {
-  isSchedule,
-  previewSchedule,
-  type HomeLocation,
-} from '@home-energy/core/rules/schedules/occurrences';
+import { isSchedule } from '@home-energy/core/rules/automations/trigger-types';
+import type { HomeLocation } from '@home-energy/core/rules/schedules/daily-times';
+import { previewSchedule } from '@home-energy/core/rules/schedules/occurrences';
 import { sql, type InferResult } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import type { AutomationRow } from './tables.ts';

@@ -1,32 +1,47 @@
 import type { AutomationDraft } from '@home-energy/core/api/automations';
 import type { FieldError } from '@home-energy/core/api/errors';
 import type { Condition, Trigger } from '@home-energy/core/model/automation';
-import { getWatchedDeviceId, listStateFields } from '@home-energy/core/rules/automations/readings';
-import { isMetering } from '@home-energy/core/rules/devices';
-import type { HomeLocation } from '@home-energy/core/rules/schedules/occurrences';
+import {
+  getScheduleType,
+  getStateType,
+  getWatchedDeviceId,
+  isSchedule,
+  isStateCondition,
+  type StateClause,
+} from '@home-energy/core/rules/automations/trigger-types';
+import type { HomeLocation } from '@home-energy/core/rules/schedules/daily-times';
 import { listActionErrors, type DeviceRowsById } from '../scenarios/validation.ts';
 
 interface ValidationContext extends HomeLocation {
   devicesById: DeviceRowsById;
 }
 
-function listSubjectErrors(
-  subject: Trigger | Condition,
+function listCoordinateErrors(path: string, { coordinates }: ValidationContext): FieldError[] {
+  return coordinates ? [] : [{ path: `${path}.type`, code: 'coordinates-required' }];
+}
+
+function listDeviceErrors(
+  clause: StateClause,
   path: string,
-  { coordinates, devicesById }: ValidationContext,
+  { devicesById }: ValidationContext,
 ): FieldError[] {
-  if (subject.type === 'sun' && !coordinates)
-    return [{ path: `${path}.type`, code: 'coordinates-required' }];
-  const deviceId = getWatchedDeviceId(subject);
+  const deviceId = getWatchedDeviceId(clause);
   if (!deviceId) return [];
 
   const device = devicesById.get(deviceId);
   if (!device || device.deletedAt) return [{ path: `${path}.deviceId`, code: 'unknown-device' }];
-  const isSuitable =
-    subject.type === 'device'
-      ? listStateFields(device).includes(subject.state.field)
-      : isMetering(device);
+  const isSuitable = getStateType(clause).acceptsDevice(clause, device);
   return isSuitable ? [] : [{ path: `${path}.deviceId`, code: 'unsuitable-device' }];
+}
+
+function listTriggerErrors(trigger: Trigger, context: ValidationContext): FieldError[] {
+  if (!isSchedule(trigger)) return listDeviceErrors(trigger, 'trigger', context);
+  return getScheduleType(trigger).needsCoordinates ? listCoordinateErrors('trigger', context) : [];
+}
+
+function listConditionErrors(condition: Condition, path: string, context: ValidationContext) {
+  if (isStateCondition(condition)) return listDeviceErrors(condition, path, context);
+  return condition.type === 'sun' ? listCoordinateErrors(path, context) : [];
 }
 
 /** What the schema cannot check, because it depends on the home. */
@@ -35,9 +50,9 @@ export function listAutomationErrors(
   context: ValidationContext,
 ): FieldError[] {
   return [
-    ...listSubjectErrors(trigger, 'trigger', context),
+    ...listTriggerErrors(trigger, context),
     ...conditions.flatMap((condition, index) =>
-      listSubjectErrors(condition, `conditions.${index}`, context),
+      listConditionErrors(condition, `conditions.${index}`, context),
     ),
     ...listActionErrors(actions, context.devicesById),
   ];

@@ -1,6 +1,6 @@
 import type { Usage } from '@home-energy/core/api/usage';
 import type { Action } from '@home-energy/core/model/action';
-import { watchesDevice } from '@home-energy/core/rules/automations/readings';
+import { listWatchedDeviceIds } from '@home-energy/core/rules/automations/trigger-types';
 import type { Database } from '../../db/database.ts';
 import { requireFound } from '../../http/api-error.ts';
 import { selectAutomations } from '../automations/queries.ts';
@@ -29,7 +29,10 @@ export async function getDeviceUsage(
     isScheduled: loads.some((load) => load.deviceId === deviceId),
     scenarios: scenarios.filter(controlsDevice),
     automations: automations
-      .map((automation) => ({ ...automation, willBeDisabled: watchesDevice(automation, deviceId) }))
+      .map((automation) => ({
+        ...automation,
+        willBeDisabled: listWatchedDeviceIds(automation).includes(deviceId),
+      }))
       .filter((automation) => automation.willBeDisabled || controlsDevice(automation)),
     routines: routines
       .filter(({ thermostatIds }) => thermostatIds.includes(deviceId))

@@ -1,11 +1,12 @@
 import type { Action } from '../../model/action.ts';
 import type { Condition } from '../../model/automation.ts';
 import { isAway, type CalendarContext } from '../schedules/away.ts';
-import type { HomeLocation } from '../schedules/occurrences.ts';
+import type { HomeLocation } from '../schedules/daily-times.ts';
 import { isSunUp } from '../schedules/sun.ts';
 import type { TariffBand } from '../tariff/tariff.ts';
 import { isInTimeWindow, toLocalDateTime } from '../time.ts';
-import { observeReadings, type HomeReadings } from './readings.ts';
+import type { HomeReadings } from './readings.ts';
+import { observeReadings } from './trigger-types.ts';
 
 export interface ConditionContext extends HomeLocation, CalendarContext, HomeReadings {
   nowMs: number;

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { triggerSchema } from '../../model/automation.ts';
-import { listStateFields, observeReadings } from './readings.ts';
+import { listStateFields } from './readings.ts';
+import { observeReadings } from './trigger-types.ts';
 
 const UNKNOWN_POWER = { loadW: null, productionW: null, gridW: null, powerWByDeviceId: {} };
 const HEATER_ID = '0b0e3c53-6f0c-4d0a-9d55-3f1b4e6a7c21';

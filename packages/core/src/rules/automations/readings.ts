@@ -5,11 +5,9 @@ import {
   BOOLEAN_STATE_FIELDS,
   NUMERIC_STATE_FIELDS,
   type Comparison,
-  type Condition,
   type DeviceCondition,
   type PowerCondition,
   type StateField,
-  type Trigger,
 } from '../../model/automation.ts';
 import type { DeviceKind, DeviceState } from '../../model/device.ts';
 
@@ -48,19 +46,6 @@ export function listStateFields(device: Pick<Device, 'kind' | 'state' | 'traits'
   );
 }
 
-/** The device whose state or power a trigger or condition reads, if it reads one. */
-export function getWatchedDeviceId(subject: Trigger | Condition): string | null {
-  if (subject.type === 'device') return subject.deviceId;
-  return subject.type === 'power' && subject.quantity === 'device' ? subject.deviceId : null;
-}
-
-export function watchesDevice(
-  { trigger, conditions }: { trigger: Trigger; conditions: readonly Condition[] },
-  deviceId: string,
-): boolean {
-  return [trigger, ...conditions].some((subject) => getWatchedDeviceId(subject) === deviceId);
-}
-
 function compareToThreshold(
   value: number,
   comparison: Comparison,
@@ -77,7 +62,10 @@ function readField(state: DeviceState, field: StateField) {
   return field === 'setpoint' ? (state.pendingSetpoint ?? state.setpoint) : state[field];
 }
 
-function observeDevice({ deviceId, state }: DeviceCondition, readings: HomeReadings): Observation {
+export function observeDevice(
+  { deviceId, state }: DeviceCondition,
+  readings: HomeReadings,
+): Observation {
   const device = readings.devicesById.get(deviceId);
   const value = device?.reachable ? readField(device.state, state.field) : null;
   if (value === undefined || value === null) return 'unknown';
@@ -134,15 +122,13 @@ function readPowerW(
   }
 }
 
-/** Compares the readings with a device or power trigger, or condition, of a rule with `actions`. */
-export function observeReadings(
-  subject: DeviceCondition | (PowerCondition & { marginPct?: number }),
-  actions: readonly Action[],
+export function observePower(
+  clause: PowerCondition & { marginPct?: number },
   readings: HomeReadings,
+  actions: readonly Action[],
 ): Observation {
-  if (subject.type === 'device') return observeDevice(subject, readings);
-  const powerW = readPowerW(subject, actions, readings);
+  const powerW = readPowerW(clause, actions, readings);
   if (powerW === null) return 'unknown';
-  const marginW = (subject.thresholdW * (subject.marginPct ?? 0)) / 100;
-  return compareToThreshold(powerW, subject.comparison, subject.thresholdW, marginW);
+  const marginW = (clause.thresholdW * (clause.marginPct ?? 0)) / 100;
+  return compareToThreshold(powerW, clause.comparison, clause.thresholdW, marginW);
 }

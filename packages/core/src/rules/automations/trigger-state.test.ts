@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { MINUTE_MS } from '../../durations.ts';
-import { observeReadings } from './readings.ts';
 import { advanceTrigger, restoreTriggerState } from './trigger-state.ts';
+import { observeReadings } from './trigger-types.ts';
 
 /** Feeds one observation a minute, and returns the firing of each minute that has one. */
 function getFiringsByMinute(observations, { phase = 'unset', holdMs = 0 } = {}) {

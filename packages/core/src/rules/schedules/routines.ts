@@ -2,7 +2,8 @@ import type { DayCopy, RoutineDraft } from '../../api/calendar.ts';
 import { ALL_WEEKDAYS, type NextRun } from '../../model/schedule.ts';
 import type { LocalDate } from '../time.ts';
 import { isCalendarPaused, type CalendarContext } from './away.ts';
-import { getOccurrence, iterateOccurrences, toNextRun, type Occurrence } from './occurrences.ts';
+import type { Occurrence } from './daily-times.ts';
+import { getOccurrence, iterateOccurrences, toNextRun } from './occurrences.ts';
 
 export type RoutineTiming = Pick<
   RoutineDraft,

@@ -1,6 +1,7 @@
 import type { AutomationDraft } from '@home-energy/core/api/automations';
 import { triggerSchema, type Trigger } from '@home-energy/core/model/automation';
-import { isSchedule, previewSchedule } from '@home-energy/core/rules/schedules/occurrences';
+import { isSchedule } from '@home-energy/core/rules/automations/trigger-types';
+import { previewSchedule } from '@home-energy/core/rules/schedules/occurrences';
 import { useMemo } from 'react';
 import { useHome, useNowMs } from '../../../data/index.ts';
 import { Card, Column, Text } from '../../../ui/index.ts';
