@@ -11,7 +11,11 @@ import {
   getBaselinePhase,
   type TriggerPhase,
 } from '@home-energy/core/rules/automations/trigger-state';
-import { isSchedule, listWatchedDeviceIds, observeReadings } from '@home-energy/core/rules/automations/trigger-types';
+import {
+  isSchedule,
+  listWatchedDeviceIds,
+  observeReadings,
+} from '@home-energy/core/rules/automations/trigger-types';
 import { sql } from 'kysely';
 import { translateConstraints } from '../../db/constraints.ts';
 import type { Database } from '../../db/database.ts';
@@ -25,6 +29,7 @@ import type { Homes } from '../homes/homes.ts';
 import { lockHome, requireCapacity } from '../homes/queries.ts';
 import type { HomeRow } from '../homes/tables.ts';
 import type { Live } from '../live/live.ts';
+import { listRelocatedDueTimes, updateDueTimes } from '../runs/due-times.ts';
 import type { Runs } from '../runs/runs.ts';
 import type { Scenarios } from '../scenarios/scenarios.ts';
 import {
@@ -32,7 +37,7 @@ import {
   requireNoFieldErrors,
   type DeviceRowsById,
 } from '../scenarios/validation.ts';
-import { findNextRun, selectAutomations, toAutomation } from './queries.ts';
+import { findAutomationDueAt, selectAutomations, toAutomation } from './queries.ts';
 import { listAutomationErrors } from './validation.ts';
 
 interface Dependencies {
@@ -77,7 +82,7 @@ async function buildValidatedRow(
     triggerPhase: getInitialPhase(draft.trigger, devicesById),
     nextRunId: randomUUID(),
     isLoopReported: false,
-    dueAt: findNextRun(draft, home, nowMs)?.at ?? null,
+    dueAt: findAutomationDueAt(draft, home, nowMs),
   };
 }
 
@@ -193,21 +198,19 @@ export function createAutomations(
       if (isDependent) await disableAutomation(transaction, row, 'device-deleted');
     }
   });
-  homes.onUpdate(async (transaction, { previous, current: home }) => {
+  homes.onUpdate(async (transaction, change) => {
+    const { previous, current: home } = change;
     const isSameLocation = isDeepStrictEqual(
       [home.timezone, home.coordinates],
       [previous.timezone, previous.coordinates],
     );
     if (isSameLocation) return;
-    for (const row of await selectAutomations(transaction, home.id).execute()) {
-      const dueAt = findNextRun(row, home, clock.nowMs())?.at ?? null;
-      if (dueAt === row.dueAt) continue;
-      await transaction
-        .updateTable('automations')
-        .set({ dueAt })
-        .where('id', '=', row.id)
-        .execute();
-    }
+    const rows = await selectAutomations(transaction, home.id).forUpdate('automations').execute();
+    const rules = rows.flatMap(({ id, enabled, trigger, dueAt }) =>
+      enabled && isSchedule(trigger) ? { id, dueAt, schedule: trigger } : [],
+    );
+    const dueTimes = await listRelocatedDueTimes(transaction, rules, change, clock.nowMs());
+    await updateDueTimes(transaction, 'automations', dueTimes);
     announceChange(transaction, home.id);
   });
 

@@ -9,6 +9,7 @@ import type { HomeLocation } from '@home-energy/core/rules/schedules/daily-times
 import { previewSchedule } from '@home-energy/core/rules/schedules/occurrences';
 import { sql, type InferResult } from 'kysely';
 import type { Database } from '../../db/database.ts';
+import { getPreviewStartMs } from '../runs/due-times.ts';
 import type { AutomationRow } from './tables.ts';
 
 export function findNextRun(
@@ -47,7 +48,7 @@ export function toAutomation(
   location: HomeLocation,
   nowMs: number,
 ): Automation {
-  return { ...row, nextRun: findNextRun(row, location, nowMs) };
+  return { ...row, nextRun: findNextRun(row, location, getPreviewStartMs(row, nowMs)) };
 }
 
 export async function listVisibleAutomations(db: Database, home: Home, nowMs: number) {

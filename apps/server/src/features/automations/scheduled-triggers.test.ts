@@ -44,6 +44,26 @@ describe('a time trigger', () => {
     },
   );
 
+  test('is logged as missed if a change of time zone jumps over it', async () => {
+    const { call, addLampAutomation, listRuns } = await startLampSystem();
+    await addLampAutomation({ trigger });
+
+    await call(updateHome, { body: { timezone: 'Europe/Athens' } });
+
+    expect((await listRuns()).map(getRunOutcome)).toEqual(['missed']);
+  });
+
+  test('runs once on a day whose time a change of time zone repeats', async () => {
+    const { call, addLampAutomation, clock, restartServer, listRuns } = await startLampSystem();
+    await addLampAutomation({ trigger });
+    await clock.advanceBy(5 * MINUTE_MS);
+
+    await call(updateHome, { body: { timezone: 'Europe/London' } });
+    await restartServer(() => clock.jumpTo('2027-01-12T12:06Z'));
+
+    expect(await listRuns()).toHaveLength(1);
+  });
+
   test("gives a thermostat the calendar's temperature if it follows the calendar", async () => {
     const system = await startRuleSystem({ devices: [{ name: 'Radiator', model: 'thermostat' }] });
     await system.addRoutine({

@@ -16,7 +16,11 @@ import { createAutomationLauncher } from './automation-launcher.ts';
 import type { Automations } from './automations.ts';
 import { createMonitors } from './monitors.ts';
 import { createPhaseStore } from './phase-store.ts';
-import { findNextRun, selectRunnableAutomations, type RunnableAutomation } from './queries.ts';
+import {
+  findAutomationDueAt,
+  selectRunnableAutomations,
+  type RunnableAutomation,
+} from './queries.ts';
 
 interface Dependencies {
   automations: Automations;
@@ -82,7 +86,7 @@ export function handleTriggers(runtime: Runtime, dependencies: Dependencies): vo
     lockDueRules,
     startRun: async (automation, scheduledRun) =>
       launcher.launchOnSchedule(automation, scheduledRun, await loadReadings(automation)),
-    findDueAt: (automation, afterMs) => findNextRun(automation, automation, afterMs)?.at ?? null,
+    findDueAt: (automation, afterMs) => findAutomationDueAt(automation, automation, afterMs),
   });
 
   const reloadAtOwner = hubLink.defineOwnerChannel('automations', ({ homeId }) => {

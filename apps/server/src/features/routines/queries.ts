@@ -6,6 +6,7 @@ import { sql, type Updateable } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { selectDevices } from '../devices/queries.ts';
 import type { HomeRow } from '../homes/tables.ts';
+import { previewNextRun } from '../runs/due-times.ts';
 import type { RoutineRow, RoutineTables } from './tables.ts';
 
 export type CalendarHome = Pick<HomeRow, 'id' | 'timezone'>;
@@ -51,7 +52,8 @@ export async function updateCalendar(
 }
 
 export function toRoutine(row: RoutineRow, context: CalendarContext, nowMs: number): Routine {
-  return { ...row, nextRun: previewRoutine(row, context, nowMs) };
+  const nextRun = previewNextRun(row, nowMs, (afterMs) => previewRoutine(row, context, afterMs));
+  return { ...row, nextRun };
 }
 
 /** The routines that set no thermostat besides this one, not counting deleted ones. */

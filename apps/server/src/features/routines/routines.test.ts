@@ -59,16 +59,6 @@ describe('a routine', () => {
     expect(listReceived('Radiator')).toEqual(['05:05 set-setpoint 17']);
   });
 
-  test("follows a change of the home's time zone", async () => {
-    const { call, addSlot, clock, listRuns } = await startCalendar();
-    await addSlot('06:10', 'eco');
-
-    await call(updateHome, { body: { timezone: 'Europe/Athens' } });
-    await clock.advanceTo(toTuesdayAt('05:20'));
-
-    expect(await listRuns()).toMatchObject([{ startedAt: '2027-01-12T04:10:00.000Z' }]);
-  });
-
   test('runs once with two servers', async () => {
     const { server, addSlot, clock, listReceived, listRunOutcomes } = await startCalendar();
     await addSlot('05:10', 'eco');
@@ -89,6 +79,46 @@ describe('a routine', () => {
     await restartServer();
 
     expect(listReceived('Radiator')).toHaveLength(1);
+  });
+});
+
+describe("when the home's time zone changes", () => {
+  test('a routine runs at its time in the new zone', async () => {
+    const { call, addSlot, clock, listRuns } = await startCalendar();
+    await addSlot('06:01', 'eco');
+
+    await call(updateHome, { body: { timezone: 'Europe/Athens' } });
+    await clock.advanceTo(toTuesdayAt('05:02'));
+
+    expect(await listRuns()).toMatchObject([{ startedAt: '2027-01-12T04:01:00.000Z' }]);
+  });
+
+  test('a mode whose time was jumped over is set at once', async () => {
+    const { call, addSlot, listReceived } = await startCalendar();
+    await addSlot('05:30', 'comfort');
+
+    await call(updateHome, { body: { timezone: 'Europe/Athens' } });
+
+    expect(listReceived('Radiator')).toEqual(['05:00 set-setpoint 20']);
+  });
+
+  test('a routine that has run that day does not run again', async () => {
+    const { call, addSlot, clock, listRoutines } = await startCalendar();
+    await addSlot('05:01', 'eco');
+    await clock.advanceTo(toTuesdayAt('05:02'));
+
+    await call(updateHome, { body: { timezone: 'Europe/London' } });
+
+    expect(await listRoutines()).toMatchObject([{ nextRun: { at: '2027-01-13T05:01:00.000Z' } }]);
+  });
+
+  test('a routine that has not run that day runs when its time comes', async () => {
+    const { call, addSlot, listRoutines } = await startCalendar();
+    await addSlot('04:30', 'eco');
+
+    await call(updateHome, { body: { timezone: 'Europe/London' } });
+
+    expect(await listRoutines()).toMatchObject([{ nextRun: { at: '2027-01-12T04:30:00.000Z' } }]);
   });
 });
 

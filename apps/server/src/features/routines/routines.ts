@@ -16,6 +16,7 @@ import type { Devices } from '../devices/devices.ts';
 import type { Homes } from '../homes/homes.ts';
 import { lockHome, requireCapacity } from '../homes/queries.ts';
 import type { Live } from '../live/live.ts';
+import { listRelocatedDueTimes } from '../runs/due-times.ts';
 import type { Runs } from '../runs/runs.ts';
 import type { Scenarios } from '../scenarios/scenarios.ts';
 import { loadDeviceRows } from '../scenarios/validation.ts';
@@ -63,17 +64,14 @@ export function createRoutines(
   const { db, clock } = runtime;
   const schedule = createRoutineSchedule(runtime, runs);
 
-  function scheduleRoutines(transaction: Database, routines: RoutineRow[], timezone: string) {
-    const dueTimes = routines.map((routine) => ({
-      id: routine.id,
-      dueAt: findRoutineDueAt(routine, timezone, clock.nowMs()),
-    }));
-    return schedule.setDueTimes(transaction, dueTimes);
+  function getDueTime(routine: RoutineRow, timezone: string) {
+    return { id: routine.id, dueAt: findRoutineDueAt(routine, timezone, clock.nowMs()) };
   }
 
   async function scheduleSavedRoutine(transaction: Database, home: CalendarHome, row: RoutineRow) {
-    await scheduleRoutines(transaction, [row], home.timezone);
-    return toRoutine(row, await loadCalendar(transaction, home), clock.nowMs());
+    const dueTime = getDueTime(row, home.timezone);
+    await schedule.setDueTimes(transaction, [dueTime]);
+    return toRoutine({ ...row, ...dueTime }, await loadCalendar(transaction, home), clock.nowMs());
   }
 
   function createRoutine(homeId: string, draft: RoutineDraft): Promise<Routine> {
@@ -129,7 +127,8 @@ export function createRoutines(
         }
       }
       await updateRoutineDays(transaction, changedRoutines);
-      await scheduleRoutines(transaction, changedRoutines, timezone);
+      const dueTimes = changedRoutines.map((routine) => getDueTime(routine, timezone));
+      await schedule.setDueTimes(transaction, dueTimes);
     });
   }
 
@@ -156,9 +155,13 @@ export function createRoutines(
     const dependents = await listRoutinesNeedingDevice(transaction, homeId, id);
     await disableRoutines(transaction, dependents, 'device-deleted');
   });
-  homes.onUpdate(async (transaction, { previous, current: { id, timezone } }) => {
-    if (timezone === previous.timezone) return;
-    await scheduleRoutines(transaction, await listRoutineRows(transaction, id), timezone);
+  homes.onUpdate(async (transaction, change) => {
+    if (change.current.timezone === change.previous.timezone) return;
+    const rules = (await listRoutineRows(transaction, change.current.id))
+      .filter(({ enabled }) => enabled)
+      .map((row) => ({ ...row, schedule: { ...row, type: 'time' } as const }));
+    const dueTimes = await listRelocatedDueTimes(transaction, rules, change, clock.nowMs());
+    await schedule.setDueTimes(transaction, dueTimes);
   });
 
   return { createRoutine, updateRoutine, deleteRoutine, copyDay };

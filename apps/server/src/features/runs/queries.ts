@@ -23,6 +23,17 @@ export function selectRunsInProgress(db: Database, homeId: string) {
   return selectRuns(db, homeId).where('status', '=', sql.lit('running')).orderBy('sequence');
 }
 
+/** By rule id: when its latest run was due, even one that was skipped. */
+export async function loadLastRunTimes(db: Database, homeId: string) {
+  const rows = await db
+    .selectFrom('runs')
+    .select((eb) => ['sourceId', eb.fn.max('startedAt').as('startedAt')])
+    .where('homeId', '=', homeId)
+    .groupBy('sourceId')
+    .execute();
+  return new Map(rows.map(({ sourceId, startedAt }) => [sourceId, startedAt]));
+}
+
 export async function findEarliestDueAt(
   db: Database,
   table: 'runs' | 'owedCommands' | 'routines' | 'automations',

@@ -1,23 +1,16 @@
 import { hash } from 'node:crypto';
 import { SECOND_MS } from '@home-energy/core/durations';
 import { toTimestamp } from '@home-energy/core/rules/time';
-import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { runAfterCommit, runTransaction } from '../../db/transaction.ts';
 import { createDueWorker } from '../../runtime/due-worker.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
+import { updateDueTimes, type DueTime, type ScheduleTable } from './due-times.ts';
 import { findEarliestDueAt } from './queries.ts';
 
 const MAX_RULES_PER_PASS = 200;
 /** For rules that are due but were left: another process has them, or their start failed. */
 const RECHECK_DELAY_MS = SECOND_MS;
-
-type ScheduleTable = 'routines' | 'automations';
-
-export interface DueTime {
-  id: string;
-  dueAt: string | null;
-}
 
 export interface ScheduledRun {
   /** The same for every attempt at one occurrence of a rule, so that it starts one run. */
@@ -48,11 +41,7 @@ export function createScheduleWorker<Rule extends { id: string; dueAt: string }>
   const { table } = definition;
 
   async function setDueTimes(transaction: Database, dueTimes: DueTime[]) {
-    if (dueTimes.length === 0) return;
-    await sql`
-      UPDATE ${sql.table(table)} AS rule SET due_at = next."dueAt"
-      FROM json_to_recordset(${JSON.stringify(dueTimes)}) AS next (id uuid, "dueAt" timestamptz)
-      WHERE rule.id = next.id`.execute(transaction);
+    await updateDueTimes(transaction, table, dueTimes);
     for (const { dueAt } of dueTimes) {
       if (dueAt) runAfterCommit(transaction, () => worker.wakeAt(Date.parse(dueAt)));
     }
