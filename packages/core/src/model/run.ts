@@ -28,6 +28,8 @@ export const STEP_REASONS = [
   'sent-early',
   /** The trigger changed during an outage, so only switch-offs and setpoints run. */
   'changed-while-offline',
+  /** An automation sets the thermostat's mode once the window closes. */
+  'window-open',
 ] as const;
 export type StepReason = (typeof STEP_REASONS)[number];
 
@@ -80,6 +82,7 @@ export const SKIP_REASONS = [
   'missed',
   'exception',
   'away',
+  'window-open',
 ] as const;
 export type SkipReason = (typeof SKIP_REASONS)[number];
 

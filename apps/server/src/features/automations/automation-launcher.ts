@@ -4,8 +4,9 @@ import type { Condition } from '@home-energy/core/model/automation';
 import { MAX_LATENESS_MS, type SkipReason } from '@home-energy/core/model/run';
 import { listLoopMembers } from '@home-energy/core/rules/automations/causes';
 import { findUnmetCondition } from '@home-energy/core/rules/automations/conditions';
+import { skipIfWindowOpen } from '@home-energy/core/rules/automations/open-windows';
 import type { HomeReadings } from '@home-energy/core/rules/automations/readings';
-import { createCatchUpStep, createStep } from '@home-energy/core/rules/automations/steps';
+import { createCatchUpStep, createStep, type Step } from '@home-energy/core/rules/automations/steps';
 import { readsPower } from '@home-energy/core/rules/automations/visibility';
 import { createSetpointAction, findCurrentMode } from '@home-energy/core/rules/schedules/modes';
 import type { Runtime } from '../../runtime/runtime.ts';
@@ -17,7 +18,7 @@ import type { ScheduledRun } from '../runs/schedule-worker.ts';
 import { loadCurrentRate } from '../tariffs/load-pricing.ts';
 import type { Automations } from './automations.ts';
 import type { TriggerFiring } from './home-monitor.ts';
-import type { RunnableAutomation } from './queries.ts';
+import { listCalendarAutomations, type RunnableAutomation } from './queries.ts';
 import { createRunawayAlerts } from './runaway-alerts.ts';
 import { createSlidingWindow } from './sliding-window.ts';
 
@@ -45,21 +46,28 @@ async function checkConditions(
   return findUnmetCondition(automation, context);
 }
 
-async function resolveActions(
+async function buildSteps(
   { db, clock }: Runtime,
   { homeId, timezone, actions, followsCalendar }: RunnableAutomation,
   { devicesById }: HomeReadings,
-): Promise<Action[]> {
-  if (!followsCalendar) return actions;
+  toStep: (action: Action) => Step,
+): Promise<Step[]> {
+  if (!followsCalendar) return actions.map(toStep);
   const calendar = await loadCalendar(db, { id: homeId, timezone });
-  return actions.map((action) => {
+  const automations = await listCalendarAutomations(db, [homeId]);
+
+  function applyCurrentMode(action: Action): Action {
     if (action.command !== 'set-setpoint') return action;
     const { deviceId: id, delaySec } = action;
     const mode = findCurrentMode(id, calendar, clock.nowMs());
     const traits = devicesById.get(id)?.traits;
     if (!mode || !traits) return action;
     return { ...createSetpointAction({ id, traits }, calendar.modeSetpoints[mode]), delaySec };
-  });
+  }
+
+  return actions
+    .map((action) => toStep(applyCurrentMode(action)))
+    .map((step) => skipIfWindowOpen(step, { automations, devicesById, power: null }));
 }
 
 function buildRunRequest(
@@ -85,8 +93,8 @@ export function createAutomationLauncher(
   async function launchOnChange(triggerFiring: TriggerFiring) {
     const { automation, firing, runId, automationChain, home } = triggerFiring;
     const { id, homeId, revision } = automation;
-    const actions = await resolveActions(runtime, automation, home);
-    const steps = actions.map(firing === 'catch-up' ? createCatchUpStep : createStep);
+    const toStep = firing === 'catch-up' ? createCatchUpStep : createStep;
+    const steps = await buildSteps(runtime, automation, home, toStep);
     const request = buildRunRequest(automation, {
       id: runId,
       steps,
@@ -103,7 +111,8 @@ export function createAutomationLauncher(
     if (loopIds.length === 1) return skipRun('own-change');
     const unmetCondition = await checkConditions(runtime, automation, home);
     if (unmetCondition) return skipRun('condition-not-met', unmetCondition);
-    if (steps.every(({ status }) => status === 'skipped')) return skipRun('changed-while-offline');
+    const hasNothingToCatchUp = steps.every(({ reason }) => reason === 'changed-while-offline');
+    if (hasNothingToCatchUp) return skipRun('changed-while-offline');
     if (loopIds.length > 1) {
       await reportLoop(homeId, loopIds);
       return skipRun('loop');
@@ -124,7 +133,7 @@ export function createAutomationLauncher(
     scheduledRun: ScheduledRun,
     readings: HomeReadings,
   ) {
-    const steps = (await resolveActions(runtime, automation, readings)).map(createStep);
+    const steps = await buildSteps(runtime, automation, readings, createStep);
     const request = buildRunRequest(automation, {
       ...scheduledRun,
       steps,

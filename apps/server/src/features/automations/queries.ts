@@ -9,16 +9,22 @@ import type { HomeLocation } from '@home-energy/core/rules/schedules/daily-times
 import { previewSchedule } from '@home-energy/core/rules/schedules/occurrences';
 import { sql, type InferResult } from 'kysely';
 import type { Database } from '../../db/database.ts';
-import { getPreviewStartMs } from '../runs/due-times.ts';
+import { previewNextRun } from '../runs/due-times.ts';
 import type { AutomationRow } from './tables.ts';
 
-export function findNextRun(
+export function findAutomationDueAt(
   { trigger, enabled }: Pick<AutomationRow, 'trigger' | 'enabled'>,
   location: HomeLocation,
   afterMs: number,
-): NextRun | null {
+): string | null {
+  return enabled && isSchedule(trigger) ? previewSchedule(trigger, location, afterMs).at : null;
+}
+
+function findNextRun(row: AutomationRow, location: HomeLocation, nowMs: number): NextRun | null {
+  const { trigger, enabled } = row;
   if (!isSchedule(trigger)) return null;
-  return enabled ? previewSchedule(trigger, location, afterMs) : { at: null, reason: 'disabled' };
+  if (!enabled) return { at: null, reason: 'disabled' };
+  return previewNextRun(row, nowMs, (afterMs) => previewSchedule(trigger, location, afterMs));
 }
 
 /** The automations of a home, each with its last result. */
@@ -48,7 +54,7 @@ export function toAutomation(
   location: HomeLocation,
   nowMs: number,
 ): Automation {
-  return { ...row, nextRun: findNextRun(row, location, getPreviewStartMs(row, nowMs)) };
+  return { ...row, nextRun: findNextRun(row, location, nowMs) };
 }
 
 export async function listVisibleAutomations(db: Database, home: Home, nowMs: number) {
@@ -78,3 +84,10 @@ export function selectRunnableAutomations(db: Database) {
 }
 
 export type RunnableAutomation = InferResult<ReturnType<typeof selectRunnableAutomations>>[number];
+
+export function listCalendarAutomations(db: Database, homeIds: string[]) {
+  return selectRunnableAutomations(db)
+    .where('automations.homeId', '=', sql<string>`ANY (${homeIds})`)
+    .where('followsCalendar', '=', true)
+    .execute();
+}

@@ -1,5 +1,6 @@
 import type { Device } from '@home-energy/core/api/devices';
 import type { AwayPeriod } from '@home-energy/core/model/schedule';
+import { skipIfWindowOpen } from '@home-energy/core/rules/automations/open-windows';
 import { getAwayInstants, isCalendarPaused } from '@home-energy/core/rules/schedules/away';
 import { createModeStep, findCurrentMode } from '@home-energy/core/rules/schedules/modes';
 import type { Database } from '../../db/database.ts';
@@ -8,6 +9,7 @@ import { ApiError } from '../../http/api-error.ts';
 import { createEvent } from '../../runtime/event.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
 import { createTaskQueue } from '../../runtime/task-queue.ts';
+import { loadWindowContext } from '../automations/window-context.ts';
 import { listDevices } from '../devices/queries.ts';
 import type { Homes } from '../homes/homes.ts';
 import { lockHome } from '../homes/queries.ts';
@@ -56,11 +58,12 @@ export function createAway(
     await updateCalendar(transaction, homeId, { setpointsBeforeAway });
     await runs.cancelModes(transaction, homeId);
 
+    const windowContext = await loadWindowContext(transaction, [homeId]);
     const steps = thermostats.flatMap((thermostat) => {
       const setpointC = findSetpointC(thermostat.id, calendar, startMs);
-      return setpointC === undefined
-        ? []
-        : createModeStep(thermostat, setpointC, calendar, startMs);
+      if (setpointC === undefined) return [];
+      const step = createModeStep(thermostat, setpointC, calendar, startMs);
+      return skipIfWindowOpen(step, windowContext);
     });
     if (steps.length === 0) return;
     const source = { type: 'away', phase } as const;

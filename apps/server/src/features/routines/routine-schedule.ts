@@ -1,4 +1,8 @@
 import { DEFAULT_MODE_SETPOINTS } from '@home-energy/core/model/schedule';
+import {
+  skipIfWindowOpen,
+  type WindowContext,
+} from '@home-energy/core/rules/automations/open-windows';
 import { createStep, type Step } from '@home-energy/core/rules/automations/steps';
 import { createModeStep } from '@home-energy/core/rules/schedules/modes';
 import {
@@ -8,6 +12,7 @@ import {
 import { toTimestamp } from '@home-energy/core/rules/time';
 import type { Database } from '../../db/database.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
+import { loadWindowContext } from '../automations/window-context.ts';
 import type { RunRequest } from '../runs/run-rows.ts';
 import type { Runs } from '../runs/runs.ts';
 import { createScheduleWorker } from '../runs/schedule-worker.ts';
@@ -70,6 +75,7 @@ async function loadThermostats(db: Database, dueRoutines: DueRoutine[]) {
 function buildSteps(
   routine: DueRoutine,
   thermostats: Awaited<ReturnType<typeof loadThermostats>>,
+  windowContext: WindowContext,
 ): Step[] {
   const { mode, actions, timezone, away } = routine;
   if (!mode) return (actions ?? []).map(createStep);
@@ -79,7 +85,8 @@ function buildSteps(
     .map((thermostat) => {
       const calendar = { timezone, away, routines: thermostat.routines };
       return createModeStep(thermostat, setpointC, calendar, Date.parse(routine.dueAt));
-    });
+    })
+    .map((step) => skipIfWindowOpen(step, windowContext));
 }
 
 export function createRoutineSchedule(runtime: Runtime, runs: Runs) {
@@ -89,7 +96,12 @@ export function createRoutineSchedule(runtime: Runtime, runs: Runs) {
     async lockDueRules(transaction, now, limit) {
       const routines = await lockDueRoutines(transaction, now, limit);
       const thermostats = await loadThermostats(transaction, routines);
-      return routines.map((routine) => ({ ...routine, steps: buildSteps(routine, thermostats) }));
+      const homeIds = thermostats.map(({ homeId }) => homeId);
+      const windowContext = await loadWindowContext(transaction, homeIds);
+      return routines.map((routine) => ({
+        ...routine,
+        steps: buildSteps(routine, thermostats, windowContext),
+      }));
     },
 
     startRun(routine, scheduledRun) {

@@ -86,11 +86,14 @@ function getNextCheckMs(step: Step, nowMs: number): number {
 export function replaceSteps(run: RunRow, steps: Step[], nowMs: number): RunRow {
   const status = run.status === 'cancelled' ? run.status : getRunStatus(steps);
   const dueMs = Math.min(...steps.map((step) => getNextCheckMs(step, nowMs)));
+  const skipReason = steps.every(({ reason }) => reason === 'window-open')
+    ? 'window-open'
+    : 'missed';
   return {
     ...run,
     steps,
     status,
-    skipReason: status === 'skipped' ? 'missed' : null,
+    skipReason: status === 'skipped' ? skipReason : null,
     dueAt: dueMs === Infinity ? null : toTimestamp(dueMs),
   };
 }

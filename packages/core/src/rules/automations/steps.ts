@@ -125,7 +125,9 @@ export function cancelSteps(steps: readonly Step[], nowMs: number): Step[] {
 export function getRunStatus(steps: readonly Step[]): RunStatus {
   if (steps.some(({ status }) => status === 'waiting' || status === 'sent')) return 'running';
 
-  const expectedSteps = steps.filter(({ reason }) => reason !== 'changed-while-offline');
+  const expectedSteps = steps.filter(
+    ({ reason }) => reason !== 'changed-while-offline' && reason !== 'window-open',
+  );
   if (expectedSteps.every(({ reason }) => reason === 'missed')) return 'skipped';
   const okCount = expectedSteps.filter(({ status }) => status === 'ok').length;
   if (okCount === expectedSteps.length) return 'ok';
