@@ -1,6 +1,7 @@
 import type { Clock } from '@home-energy/core/clock';
 import { createAccessControl } from './features/access/access-control.ts';
 import { createAccounts } from './features/accounts/accounts.ts';
+import { logExternalChanges } from './features/activity/external-changes.ts';
 import { watchEquipment } from './features/alerts/alerts.ts';
 import { handleTriggers } from './features/automations/triggers.ts';
 import { createAutomations } from './features/automations/automations.ts';
@@ -51,6 +52,7 @@ export function createFeatures(runtime: Runtime, createAlertSender: AlertSenderF
   const jobs = createJobs(runtime, { hubLink, live, devices });
   const power = createPower(runtime, { hubLink, live, devices });
   handleReports(runtime, { hubLink, live, devices, commands });
+  logExternalChanges(runtime, { hubLink, devices, live });
   watchEquipment(runtime, { hubLink, devices, notices });
 
   const tariffs = createTariffs(runtime, { live });

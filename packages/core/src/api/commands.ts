@@ -2,6 +2,7 @@ import * as z from 'zod';
 import {
   commandCauseSchema,
   commandStatusSchema,
+  deviceCommandSchema,
   extendCommandSchema,
   failureReasonSchema,
 } from '../model/command.ts';
@@ -18,12 +19,12 @@ export const commandOutcomeSchema = z.object({
 });
 export type CommandOutcome = z.infer<typeof commandOutcomeSchema>;
 
-export const commandLogEntrySchema = extendCommandSchema({
-  ...commandOutcomeSchema.shape,
-  userId: idSchema.nullable(),
-  cause: commandCauseSchema,
-  ts: timestampSchema,
-});
+/** A thermostat's own dial is not bound to the product's range and step. */
+const reportedSetpointSchema = z.object({ command: z.literal('set-setpoint'), value: z.number() });
+
+export const commandLogEntrySchema = commandOutcomeSchema
+  .extend({ userId: idSchema.nullable(), cause: commandCauseSchema, ts: timestampSchema })
+  .and(deviceCommandSchema.or(reportedSetpointSchema));
 export type CommandLogEntry = z.infer<typeof commandLogEntrySchema>;
 
 /** The client makes the `requestId`, so that it can repeat a request whose reply was lost. */

@@ -70,7 +70,17 @@ export const failureReasonSchema = z.enum(FAILURE_REASONS);
 export type FailureReason = z.infer<typeof failureReasonSchema>;
 
 export const commandCauseSchema = z.object({
-  type: z.enum(['user', 'group', 'scenario', 'automation', 'routine', 'away', 'planner']),
+  /** `external` marks a change that the product did not command, as by a remote or wall switch. */
+  type: z.enum([
+    'user',
+    'group',
+    'scenario',
+    'automation',
+    'routine',
+    'away',
+    'planner',
+    'external',
+  ]),
   /** The scenario, automation, routine or flexible load. */
   sourceId: z.uuid().optional(),
   /** Its name at the time, so that the log outlives it. */

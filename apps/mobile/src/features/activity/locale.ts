@@ -16,7 +16,6 @@ export const activity = defineLocale({
       member: 'You see your own and automatic actions of the last {{dayCount}} days.',
       installer: 'You see your own actions of the last {{dayCount}} days.',
     },
-    remoteHint: 'Changes made with a remote or a wall switch are not listed.',
     formerUser: 'a former user',
     launchedBy: 'Launched by {{userName}}',
     triggeredBy: 'When {{trigger}}',
@@ -28,6 +27,7 @@ export const activity = defineLocale({
       routine: 'Calendar routine',
       away: 'Away',
       planner: 'Smart scheduling',
+      external: 'Outside the app (remote, wall switch…)',
     },
     away: { start: 'Frost protection', resume: 'Heating resumed' },
     openSource: {
@@ -94,7 +94,6 @@ export const activity = defineLocale({
       member: 'Vous voyez vos actions et les actions automatiques des {{dayCount}} derniers jours.',
       installer: 'Vous voyez vos propres actions des {{dayCount}} derniers jours.',
     },
-    remoteHint: 'Les actions faites à la télécommande ou à l’interrupteur n’apparaissent pas.',
     formerUser: 'un ancien utilisateur',
     launchedBy: 'Lancé par {{userName}}',
     triggeredBy: 'Quand {{trigger}}',
@@ -106,6 +105,7 @@ export const activity = defineLocale({
       routine: 'Routine de l’agenda',
       away: 'Absence',
       planner: 'Planification intelligente',
+      external: 'Hors de l’application (télécommande, interrupteur…)',
     },
     away: { start: 'Passage en hors-gel', resume: 'Reprise du chauffage' },
     openSource: {

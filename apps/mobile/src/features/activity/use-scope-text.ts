@@ -5,6 +5,5 @@ import { useHome } from '../../data/index.ts';
 /** What the log leaves out, so that its latest entry is not blamed for every change. */
 export function useScopeText(): string {
   const { t } = useTranslation();
-  const scope = t(`activity.scopes.${useHome().role}`, { dayCount: ACTIVITY_RETENTION_DAYS });
-  return `${scope} ${t('activity.remoteHint')}`;
+  return t(`activity.scopes.${useHome().role}`, { dayCount: ACTIVITY_RETENTION_DAYS });
 }

@@ -6,10 +6,15 @@ import { listLoopMembers } from '@home-energy/core/rules/automations/causes';
 import { findUnmetCondition } from '@home-energy/core/rules/automations/conditions';
 import { skipIfWindowOpen } from '@home-energy/core/rules/automations/open-windows';
 import type { HomeReadings } from '@home-energy/core/rules/automations/readings';
-import { createCatchUpStep, createStep, type Step } from '@home-energy/core/rules/automations/steps';
-import { readsPower } from '@home-energy/core/rules/automations/visibility';
+import {
+  createCatchUpStep,
+  createStep,
+  type Step,
+} from '@home-energy/core/rules/automations/steps';
+import { readsPower } from '@home-energy/core/rules/automations/trigger-types';
 import { createSetpointAction, findCurrentMode } from '@home-energy/core/rules/schedules/modes';
 import type { Runtime } from '../../runtime/runtime.ts';
+import { createSlidingWindow } from '../../runtime/sliding-window.ts';
 import type { Notices } from '../notices/notices.ts';
 import { loadCalendar } from '../routines/queries.ts';
 import type { RunRequest } from '../runs/run-rows.ts';
@@ -20,7 +25,6 @@ import type { Automations } from './automations.ts';
 import type { TriggerFiring } from './home-monitor.ts';
 import { listCalendarAutomations, type RunnableAutomation } from './queries.ts';
 import { createRunawayAlerts } from './runaway-alerts.ts';
-import { createSlidingWindow } from './sliding-window.ts';
 
 const MAX_RUNS_PER_MINUTE = 30;
 /** Further skips are not logged, so that a faulty sensor cannot fill the activity log. */

@@ -2,7 +2,10 @@ import { hasPermission, type HomeAccess } from '@home-energy/core/rules/permissi
 import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 
-const isAutomatic = sql<boolean>`commands.cause->>'type' NOT IN ('user', 'group', 'scenario')`;
+/** False for an entry that only records a change made outside the product. */
+export const isCommanded = sql<boolean>`commands.cause->>'type' <> 'external'`;
+const isAutomatic = sql<boolean>`
+  commands.cause->>'type' IN ('automation', 'routine', 'away', 'planner')`;
 /** The planner follows the solar surplus. */
 const revealsPower = sql<boolean>`
   (commands.cause->>'type' = 'planner' OR commands.cause @> '{"revealsPower": true}')`;

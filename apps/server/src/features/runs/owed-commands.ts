@@ -10,6 +10,7 @@ import { ApiError } from '../../http/api-error.ts';
 import { createDueWorker } from '../../runtime/due-worker.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
 import type { Commands } from '../commands/commands.ts';
+import { isCommanded } from '../commands/queries.ts';
 import { findDevice } from '../devices/queries.ts';
 import { findEarliestDueAt } from './queries.ts';
 import { listRequestIds, toCommandCause } from './run-rows.ts';
@@ -47,7 +48,8 @@ function selectDeviceCommands(db: Database, { homeId, deviceId }: OwedCommandRow
   return db
     .selectFrom('commands')
     .select(['requestId', 'status', 'reason'])
-    .where((eb) => eb.and({ homeId, deviceId }));
+    .where((eb) => eb.and({ homeId, deviceId }))
+    .where(isCommanded);
 }
 
 /** `open` is an attempt that has not been made or answered yet, and `final` an ack or a refusal. */

@@ -4,7 +4,7 @@ import { COMMAND_TIMEOUT_MS, KINDS_BY_COMMAND, type DeviceCommand } from '../../
 import type { DeviceState } from '../../model/device.ts';
 
 export const MAX_COVER_TRAVEL_MS = 3 * MINUTE_MS;
-const MAX_VALVE_SLEEP_MS = 15 * MINUTE_MS;
+export const MAX_VALVE_SLEEP_MS = 15 * MINUTE_MS;
 
 /** A change of any other field, such as a temperature, is never put down to a command. */
 export const COMMANDED_FIELDS: readonly StateField[] = ['on', 'level', 'position', 'setpoint'];
