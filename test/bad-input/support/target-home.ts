@@ -64,9 +64,18 @@ export async function synchronizeHub(server: TestServer, { hub, owner, params, h
   return owner.call(startJob, { params, body });
 }
 
+/** A deletion waits for them, on a clock that stands still. */
+function ackSwitchOffs({ hub }) {
+  hub.socket.on('message', (data) => {
+    const { command, requestId } = JSON.parse(data);
+    if (command === 'off') hub.send({ type: 'ack', requestId, status: 'acked' });
+  });
+}
+
 /** A home with a row in every table and a device of every kind. */
 export async function createTargetHome(server: TestServer) {
   const home = await createPopulatedHome(server);
+  ackSwitchOffs(home);
   await synchronizeHub(server, home);
   const startMs = server.clock.nowMs() - (server.clock.nowMs() % HOUR_MS) - HOUR_MS;
   const usualValuesByField = {

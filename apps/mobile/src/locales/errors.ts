@@ -40,6 +40,8 @@ export const errors = defineLocale<Record<ApiErrorCode, string>>({
     'wrong-home-name': 'This is not the name of the home.',
     'owns-shared-home':
       'You own “{{homeName}}”, which has other members. Transfer it to one of them first.',
+    'switch-off-pending':
+      '“{{deviceName}}” is still on and does not answer. Reconnect it and try again, or switch it off by hand and delete it from your devices.',
     'unsupported-command': 'This device cannot do that.',
     'unsupported-setting': 'This setting does not apply to this device.',
     'request-id-reused': 'This command could not be sent. Try again.',
@@ -129,6 +131,8 @@ export const errors = defineLocale<Record<ApiErrorCode, string>>({
     'wrong-home-name': 'Ce n’est pas le nom du logement.',
     'owns-shared-home':
       'Vous êtes propriétaire de « {{homeName}} », qui compte d’autres membres. Transférez-le d’abord à l’un d’eux.',
+    'switch-off-pending':
+      'L’appareil « {{deviceName}} » est encore allumé et ne répond pas. Reconnectez-le et réessayez, ou éteignez-le à la main et supprimez-le de vos appareils.',
     'unsupported-command': 'Cet appareil ne sait pas faire cela.',
     'unsupported-setting': 'Ce réglage ne s’applique pas à cet appareil.',
     'request-id-reused': 'Cet ordre n’a pas pu être envoyé. Réessayez.',

@@ -44,6 +44,7 @@ export const ERROR_STATUSES = {
   'transfer-pending': 409,
   'wrong-home-name': 400,
   'owns-shared-home': 409,
+  'switch-off-pending': 409,
 
   // Devices and commands
   'unsupported-command': 400,

@@ -13,6 +13,7 @@ import { runAsOwner } from '../people/owner-transaction.ts';
 import { listMembers, type MemberKey } from '../people/queries.ts';
 import type { Runs } from '../runs/runs.ts';
 import { eraseTables, HISTORY_TABLES } from './erasure.ts';
+import { requireSwitchOffsDelivered } from './final-switch-offs.ts';
 import { releaseHub } from './hub-replacement.ts';
 import { listConcernedUserIds } from './queries.ts';
 
@@ -58,8 +59,9 @@ async function deleteRowsOfAddress(transaction: Database, { email, emailConfirme
   await transaction.deleteFrom('transfers').where('email', '=', email).execute();
 }
 
-export function createDeletions({ db }: Runtime, dependencies: Dependencies) {
-  const { accounts, hubs, live, members, runs } = dependencies;
+export function createDeletions(runtime: Runtime, dependencies: Dependencies) {
+  const { db } = runtime;
+  const { accounts, hubs, live, members } = dependencies;
 
   async function deleteLockedHome(transaction: Database, home: HomeRow) {
     for (const { userId } of await listMembers(transaction, home.id)) {
@@ -75,13 +77,15 @@ export function createDeletions({ db }: Runtime, dependencies: Dependencies) {
   }
 
   async function deleteHome(owner: MemberKey) {
-    await runs.stopRunsOfHome(owner.homeId);
+    await requireSwitchOffsDelivered(runtime, dependencies, owner.homeId);
     await runAsOwner(db, owner, deleteLockedHome);
   }
 
   async function deleteAccount(userId: string, currentPassword: string) {
     const user = await accounts.credentials.requirePassword(userId, currentPassword);
-    for (const home of await listHomesOwnedAlone(db, userId)) await runs.stopRunsOfHome(home.id);
+    for (const home of await listHomesOwnedAlone(db, userId)) {
+      await requireSwitchOffsDelivered(runtime, dependencies, home.id);
+    }
 
     await runTransaction(db, async (transaction) => {
       for (const home of await lockHomesOfUser(transaction, userId)) {

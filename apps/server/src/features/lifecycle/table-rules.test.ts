@@ -1,3 +1,4 @@
+import { deleteDevice } from '@home-energy/core/api/devices';
 import { deleteAccount, deleteHome, resetHome } from '@home-energy/core/api/lifecycle';
 import { acceptTransfer } from '@home-energy/core/api/ownership';
 import { acceptInvitation, createInvitation, leaveHome } from '@home-energy/core/api/people';
@@ -98,7 +99,12 @@ async function startWithTwoHomes() {
       HOME_TABLES.map((table) => [table, counts[table] - otherHomeCounts[table]]),
     );
   }
-  return { ...home, server, db, countHomeRows, initialCounts: await countHomeRows() };
+  /** Its owed "off" would block a deletion. The rows of both stay. */
+  function deleteHeater() {
+    const params = { ...home.params, deviceId: home.deviceIds.Heater };
+    return home.owner.call(deleteDevice, { params });
+  }
+  return { ...home, server, db, deleteHeater, countHomeRows, initialCounts: await countHomeRows() };
 }
 
 function buildZeroCounts(tables: string[]) {
@@ -135,7 +141,9 @@ test('moving out leaves the equipment and the buyer', async () => {
 });
 
 test('deleting a home leaves nothing of it', async () => {
-  const { db, owner, homeId, params, confirmation, countHomeRows } = await startWithTwoHomes();
+  const { db, owner, homeId, params, confirmation, deleteHeater, countHomeRows } =
+    await startWithTwoHomes();
+  await deleteHeater();
 
   await owner.call(deleteHome, { params, body: confirmation });
 
@@ -144,7 +152,8 @@ test('deleting a home leaves nothing of it', async () => {
 });
 
 test("deleting a sole owner's account leaves nothing of the user or the home", async () => {
-  const { db, owner, member, params, countHomeRows } = await startWithTwoHomes();
+  const { db, owner, member, params, deleteHeater, countHomeRows } = await startWithTwoHomes();
+  await deleteHeater();
   await member.call(leaveHome, { params });
 
   await owner.call(deleteAccount, { body: { currentPassword: TEST_PASSWORD } });

@@ -92,10 +92,14 @@ export function createCancellation({ db, clock }: Runtime, dependencies: Depende
     await owedModes.where('homeId', '=', homeId).execute();
   }
 
-  /** For a reset. Owed "off"s still go out, without the names and people that the reset erases. */
-  async function deleteRunsOfHome(transaction: Database, homeId: string) {
+  async function cancelRunsOfHome(transaction: Database, homeId: string) {
     await cancelRunsWhere(transaction, homeId, sql.lit(true));
     await cancelModes(transaction, homeId);
+  }
+
+  /** For a reset. Owed "off"s still go out, without the names and people that the reset erases. */
+  async function deleteRunsOfHome(transaction: Database, homeId: string) {
+    await cancelRunsOfHome(transaction, homeId);
     // A run that was stored since the query above must stay, or its "off" would be lost.
     const endedRuns = transaction.deleteFrom('runs').where('status', '<>', 'running');
     await endedRuns.where('homeId', '=', homeId).execute();
@@ -106,11 +110,5 @@ export function createCancellation({ db, clock }: Runtime, dependencies: Depende
       .execute();
   }
 
-  /** Before a home is deleted: gives its owed "off"s one attempt, while it still has its hub. */
-  async function stopRunsOfHome(homeId: string) {
-    await runTransaction(db, (transaction) => deleteRunsOfHome(transaction, homeId));
-    await owedCommands.retryCommands({ homeId });
-  }
-
-  return { cancelRun, cancelRunsOf, cancelModes, deleteRunsOfHome, stopRunsOfHome };
+  return { cancelRun, cancelRunsOf, cancelModes, cancelRunsOfHome, deleteRunsOfHome };
 }

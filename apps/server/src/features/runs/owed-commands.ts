@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS, SECOND_MS } from '@home-energy/core/durations';
-import type { StepReason } from '@home-energy/core/model/run';
 import { findUnmatchedOn, type Step } from '@home-energy/core/rules/automations/steps';
 import { toTimestamp } from '@home-energy/core/rules/time';
 import { sql } from 'kysely';
@@ -10,8 +9,7 @@ import { ApiError } from '../../http/api-error.ts';
 import { createDueWorker } from '../../runtime/due-worker.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
 import type { Commands } from '../commands/commands.ts';
-import { isCommanded } from '../commands/queries.ts';
-import { findDevice } from '../devices/queries.ts';
+import { findPendingDelivery, RETRIED_REASONS } from './owed-command-status.ts';
 import { findEarliestDueAt } from './queries.ts';
 import { listRequestIds, toCommandCause } from './run-rows.ts';
 import type { OwedCommandRow, RunRow } from './tables.ts';
@@ -19,15 +17,6 @@ import type { OwedCommandRow, RunRow } from './tables.ts';
 /** The wait grows by this with each attempt. It outlasts a command's timeout. */
 const RETRY_STEP_MS = 15 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 15 * MINUTE_MS;
-
-/** A device's own refusal, such as `locked`, is never retried. */
-const RETRIED_REASONS: readonly (StepReason | null)[] = [
-  'timeout',
-  'expired',
-  'device-unreachable',
-  'gateway-busy',
-  'gateway-error',
-];
 
 /** The owed "off"s and thermostat modes among the steps that have just failed. */
 export function listNewlyOwedSteps(previousSteps: Step[], steps: Step[]): Step[] {
@@ -42,34 +31,6 @@ export function listNewlyOwedSteps(previousSteps: Step[], steps: Step[]): Step[]
 /** A refusal means that the hub or the device has just gone, which the next check will see. */
 export function ignoreRefusal(error: unknown): undefined {
   if (!(error instanceof ApiError)) throw error;
-}
-
-function selectDeviceCommands(db: Database, { homeId, deviceId }: OwedCommandRow) {
-  return db
-    .selectFrom('commands')
-    .select(['requestId', 'status', 'reason'])
-    .where((eb) => eb.and({ homeId, deviceId }))
-    .where(isCommanded);
-}
-
-/** `open` is an attempt that has not been made or answered yet, and `final` an ack or a refusal. */
-async function getAttemptStatus(db: Database, owed: OwedCommandRow) {
-  const query = selectDeviceCommands(db, owed).where('requestId', '=', owed.requestId);
-  const attempt = await query.executeTakeFirst();
-  if (!attempt || attempt.status === 'sent') return 'open';
-  const isUndelivered = attempt.status === 'timeout' || RETRIED_REASONS.includes(attempt.reason);
-  return isUndelivered ? 'undelivered' : 'final';
-}
-
-async function isReplaced(db: Database, owed: OwedCommandRow): Promise<boolean> {
-  const { owedSince, precedingRequestIds } = owed;
-  const latest = await selectDeviceCommands(db, owed)
-    .where('ts', '>=', owedSince)
-    .where((eb) => eb('status', '=', 'acked').or('requestId', 'in', precedingRequestIds))
-    .orderBy('sequence', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return latest !== undefined && !precedingRequestIds.includes(latest.requestId);
 }
 
 /** Repeats the commands that a run could not deliver and must not drop. */
@@ -89,18 +50,16 @@ export function createOwedCommands(runtime: Runtime, commands: Commands) {
 
   /** Attempts that overlap share a request id, so the hub carries out only one. */
   async function attemptCommand(owed: OwedCommandRow) {
-    const { homeId, deviceId, userId, action, cause, expiresAt } = owed;
-    const device = await findDevice(db, homeId, deviceId);
-    const attemptStatus = await getAttemptStatus(db, owed);
-    const hasExpired = expiresAt !== null && Date.parse(expiresAt) <= clock.nowMs();
-    const isSettled = attemptStatus === 'final' || hasExpired || (await isReplaced(db, owed));
-    if (isSettled || !device || device.keepOn) {
+    const { homeId, deviceId, userId, action, cause } = owed;
+    const delivery = await findPendingDelivery(db, owed, clock.nowMs());
+    if (!delivery) {
       await db
         .deleteFrom('owedCommands')
         .where((eb) => eb.and({ homeId, deviceId, requestId: owed.requestId }))
         .execute();
-    } else if (device.reachable) {
-      const requestId = attemptStatus === 'open' ? owed.requestId : await renewRequestId(owed);
+    } else if (delivery.device.reachable) {
+      const requestId =
+        delivery.attemptStatus === 'open' ? owed.requestId : await renewRequestId(owed);
       if (!requestId) return;
       const request = { ...action, homeId, userId, cause, requestId };
       await commands.sendCommand(request).catch(ignoreRefusal);

@@ -125,6 +125,7 @@ export function createRuns(runtime: Runtime, { commands, devices, notices, live 
     enqueueRun,
     startRunOrRecordSkip,
     recordSkippedRun,
+    retryOwedCommands: owedCommands.retryCommands,
     ...createCancellation(runtime, { statements, owedCommands, executor }),
   };
 }
