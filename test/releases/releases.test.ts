@@ -14,6 +14,7 @@ import { openSqliteDatabase } from '../support/sqlite-database.ts';
 import { createTestClock } from '../support/test-clock.ts';
 import { startTestServer, type TestServer } from '../support/test-server.ts';
 import { TEST_PASSWORD } from '../support/test-user.ts';
+import { readGatewayState } from './gateway-state.ts';
 import { readHubState } from './read-hub-state.ts';
 import { listSavedReleases } from './saved-releases.ts';
 
@@ -83,5 +84,15 @@ describe.each(listSavedReleases())('what release $version stored', ({ getPath, e
     const stateDirectory = createTemporaryDirectory();
     cpSync(getPath('hub'), stateDirectory, { recursive: true });
     expect(readHubState(stateDirectory, expected.requestId)).toMatchObject(expected.hubState);
+  });
+
+  test('the hub state holds what each driver stored', () => {
+    const stateDirectory = createTemporaryDirectory();
+    cpSync(getPath('hub'), stateDirectory, { recursive: true });
+    expect(readGatewayState(stateDirectory)).toMatchObject({
+      nextRemoteAddress: 4967,
+      netCounters: { inCounterWh: 100, outCounterWh: 0 },
+      cover: { position: 100, travelTimes: { openSeconds: 25, closeSeconds: 20 } },
+    });
   });
 });

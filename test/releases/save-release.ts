@@ -14,6 +14,7 @@ import { createPopulatedHome } from '../support/populated-home.ts';
 import { openSqliteDatabase } from '../support/sqlite-database.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { startTestSystem } from '../support/test-system.ts';
+import { writeGatewayState } from './gateway-state.ts';
 import { readHubState } from './read-hub-state.ts';
 import { RELEASES_DIRECTORY } from './saved-releases.ts';
 
@@ -99,6 +100,7 @@ async function saveHubState(directory: string) {
   const stateDirectory = join(directory, 'hub');
   cpSync(system.hub.stateDirectory, stateDirectory, { recursive: true });
   await system.stop();
+  await writeGatewayState(stateDirectory);
   return { requestId, hubState: readHubState(stateDirectory, requestId) };
 }
 

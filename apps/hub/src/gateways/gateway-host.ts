@@ -1,12 +1,10 @@
-import { join } from 'node:path';
 import { getBackoffDelayMs } from '@home-energy/core/backoff';
 import type { CancelTimer, Clock } from '@home-energy/core/clock';
 import { MINUTE_MS, SECOND_MS } from '@home-energy/core/durations';
 import { gatewaySchema, type Gateway } from '@home-energy/core/model/gateway';
 import type { Logger } from 'pino';
-import * as z from 'zod';
-import type { Driver, DriverContext, DriverListener, DriverStorage } from '../drivers/driver.ts';
-import { readStateFile, writeStateFile } from '../storage/state-file.ts';
+import type { Driver, DriverContext, DriverListener } from '../drivers/driver.ts';
+import { createDriverStorage } from './driver-storage.ts';
 
 const RESTART_BACKOFF = { initialDelayMs: 5 * SECOND_MS, maxDelayMs: 5 * MINUTE_MS };
 const STOP_TIMEOUT_MS = 5 * SECOND_MS;
@@ -24,13 +22,6 @@ interface GatewayHostDependencies {
   log: Logger;
 }
 
-function createDriverStorage(path: string, log: Logger): DriverStorage {
-  return {
-    read: () => readStateFile(path, z.unknown(), log),
-    write: (value) => writeStateFile(path, value),
-  };
-}
-
 function describeDriver(id: string, { label, protocols, jobs = {} }: Driver) {
   const jobTypes = Object.keys(jobs);
   return gatewaySchema.omit({ online: true }).parse({ id, label, protocols, jobTypes });
@@ -41,8 +32,7 @@ export function createGatewayHost(dependencies: GatewayHostDependencies) {
   const { definition, listener, stateDirectory, clock } = dependencies;
   const { id } = definition;
   const log = dependencies.log.child({ gatewayId: id });
-  const storagePath = join(stateDirectory, 'gateways', `${encodeURIComponent(id)}.json`);
-  const storage = createDriverStorage(storagePath, log);
+  const storage = createDriverStorage(stateDirectory, id, log);
   let description: Omit<Gateway, 'online'> = { id, label: id, protocols: [], jobTypes: [] };
   let driver: Driver | undefined;
   let failureCount = 0;
