@@ -1,11 +1,10 @@
 import { MAX_LISTED_GAPS, type FileDescription } from '@home-energy/core/api/imports';
 import { appendToGroup } from '@home-energy/core/append-to-group';
 import { DAY_MS, HOUR_MS } from '@home-energy/core/durations';
-import { QUANTITIES, type PlainTable } from '@home-energy/core/model/meter-file';
+import type { PlainTable } from '@home-energy/core/model/meter-file';
 import { computeSum } from '@home-energy/core/numbers';
 import type { MeterMeasurement } from '@home-energy/core/rules/energy/readings';
 import {
-  getLocalHourStartMs,
   toLocalDateTime,
   toTimestamp,
   type TimeRange,
@@ -15,7 +14,7 @@ import type { ImportedSeries } from '../energy/imported-measurements.ts';
 import { MeterFileError } from '../meter-files/meter-file-error.ts';
 import { readMeterFile, type MeterFile } from '../meter-files/read-meter-file.ts';
 import type { ReadOptions } from '../meter-files/read-series.ts';
-import { sumWh, type Series } from '../meter-files/series.ts';
+import { sumWh } from '../meter-files/series.ts';
 import { toMeasurements } from '../meter-files/to-measurements.ts';
 
 /** Whole UTC days, few enough that the server handles a part in milliseconds. */
@@ -24,7 +23,6 @@ const PART_DURATION_MS = 120 * DAY_MS;
 export interface Upload {
   bytes: Uint8Array;
   options: ReadOptions;
-  nowMs: number;
 }
 
 export interface ParsedReadings {
@@ -35,23 +33,6 @@ export interface ParsedReadings {
 }
 
 export type ParsedUpload = ParsedReadings | { kind: 'plain-table'; table: PlainTable };
-
-/** The current day or month ends with the current hour. Some reports pad the rest with zeros. */
-function trimToPresent(series: Series, { nowMs, options }: Upload): Series {
-  const limitMs = getLocalHourStartMs(nowMs, options.timezone) + HOUR_MS;
-  const trimmedSeries: Series = {};
-  for (const quantity of QUANTITIES) {
-    const intervals = series[quantity];
-    if (!intervals) continue;
-    if (intervals.some(({ startMs, wh }) => startMs >= limitMs && wh > 0)) {
-      throw new MeterFileError('file-future-readings');
-    }
-    trimmedSeries[quantity] = intervals
-      .filter(({ startMs }) => startMs < limitMs)
-      .map((interval) => ({ ...interval, endMs: Math.min(interval.endMs, limitMs) }));
-  }
-  return trimmedSeries;
-}
 
 /** The gaps of at least an hour between `ranges`, longest first. */
 function listGaps(ranges: TimeRange[]): FileDescription['longestGaps'] {
@@ -67,7 +48,7 @@ function listGaps(ranges: TimeRange[]): FileDescription['longestGaps'] {
 function describeFile({ series, ...details }: MeterFile, timezone: string): FileDescription {
   const ranges = joinRanges(Object.values(series).flat());
   const [firstRange, lastRange] = [ranges[0], ranges.at(-1)];
-  if (!firstRange || !lastRange) throw new MeterFileError('file-future-readings');
+  if (!firstRange || !lastRange) throw new MeterFileError('file-no-readings');
 
   const gaps = listGaps(ranges);
   return {
@@ -102,14 +83,13 @@ function splitIntoParts(meters: ImportedSeries[]): string[] {
 }
 
 /** All the work on an upload that needs no database. It runs in a worker process. */
-export async function parseUpload(upload: Upload): Promise<ParsedUpload> {
-  const result = await readMeterFile(upload.bytes, upload.options);
+export async function parseUpload({ bytes, options }: Upload): Promise<ParsedUpload> {
+  const result = await readMeterFile(bytes, options);
   if (result.kind === 'plain-table') return result;
 
-  const series = trimToPresent(result.file.series, upload);
   return {
     kind: 'readings',
-    description: describeFile({ ...result.file, series }, upload.options.timezone),
-    parts: splitIntoParts(toMeasurements(series)),
+    description: describeFile(result.file, options.timezone),
+    parts: splitIntoParts(toMeasurements(result.file.series)),
   };
 }

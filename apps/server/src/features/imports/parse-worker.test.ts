@@ -11,8 +11,7 @@ const parseInWorker = createWorkerRunner(
 );
 
 function parseFile(content) {
-  const upload = { bytes: toBytes(content), options: { timezone: 'Europe/Paris' } };
-  return parseInWorker({ ...upload, nowMs: Date.parse('2027-01-12T11:00:00Z') });
+  return parseInWorker({ bytes: toBytes(content), options: { timezone: 'Europe/Paris' } });
 }
 
 test("parses a file that fits in the worker's memory", async () => {

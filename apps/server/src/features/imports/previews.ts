@@ -61,7 +61,7 @@ export function createPreviews(runtime: Runtime) {
     options: ReadOptions,
   ): Promise<UploadResult> {
     await uploadLimit.consumeAttempt(homeId);
-    const parsed = await parseInWorker({ bytes, options, nowMs: clock.nowMs() });
+    const parsed = await parseInWorker({ bytes, options: { ...options, nowMs: clock.nowMs() } });
     if (parsed.kind === 'plain-table') return parsed;
 
     const id = await savePreview(homeId, parsed);

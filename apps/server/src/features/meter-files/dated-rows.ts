@@ -123,10 +123,11 @@ export function readDatedRows(
 
   const dateTexts = listDateTexts(splitRows);
   const certainOrder = findCertainDateOrder(dateTexts);
+  const providerFormat = table.separator === layout.separator ? layout.dateFormat : undefined;
   const order =
     certainOrder ??
     chosenOrder ??
-    (layout.canBeMonthly ? undefined : findLikelyDateOrder(dateTexts, layout.dateFormat));
+    (layout.canBeMonthly ? undefined : findLikelyDateOrder(dateTexts, providerFormat));
   if (!order) throw new MeterFileError('file-ambiguous-dates');
 
   const datesByText = new Map(dateTexts.map((text) => [text, parseDate(text, order)]));

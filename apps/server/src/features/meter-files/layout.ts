@@ -47,6 +47,8 @@ export interface Layout<Column = ColumnName> {
   stepMs?: number;
   /** The provider's own format, if it does not start with the year. */
   dateFormat?: DateFormat;
+  /** Goes with `dateFormat` in a CSV layout. A file with another has been through a spreadsheet. */
+  separator?: ',' | ';';
   /** Times without an offset are in UTC instead of the home's time zone. */
   isUtc?: boolean;
   /** Dates can be a month apart, so consecutive days say nothing about their order. */

@@ -98,6 +98,7 @@ export const LAYOUTS: Layout[] = [
     anchor: 'end',
     stepMs: HALF_HOUR_MS,
     dateFormat: 'dd/mm/yyyy',
+    separator: ';',
     values: [{ column: 'Puissance atteinte (W)', quantity: 'imported', unit: 'W' }],
   },
   {
@@ -107,6 +108,7 @@ export const LAYOUTS: Layout[] = [
     anchor: 'start',
     stepMs: DAY_MS,
     dateFormat: 'dd/mm/yyyy',
+    separator: ';',
     values: [{ column: 'Consommation (kWh)', quantity: 'imported', unit: 'kWh' }],
   },
   {
@@ -165,6 +167,7 @@ export const LAYOUTS: Layout[] = [
     anchor: 'start',
     end: { date: 'Tot (datum)', time: 'Tot (tijdstip)' },
     dateFormat: 'dd-mm-yyyy',
+    separator: ';',
     values: listFluviusValues('Eenheid', {
       'Afname Dag': 'imported',
       'Afname Nacht': 'imported',
@@ -179,6 +182,7 @@ export const LAYOUTS: Layout[] = [
     anchor: 'start',
     end: { date: 'Until (date)', time: 'Until (time)' },
     dateFormat: 'dd/mm/yyyy',
+    separator: ';',
     values: listFluviusValues('Unit', {
       'Offtake Day': 'imported',
       'Offtake Night': 'imported',
@@ -193,6 +197,7 @@ export const LAYOUTS: Layout[] = [
     anchor: 'hour-number',
     stepMs: HOUR_MS,
     dateFormat: 'dd/mm/yyyy',
+    separator: ';',
     values: [
       { column: 'AE_kWh', quantity: 'imported', unit: 'kWh' },
       { column: 'AS_kWh', quantity: 'exported', unit: 'kWh', isOptional: true },
@@ -216,6 +221,7 @@ export const LAYOUTS: Layout[] = [
     anchor: 'end',
     stepMs: HALF_HOUR_MS,
     dateFormat: 'dd-mm-yyyy',
+    separator: ',',
     values: [...listEsbValues('Import', 'imported'), ...listEsbValues('Export', 'exported')],
   },
   {
@@ -249,6 +255,7 @@ export const LAYOUTS: Layout[] = [
     timestamp: { date: 'Date/Time' },
     anchor: 'start',
     dateFormat: 'mm/dd/yyyy',
+    separator: ',',
     values: [
       { column: 'Energy Produced (Wh)', quantity: 'produced', unit: 'Wh' },
       { column: 'Imported from Grid (Wh)', quantity: 'imported', unit: 'Wh', isOptional: true },

@@ -97,7 +97,7 @@ function parseCsv(bytes: Uint8Array): Table {
       rows.push(cells.map(normalizeCellText));
     },
   });
-  return { rows };
+  return { separator, rows };
 }
 
 /** A date cell holds a wall-clock time. A time-only cell counts from the epoch, and can be 25:00. */

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@home-energy/core/durations';
-import { RESOLUTIONS, type Quantity, type Resolution } from '@home-energy/core/model/meter-file';
+import { QUANTITIES, RESOLUTIONS, type Quantity, type Resolution } from '@home-energy/core/model/meter-file';
 import { computeSum } from '@home-energy/core/numbers';
 import { getLocalHourStartMs, type TimeRange } from '@home-energy/core/rules/time';
 import { MeterFileError } from './meter-file-error.ts';
@@ -88,4 +88,21 @@ export function fillGaps(preferred: Interval[], fallback: Interval[]): Interval[
   if (conflictCount > Math.max(1, sameRangeCount / 2))
     throw new MeterFileError('file-several-meters');
   return preferred.concat(additions).sort(compareRanges);
+}
+
+/** The current day or month ends with the current hour. Some reports pad the rest with zeros. */
+export function trimToPresent(series: Series, nowMs: number, timezone: string): Series {
+  const limitMs = getLocalHourStartMs(nowMs, timezone) + HOUR_MS;
+  const trimmedSeries: Series = {};
+  for (const quantity of QUANTITIES) {
+    const intervals = series[quantity];
+    if (!intervals) continue;
+    if (intervals.some(({ startMs, wh }) => startMs >= limitMs && wh > 0)) {
+      throw new MeterFileError('file-future-readings');
+    }
+    trimmedSeries[quantity] = intervals
+      .filter(({ startMs }) => startMs < limitMs)
+      .map((interval) => ({ ...interval, endMs: Math.min(interval.endMs, limitMs) }));
+  }
+  return trimmedSeries;
 }

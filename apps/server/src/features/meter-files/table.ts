@@ -6,6 +6,8 @@ export type Cell = string | number;
 /** A CSV file, or one sheet of a workbook. */
 export interface Table {
   sheetName?: string;
+  /** Of a CSV file. */
+  separator?: string;
   rows: Cell[][];
   isTransposed?: boolean;
 }

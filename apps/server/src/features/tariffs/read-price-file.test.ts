@@ -98,6 +98,7 @@ test.each([
   ['price-file-layout', 'date,colour', '2027-01-20,'],
   ['price-file-step', 'date,price', '2027-01-20,0.2', '2027-01-21,0.2'],
   ['price-file-colour', 'date,colour', '2027-01-20,green'],
+  ['price-file-colour', 'date,colour', '2027-01-20,red', '2027-01-21,🔴'],
   ['file-conflicting-rows', 'date,colour', '2027-01-20,red', '2027-01-20,blue'],
   ['file-conflicting-rows', 'start,price', '2027-01-20 10:00,0.2', '2027-01-20 10:00,0.3'],
   ['file-invalid-number', 'start,price', '2027-01-20 10:00,free'],

@@ -26,14 +26,15 @@ const COLOURS_BY_NAME = new Map<string, DayColour | null>([
   ...['blue', 'bleu', '1'].map((name) => [name, 'blue'] as const),
   ...['white', 'blanc', '2'].map((name) => [name, 'white'] as const),
   ...['red', 'rouge', '3'].map((name) => [name, 'red'] as const),
-  ...['', 'unknown', 'inconnu', '0'].map((name) => [name, null] as const),
+  ...['unknown', 'inconnu', '0'].map((name) => [name, null] as const),
 ]);
 
 function readColours(table: Table, rows: DatedRow[], columnIndex: number) {
   const coloursByDate = new Map<LocalDate, DayColour>();
   for (const { rowIndex, timestamp } of rows) {
     const position = locateCell(table, rowIndex, columnIndex);
-    const colour = COLOURS_BY_NAME.get(normalizeName(getCell(table, rowIndex, columnIndex)));
+    const text = String(getCell(table, rowIndex, columnIndex));
+    const colour = GAP.test(text) || text === '?' ? null : COLOURS_BY_NAME.get(normalizeName(text));
     if (colour === null) continue;
     if (colour === undefined) {
       throw new ApiError('price-file-colour', 'The cell is not blue, white or red', {
