@@ -1,3 +1,4 @@
+import { updateProfile } from '@home-energy/core/api/accounts';
 import { exportAccountData } from '@home-energy/core/api/data-export';
 import { updateDevice } from '@home-energy/core/api/devices';
 import { claimHome } from '@home-energy/core/api/homes';
@@ -5,7 +6,7 @@ import { updateMember } from '@home-energy/core/api/people';
 import { strFromU8, unzipSync } from 'fflate';
 import { sql } from 'kysely';
 import Papa from 'papaparse';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { parse as parseYaml } from 'yaml';
 import { createPopulatedHome, HEATER_WH } from '../../../../../test/support/populated-home.ts';
 import { createConnectedHome, registerTestHub } from '../../../../../test/support/test-home.ts';
@@ -125,4 +126,34 @@ test('each home gets a directory of its own, whatever its name', async () => {
 
   const paths = Object.keys(await buildFiles(user)).filter((path) => path.endsWith('home.txt'));
   expect(paths.sort()).toEqual(['Flat 2/home.txt', 'Flat/home.txt', 'Home/home.txt']);
+});
+
+describe("a French user's download, with a device that is named like an icon", () => {
+  let files;
+  beforeAll(async () => {
+    const { homeId, owner, deviceIds } = await createPopulatedHome(server);
+    const params = { homeId, deviceId: deviceIds.Heater };
+    await owner.call(updateDevice, { params, body: { name: 'sun' } });
+    await owner.call(updateProfile, { body: { language: 'fr' } });
+    files = await buildFiles(owner);
+  });
+
+  test('translates the labels and values of the settings, but no name', () => {
+    expect(parseYaml(files['Home/logement.txt'])).toMatchObject({
+      Appareils: [{ Nom: 'sun', Type: 'interrupteur', Joignable: 'oui' }],
+      Scénarios: [{ Actions: [{ Appareil: 'sun', Commande: 'marche' }, { 'Délai (s)': 3600 }] }],
+    });
+  });
+
+  test('has the activity in French', () => {
+    const entry = parseCsv(files['Home/activite.csv']).at(-1);
+
+    expect(entry).toMatchObject({ Appareil: 'sun', Commande: 'marche', Résultat: 'envoyé' });
+  });
+
+  test.each(['energie.csv', 'energie-par-appareil.csv'])('has %s in French', (fileName) => {
+    const row = parseCsv(files[`Home/${fileName}`]).at(-1);
+
+    expect(row).toMatchObject({ 'Consommation (Wh)': String(HEATER_WH) });
+  });
 });

@@ -1,4 +1,3 @@
-import { noticeSchema } from '@home-energy/core/api/notices';
 import type { Language } from '@home-energy/core/model/fields';
 import { createUniqueName, toNameKey } from '@home-energy/core/model/names';
 import { zipSync, type Zippable } from 'fflate';
@@ -7,26 +6,27 @@ import type { UserRow } from '../accounts/tables.ts';
 import { getUser, toUser } from '../accounts/users.ts';
 import { selectHomesOfUser } from '../homes/queries.ts';
 import { listNotices } from '../notices/queries.ts';
+import { accountFileSchema } from './file-schemas.ts';
 import { buildHomeFiles } from './home-files.ts';
+import type { ArchiveLocale } from './locales/archive-locale.ts';
+import { ENGLISH } from './locales/en.ts';
+import { FRENCH } from './locales/fr.ts';
 import { formatReadableText } from './readable-text.ts';
-import { README_TEXTS } from './readme-texts.ts';
 
-/** The separator that a spreadsheet in that language expects. */
-const CSV_SEPARATORS: Record<Language, string> = { en: ',', fr: ';' };
+const LOCALES: Record<Language, ArchiveLocale> = { en: ENGLISH, fr: FRENCH };
 
-async function buildAccountText(db: Database, user: UserRow): Promise<string> {
+async function readAccount(db: Database, user: UserRow) {
   const sessionsQuery = db.selectFrom('sessions').select('expiresAt').where('userId', '=', user.id);
-  return formatReadableText({
+  return accountFileSchema.parse({
     profile: toUser(user),
     sessions: await sessionsQuery.execute(),
-    notices: noticeSchema.array().parse(await listNotices(db, user.id)),
+    notices: await listNotices(db, user.id),
   });
 }
 
 /** Keeps only the characters that every file system takes, so that a name is never a path. */
-function toDirectoryName(homeName: string, takenNameKeys: ReadonlySet<string>): string {
-  const safeName = homeName.replace(/[^\p{L}\p{M}\p{N}'’-]+/gu, ' ').trim();
-  return createUniqueName(safeName || 'Home', takenNameKeys);
+function toSafeName(homeName: string): string {
+  return homeName.replace(/[^\p{L}\p{M}\p{N}'’-]+/gu, ' ').trim();
 }
 
 export async function buildAccountArchive(
@@ -35,17 +35,19 @@ export async function buildAccountArchive(
   nowMs: number,
 ): Promise<Buffer> {
   const user = await getUser(db, userId);
-  const separator = CSV_SEPARATORS[user.language];
+  const locale = LOCALES[user.language];
+  const accountText = formatReadableText(await readAccount(db, user), locale);
   const files: Zippable = {
-    'README.txt': Buffer.from(README_TEXTS[user.language]),
-    'account.txt': Buffer.from(await buildAccountText(db, user)),
+    [locale.fileNames.readme]: Buffer.from(locale.readmeText),
+    [locale.fileNames.account]: Buffer.from(accountText),
   };
 
   const takenNameKeys = new Set<string>();
   for (const home of await selectHomesOfUser(db, userId).orderBy('homes.createdAt').execute()) {
-    const directoryName = toDirectoryName(home.name, takenNameKeys);
+    const safeName = toSafeName(home.name) || locale.defaultDirectoryName;
+    const directoryName = createUniqueName(safeName, takenNameKeys);
     takenNameKeys.add(toNameKey(directoryName));
-    const textsByName = await buildHomeFiles(db, { home, userId, separator, nowMs });
+    const textsByName = await buildHomeFiles(db, { home, userId, locale, nowMs });
     for (const [name, text] of Object.entries(textsByName)) {
       files[`${directoryName}/${name}`] = Buffer.from(text);
     }

@@ -1,4 +1,5 @@
 import type { Home } from '@home-energy/core/api/homes';
+import { splitDates } from '@home-energy/core/rules/energy/periods';
 import { addDays, type LocalDate } from '@home-energy/core/rules/time';
 import { sql } from 'kysely';
 import Papa from 'papaparse';
@@ -6,18 +7,19 @@ import type { Database } from '../../db/database.ts';
 import { selectVisibleCommands } from '../commands/queries.ts';
 import { findHistoryDates } from '../energy/reading-queries.ts';
 import { exportReadings } from '../imports/export-readings.ts';
-import { formatLocalTimestamp } from '../meter-files/export-csv.ts';
+import { BYTE_ORDER_MARK, formatLocalTimestamp } from '../meter-files/export-csv.ts';
+import { getEnergyColumnName } from '../meter-files/export-layouts.ts';
+import type { ArchiveLocale } from './locales/archive-locale.ts';
 
 /** These bound the rows in memory. */
 export const COMMANDS_PER_PAGE = 5000;
 const DEVICE_DAYS_PER_PAGE = 100;
-/** Without it, Excel does not read a CSV file as UTF-8. */
-const BYTE_ORDER_MARK = '\uFEFF';
+const ACTIVITY_COLUMNS = ['time', 'device', 'command', 'value', 'result', 'person', 'cause'];
 
 export interface ExportRequest {
   home: Home;
   userId: string;
-  separator: string;
+  locale: ArchiveLocale;
   nowMs: number;
 }
 
@@ -44,18 +46,17 @@ async function* readCommandPages(db: Database, { home, userId }: ExportRequest) 
 }
 
 export async function buildActivityCsv(db: Database, request: ExportRequest): Promise<string> {
-  const { home, separator } = request;
-  const header = ['Time', 'Device', 'Command', 'Value', 'Result', 'Person', 'Cause'];
-  let csv = BYTE_ORDER_MARK + formatRows([header], separator);
+  const { language, separator, translateKey, translateValue } = request.locale;
+  let csv = BYTE_ORDER_MARK + formatRows([ACTIVITY_COLUMNS.map(translateKey)], separator);
   for await (const page of readCommandPages(db, request)) {
     const rows = page.map((entry) => [
-      formatLocalTimestamp(Date.parse(entry.ts), home.timezone),
+      formatLocalTimestamp(Date.parse(entry.ts), request.home.timezone),
       entry.deviceName,
-      entry.command,
-      entry.value,
-      entry.reason ?? entry.status,
+      translateValue(entry.command),
+      entry.value?.toLocaleString(language),
+      translateValue(entry.reason ?? entry.status),
       entry.displayName,
-      entry.cause.sourceName ?? entry.cause.type,
+      entry.cause.sourceName ?? translateValue(entry.cause.type),
     ]);
     csv += formatRows(rows, separator);
   }
@@ -64,18 +65,25 @@ export async function buildActivityCsv(db: Database, request: ExportRequest): Pr
 
 async function buildDeviceCsv(
   db: Database,
-  { home, separator }: ExportRequest,
+  { home, locale }: ExportRequest,
   { firstDate, lastDate }: { firstDate: LocalDate; lastDate: LocalDate },
 ): Promise<string> {
-  let csv = BYTE_ORDER_MARK + formatRows([['Date', 'Device', 'Consumed (Wh)']], separator);
-  for (let start = firstDate; start <= lastDate; start = addDays(start, DEVICE_DAYS_PER_PAGE)) {
+  const { language, separator, translateKey } = locale;
+  const header = [
+    translateKey('date'),
+    translateKey('device'),
+    getEnergyColumnName('consumed', language),
+  ];
+  const dates = { startDate: firstDate, endDate: addDays(lastDate, 1) };
+  let csv = BYTE_ORDER_MARK + formatRows([header], separator);
+  for (const { startDate, endDate } of splitDates(dates, DEVICE_DAYS_PER_PAGE)) {
     const days = await db
       .selectFrom('deviceReadingDays as days')
       .innerJoin('devices', 'devices.id', 'days.deviceId')
       .select(['date', 'name', 'consumedWh'])
       .where('days.homeId', '=', home.id)
-      .where('date', '>=', start)
-      .where('date', '<', addDays(start, DEVICE_DAYS_PER_PAGE))
+      .where('date', '>=', startDate)
+      .where('date', '<', endDate)
       .orderBy('date')
       .orderBy('name')
       .execute();
@@ -90,10 +98,14 @@ export async function buildEnergyFiles(
   db: Database,
   request: ExportRequest,
 ): Promise<Record<string, string>> {
-  const { home, separator } = request;
+  const { home } = request;
+  const { language, separator, fileNames } = request.locale;
   const history = await findHistoryDates(db, home.id);
   if (!history) return {};
 
-  const { csv } = await exportReadings(db, home, { ...history, separator });
-  return { 'energy.csv': csv, 'energy-by-device.csv': await buildDeviceCsv(db, request, history) };
+  const { csv } = await exportReadings(db, home, { ...history, language, separator });
+  return {
+    [fileNames.energy]: csv,
+    [fileNames.deviceEnergy]: await buildDeviceCsv(db, request, history),
+  };
 }

@@ -1,10 +1,3 @@
-import { automationSchema } from '@home-energy/core/api/automations';
-import { getCalendar } from '@home-energy/core/api/calendar';
-import { deviceSchema } from '@home-energy/core/api/devices';
-import { homeSchema } from '@home-energy/core/api/homes';
-import { flexibleLoadSchema } from '@home-energy/core/api/planner';
-import { listRoomsAndZones } from '@home-energy/core/api/rooms';
-import { scenarioSchema } from '@home-energy/core/api/scenarios';
 import { hasPermission, type Permission } from '@home-energy/core/rules/permissions';
 import type { Database } from '../../db/database.ts';
 import { listVisibleAutomations } from '../automations/queries.ts';
@@ -19,22 +12,20 @@ import { findAlertSettings } from '../savings/queries.ts';
 import { listScenarios } from '../scenarios/queries.ts';
 import { listVersions } from '../tariffs/versions.ts';
 import { buildActivityCsv, buildEnergyFiles, type ExportRequest } from './csv-files.ts';
+import { homeFileSchema } from './file-schemas.ts';
 import { formatReadableText } from './readable-text.ts';
 
 type ReadSection = (db: Database, request: ExportRequest) => Promise<object>;
 
-// The API's schemas drop the columns that only the server uses.
 const readEquipment: ReadSection = async (db, { home }) => ({
-  home: homeSchema.parse(home),
-  ...listRoomsAndZones.response.parse({
-    rooms: await listRooms(db, home.id),
-    zones: await listZones(db, home.id),
-  }),
-  devices: deviceSchema.array().parse(await listVisibleDevices(db, home)),
+  home,
+  rooms: await listRooms(db, home.id),
+  zones: await listZones(db, home.id),
+  devices: await listVisibleDevices(db, home),
 });
 
 const readPeople: ReadSection = async (db, { home, nowMs }) => ({
-  people: (await listMembers(db, home.id)).map(({ userId, ...member }) => member),
+  people: await listMembers(db, home.id),
   invitations: await listInvitations(db, home.id, nowMs),
 });
 
@@ -42,9 +33,9 @@ const readRules: ReadSection = async (db, { home, nowMs }) => {
   const calendar = await loadCalendar(db, home);
   const routines = calendar.routines.map((row) => toRoutine(row, calendar, nowMs));
   return {
-    scenarios: scenarioSchema.array().parse(await listScenarios(db, home)),
-    automations: automationSchema.array().parse(await listVisibleAutomations(db, home, nowMs)),
-    calendar: getCalendar.response.parse({ ...calendar, routines }),
+    scenarios: await listScenarios(db, home),
+    automations: await listVisibleAutomations(db, home, nowMs),
+    calendar: { ...calendar, routines },
   };
 };
 
@@ -53,10 +44,7 @@ const readTariffs: ReadSection = async (db, { home }) => ({
 });
 
 const readScheduling: ReadSection = async (db, { home }) => ({
-  flexibleLoads: flexibleLoadSchema
-    .pick({ name: true, definition: true })
-    .array()
-    .parse(await listLoads(db, home.id)),
+  flexibleLoads: await listLoads(db, home.id),
   supplyLimitW: await findSupplyLimitW(db, home.id),
   comparedTariffs: await listComparedTariffs(db, home.id),
   monthlyBudget: (await findAlertSettings(db, home.id))?.monthlyBudget ?? null,
@@ -92,14 +80,15 @@ async function listNamedItems(db: Database, homeId: string) {
 
 /** The texts of one home's files by name, holding only what the user may see in the app. */
 export async function buildHomeFiles(db: Database, request: ExportRequest) {
-  const { home } = request;
+  const { home, locale } = request;
   const settings = {};
   for (const [permission, readSection] of SECTIONS) {
     if (hasPermission(home, permission)) Object.assign(settings, await readSection(db, request));
   }
+  const namedItems = await listNamedItems(db, home.id);
   return {
-    'home.txt': formatReadableText(settings, await listNamedItems(db, home.id)),
-    'activity.csv': await buildActivityCsv(db, request),
+    [locale.fileNames.home]: formatReadableText(homeFileSchema.parse(settings), locale, namedItems),
+    [locale.fileNames.activity]: await buildActivityCsv(db, request),
     ...(hasPermission(home, 'energy.view') && (await buildEnergyFiles(db, request))),
   };
 }

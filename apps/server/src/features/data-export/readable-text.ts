@@ -1,7 +1,8 @@
 import { stringify } from 'yaml';
+import type { ArchiveLocale } from './locales/archive-locale.ts';
 
 /** Bookkeeping that tells a reader nothing. */
-const OMITTED_KEYS = new Set([
+export const OMITTED_KEYS = new Set([
   'id',
   'homeId',
   'statusVersion',
@@ -11,38 +12,31 @@ const OMITTED_KEYS = new Set([
   'nextRun',
 ]);
 
-const UNIT_SYMBOLS: Record<string, string> = {
-  w: 'W',
-  wh: 'Wh',
-  kwh: 'kWh',
-  c: '°C',
-  m2: 'm²',
-  pct: '%',
-};
-
-/** `doorContactId` becomes "Door contact", and `thermostatIds` "Thermostats". */
-function toLabel(key: string): string {
-  const words = key
-    .replace(/Id(s?)$/, '$1')
-    .replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`)
-    .replace(/\w+/g, (word) => UNIT_SYMBOLS[word] ?? word);
-  return words.charAt(0).toUpperCase() + words.slice(1);
-}
-
-function toReadableValue(value: unknown, namesById: ReadonlyMap<string, string>): unknown {
-  if (typeof value === 'string') return namesById.get(value) ?? value;
-  if (typeof value !== 'object' || value === null) return value;
-  if (Array.isArray(value)) return value.map((item) => toReadableValue(item, namesById));
-  return Object.fromEntries(
-    Object.entries(value)
-      .filter(([key, item]) => item !== null && !OMITTED_KEYS.has(key))
-      .map(([key, item]) => [toLabel(key), toReadableValue(item, namesById)]),
-  );
-}
+/** Their values come from users or devices, so a lamp that is named "sun" is not translated. */
+const FREE_TEXT_KEY = /names?$|address$|^(model|gatewayId)$/i;
 
 /** Writes API data as YAML that a person can read: labels for keys, and names for ids. */
-export function formatReadableText(data: object, namedItems: { id: string; name: string }[] = []) {
+export function formatReadableText(
+  data: object,
+  { translateKey, translateValue }: ArchiveLocale,
+  namedItems: { id: string; name: string }[] = [],
+): string {
   const namesById = new Map(namedItems.map(({ id, name }) => [id, name]));
+
+  function toReadableValue(value: unknown, key = ''): unknown {
+    if (typeof value === 'boolean') return translateValue(value);
+    if (typeof value === 'string' && !FREE_TEXT_KEY.test(key)) {
+      return namesById.get(value) ?? translateValue(value);
+    }
+    if (typeof value !== 'object' || value === null) return value;
+    if (Array.isArray(value)) return value.map((item) => toReadableValue(item, key));
+    return Object.fromEntries(
+      Object.entries(value)
+        .filter(([itemKey, item]) => item !== null && !OMITTED_KEYS.has(itemKey))
+        .map(([itemKey, item]) => [translateKey(itemKey), toReadableValue(item, itemKey)]),
+    );
+  }
+
   // `compat` quotes "on" and "07:00", which older parsers take for a boolean and a number.
-  return stringify(toReadableValue(data, namesById), { lineWidth: 0, compat: 'yaml-1.1' });
+  return stringify(toReadableValue(data), { lineWidth: 0, compat: 'yaml-1.1' });
 }

@@ -4,11 +4,7 @@ import { DAY_MS, HOUR_MS } from '@home-energy/core/durations';
 import type { PlainTable } from '@home-energy/core/model/meter-file';
 import { computeSum } from '@home-energy/core/numbers';
 import type { MeterMeasurement } from '@home-energy/core/rules/energy/readings';
-import {
-  toLocalDateTime,
-  toTimestamp,
-  type TimeRange,
-} from '@home-energy/core/rules/time';
+import { toLocalDateTime, toTimestamp, type TimeRange } from '@home-energy/core/rules/time';
 import { joinRanges } from '@home-energy/core/rules/time-ranges';
 import type { ImportedSeries } from '../energy/imported-measurements.ts';
 import { MeterFileError } from '../meter-files/meter-file-error.ts';

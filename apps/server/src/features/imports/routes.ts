@@ -2,6 +2,7 @@ import * as api from '@home-energy/core/api/imports';
 import { MAX_METER_FILE_BYTES } from '@home-energy/core/model/meter-file';
 import type { Router } from '../../http/router.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
+import { getUser } from '../accounts/users.ts';
 import { exportReadings } from './export-readings.ts';
 import type { Imports } from './imports.ts';
 
@@ -19,5 +20,8 @@ export function registerImportRoutes(router: Router, { db }: Runtime, imports: I
   router.handle(api.undoImport, ({ home, params }) =>
     imports.undoImport({ homeId: home.id, id: params.importId }),
   );
-  router.handle(api.exportReadings, ({ home, query }) => exportReadings(db, home, query));
+  router.handle(api.exportReadings, async ({ caller, home, query }) => {
+    const { language } = await getUser(db, caller.userId);
+    return exportReadings(db, home, { ...query, language });
+  });
 }

@@ -1,9 +1,10 @@
 import { HOUR_MS } from '@home-energy/core/durations';
+import { LANGUAGES } from '@home-energy/core/model/fields';
 import { deriveDays } from '@home-energy/core/rules/energy/derive';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { parseFile } from '../../../../../test/support/meter-files.ts';
-import { formatCsvHeader, formatCsvRows } from './export-csv.ts';
+import { formatCsvHeader, formatCsvRows, type CsvFormat } from './export-csv.ts';
 import type { Series } from './series.ts';
 import { toMeasurements } from './to-measurements.ts';
 
@@ -12,14 +13,14 @@ const TIMEZONE = 'Europe/Paris';
 const START_MS = Date.parse('2025-10-25T22:00:00Z');
 const HOUR_COUNT = 25;
 
-function exportSeries(series: Series, separator = ','): string {
+function exportSeries(series: Series, format = { language: 'en', separator: ',' }): string {
   const meters = toMeasurements(series).map((meter) => ({
     ...meter,
     source: 'import',
     meterId: 'a',
   }));
-  const rows = deriveDays(meters, TIMEZONE).map((day) => formatCsvRows(day, TIMEZONE, separator));
-  return formatCsvHeader(separator) + rows.join('');
+  const rows = deriveDays(meters, TIMEZONE).map((day) => formatCsvRows(day, TIMEZONE, format));
+  return formatCsvHeader(format) + rows.join('');
 }
 
 function toHours(whByHour: (number | null)[]) {
@@ -30,11 +31,11 @@ function toHours(whByHour: (number | null)[]) {
   );
 }
 
-async function expectRoundTrip(series: Series, separator?: string) {
-  const csv = exportSeries(series, separator);
+async function expectRoundTrip(series: Series, format?: CsvFormat) {
+  const csv = exportSeries(series, format);
   const file = await parseFile([csv]);
 
-  expect(exportSeries(file.series, separator)).toBe(csv);
+  expect(exportSeries(file.series, format)).toBe(csv);
 }
 
 it('writes local times with their offset, and whole Wh', () => {
@@ -47,14 +48,41 @@ it('writes local times with their offset, and whole Wh', () => {
   ]);
 });
 
+it('writes French labels after a byte order mark', () => {
+  const csv = exportSeries({ imported: toHours([500]) }, { language: 'fr', separator: ';' });
+
+  expect(csv.split('\r\n')).toEqual([
+    '\uFEFFDébut;Fin;Soutirage (Wh);Injection (Wh);Production (Wh);Consommation (Wh);Mesures',
+    '2025-10-26T00:00:00+02:00;2025-10-26T01:00:00+02:00;500;0;0;500;soutirage',
+    '',
+  ]);
+});
+
+it('imports a file that 0.1.0 exported', async () => {
+  const { series } = await parseFile([
+    'Start;End;Imported (Wh);Exported (Wh);Produced (Wh);Consumed (Wh);Measured',
+    '2025-10-26T00:00:00+02:00;2025-10-26T01:00:00+02:00;0;2000;2500;500;imported exported produced',
+  ]);
+
+  expect(series).toEqual({
+    imported: toHours([0]),
+    exported: toHours([2000]),
+    produced: toHours([2500]),
+  });
+});
+
 it('imports any hours of any meters back unchanged', async () => {
   const wh = fc.oneof(fc.constant(null), fc.constant(0), fc.nat(5000));
   const hours = fc.array(wh, { maxLength: HOUR_COUNT }).map(toHours);
   const series = fc
     .record({ imported: hours, exported: hours, produced: hours, consumed: hours })
     .filter((each) => Object.values(each).flat().length > 0);
+  const format = fc.record({
+    language: fc.constantFrom(...LANGUAGES),
+    separator: fc.constantFrom(',', ';'),
+  });
 
-  await fc.assert(fc.asyncProperty(series, fc.constantFrom(',', ';'), expectRoundTrip));
+  await fc.assert(fc.asyncProperty(series, format, expectRoundTrip));
 });
 
 const toDay = (wh: number) => [{ startMs: START_MS, endMs: START_MS + HOUR_COUNT * HOUR_MS, wh }];

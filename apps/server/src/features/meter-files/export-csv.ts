@@ -1,30 +1,18 @@
+import { isAscii } from 'node:buffer';
 import { MINUTE_MS } from '@home-energy/core/durations';
+import type { Language } from '@home-energy/core/model/fields';
 import { QUANTITIES, type Quantity } from '@home-energy/core/model/meter-file';
 import type { EnergyDay, EnergyReading } from '@home-energy/core/rules/energy/readings';
 import { getUtcOffsetMs, toLocalTime, toTimestamp } from '@home-energy/core/rules/time';
-import type { Layout } from './layout.ts';
+import { EXPORT_TERMS, listExportColumnNames } from './export-layouts.ts';
 
-const COLUMN_NAMES: Record<Quantity, string> = {
-  imported: 'Imported (Wh)',
-  exported: 'Exported (Wh)',
-  produced: 'Produced (Wh)',
-  consumed: 'Consumed (Wh)',
-};
+/** Without it, Excel does not read a CSV file as UTF-8. */
+export const BYTE_ORDER_MARK = '\uFEFF';
 
-/** Each row has all four figures. `Measured` names those that the others are derived from. */
-export const EXPORT_LAYOUT: Layout = {
-  id: 'home-energy-control',
-  provider: 'Home Energy Control',
-  timestamp: { date: 'Start' },
-  anchor: 'start',
-  end: { date: 'End' },
-  values: QUANTITIES.map((quantity) => ({
-    column: COLUMN_NAMES[quantity],
-    quantity,
-    unit: 'Wh',
-    where: [{ column: 'Measured', text: quantity, isPartial: true }],
-  })),
-};
+export interface CsvFormat {
+  language: Language;
+  separator: string;
+}
 
 type MeasuredFlags = Partial<Record<Quantity, boolean>>;
 
@@ -61,21 +49,24 @@ export function formatLocalTimestamp(instantMs: number, timezone: string): strin
   return toTimestamp(instantMs + offsetMs).slice(0, 19) + offset;
 }
 
-export function formatCsvHeader(separator: string): string {
-  const names = QUANTITIES.map((quantity) => COLUMN_NAMES[quantity]);
-  return ['Start', 'End', ...names, 'Measured'].join(separator) + '\r\n';
+export function formatCsvHeader({ language, separator }: CsvFormat): string {
+  const header = listExportColumnNames(language).join(separator) + '\r\n';
+  return isAscii(Buffer.from(header)) ? header : BYTE_ORDER_MARK + header;
 }
 
 /** Whole Wh need no decimal mark, and no cell holds users' text, so nothing is quoted. */
-export function formatCsvRows(day: EnergyDay, timezone: string, separator: string): string {
+export function formatCsvRows(day: EnergyDay, timezone: string, format: CsvFormat): string {
+  const terms = EXPORT_TERMS[format.language];
   const rows = day.readings.map((reading) => {
     const measuredFlags = getFlagsWithinDay(reading, day);
     return [
       formatLocalTimestamp(reading.startMs, timezone),
       formatLocalTimestamp(reading.endMs, timezone),
       ...QUANTITIES.map((quantity) => Math.round(reading[`${quantity}Wh`])),
-      QUANTITIES.filter((quantity) => measuredFlags[quantity]).join(' '),
+      QUANTITIES.filter((quantity) => measuredFlags[quantity])
+        .map((quantity) => terms[quantity].toLowerCase())
+        .join(' '),
     ];
   });
-  return rows.map((cells) => cells.join(separator) + '\r\n').join('');
+  return rows.map((cells) => cells.join(format.separator) + '\r\n').join('');
 }

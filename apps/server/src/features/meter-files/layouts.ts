@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@home-energy/core/durations';
 import type { Quantity } from '@home-energy/core/model/meter-file';
-import { EXPORT_LAYOUT } from './export-csv.ts';
+import { EXPORT_LAYOUTS } from './export-layouts.ts';
 import type { Layout } from './layout.ts';
 
 const HALF_HOUR_MS = 30 * MINUTE_MS;
@@ -44,7 +44,7 @@ function createShellyLayout(channel: string): Layout {
 
 /** The first layout whose columns are all in one row of a table reads that table. */
 export const LAYOUTS: Layout[] = [
-  EXPORT_LAYOUT,
+  ...EXPORT_LAYOUTS,
   {
     id: 'enedis-daily-index',
     provider: 'Enedis',

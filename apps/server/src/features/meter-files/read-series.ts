@@ -80,12 +80,17 @@ function isReadable(matched: MatchedTable, options: ReadOptions): boolean {
 export function readSeries(matched: MatchedTable, options: ReadOptions): TableSeries {
   const { rows, assumedDateOrder } = readDatedRows(matched, options.dateOrder);
   try {
-    return { layout: matched.layout, series: buildSeries(matched, rows, options), assumedDateOrder };
+    return {
+      layout: matched.layout,
+      series: buildSeries(matched, rows, options),
+      assumedDateOrder,
+    };
   } catch (error) {
     // A wrong guess can move a day into the future, or away from its clock change.
     const isGuessed = assumedDateOrder !== undefined && options.dateOrder === undefined;
     const isReadableIn = (dateOrder: DateOrder) => isReadable(matched, { ...options, dateOrder });
-    if (isGuessed && DATE_ORDERS.some(isReadableIn)) throw new MeterFileError('file-ambiguous-dates');
+    if (isGuessed && DATE_ORDERS.some(isReadableIn))
+      throw new MeterFileError('file-ambiguous-dates');
     throw error;
   }
 }

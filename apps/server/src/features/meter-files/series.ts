@@ -1,5 +1,10 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@home-energy/core/durations';
-import { QUANTITIES, RESOLUTIONS, type Quantity, type Resolution } from '@home-energy/core/model/meter-file';
+import {
+  QUANTITIES,
+  RESOLUTIONS,
+  type Quantity,
+  type Resolution,
+} from '@home-energy/core/model/meter-file';
 import { computeSum } from '@home-energy/core/numbers';
 import { getLocalHourStartMs, type TimeRange } from '@home-energy/core/rules/time';
 import { MeterFileError } from './meter-file-error.ts';
