@@ -27,7 +27,7 @@ test('check 7: the day chart totals its 24 readings and prices them by the tarif
   await page.getByRole('tab', { name: 'Energy' }).click();
   await page.getByRole('button', { name: 'Previous day' }).click();
 
-  await expect(getCard(page, 'Consumption')).toContainText('Consumed30 kWh');
+  await expect(getCard(page, 'Consumption')).toContainText('Consumed30 kWh€5.66');
   await expect(getChart(page)).toHaveAttribute('aria-valuemax', '24');
   await expect(getCard(page, 'Cost')).toContainText('Total€5.66');
 });

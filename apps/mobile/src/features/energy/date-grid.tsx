@@ -33,7 +33,7 @@ export function DateGrid({ dates, columnCount, skippedCount = 0, ...props }: Dat
             disabled={date > today}
             onPress={() => props.onSelect(date)}
             style={[
-              { width: `${cellPct}%`, minWidth: 0, borderRadius: radius.control },
+              { width: `${cellPct}%`, borderRadius: radius.control },
               isSelected && { backgroundColor: colors.text },
             ]}
           >

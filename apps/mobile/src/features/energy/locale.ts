@@ -57,7 +57,7 @@ export const energy = defineLocale({
       more: '{{percent}} more than {{period}}',
       less: '{{percent}} less than {{period}}',
       same: 'The same as {{period}}',
-      incomparable: 'Too few readings to compare with {{period}}',
+      incomparable: 'Too few readings to compare',
       before: { day: 'the day before', month: 'the month before', year: 'a year earlier' },
       hint: 'Tick a period to see it behind the bars.',
       runningHint: 'Compared up to the same point. Tick a period to see it behind the bars.',
@@ -159,7 +159,7 @@ export const energy = defineLocale({
       more: '{{percent}} de plus que {{period}}',
       less: '{{percent}} de moins que {{period}}',
       same: 'Autant que {{period}}',
-      incomparable: 'Trop peu de relevés pour comparer avec {{period}}',
+      incomparable: 'Trop peu de relevés pour comparer',
       before: { day: 'la veille', month: 'le mois précédent', year: 'l’année précédente' },
       hint: 'Cochez une période pour la voir derrière les barres.',
       runningHint:

@@ -3,13 +3,6 @@ import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 import { Icon, Row, Text, useFormat } from '../../ui/index.ts';
 
-/** Says why a period is empty: a new home, a period that has just begun, or a past one. */
-export function getEmptyReason({ history, isRunning, period }: EnergyReport) {
-  if (history === null) return 'energy.empty.waiting';
-  if (!isRunning) return 'energy.empty.past';
-  return period.unit === 'day' ? 'energy.empty.today' : 'energy.empty.running';
-}
-
 /** What the figures leave out or rest on. */
 export function ReportNotes({ report }: { report: EnergyReport }) {
   const { t } = useTranslation();

@@ -1,15 +1,12 @@
 import type { EnergyReport } from '@home-energy/core/api/energy';
 import type { ComparisonKind } from '@home-energy/core/rules/energy/comparison';
-import { getPeriod, type Period } from '@home-energy/core/rules/energy/periods';
+import type { Period } from '@home-energy/core/rules/energy/periods';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../app/navigation.ts';
-import { usePermission } from '../../data/index.ts';
-import { Banner } from '../../ui/index.ts';
 import { BillCard } from './bill-card.tsx';
 import { BreakdownCard } from './breakdown-card.tsx';
 import { ComparisonList } from './comparison-list.tsx';
-import { getEmptyReason, ReportNotes } from './report-notes.tsx';
+import { EmptyPeriodBanner } from './empty-period-banner.tsx';
+import { ReportNotes } from './report-notes.tsx';
 import { SelectionActions } from './selection-actions.tsx';
 import { SolarCard } from './solar-card.tsx';
 import { TotalsCard } from './totals-card.tsx';
@@ -18,29 +15,6 @@ import { UsageCard } from './usage-card.tsx';
 interface ReportViewProps {
   report: EnergyReport;
   onOpenPeriod(period: Period): void;
-}
-
-function EmptyPeriodBanner({ report, onOpenPeriod }: ReportViewProps) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const canManage = usePermission('energy.manage');
-  const { history, period } = report;
-  const title = t(getEmptyReason(report));
-  if (!history) {
-    const action = { label: t('imports.title'), onPress: () => navigation.navigate('Imports') };
-    return (
-      <Banner
-        title={title}
-        message={t('energy.empty.waitingHint')}
-        action={canManage ? action : undefined}
-      />
-    );
-  }
-
-  const openLatest = () => onOpenPeriod(getPeriod(period.unit, history.lastDate));
-  return (
-    <Banner title={title} action={{ label: t('energy.empty.openLatest'), onPress: openLatest }} />
-  );
 }
 
 export function ReportView({ report, onOpenPeriod }: ReportViewProps) {

@@ -3,8 +3,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../app/navigation.ts';
 import { Card, Icon, QueryView, Row, Text, Touchable, useFormat } from '../../ui/index.ts';
+import { getEmptyReason } from './empty-period-banner.tsx';
 import { LabelledFigure } from './labelled-figure.tsx';
-import { getEmptyReason } from './report-notes.tsx';
 import { useTodayReport } from './use-report.ts';
 
 function TodayFigures({ report }: { report: EnergyReport }) {

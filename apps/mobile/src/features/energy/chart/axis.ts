@@ -17,6 +17,7 @@ export function computeAxis(highest: number, lowest: number, minStepValue: numbe
     sectionsBelow: Math.ceil(Math.abs(lowest) / stepValue),
   });
   const axes = ROUND_STEP_FACTORS.map((factor) => toAxis(factor * magnitude));
-  const fits = (axis: Axis) => axis.sectionsAbove + axis.sectionsBelow <= MAX_SECTION_COUNT;
-  return axes.find(fits) ?? toAxis(roughStep);
+  const isWithinLimit = (axis: Axis) =>
+    axis.sectionsAbove + axis.sectionsBelow <= MAX_SECTION_COUNT;
+  return axes.find(isWithinLimit) ?? toAxis(roughStep);
 }

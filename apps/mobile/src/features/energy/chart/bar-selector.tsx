@@ -1,5 +1,7 @@
+import { clampToRange } from '@home-energy/core/numbers';
 import { useRef } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { useServices } from '../../../data/index.ts';
 import { getAdjustableViewProps } from '../../../ui/index.ts';
 
 export interface BarSelection {
@@ -17,16 +19,25 @@ interface BarSelectorProps extends BarSelection {
 /** Covers the plot. A finger slides over the bars, and keys or a screen reader step through them. */
 export function BarSelector(props: BarSelectorProps) {
   const { label, description, barCount, slotWidth, selectedIndex, onSelect } = props;
+  const { playHaptic } = useServices();
   // A second tap on the selected bar clears the selection.
   const clearsOnRelease = useRef(false);
 
-  function selectTouchedBar({ nativeEvent }: GestureResponderEvent) {
-    const index = Math.max(
-      0,
-      Math.min(barCount - 1, Math.floor(nativeEvent.locationX / slotWidth)),
-    );
+  function getTouchedIndex({ nativeEvent }: GestureResponderEvent): number {
+    return clampToRange(Math.floor(nativeEvent.locationX / slotWidth), 0, barCount - 1);
+  }
+
+  function handleGrant(event: GestureResponderEvent) {
+    const index = getTouchedIndex(event);
+    clearsOnRelease.current = index === selectedIndex;
+    onSelect(index);
+  }
+
+  function handleMove(event: GestureResponderEvent) {
+    const index = getTouchedIndex(event);
     if (index === selectedIndex) return;
     clearsOnRelease.current = false;
+    playHaptic('selection');
     onSelect(index);
   }
 
@@ -42,11 +53,8 @@ export function BarSelector(props: BarSelectorProps) {
         formatValue: () => description,
       })}
       onStartShouldSetResponder={() => true}
-      onResponderGrant={(event) => {
-        clearsOnRelease.current = true;
-        selectTouchedBar(event);
-      }}
-      onResponderMove={selectTouchedBar}
+      onResponderGrant={handleGrant}
+      onResponderMove={handleMove}
       onResponderRelease={() => clearsOnRelease.current && onSelect(undefined)}
       // The touch turned out to scroll the screen.
       onResponderTerminate={() => onSelect(undefined)}

@@ -63,6 +63,7 @@ export function BackgroundLayer(props: LayerProps & { selectedIndex?: number }) 
 }
 
 export const LINE_OVERFLOW = 4;
+const MAX_DOT_RADIUS = 2.5;
 
 /** The chart library's own line cannot break at a gap. It overflows the plot by its dots' size. */
 export function LineLayer({ bars, plot }: LayerProps) {
@@ -72,6 +73,7 @@ export function LineLayer({ bars, plot }: LayerProps) {
       ? undefined
       : { x: (index + 0.5) * plot.slotWidth, y: LINE_OVERFLOW + plot.zeroY * (1 - linePct / 100) },
   );
+  const dotRadius = Math.min(MAX_DOT_RADIUS, plot.slotWidth / 5);
   const path = points
     .map((point, index) => (point ? `${points[index - 1] ? 'L' : 'M'}${point.x} ${point.y}` : ''))
     .join('');
@@ -82,7 +84,9 @@ export function LineLayer({ bars, plot }: LayerProps) {
         <Path d={path} fill="none" strokeLinejoin="round" />
         {points.map(
           (point, index) =>
-            point && <Circle key={index} cx={point.x} cy={point.y} r={2.5} fill={colors.card} />,
+            point && (
+              <Circle key={index} cx={point.x} cy={point.y} r={dotRadius} fill={colors.card} />
+            ),
         )}
       </G>
     </Svg>

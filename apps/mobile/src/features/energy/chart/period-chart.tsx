@@ -18,15 +18,17 @@ interface PeriodChartProps extends BarSelection {
   description: string;
 }
 
-function sumSegments({ segments }: ChartBar, keepSide: (value: number, zero: 0) => number): number {
-  return computeSum(segments.map(({ value }) => keepSide(value, 0)));
+function sumAboveZero({ segments }: ChartBar): number {
+  return computeSum(segments.map(({ value }) => Math.max(value, 0)));
+}
+
+function sumBelowZero({ segments }: ChartBar): number {
+  return computeSum(segments.map(({ value }) => Math.min(value, 0)));
 }
 
 function computeLayout(bars: ChartBar[], width: number, height: number, minStepValue: number) {
-  const highest = Math.max(
-    ...bars.flatMap((bar) => [sumSegments(bar, Math.max), bar.comparedValue ?? 0]),
-  );
-  const lowest = Math.min(...bars.map((bar) => sumSegments(bar, Math.min)));
+  const highest = Math.max(...bars.flatMap((bar) => [sumAboveZero(bar), bar.comparedValue ?? 0]));
+  const lowest = Math.min(...bars.map(sumBelowZero));
   const axis = computeAxis(highest, lowest, minStepValue);
   const sectionHeight = height / (axis.sectionsAbove + axis.sectionsBelow);
   const plot: PlotGeometry = {
