@@ -2,9 +2,9 @@ import { confirmImport } from '@home-energy/core/api/imports';
 import { DATE_ORDERS } from '@home-energy/core/model/meter-file';
 import { useTranslation } from 'react-i18next';
 import { useHomeMutation, type ApiFailure } from '../../data/index.ts';
-import { describeFailure } from '../../locales/describe-failure.ts';
 import { Banner, Button, List, ListRow, Screen, Section, showErrorToast } from '../../ui/index.ts';
 import { ColumnsScreen } from './columns-screen.tsx';
+import { describeFileFailure } from './describe-file-failure.ts';
 import { FileHeader } from './file-header.tsx';
 import { OnlineButton } from './online-button.tsx';
 import { PreviewDetails } from './preview-details.tsx';
@@ -19,14 +19,12 @@ interface DraftScreenProps {
 
 function FailureBanner({ failure, onRetry }: { failure: ApiFailure; onRetry(): void }) {
   const { t } = useTranslation();
-  const { line, column } = failure.details ?? {};
-  const position = line === undefined ? '' : ` ${t('imports.position', { line, column })}`;
   const isFileAtFault = failure.code.startsWith('file-');
   return (
     <Banner
       tone="danger"
       title={t('imports.nothingImported')}
-      message={describeFailure(failure) + position}
+      message={describeFileFailure(failure, t)}
       action={isFileAtFault ? undefined : { label: t('common.retry'), onPress: onRetry }}
     />
   );

@@ -1,9 +1,8 @@
-import { getEnergyReport } from '@home-energy/core/api/energy';
 import { exportReadings } from '@home-energy/core/api/imports';
 import type { LocalDate } from '@home-energy/core/rules/time';
 import FileDown from 'lucide-react-native/icons/file-down';
 import { useTranslation } from 'react-i18next';
-import { useHomeMutation, useHomeQuery, useServices, useToday } from '../../data/index.ts';
+import { useHomeMutation, useServices } from '../../data/index.ts';
 import {
   DateField,
   EmptyState,
@@ -15,6 +14,7 @@ import {
   Text,
   useFormat,
 } from '../../ui/index.ts';
+import { useTodayReport } from '../energy/use-report.ts';
 import { SLOW_REQUEST } from './timeouts.ts';
 
 type ExportPeriod = { firstDate: LocalDate; lastDate: LocalDate };
@@ -56,7 +56,7 @@ function ExportForm({ history }: { history: ExportPeriod }) {
 
 export function ExportScreen() {
   const { t } = useTranslation();
-  const reportQuery = useHomeQuery(getEnergyReport, { query: { unit: 'day', date: useToday() } });
+  const reportQuery = useTodayReport();
   const history = reportQuery.data?.history;
   if (history) return <ExportForm history={history} />;
 

@@ -1,18 +1,11 @@
-import { confirmImport, type ImportSummary, type MeterImport } from '@home-energy/core/api/imports';
-import { getPeriod, PERIOD_UNITS } from '@home-energy/core/rules/energy/periods';
+import { confirmImport, type MeterImport } from '@home-energy/core/api/imports';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../app/navigation.ts';
 import { useHomeMutation } from '../../data/index.ts';
 import { Banner, Button, Card, Icon, ProgressBar, Row, Text } from '../../ui/index.ts';
+import { getChartPeriod } from './chart-period.ts';
 import { useImportLabels } from './use-import-labels.ts';
-
-/** The shortest period that shows the whole import, or else its last year. */
-function getChartPeriod({ firstDate, lastDate, resolution }: ImportSummary) {
-  const units = PERIOD_UNITS.filter((unit) => unit !== 'day' || resolution === 'hour');
-  const unit = units.find((each) => getPeriod(each, lastDate).startDate <= firstDate) ?? 'year';
-  return { unit, date: lastDate };
-}
 
 /** An import that is being stored, and then its outcome. */
 export function ImportProgress({ meterImport }: { meterImport: MeterImport }) {

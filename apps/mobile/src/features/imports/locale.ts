@@ -241,14 +241,14 @@ export const imports = defineLocale({
         'Il n’y a pour l’instant que les phases {{phases}}. Ajoutez les autres maintenant : importées une à une, elles ne s’additionneraient pas.',
     },
     undo: {
-      button: 'Annuler',
-      label: 'Annuler {{source}}, {{period}}',
-      question: 'Annuler cet import ?',
+      button: 'Retirer',
+      label: 'Retirer {{source}}, {{period}}',
+      question: 'Retirer cet import ?',
       message:
         'Ses relevés sont supprimés ({{source}}, {{period}}). Ceux de votre box et des autres imports restent.',
-      confirm: 'Annuler l’import',
+      confirm: 'Retirer l’import',
       keep: 'Le garder',
-      done: 'Import annulé',
+      done: 'Import retiré',
     },
     export: {
       title: 'Exporter les relevés',
