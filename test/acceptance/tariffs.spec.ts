@@ -1,6 +1,6 @@
 import { createTariffVersion } from '@home-energy/core/api/tariffs';
 import { createHours, OFF_PEAK_TARIFF, TEMPO_TARIFF } from '../support/energy-fixtures.ts';
-import { getButton, submitForm } from './support/controls.ts';
+import { getButton, getField, submitForm } from './support/controls.ts';
 import { getCard, startMeteredSystem } from './support/energy.ts';
 import { expect, test } from './support/fixtures.ts';
 
@@ -47,6 +47,15 @@ test('a standing charge turns the cost into an itemised bill', async ({ startSys
   await expect(getCard(page, 'Estimated bill')).toContainText(
     '€8.80Standing charge2 days€1.20Total€10.00',
   );
+});
+
+test('a monthly standing charge is spread over its days', async ({ startSystem }) => {
+  const page = await (await startSystem()).openApp({ path: '/energy/tariff/edit' });
+
+  await getField(page, 'Or per month').fill('15,65');
+
+  await expect(getField(page, 'Standing charge per day')).toHaveValue('0.5145');
+  await expect(getField(page, 'Or per month')).toHaveValue('15,65');
 });
 
 test('a price typed in cents is questioned before it is saved', async ({ startSystem }) => {

@@ -14,7 +14,7 @@ import {
   Section,
   useFormat,
 } from '../../ui/index.ts';
-import { ClassTile } from './class-ladder.tsx';
+import { ClassTile } from './class-scale.tsx';
 import { RatingCards, useRatingFormat } from './rating-cards.tsx';
 import { WorksSection } from './works-section.tsx';
 

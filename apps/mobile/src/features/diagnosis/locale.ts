@@ -10,7 +10,7 @@ export const diagnosis = defineLocale({
     runAgain: 'Update the diagnosis',
     noReadings: 'Not enough readings yet',
     className: 'Class {{energyClass}}',
-    ladderLabel: 'On a scale from A, the best, to G, your home is {{energyClass}}',
+    scaleLabel: 'On a scale from A, the best, to G, your home is {{energyClass}}',
     yourHome: 'Your home',
     unit: 'kWh/m² a year',
     provisional: 'Provisional',
@@ -95,7 +95,7 @@ export const diagnosis = defineLocale({
     runAgain: 'Actualiser le diagnostic',
     noReadings: 'Pas encore assez de relevés',
     className: 'Classe {{energyClass}}',
-    ladderLabel:
+    scaleLabel:
       'Sur une échelle de A, la meilleure classe, à G, votre logement est en {{energyClass}}',
     yourHome: 'Chez vous',
     unit: 'kWh/m² par an',

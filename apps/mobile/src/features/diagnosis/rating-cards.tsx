@@ -14,7 +14,7 @@ import {
   Text,
   useFormat,
 } from '../../ui/index.ts';
-import { ClassLadder, ClassTile } from './class-ladder.tsx';
+import { ClassScale, ClassTile } from './class-scale.tsx';
 
 /** Rounds up, so that a figure just above a class's limit is never shown as that limit. */
 export function useRatingFormat() {
@@ -59,7 +59,7 @@ export function RatingCards({ diagnosis }: { diagnosis: Diagnosis }) {
             </Row>
           </Column>
         </Row>
-        <ClassLadder energyClass={rating.energyClass} />
+        <ClassScale energyClass={rating.energyClass} />
         <Text variant="caption" color="secondary">
           {coverageText} {t('diagnosis.notOfficial')}
         </Text>

@@ -10,7 +10,6 @@ import Layers from 'lucide-react-native/icons/layers';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAppNavigation } from '../../app/navigation.ts';
 import {
   Badge,
   Banner,
@@ -22,6 +21,7 @@ import {
   spacing,
   useFormat,
 } from '../../ui/index.ts';
+import { MissingTariffBanner } from '../tariffs/missing-tariff-banner.tsx';
 
 const WORK_ICONS: Record<Work, LucideIcon> = {
   thermostat: Thermometer,
@@ -82,7 +82,6 @@ interface WorksSectionProps {
 
 export function WorksSection({ recommendations, meanPrice }: WorksSectionProps) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   if (recommendations.length === 0) {
     return (
       <Banner
@@ -105,12 +104,7 @@ export function WorksSection({ recommendations, meanPrice }: WorksSectionProps) 
           ))}
         </View>
       </List>
-      {!meanPrice && (
-        <Banner
-          message={t('diagnosis.works.noTariff')}
-          action={{ label: t('tariffs.setTariff'), onPress: () => navigation.navigate('Tariff') }}
-        />
-      )}
+      {!meanPrice && <MissingTariffBanner message={t('diagnosis.works.noTariff')} />}
     </Section>
   );
 }

@@ -9,7 +9,6 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toApiFailure, useHomeMutation, useIsOnline, useServices } from '../../data/index.ts';
-import { describeFailure } from '../../locales/describe-failure.ts';
 import {
   Banner,
   Button,
@@ -20,6 +19,7 @@ import {
   showToast,
   useFormat,
 } from '../../ui/index.ts';
+import { describeFileFailure } from '../imports/describe-file-failure.ts';
 
 function AddFileButton() {
   const { t } = useTranslation();
@@ -44,10 +44,7 @@ function AddFileButton() {
   }
 
   function showFailure(error: unknown) {
-    const failure = toApiFailure(error);
-    const { line, column } = failure.details ?? {};
-    const position = line === undefined ? '' : ` ${t('imports.position', { line, column })}`;
-    setErrorMessage(describeFailure(failure) + position);
+    setErrorMessage(describeFileFailure(toApiFailure(error), t));
   }
 
   return (

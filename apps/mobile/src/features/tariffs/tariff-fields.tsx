@@ -16,7 +16,7 @@ import {
 import { AGILE_REGION_NAMES } from './agile-regions.ts';
 import { ColourLabel } from './colour-label.tsx';
 import { applyPreset, getPresetName, PRESET_NAMES, type TariffDraft } from './presets.ts';
-import { OffPeakHoursFields, PriceField } from './price-fields.tsx';
+import { OffPeakHoursFields, PriceField, StandingChargeFields } from './price-fields.tsx';
 import { WindowFields } from './window-fields.tsx';
 
 function PresetField() {
@@ -149,16 +149,13 @@ export function TariffFields({ filePrompt }: { filePrompt: ReactNode }) {
         }))}
       />
       <SectionHeader title={t('tariffs.restOfBill')} />
-      <PriceField
-        name="tariff.standingChargePerDay"
-        label={t('tariffs.standingCharge')}
-        hint={t('tariffs.standingChargeHint')}
-      />
+      <StandingChargeFields />
       {hasFixedExport && (
         <PriceField
           name="tariff.exportPrice"
           label={t('tariffs.exportPrice')}
           hint={t('tariffs.exportPriceHint')}
+          signed
         />
       )}
       <SelectField

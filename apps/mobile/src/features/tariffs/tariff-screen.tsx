@@ -18,22 +18,18 @@ import {
 } from '../../ui/index.ts';
 import { CurrentRateCard } from './current-rate-card.tsx';
 import { PriceFilesSection } from './price-files-section.tsx';
+import { useSetTariffAction } from './use-set-tariff-action.ts';
 import { useTariffText } from './use-tariff-text.ts';
 
 function NoTariff() {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const canManage = usePermission('energy.manage');
-  const action = {
-    label: t('tariffs.setTariff'),
-    onPress: () => navigation.navigate('TariffEditor'),
-  };
+  const action = useSetTariffAction();
   return (
     <EmptyState
       icon={ReceiptText}
       title={t('tariffs.noTariff')}
-      message={t(canManage ? 'tariffs.setTariffHint' : 'tariffs.askOwner')}
-      action={canManage ? action : undefined}
+      message={t(action ? 'tariffs.setTariffHint' : 'tariffs.askOwner')}
+      action={action}
     />
   );
 }
@@ -78,7 +74,6 @@ function VersionList({ versions }: { versions: TariffVersion[] }) {
         {canManage && (
           <AddRow
             title={t('tariffs.addVersion')}
-
             onPress={() => navigation.navigate('TariffEditor')}
           />
         )}

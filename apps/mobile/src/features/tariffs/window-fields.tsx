@@ -1,4 +1,5 @@
 import { MAX_WINDOWS_PER_TARIFF } from '@home-energy/core/rules/tariff/tariff';
+import { FieldArray } from 'formik';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
@@ -44,18 +45,17 @@ function MonthsField({ name }: { name: string }) {
   );
 }
 
-function WindowCard({ index }: { index: number }) {
+interface WindowCardProps {
+  index: number;
+  canRemove: boolean;
+  onMoveUp(): void;
+  onRemove(): void;
+}
+
+function WindowCard({ index, canRemove, onMoveUp, onRemove }: WindowCardProps) {
   const { t } = useTranslation();
-  const { value: windows, setValue } = useFormField<unknown[]>('tariff.windows');
   const name = `tariff.windows.${index}`;
   const title = t('tariffs.windows.title', { number: index + 1 });
-  const otherWindows = windows.filter((_window, otherIndex) => otherIndex !== index);
-  const moveUp = () =>
-    setValue([
-      ...otherWindows.slice(0, index - 1),
-      windows[index],
-      ...otherWindows.slice(index - 1),
-    ]);
 
   return (
     <Card role="group" aria-label={title}>
@@ -67,18 +67,18 @@ function WindowCard({ index }: { index: number }) {
           <IconButton
             icon={ArrowUp}
             label={t('tariffs.windows.moveUp', { title })}
-            onPress={moveUp}
+            onPress={onMoveUp}
           />
         )}
-        {otherWindows.length > 0 && (
+        {canRemove && (
           <IconButton
             icon={Trash}
             label={t('tariffs.windows.remove', { title })}
-            onPress={() => setValue(otherWindows)}
+            onPress={onRemove}
           />
         )}
       </Row>
-      <PriceField name={`${name}.pricePerKwh`} label={t('tariffs.price')} />
+      <PriceField name={`${name}.pricePerKwh`} label={t('tariffs.price')} signed />
       <FieldPair>
         <TimeField name={`${name}.start`} label={t('tariffs.windows.start')} />
         <TimeField name={`${name}.end`} label={t('tariffs.windows.end')} />
@@ -97,9 +97,19 @@ export function WindowFields() {
       <Text variant="caption" color="secondary">
         {t('tariffs.windows.hint')}
       </Text>
-      {windows.map((_window, index) => (
-        <WindowCard key={index} index={index} />
-      ))}
+      <FieldArray name="tariff.windows">
+        {({ remove, swap }) =>
+          windows.map((_window, index) => (
+            <WindowCard
+              key={index}
+              index={index}
+              canRemove={windows.length > 1}
+              onMoveUp={() => swap(index, index - 1)}
+              onRemove={() => remove(index)}
+            />
+          ))
+        }
+      </FieldArray>
       <Button
         variant="secondary"
         icon={Plus}

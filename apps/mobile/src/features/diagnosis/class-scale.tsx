@@ -48,11 +48,11 @@ export function ClassTile({
   );
 }
 
-export function ClassLadder({ energyClass }: { energyClass: EnergyClass }) {
+export function ClassScale({ energyClass }: { energyClass: EnergyClass }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Column gap="xs" accessible role="img" aria-label={t('diagnosis.ladderLabel', { energyClass })}>
+    <Column gap="xs" accessible role="img" aria-label={t('diagnosis.scaleLabel', { energyClass })}>
       {ENERGY_CLASSES.map((name, index) => (
         <Row key={name} gap="none">
           <Row
