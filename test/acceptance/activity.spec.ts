@@ -1,4 +1,4 @@
-import { chooseOption, getButton } from './support/controls.ts';
+import { chooseOption, getButton, getHeading } from './support/controls.ts';
 import { expect } from './support/fixtures.ts';
 import { test } from './support/rules.ts';
 
@@ -58,6 +58,18 @@ test("Device Detail shows only that device's step of a run", async ({ startRuleS
   const page = await system.openApp({ path: `/devices/${system.deviceIds.Lamp}` });
 
   await expect(page.getByRole('listitem')).toHaveText([/Lamp · Turn on.*Done/]);
+});
+
+test("a device's activity leads to the automation that moved it", async ({ startRuleSystem }) => {
+  const system = await startRuleSystem({ devices });
+  await addDoorAutomation(system);
+  await system.setDeviceState('Door', { open: true });
+  const page = await system.openApp({ path: `/devices/${system.deviceIds.Lamp}` });
+
+  await getButton(page, /^Welcome/).click();
+  await getButton(page, 'Open the automation').click();
+
+  await expect(getHeading(page, 'Welcome')).toBeVisible();
 });
 
 test('the device filter hides the commands of other devices', async ({ startRuleSystem }) => {

@@ -5,8 +5,10 @@ import type { RunStatus } from '@home-energy/core/model/run';
 import { ListRow } from '../../ui/index.ts';
 import { usePhraseContext } from '../automate/parts/use-phrase-context.ts';
 import { describeCommand, describeCommandFailure, joinPhrases } from '../devices/index.ts';
+import { CAUSE_ICONS } from './cause-icons.ts';
 import { RunRow } from './run-row.tsx';
 import { RunStatusLine } from './run-status-line.tsx';
+import type { ActivityFilter } from './use-activity-pages.ts';
 
 const RUN_STATUSES_BY_COMMAND_STATUS: Record<CommandStatus, RunStatus> = {
   sent: 'running',
@@ -30,6 +32,7 @@ function CommandRow({ command, userName, timeText, deviceId }: CommandRowProps) 
   });
   return (
     <ListRow
+      icon={CAUSE_ICONS[command.cause.type]}
       title={joinPhrases([
         !deviceId && getDeviceName(command.deviceId),
         describeCommand(command, t, format),
@@ -44,11 +47,9 @@ function CommandRow({ command, userName, timeText, deviceId }: CommandRowProps) 
   );
 }
 
-interface ActivityRowProps {
+interface ActivityRowProps extends ActivityFilter {
   entry: ActivityEntry;
   timeText: string;
-  /** The device whose activity is shown. */
-  deviceId?: string;
 }
 
 export function ActivityRow({ entry, ...rowProps }: ActivityRowProps) {

@@ -79,11 +79,7 @@ function ActivityList({ filter, header }: { filter: ActivityFilter; header: Reac
           <Column gap="sm" style={isFirst && { paddingTop: spacing.sm }}>
             {isFirst && <SectionHeader title={dayTitle} />}
             <ListSegment isFirst={isFirst} isLast={dayTitle !== dayTitles[index + 1]}>
-              <ActivityRow
-                entry={entry}
-                timeText={formatTime(entry.ts)}
-                deviceId={filter.deviceId}
-              />
+              <ActivityRow entry={entry} timeText={formatTime(entry.ts)} {...filter} />
             </ListSegment>
           </Column>
         );

@@ -31,7 +31,7 @@ export function RecentActivity(filter: ActivityFilter) {
                   key={entry.id}
                   entry={entry}
                   timeText={formatDateTime(entry.ts)}
-                  deviceId={filter.deviceId}
+                  {...filter}
                 />
               ))}
               <ListRow

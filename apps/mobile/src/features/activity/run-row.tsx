@@ -1,13 +1,16 @@
 import type { Run, RunStep } from '@home-energy/core/model/run';
 import { useState } from 'react';
-import { useLiveRun } from '../../data/index.ts';
+import { useLiveRun, usePermission } from '../../data/index.ts';
 import { ListRow } from '../../ui/index.ts';
 import { usePhraseContext } from '../automate/parts/use-phrase-context.ts';
 import { joinPhrases } from '../devices/index.ts';
+import { CAUSE_ICONS } from './cause-icons.ts';
 import { describeRunCause, describeSkipReason } from './describe-run.ts';
 import { RunPanel } from './run-panel.tsx';
 import { RunStatusLine } from './run-status-line.tsx';
+import { SourceLink } from './source-link.tsx';
 import { getSourceName } from './source-name.ts';
+import type { ActivityFilter } from './use-activity-pages.ts';
 
 /** What a collapsed row shows: the steps of one device, or else those that did not succeed. */
 function listNotableSteps({ status, steps }: Run, deviceId?: string): RunStep[] {
@@ -15,17 +18,16 @@ function listNotableSteps({ status, steps }: Run, deviceId?: string): RunStep[] 
   return status === 'skipped' ? [] : steps.filter((step) => step.status !== 'ok');
 }
 
-interface RunRowProps {
+interface RunRowProps extends ActivityFilter {
   run: Run;
   userName: string | null;
   timeText: string;
-  /** The device whose activity is shown. */
-  deviceId?: string;
 }
 
-export function RunRow({ userName, timeText, deviceId, ...props }: RunRowProps) {
+export function RunRow({ userName, timeText, deviceId, sourceId, ...props }: RunRowProps) {
   const context = usePhraseContext();
   const run = useLiveRun(props.run);
+  const canOpenSource = usePermission('scenarios.launch') && !sourceId;
   // An id rather than a boolean, because a virtualized list reuses this row for other runs.
   const [expandedRunId, setExpandedRunId] = useState<string>();
   const isExpanded = expandedRunId === run.id;
@@ -34,6 +36,7 @@ export function RunRow({ userName, timeText, deviceId, ...props }: RunRowProps) 
   return (
     <>
       <ListRow
+        icon={CAUSE_ICONS[run.source.type]}
         title={getSourceName(run.source, context)}
         subtitle={joinPhrases([timeText, describeRunCause(run.source, userName, context)])}
         aria-expanded={isExpanded}
@@ -42,6 +45,7 @@ export function RunRow({ userName, timeText, deviceId, ...props }: RunRowProps) 
         <RunStatusLine status={run.status} detail={describeSkipReason(run, context)} />
       </ListRow>
       {steps.length > 0 && <RunPanel run={run} steps={steps} />}
+      {isExpanded && canOpenSource && <SourceLink source={run.source} />}
     </>
   );
 }

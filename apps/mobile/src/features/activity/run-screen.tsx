@@ -1,7 +1,6 @@
 import { getRun } from '@home-energy/core/api/scenarios';
-import type { Run, RunSource } from '@home-energy/core/model/run';
-import { useTranslation } from 'react-i18next';
-import { useAppNavigation, type ScreenProps } from '../../app/navigation.ts';
+import type { Run } from '@home-energy/core/model/run';
+import type { ScreenProps } from '../../app/navigation.ts';
 import { useHomeQuery, useLiveRun } from '../../data/index.ts';
 import { List, ListRow, QueryView, Screen } from '../../ui/index.ts';
 import { usePhraseContext } from '../automate/parts/use-phrase-context.ts';
@@ -9,21 +8,8 @@ import { joinPhrases } from '../devices/index.ts';
 import { describeRunCause, describeSkipReason } from './describe-run.ts';
 import { RunPanel } from './run-panel.tsx';
 import { RunStatusLine } from './run-status-line.tsx';
+import { SourceLink } from './source-link.tsx';
 import { getSourceName } from './source-name.ts';
-
-function SourceLink({ source }: { source: RunSource }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-
-  function openSource() {
-    if (source.type === 'scenario') navigation.navigate('Scenario', { scenarioId: source.id });
-    else if (source.type === 'automation')
-      navigation.navigate('Automation', { automationId: source.id });
-    else navigation.popTo('Tabs', { screen: 'Automate', params: { section: 'calendar' } });
-  }
-
-  return <ListRow title={t(`activity.openSource.${source.type}`)} onPress={openSource} />;
-}
 
 function RunDetails(props: { run: Run }) {
   const context = usePhraseContext();
