@@ -72,7 +72,7 @@ function Results({ comparison, hasLoads }: { comparison: TariffComparison; hasLo
     const name = cheapest?.name ?? t('savings.comparison.current');
     return cheapest && t(`savings.comparison.cheapest.${total}`, { name });
   }
-  const verdict = hasReadings ? describeCheapest('livedTotal') : undefined;
+  const cheapestText = hasReadings ? describeCheapest('livedTotal') : undefined;
   const notes = [
     t('savings.comparison.period', { count: dayCount }),
     hasLoads && t('savings.comparison.hindsight'),
@@ -81,10 +81,10 @@ function Results({ comparison, hasLoads }: { comparison: TariffComparison; hasLo
 
   return (
     <>
-      {verdict !== undefined && (
+      {cheapestText !== undefined && (
         <Banner
           tone="success"
-          title={verdict}
+          title={cheapestText}
           message={hasLoads ? describeCheapest('scheduledTotal') : undefined}
         />
       )}

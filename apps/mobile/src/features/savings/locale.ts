@@ -104,7 +104,7 @@ export const savings = defineLocale({
       cost: 'Coût par an',
       method:
         'Ce que votre logement a consommé aux heures les plus calmes de la semaine, avec le réfrigérateur, le routeur et les veilles.',
-      risen: 'Elle était de {{power}}. Un appareil est-il resté allumé\u00a0?',
+      risen: 'Elle était de {{power}}. Un appareil est-il resté allumé ?',
       pending:
         'Il faut trois jours entiers de relevés horaires de tout le logement sur la dernière semaine.',
     },
@@ -118,8 +118,8 @@ export const savings = defineLocale({
       livedTotal: '{{lived}}',
       bothTotals: '{{lived}} sans rien changer\n{{scheduled}} avec la planification',
       cheapest: {
-        livedTotal: 'Le moins cher sans rien changer\u00a0: {{name}}',
-        scheduledTotal: 'Le moins cher avec la planification\u00a0: {{name}}',
+        livedTotal: 'Le moins cher sans rien changer : {{name}}',
+        scheduledTotal: 'Le moins cher avec la planification : {{name}}',
       },
       exclusions: {
         'missing-prices': 'Non classé, car certains de ses prix passés sont inconnus.',

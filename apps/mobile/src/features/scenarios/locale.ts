@@ -37,8 +37,8 @@ export const scenarios = defineLocale({
       deviceDeleted: 'This device was deleted, so this action will fail.',
       safeguards: {
         'keep-on': 'Will be skipped: it is marked to keep on.',
-        door: 'Skipped while {{name}} is open.',
-        'rts-idle': 'Skipped unless it is moving.',
+        door: 'Will be skipped if {{name}} is open.',
+        'rts-idle': 'Will be skipped unless it is moving.',
       },
     },
     covers: { title: 'Open or close several' },
@@ -104,8 +104,8 @@ export const scenarios = defineLocale({
       deviceDeleted: 'Cet appareil a été supprimé : l’action échouera.',
       safeguards: {
         'keep-on': 'Sera ignorée : cet appareil doit rester allumé.',
-        door: 'Ignorée tant que le contact « {{name}} » est ouvert.',
-        'rts-idle': 'Ignorée si le moteur est immobile.',
+        door: 'Sera ignorée si le contact « {{name}} » est ouvert.',
+        'rts-idle': 'Sera ignorée si le moteur est immobile.',
       },
     },
     covers: { title: 'Ouvrir ou fermer en groupe' },

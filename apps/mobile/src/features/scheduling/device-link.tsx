@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../app/navigation.ts';
 import { useHomeQuery, usePermission } from '../../data/index.ts';
 import { List, ListRow } from '../../ui/index.ts';
+import { isSwitchableLoad } from '../automate/parts/device-filters.ts';
 
 function LinkRow(props: { subtitle: string; onPress(): void }) {
   const { t } = useTranslation();
@@ -21,7 +22,7 @@ export function SchedulingLink({ device }: { device: Device }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canManage = usePermission('energy.manage');
-  const isRelevant = usePermission('energy.view') && device.kind === 'switch' && !device.keepOn;
+  const isRelevant = usePermission('energy.view') && isSwitchableLoad(device);
   const loads = useHomeQuery(getScheduling, {}, { skip: !isRelevant }).data?.loads;
   if (!isRelevant || !loads) return null;
 

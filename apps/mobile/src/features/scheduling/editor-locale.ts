@@ -63,7 +63,7 @@ export const loadEditor = defineLocale({
     },
   },
   fr: {
-    chooseAppliance: 'Qu’alimente cet appareil\u00a0?',
+    chooseAppliance: 'Qu’alimente cet appareil ?',
     fromHistory:
       'Prérempli d’après ses quatre dernières semaines. Vérifiez la puissance sur son étiquette.',
     fromPreset: 'Prérempli avec des valeurs courantes. Vérifiez la puissance sur son étiquette.',
@@ -118,7 +118,7 @@ export const loadEditor = defineLocale({
     minOff: 'Pause minimale',
     runsWhileAway: 'Continuer pendant une absence',
     stop: 'Arrêter la planification',
-    stopTitle: 'Ne plus planifier «\u00a0{{name}}\u00a0»\u00a0?',
+    stopTitle: 'Ne plus planifier « {{name}} » ?',
     stopMessages: {
       on: 'La box le laissera allumé. Ses économies ne seront plus affichées.',
       off: 'La box le laissera éteint. Ses économies ne seront plus affichées.',

@@ -35,7 +35,7 @@ import { useDeviceQuery } from '../devices/detail/use-device.ts';
 import { APPLIANCE_ICONS } from './appliance-icons.ts';
 import {
   ApplianceFields,
-  NeedFields,
+  DemandFields,
   OptionFields,
   WiringFields,
   type LoadDraft,
@@ -80,7 +80,7 @@ function LoadForm({ device, load, profile, draft }: EditorProps & { draft: LoadD
           <Banner message={t(profile ? 'loadEditor.fromHistory' : 'loadEditor.fromPreset')} />
         )}
         <ApplianceFields profile={profile} />
-        <NeedFields hasBaseline={(load ? load.baseline : profile) !== null} />
+        <DemandFields hasBaseline={(load ? load.baseline : profile) !== null} />
         <WiringFields deviceRatingW={device.traits.maxPowerW ?? null} />
         <OptionFields />
         {load && (

@@ -85,7 +85,7 @@ const demandSchema = loadFieldsSchema.pick({
   window: true,
 });
 
-/** What the need comes to in time, once its fields are valid. */
+/** The run time that the demand requires, once its fields are valid. */
 function RunTimeHint() {
   const { t } = useTranslation();
   const { formatDuration } = useFormat();
@@ -101,7 +101,7 @@ function RunTimeHint() {
   );
 }
 
-export function NeedFields({ hasBaseline }: { hasBaseline: boolean }) {
+export function DemandFields({ hasBaseline }: { hasBaseline: boolean }) {
   const { t } = useTranslation();
   const { draft } = useLoadDraft();
   return (

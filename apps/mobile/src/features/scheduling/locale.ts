@@ -7,6 +7,9 @@ export const scheduling = defineLocale({
     emptyMessage:
       'Let a water heater, car or pump run when electricity is cheapest, and still be ready on time.',
     askOwner: 'The home’s owner can choose appliances to run when electricity is cheapest.',
+    noSwitch:
+      'To run an appliance when electricity is cheapest, first add the plug or relay that powers it.',
+    chooseDevice: 'Which plug or relay?',
     addLoad: 'Schedule an appliance',
     editLoad: 'Edit {{name}}',
     hubOffline:
@@ -87,6 +90,9 @@ export const scheduling = defineLocale({
       'Faites fonctionner un chauffe-eau, une voiture ou une pompe quand l’électricité coûte le moins, sans retard.',
     askOwner:
       'Le propriétaire peut choisir des appareils à faire fonctionner quand l’électricité coûte le moins.',
+    noSwitch:
+      'Pour faire fonctionner un appareil au meilleur prix, ajoutez d’abord la prise ou le relais qui l’alimente.',
+    chooseDevice: 'Quelle prise ou quel relais ?',
     addLoad: 'Planifier un appareil',
     editLoad: 'Modifier {{name}}',
     hubOffline:

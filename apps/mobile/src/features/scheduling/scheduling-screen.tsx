@@ -1,3 +1,4 @@
+import { listDevices } from '@home-energy/core/api/devices';
 import { getScheduling, type Scheduling } from '@home-energy/core/api/planner';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
@@ -14,7 +15,9 @@ import {
   ListRow,
   QueryView,
   Screen,
+  type ButtonProps,
 } from '../../ui/index.ts';
+import { isSwitchableLoad } from '../automate/parts/device-filters.ts';
 import { DevicePicker } from '../devices/index.ts';
 import { MissingTariffBanner } from '../tariffs/missing-tariff-banner.tsx';
 import { LoadCard } from './load-card.tsx';
@@ -59,6 +62,21 @@ function PlanView({ loads, timeline, supplyLimitW, hasHomeMeter }: Scheduling) {
   );
 }
 
+function NoLoads({ addAction }: { addAction: ButtonProps }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canManage = usePermission('energy.manage');
+  const devices = useHomeQuery(listDevices, {}, { ignoresReports: true }).data;
+  const header = { icon: CalendarClock, title: t('scheduling.emptyTitle') };
+  if (!canManage) return <EmptyState {...header} message={t('scheduling.askOwner')} />;
+
+  if (devices && !devices.some(isSwitchableLoad)) {
+    const action = { label: t('pairing.title'), onPress: () => navigation.navigate('AddDevice') };
+    return <EmptyState {...header} message={t('scheduling.noSwitch')} action={action} />;
+  }
+  return <EmptyState {...header} message={t('scheduling.emptyMessage')} action={addAction} />;
+}
+
 export function SchedulingScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -80,20 +98,14 @@ export function SchedulingScreen() {
           scheduling.loads.length > 0 ? (
             <PlanView {...scheduling} />
           ) : (
-            <EmptyState
-              icon={CalendarClock}
-              title={t('scheduling.emptyTitle')}
-              message={t(canManage ? 'scheduling.emptyMessage' : 'scheduling.askOwner')}
-              action={canManage ? addAction : undefined}
-            />
+            <NoLoads addAction={addAction} />
           )
         }
       </QueryView>
       {isPicking && (
         <DevicePicker
-          filter={({ id, kind, keepOn }) =>
-            kind === 'switch' && !keepOn && !scheduledIds.includes(id)
-          }
+          title={t('scheduling.chooseDevice')}
+          filter={(device) => isSwitchableLoad(device) && !scheduledIds.includes(device.id)}
           onPick={({ id }) => navigation.navigate('LoadEditor', { deviceId: id })}
           onClose={() => setIsPicking(false)}
         />

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { IconDisc, useIsNarrow } from '../../../ui/index.ts';
 
-/** Leads a row that also has a control. On a narrow screen, the text gets its width instead. */
+/** Leads the row of a rule. On a narrow screen, the text gets its width instead. */
 export function RuleIcon({ icon }: { icon: LucideIcon }) {
   return !useIsNarrow() && <IconDisc icon={icon} />;
 }

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { useHomeQuery } from '../../../data/index.ts';
 import { MultiSelectField, SelectField } from '../../../ui/index.ts';
+import { isContact, isThermostat } from '../../automate/parts/device-filters.ts';
 import { useDeviceOptions } from '../../devices/index.ts';
 import { TemplateSheet } from './template-sheet.tsx';
 
@@ -17,8 +18,8 @@ const answersSchema = z.object({
 
 export function OpenWindowSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
-  const contactOptions = useDeviceOptions(({ traits }) => traits.contact === true);
-  const thermostatOptions = useDeviceOptions(({ kind }) => kind === 'thermostat');
+  const contactOptions = useDeviceOptions(isContact);
+  const thermostatOptions = useDeviceOptions(isThermostat);
   const modeSetpoints = useHomeQuery(getCalendar).data?.modeSetpoints ?? DEFAULT_MODE_SETPOINTS;
 
   function createDrafts({ contactId, thermostatIds }: z.infer<typeof answersSchema>) {

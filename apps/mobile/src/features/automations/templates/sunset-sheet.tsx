@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { useHome } from '../../../data/index.ts';
 import { MultiSelectField } from '../../../ui/index.ts';
+import { isCover } from '../../automate/parts/device-filters.ts';
 import { useDeviceOptions } from '../../devices/index.ts';
 import { LocationPrompt } from '../location-prompt.tsx';
 import { TemplateSheet } from './template-sheet.tsx';
@@ -14,7 +15,7 @@ const answersSchema = z.object({ coverIds: z.array(idSchema).min(1).max(MAX_ACTI
 export function SunsetSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const { coordinates } = useHome();
-  const coverOptions = useDeviceOptions(({ kind }) => kind === 'cover');
+  const coverOptions = useDeviceOptions(isCover);
   const shutterIds = coverOptions
     .filter(({ device }) => device.coverType === 'shutter')
     .map(({ value }) => value);

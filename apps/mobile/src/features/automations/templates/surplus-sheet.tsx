@@ -3,6 +3,7 @@ import { createSurplusDrafts } from '@home-energy/core/rules/automations/templat
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { NumberField, SelectField } from '../../../ui/index.ts';
+import { isSwitchableLoad } from '../../automate/parts/device-filters.ts';
 import { useDeviceOptions } from '../../devices/index.ts';
 import { MeterWarning } from '../meter-warning.tsx';
 import { TemplateSheet } from './template-sheet.tsx';
@@ -11,7 +12,7 @@ const heaterSchema = z.object({ id: idSchema, powerW: z.int().min(100).max(20_00
 
 export function SurplusSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
-  const switchOptions = useDeviceOptions(({ kind, keepOn }) => kind === 'switch' && !keepOn);
+  const switchOptions = useDeviceOptions(isSwitchableLoad);
   const names = { start: t('templates.surplus.startName'), stop: t('templates.surplus.stopName') };
   return (
     <TemplateSheet

@@ -2,6 +2,7 @@ import type { Action } from '@home-energy/core/model/action';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, SegmentedControl, Sheet } from '../../../ui/index.ts';
+import { isCover } from '../../automate/parts/device-filters.ts';
 import { useDeviceOptions, type DeviceOption } from '../../devices/index.ts';
 import { DeviceChecklist } from './device-checklist.tsx';
 
@@ -24,7 +25,7 @@ export function CoversSheet({
   onClose(): void;
 }) {
   const { t } = useTranslation();
-  const options = useDeviceOptions(({ kind }) => kind === 'cover');
+  const options = useDeviceOptions(isCover);
   const [command, setCommand] = useState<CoverCommand>('open');
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
 
