@@ -47,7 +47,11 @@ export function TemplateSheet<Answers>({
   }
 
   return (
-    <FormSheet {...formProps} onSubmit={createAutomations}>
+    <FormSheet
+      {...formProps}
+      onSubmit={createAutomations}
+      footer={canCreate && <SubmitButton label={t('templates.create')} />}
+    >
       {({ values }) => {
         if (!canCreate) return children;
         const answers = formProps.schema.safeParse(values).data;
@@ -58,7 +62,6 @@ export function TemplateSheet<Answers>({
             {drafts.map((draft) => (
               <SentenceCard key={draft.name} rule={draft} />
             ))}
-            <SubmitButton label={t('templates.create')} />
           </>
         );
       }}

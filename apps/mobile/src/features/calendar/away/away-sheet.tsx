@@ -64,6 +64,7 @@ export function AwaySheet({ away, onClose }: { away: AwayPeriod | null; onClose(
       initialValues={away ?? createDefaultPeriod(now)}
       onSubmit={(body) => setMutation.mutateAsync({ body })}
       onClose={onClose}
+      footer={<SubmitButton />}
     >
       <Text color="secondary">{t('calendar.away.summary')}</Text>
       <DateTimeFields edge="start" />
@@ -74,7 +75,6 @@ export function AwaySheet({ away, onClose }: { away: AwayPeriod | null; onClose(
         hint={t('calendar.away.resumeHint')}
         options={resumeOptions}
       />
-      <SubmitButton />
       {away && (
         <Button
           variant="danger"

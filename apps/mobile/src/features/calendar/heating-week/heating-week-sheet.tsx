@@ -53,6 +53,7 @@ export function HeatingWeekSheet({ onClose }: { onClose(): void }) {
       }}
       onSubmit={createRoutines}
       onClose={onClose}
+      footer={<SubmitButton />}
     >
       {({ values }) => (
         <>
@@ -74,7 +75,6 @@ export function HeatingWeekSheet({ onClose }: { onClose(): void }) {
               <TimeField name="returnTime" label={t('calendar.heatingWeek.returnTime')} />
             </FieldPair>
           )}
-          <SubmitButton />
         </>
       )}
     </FormSheet>

@@ -40,7 +40,13 @@ export function CoversSheet({
   }
 
   return (
-    <Sheet title={t('scenarios.covers.title')} onClose={onClose}>
+    <Sheet
+      title={t('scenarios.covers.title')}
+      onClose={onClose}
+      footer={
+        <Button label={t('common.add')} disabled={selectedIds.length === 0} onPress={addActions} />
+      }
+    >
       <SegmentedControl
         label={t('devices.command')}
         options={COMMANDS.map((value) => ({ value, label: t(`devices.commands.${value}`) }))}
@@ -53,7 +59,6 @@ export function CoversSheet({
         onChange={setSelectedIds}
         bulkIds={listBulkIds(options, command)}
       />
-      <Button label={t('common.add')} disabled={selectedIds.length === 0} onPress={addActions} />
     </Sheet>
   );
 }

@@ -35,18 +35,23 @@ export function CurrentStatesSheet({ onPick, onClose }: CurrentStatesSheetProps)
   }
 
   return (
-    <Sheet title={t('scenarios.states.title')} onClose={onClose}>
+    <Sheet
+      title={t('scenarios.states.title')}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('scenarios.states.confirm')}
+          disabled={selectedIds.length === 0}
+          onPress={pickDevices}
+        />
+      }
+    >
       <Text color="secondary">{t('scenarios.states.message')}</Text>
       <DeviceChecklist
         options={options}
         selectedIds={selectedIds}
         onChange={setSelectedIds}
         bulkIds={devices.filter((device) => !isOpenWindow(device)).map(({ id }) => id)}
-      />
-      <Button
-        label={t('scenarios.states.confirm')}
-        disabled={selectedIds.length === 0}
-        onPress={pickDevices}
       />
     </Sheet>
   );
