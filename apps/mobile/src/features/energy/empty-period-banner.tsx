@@ -1,9 +1,8 @@
 import type { EnergyReport } from '@home-energy/core/api/energy';
 import { getPeriod, type Period } from '@home-energy/core/rules/energy/periods';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../app/navigation.ts';
-import { usePermission } from '../../data/index.ts';
 import { Banner } from '../../ui/index.ts';
+import { useImportAction } from '../imports/use-import-action.ts';
 
 /** Says why a period is empty: a new home, a period that has just begun, or a past one. */
 export function getEmptyReason({ history, isRunning, period }: EnergyReport) {
@@ -19,19 +18,11 @@ interface EmptyPeriodBannerProps {
 
 export function EmptyPeriodBanner({ report, onOpenPeriod }: EmptyPeriodBannerProps) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const canManage = usePermission('energy.manage');
+  const importAction = useImportAction();
   const { history, period } = report;
   const title = t(getEmptyReason(report));
   if (!history) {
-    const action = { label: t('imports.title'), onPress: () => navigation.navigate('Imports') };
-    return (
-      <Banner
-        title={title}
-        message={t('energy.empty.waitingHint')}
-        action={canManage ? action : undefined}
-      />
-    );
+    return <Banner title={title} message={t('energy.empty.waitingHint')} action={importAction} />;
   }
 
   const openLatest = () => onOpenPeriod(getPeriod(period.unit, history.lastDate));

@@ -23,7 +23,8 @@ import {
 } from '../../ui/index.ts';
 import { DateGrid } from './date-grid.tsx';
 
-const COLUMN_COUNT = 6;
+const COLUMN_COUNT = 4;
+const DENSE_COLUMN_COUNT = 6;
 const DAYS_PER_WEEK = 7;
 const MONTHS_PER_YEAR = 12;
 
@@ -62,7 +63,7 @@ function DayGrid({ month, ...gridProps }: DayGridProps) {
         {...gridProps}
         label={t('energy.units.day')}
         dates={listDates(dayCount, (index) => addDays(month, index))}
-        columnCount={showsWeeks ? DAYS_PER_WEEK : COLUMN_COUNT}
+        columnCount={showsWeeks ? DAYS_PER_WEEK : DENSE_COLUMN_COUNT}
         skippedCount={showsWeeks ? getWeekday(month) - 1 : 0}
         formatCell={(date) => String(Number(date.slice(8)))}
       />
@@ -86,6 +87,8 @@ export function PeriodSheet({ period, firstDate, onSelect, onClose }: PeriodShee
   const { formatDate } = useFormat();
   const today = useToday();
   const [month, setMonth] = useState(getPeriod('month', period.startDate).startDate);
+  // The day sheet needs its height for the days.
+  const columnCount = period.unit === 'day' ? DENSE_COLUMN_COUNT : COLUMN_COUNT;
   const year = getPeriod('year', month).startDate;
 
   return (
@@ -98,7 +101,7 @@ export function PeriodSheet({ period, firstDate, onSelect, onClose }: PeriodShee
             (index) => `${getYear(firstDate) + index}-01-01`,
           )}
           selectedDate={year}
-          columnCount={COLUMN_COUNT}
+          columnCount={columnCount}
           formatCell={(date) => date.slice(0, 4)}
           onSelect={
             period.unit === 'year'
@@ -113,7 +116,7 @@ export function PeriodSheet({ period, firstDate, onSelect, onClose }: PeriodShee
               label={t('energy.units.month')}
               dates={listDates(MONTHS_PER_YEAR, (index) => addMonths(year, index))}
               selectedDate={month}
-              columnCount={COLUMN_COUNT}
+              columnCount={columnCount}
               formatCell={(date) => formatDate(date, 'monthShort')}
               onSelect={period.unit === 'month' ? onSelect : setMonth}
             />

@@ -8,8 +8,9 @@ interface ReceiptLineProps {
 
 export function ReceiptLine({ label, detail, value }: ReceiptLineProps) {
   return (
-    <Row accessible align="flex-start">
-      <Column gap="none" flex>
+    <Row accessible wrap align="flex-start" style={{ rowGap: 0 }}>
+      {/* With large text, a long value moves below instead of squeezing the label. */}
+      <Column gap="none" style={{ flexGrow: 1, flexBasis: '45%' }}>
         <Text>{label}</Text>
         {detail !== undefined && (
           <Text variant="caption" color="secondary">

@@ -3,7 +3,7 @@ import type { ParseKeys } from 'i18next';
 import type { SeriesColor } from './chart/chart-bar.ts';
 
 /** A bucket, or a whole report. */
-export type Figures = Pick<EnergyBucket, 'totals' | 'bill'>;
+type Figures = Pick<EnergyBucket, 'totals' | 'bill'>;
 
 export interface Quantity {
   labelKey: ParseKeys;
@@ -11,7 +11,7 @@ export interface Quantity {
   getValue(figures: Figures): number | undefined;
 }
 
-export interface Series extends Quantity {
+interface Series extends Quantity {
   color: SeriesColor;
   isBelowZero?: boolean;
 }

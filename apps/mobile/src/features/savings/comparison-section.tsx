@@ -17,6 +17,7 @@ import {
   Text,
   useFormat,
 } from '../../ui/index.ts';
+import { useImportAction } from '../imports/use-import-action.ts';
 
 /** Tariffs whose totals are closer than this cost the same. */
 const MIN_DIFFERENCE = 0.005;
@@ -64,6 +65,7 @@ function ResultRow({ result, hasLoads, hasReadings }: ResultRowProps) {
 
 function Results({ comparison, hasLoads }: { comparison: TariffComparison; hasLoads: boolean }) {
   const { t } = useTranslation();
+  const importAction = useImportAction();
   const { results, dayCount, isApproximate } = comparison;
   const hasReadings = dayCount > 0;
 
@@ -100,9 +102,13 @@ function Results({ comparison, hasLoads }: { comparison: TariffComparison; hasLo
           ))}
         </List>
       )}
-      <Text variant="caption" color="secondary">
-        {hasReadings ? notes.filter(Boolean).join(' ') : t('savings.comparison.noReadings')}
-      </Text>
+      {hasReadings ? (
+        <Text variant="caption" color="secondary">
+          {notes.filter(Boolean).join(' ')}
+        </Text>
+      ) : (
+        <Banner message={t('savings.comparison.noReadings')} action={importAction} />
+      )}
     </>
   );
 }

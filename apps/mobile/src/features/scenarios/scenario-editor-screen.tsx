@@ -50,10 +50,10 @@ export function ScenarioEditorScreen({ route }: ScreenProps<'ScenarioEditor'>) {
       <Screen title={t(scenario ? 'scenarios.edit' : 'scenarios.new')} footer={<SubmitButton />}>
         {scenario?.lastRun?.status === 'running' && <Banner message={t('scenarios.runningHint')} />}
         <TextField name="name" label={t('automate.name')} />
-        <IconField name="icon" label={t('scenarios.icon')} />
         <Section title={t('scenarios.actions.title')}>
           <ActionsField />
         </Section>
+        <IconField name="icon" label={t('scenarios.icon')} />
       </Screen>
     </Form>
   );

@@ -67,6 +67,7 @@ export function TimelineCard(props: TimelineCardProps) {
   const selectedSlot = slots[selectedIndex ?? -1] ?? currentSlot;
   const scale = { startMs: firstSlot.startMs, endMs: lastSlot.endMs, width };
   const { title, price, sun, lanes } = describeSlot(selectedSlot);
+  const hasPlot = sun !== undefined || slots.some(({ importPrice }) => importPrice !== null);
   const sentences = [title, price, sun, ...lanes.map(({ name, state }) => `${name}, ${state}`)];
 
   return (
@@ -89,7 +90,7 @@ export function TimelineCard(props: TimelineCardProps) {
       <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         <Column aria-hidden gap="sm">
           <View>
-            <PricePlot slots={slots} scale={scale} selectedSlot={selectedSlot} />
+            {hasPlot && <PricePlot slots={slots} scale={scale} selectedSlot={selectedSlot} />}
             <HourLabels slots={slots} scale={scale} />
           </View>
           {lanes.map(({ name, runs, state }) => (

@@ -14,7 +14,7 @@ const LABEL_INTERVAL_MINUTES = 6 * 60;
 const MIN_SOLAR_SCALE_W = 2000;
 
 /** Maps instants to points across the timeline. */
-export interface TimeScale extends TimeRange {
+interface TimeScale extends TimeRange {
   width: number;
 }
 

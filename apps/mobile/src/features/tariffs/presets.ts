@@ -51,7 +51,7 @@ const PRESETS = {
   dynamic: { kind: 'dynamic', hasDynamicExport: false, agileRegion: null },
 } satisfies Record<string, Partial<TariffDraft>>;
 
-export type PresetName = keyof typeof PRESETS;
+type PresetName = keyof typeof PRESETS;
 export const PRESET_NAMES = Object.keys(PRESETS) as PresetName[];
 
 const CURRENCIES_BY_COUNTRY: Record<string, string> = {

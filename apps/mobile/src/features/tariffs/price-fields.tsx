@@ -1,8 +1,27 @@
+import { CURRENCIES } from '@home-energy/core/rules/tariff/plausibility';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FieldPair, NumberField, TimeField, useFormat, useFormField } from '../../ui/index.ts';
+import {
+  FieldPair,
+  NumberField,
+  SelectField,
+  TimeField,
+  useFormat,
+  useFormField,
+} from '../../ui/index.ts';
 
 const MEAN_DAYS_PER_MONTH = 365 / 12;
+
+export function CurrencyField() {
+  const { t } = useTranslation();
+  const { formatCurrencySymbol } = useFormat();
+  const { value: currency } = useFormField<string>('tariff.currency');
+  const options = [...new Set([...CURRENCIES, currency])].map((code) => {
+    const symbol = formatCurrencySymbol(code);
+    return { value: code, label: symbol === code ? code : `${code} (${symbol})` };
+  });
+  return <SelectField name="tariff.currency" label={t('tariffs.currency')} options={options} />;
+}
 
 /** An amount in the currency that the form's tariff has. */
 export function PriceField(props: Omit<ComponentProps<typeof NumberField>, 'unit'>) {

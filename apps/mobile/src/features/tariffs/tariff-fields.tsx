@@ -1,4 +1,3 @@
-import { CURRENCIES } from '@home-energy/core/rules/tariff/plausibility';
 import { AGILE_REGIONS, DAY_COLOURS, NETTING_MODES } from '@home-energy/core/rules/tariff/tariff';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +15,12 @@ import {
 import { AGILE_REGION_NAMES } from './agile-regions.ts';
 import { ColourLabel } from './colour-label.tsx';
 import { applyPreset, getPresetName, PRESET_NAMES, type TariffDraft } from './presets.ts';
-import { OffPeakHoursFields, PriceField, StandingChargeFields } from './price-fields.tsx';
+import {
+  CurrencyField,
+  OffPeakHoursFields,
+  PriceField,
+  StandingChargeFields,
+} from './price-fields.tsx';
 import { WindowFields } from './window-fields.tsx';
 
 function PresetField() {
@@ -140,14 +144,7 @@ export function TariffFields({ filePrompt }: { filePrompt: ReactNode }) {
       <PresetField />
       <KindFields />
       {needsPriceFile(tariff) && filePrompt}
-      <SelectField
-        name="tariff.currency"
-        label={t('tariffs.currency')}
-        options={[...new Set([...CURRENCIES, tariff.currency])].map((code) => ({
-          value: code,
-          label: code,
-        }))}
-      />
+      <CurrencyField />
       <SectionHeader title={t('tariffs.restOfBill')} />
       <StandingChargeFields />
       {hasFixedExport && (

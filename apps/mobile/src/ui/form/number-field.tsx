@@ -42,7 +42,7 @@ export function NumberField(props: NumberFieldProps) {
   }
 
   function formatValue(): string {
-    if (value === null) return '';
+    if (value === null || Number.isNaN(value)) return '';
     return (value * scale).toLocaleString(locale, { useGrouping: false, maximumFractionDigits });
   }
 

@@ -7,7 +7,7 @@ import { describeCondition } from '../condition-definitions.tsx';
 import { describeTrigger } from '../triggers/trigger-definitions.ts';
 import { describeActions } from './describe-actions.ts';
 
-export interface Clause {
+interface Clause {
   keyword: string;
   /** With its closing punctuation. */
   text: string;

@@ -25,7 +25,7 @@ export interface DaySpan {
   endMinute: number;
 }
 
-export interface ModeSpan extends DaySpan {
+interface ModeSpan extends DaySpan {
   mode: ThermostatMode;
 }
 

@@ -6,7 +6,13 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddRow, Banner, Column, FieldError, List, Text, useFormField } from '../../../ui/index.ts';
-import { createDefaultCommand, DevicePicker, isControllable } from '../../devices/index.ts';
+import { isCover } from '../../automate/parts/device-filters.ts';
+import {
+  createDefaultCommand,
+  DevicePicker,
+  isControllable,
+  useDeviceOptions,
+} from '../../devices/index.ts';
 import { ActionEditor } from './action-editor.tsx';
 import { applyCurrentStates, moveAction } from './action-lists.ts';
 import { CoversSheet } from './covers-sheet.tsx';
@@ -32,16 +38,19 @@ function AddActionMenu({ onPickDevice }: { onPickDevice(device: Device): void })
   const { t } = useTranslation();
   const { value: actions, setValue } = useFormField<Action[]>('actions');
   const [sheet, setSheet] = useState<'device' | 'covers' | 'states'>();
+  const hasSeveralCovers = useDeviceOptions(isCover).length > 1;
   const closeSheet = () => setSheet(undefined);
   return (
     <>
       <List>
         <AddRow title={t('scenarios.actions.add')} onPress={() => setSheet('device')} />
-        <AddRow
-          icon={Blinds}
-          title={t('scenarios.covers.title')}
-          onPress={() => setSheet('covers')}
-        />
+        {hasSeveralCovers && (
+          <AddRow
+            icon={Blinds}
+            title={t('scenarios.covers.title')}
+            onPress={() => setSheet('covers')}
+          />
+        )}
         <AddRow
           icon={ScanLine}
           title={t('scenarios.states.title')}
