@@ -45,7 +45,7 @@ test('a standing charge turns the cost into an itemised bill', async ({ startSys
   const page = await openMonth(startSystem, { ...OFF_PEAK_TARIFF, standingChargePerDay: 0.6 });
 
   await expect(getCard(page, 'Estimated bill')).toContainText(
-    '€8.80Standing charge2 days€1.20Total€10.00',
+    '€8.80Standing charge3 days€1.80Total€10.60',
   );
 });
 
