@@ -6,6 +6,8 @@ export default defineConfig({
     include: ['{packages,apps}/*/src/**/*.test.ts', '{dev,bench,test}/**/*.test.ts'],
     exclude: ['test/cluster/**', '**/node_modules/**'],
     setupFiles: ['test/support/vitest-setup.ts'],
+    // Nothing is mocked, so a worker's files can share modules. Importing the server takes seconds.
+    isolate: false,
     // More workers would exceed PostgreSQL's default of 100 connections.
     maxWorkers: Math.min(3, availableParallelism()),
     // These only end a hung test. No test depends on how long something takes.
