@@ -66,7 +66,7 @@ export const errors = defineLocale<Record<ApiErrorCode, string>>({
     'file-implausible-value': 'A reading is negative or too large for a home. Check its unit.',
     'file-conflicting-rows': 'Two rows give different readings for the same time.',
     'file-ambiguous-dates':
-      'It is unclear whether the day or the month comes first. Use the file as you downloaded it.',
+      'It is unclear whether the day or the month comes first. Write the dates as 2027-01-31.',
     'file-ambiguous-numbers':
       'It is unclear whether a comma or point marks decimals or thousands. Use the file as you downloaded it.',
     'file-unknown-step':
@@ -160,7 +160,7 @@ export const errors = defineLocale<Record<ApiErrorCode, string>>({
       'Un relevé est négatif ou trop élevé pour un logement. Vérifiez son unité.',
     'file-conflicting-rows': 'Deux lignes donnent des relevés différents pour le même instant.',
     'file-ambiguous-dates':
-      'Impossible de savoir si le jour ou le mois vient en premier. Utilisez le fichier tel que vous l’avez téléchargé.',
+      'Impossible de savoir si le jour ou le mois vient en premier. Écrivez les dates sous la forme 2027-01-31.',
     'file-ambiguous-numbers':
       'Impossible de savoir si la virgule ou le point sépare les décimales ou les milliers. Utilisez le fichier tel que vous l’avez téléchargé.',
     'file-unknown-step': 'Un seul relevé n’indique pas sa durée. Exportez une période plus longue.',

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Icon } from './icon.tsx';
 import { Row } from './layout.tsx';
@@ -26,6 +27,7 @@ export function Chip({ label, role = 'button', selected = false, icon, ...props 
       aria-checked={role === 'button' ? undefined : selected}
       disabled={props.disabled}
       onPress={() => props.onPress()}
+      style={styles.target}
     >
       <View style={[styles.chip, selected && styles.selectedChip]}>
         {icon && <Icon icon={icon} color={color} size={16} />}
@@ -40,6 +42,8 @@ export function Chip({ label, role = 'button', selected = false, icon, ...props 
 interface ChipGroupProps<Value extends OptionValue> extends SingleChoiceProps<Value> {
   /** Takes several lines instead of scrolling sideways. */
   wrap?: boolean;
+  /** Further chips, after the options. */
+  children?: ReactNode;
 }
 
 /** One choice among any number. */
@@ -57,6 +61,7 @@ export function ChipGroup<Value extends OptionValue>({ wrap, ...props }: ChipGro
           onPress={() => value !== props.value && props.onChange(value)}
         />
       ))}
+      {props.children}
     </Row>
   );
   if (wrap) return chips;
@@ -74,6 +79,7 @@ export function ChipGroup<Value extends OptionValue>({ wrap, ...props }: ChipGro
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  target: { flexShrink: 1 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

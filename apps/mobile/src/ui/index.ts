@@ -31,6 +31,7 @@ export { Input, PickerButton } from './input.tsx';
 export { Column, Row } from './layout.tsx';
 export { AddRow, ListRow, type ListRowProps } from './list-row.tsx';
 export { useTransitionStyle } from './motion.ts';
+export { openLink } from './open-link.ts';
 export { OptionSheet } from './option-sheet.tsx';
 export { toggleValue, type Option } from './option.ts';
 export { ProgressBar } from './progress-bar.tsx';

@@ -1,5 +1,5 @@
 import { createContext, use, useCallback, useRef } from 'react';
-import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 /** Leaves room above a field's error for its control and its label. */
@@ -43,6 +43,8 @@ export function ScrollArea({
       ref={scrollViewRef}
       contentContainerStyle={styles.container}
       keyboardShouldPersistTaps="handled"
+      // Lets a keyboard scroll content that has no control to focus.
+      {...Platform.select({ web: { tabIndex: 0 as const } })}
       {...scrollViewProps}
     >
       <View ref={contentRef} collapsable={false} style={contentContainerStyle}>

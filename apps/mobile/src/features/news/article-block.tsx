@@ -1,9 +1,8 @@
 import type { Block, Span } from '@home-energy/core/api/news';
 import { addNoBreakSpaces } from '@home-energy/core/typography';
 import { Text as NativeText, View } from 'react-native';
-import { createStyles, List, Row, SectionHeader, spacing, Text } from '../../ui/index.ts';
+import { createStyles, List, openLink, Row, SectionHeader, spacing, Text } from '../../ui/index.ts';
 import { ArticleImage } from './article-image.tsx';
-import { openLink } from './open-link.ts';
 
 /** Inherits the size and colour of the `Text` around it. */
 function SpanText({ span: { text, isBold, isItalic, isStruck, href } }: { span: Span }) {

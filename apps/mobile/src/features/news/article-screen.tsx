@@ -3,11 +3,10 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../app/navigation.ts';
-import { Button, Column, EmptyState, QueryView, Screen, Text } from '../../ui/index.ts';
+import { Button, Column, EmptyState, openLink, QueryView, Screen, Text } from '../../ui/index.ts';
 import { ArticleBlock } from './article-block.tsx';
 import { ArticleImage } from './article-image.tsx';
 import { Byline } from './byline.tsx';
-import { openLink } from './open-link.ts';
 import { useNewsQuery } from './use-news.ts';
 
 function SourceLink({ url }: { url: string }) {

@@ -1,9 +1,8 @@
 import Download from 'lucide-react-native/icons/download';
 import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { useServices } from '../../data/index.ts';
-import { List, ListRow, Screen, Section, showErrorToast, Text } from '../../ui/index.ts';
+import { List, ListRow, openLink, Screen, Section, showErrorToast, Text } from '../../ui/index.ts';
 import { serializeCarbonTable } from '../carbon/carbon-intensity.ts';
 
 const CARBON_LICENCE_URL = 'https://opendatacommons.org/licenses/odbl/1-0/';
@@ -12,10 +11,6 @@ export function CreditsScreen() {
   const { t } = useTranslation();
   const { files } = useServices();
   const carbonCredit = t('settings.credits.carbonCredit');
-
-  function openLicence() {
-    Linking.openURL(CARBON_LICENCE_URL).catch(showErrorToast);
-  }
 
   function saveTable() {
     const content = serializeCarbonTable(carbonCredit);
@@ -31,7 +26,11 @@ export function CreditsScreen() {
           {carbonCredit}
         </Text>
         <List>
-          <ListRow icon={Scale} title={t('settings.credits.readLicence')} onPress={openLicence} />
+          <ListRow
+            icon={Scale}
+            title={t('settings.credits.readLicence')}
+            onPress={() => openLink(CARBON_LICENCE_URL)}
+          />
           <ListRow icon={Download} title={t('settings.credits.saveTable')} onPress={saveTable} />
         </List>
       </Section>

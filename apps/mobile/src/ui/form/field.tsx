@@ -45,9 +45,8 @@ export function FieldError({ name }: { name: string }) {
   );
 }
 
-/** Puts a label above a control, and its error or hint below. */
+/** Puts a label above a control, and its error and its hint below. */
 export function Field({ name, label, hint, children }: FieldProps & { children: ReactNode }) {
-  const { error } = useFormField(name);
   return (
     <Column gap="xs">
       {/* Each control carries its own accessible label. */}
@@ -56,7 +55,7 @@ export function Field({ name, label, hint, children }: FieldProps & { children: 
       </Text>
       {children}
       <FieldError name={name} />
-      {hint !== undefined && !error && (
+      {hint !== undefined && (
         <Text variant="caption" color="secondary">
           {hint}
         </Text>

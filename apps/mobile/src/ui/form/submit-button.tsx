@@ -1,6 +1,8 @@
 import { useFormikContext } from 'formik';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../data/use-connection.ts';
+import { announceOnIos } from '../announce.ts';
 import { Banner } from '../banner.tsx';
 import { Button, type ButtonProps } from '../button.tsx';
 import { Column } from '../layout.tsx';
@@ -15,6 +17,11 @@ export function SubmitButton({ label, disabled, ...props }: Partial<Omit<ButtonP
   const formError = useFormField(FORM_ERROR_KEY).error;
   const isOnline = useIsOnline();
   const hasFieldErrors = submitCount > 0 && !isValid && formError === undefined;
+  const announcement = hasFieldErrors ? t('common.checkFields') : formError;
+
+  useEffect(() => {
+    if (announcement !== undefined && !isSubmitting) announceOnIos(announcement);
+  }, [announcement, isSubmitting]);
 
   return (
     <Column gap="sm">

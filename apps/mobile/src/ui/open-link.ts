@@ -1,5 +1,5 @@
 import { Linking } from 'react-native';
-import { showErrorToast } from '../../ui/index.ts';
+import { showErrorToast } from './toast.tsx';
 
 export function openLink(url: string): void {
   Linking.openURL(url).catch(showErrorToast);
