@@ -89,6 +89,23 @@ test('a sleeping valve shows that it is awaited until it wakes', async ({ startS
   expect(await page.getByText('did not respond').count()).toBe(0);
 });
 
+test('dragging the knob of a thermostat sends one setpoint, on release', async ({
+  startSystem,
+}) => {
+  const system = await startSystem({ devices: [{ name: 'Heating', model: 'thermostat' }] });
+  const page = await openDevice(system, 'Heating');
+  const knob = page.getByRole('slider', { name: 'Target' });
+  await knob.hover();
+  const { x, y, width, height } = await knob.boundingBox();
+
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + 100, y + height / 2 + 108, { steps: 40 });
+  await expect(page.getByRole('status')).toContainText('26 °C');
+  await page.mouse.up();
+
+  await expect.poll(() => readCommandLog(system)).toMatchObject([{ value: 26 }]);
+});
+
 test('a hub outage', async ({ startSystem }) => {
   const system = await startSystem({ devices: [{ ...DIMMER, state: { on: true, level: 60 } }] });
   const page = await system.openApp({ path: '/devices' });

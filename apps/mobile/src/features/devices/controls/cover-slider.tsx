@@ -23,8 +23,9 @@ function useTargetPosition(cover: Device): number | undefined {
   if (!latest || latest.requestId === finishedRequestId) return undefined;
 
   const { motion } = cover.state;
-  const isOnItsWay = motion !== undefined && motion === getExpectedMotion(cover, latest.command);
-  if (latest.status === 'sent' || (latest.status === 'acked' && isOnItsWay)) {
+  const isMovingToTarget =
+    motion !== undefined && motion === getExpectedMotion(cover, latest.command);
+  if (latest.status === 'sent' || (latest.status === 'acked' && isMovingToTarget)) {
     return getExpectedPosition(cover, latest.command);
   }
   // A later move that someone else starts must not bring this target back.

@@ -2,61 +2,43 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { Banner, Column, Figure, Row, Text, useFormat } from '../../../ui/index.ts';
-import { Dial } from '../parts/dial.tsx';
+import { Banner, Row } from '../../../ui/index.ts';
 import { DEFAULT_SETPOINT_C, getSetpointRange, toValidSetpoint } from '../parts/setpoint-range.ts';
 import { ControlButton } from './control-layout.tsx';
 import type { ControlProps } from './control-props.ts';
+import { SetpointDial } from './setpoint-dial.tsx';
 
-export function ThermostatControl({
-  device: { state, traits },
-  disabled,
-  sendCommand,
-}: ControlProps) {
+export function ThermostatControl({ device, disabled, sendCommand }: ControlProps) {
   const { t } = useTranslation();
-  const { formatNumber, formatTemperature } = useFormat();
+  const { state, traits } = device;
   const { minC, maxC, stepC } = getSetpointRange(traits);
   const knownSetpoint = state.pendingSetpoint ?? state.setpoint;
   const setpoint = knownSetpoint ?? DEFAULT_SETPOINT_C;
 
-  function changeSetpoint(changeC: number) {
-    sendCommand({ command: 'set-setpoint', value: toValidSetpoint(setpoint + changeC, traits) });
+  function sendSetpoint(tempC: number) {
+    sendCommand({ command: 'set-setpoint', value: toValidSetpoint(tempC, traits) });
   }
 
   return (
     <>
-      <Dial
-        fraction={(setpoint - minC) / (maxC - minC)}
-        color={disabled || knownSetpoint === undefined ? 'outline' : 'heating'}
-      >
-        <Column accessible role="status" aria-live="polite" gap="none" align="center">
-          <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.3}>
-            {t('devices.thermostat.target')}
-          </Text>
-          <Figure
-            variant="hero"
-            value={knownSetpoint === undefined ? '–' : formatNumber(setpoint, 1)}
-            unit="°C"
-          />
-          {state.tempC !== undefined && (
-            <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.1}>
-              {t('devices.state.inRoom', { value: formatTemperature(state.tempC) })}
-            </Text>
-          )}
-        </Column>
-      </Dial>
+      <SetpointDial
+        device={device}
+        setpointC={knownSetpoint}
+        disabled={disabled}
+        onChange={sendSetpoint}
+      />
       <Row justify="center" align="stretch" style={{ minHeight: 68 }}>
         <ControlButton
           label={t('devices.thermostat.cooler')}
           icon={Minus}
           disabled={disabled || setpoint <= minC}
-          onPress={() => changeSetpoint(-stepC)}
+          onPress={() => sendSetpoint(setpoint - stepC)}
         />
         <ControlButton
           label={t('devices.thermostat.warmer')}
           icon={Plus}
           disabled={disabled || setpoint >= maxC}
-          onPress={() => changeSetpoint(stepC)}
+          onPress={() => sendSetpoint(setpoint + stepC)}
         />
       </Row>
       {state.pendingSetpoint !== undefined && (

@@ -46,7 +46,7 @@ export function VerticalSlider({
   const { playHaptic } = useServices();
   const [draggedValue, setDraggedValue] = useState<number>();
 
-  function followFinger({ y }: { y: number }) {
+  function updateDrag({ y }: { y: number }) {
     const nextValue = toPercent(y, isInverted);
     if (crossesTick(draggedValue ?? props.value, nextValue)) playHaptic('selection');
     setDraggedValue(nextValue);
@@ -58,7 +58,7 @@ export function VerticalSlider({
   }
 
   // The short distance lets the drag start before the screen's scroll view claims the touch.
-  const drag = Gesture.Pan().minDistance(2).onUpdate(followFinger).onEnd(finishGesture);
+  const drag = Gesture.Pan().minDistance(2).onUpdate(updateDrag).onEnd(finishGesture);
   const tap = Gesture.Tap().onEnd(finishGesture);
   const gestures = [drag, tap].map((gesture) => gesture.runOnJS(true).enabled(!props.disabled));
   const range = { min: 0, max: 100, step: 5, formatValue: () => valueText };

@@ -2,25 +2,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { addOpacity, useTheme, type ColorName } from '../../../ui/index.ts';
+import { DIAL_RADIUS, DIAL_SIZE, toDialPoint } from './dial-geometry.ts';
 
-const SIZE = 248;
-const CENTER = SIZE / 2;
-const SWEEP_RADIANS = 1.5 * Math.PI;
+export const TICK_LENGTH = 16;
 const TICK_COUNT = 47;
-const TICK_LENGTH = 16;
 const TICK_INDEXES = [...Array(TICK_COUNT).keys()];
 
-/** Clockwise from the lower left. */
-function getTickLine(index: number, length: number) {
-  const angle = (index / (TICK_COUNT - 1) - 0.5) * SWEEP_RADIANS;
-  const outerRadius = CENTER - 4;
-  const innerRadius = outerRadius - length;
-  return {
-    x1: CENTER + outerRadius * Math.sin(angle),
-    y1: CENTER - outerRadius * Math.cos(angle),
-    x2: CENTER + innerRadius * Math.sin(angle),
-    y2: CENTER - innerRadius * Math.cos(angle),
-  };
+function getTickLine(index: number) {
+  const fraction = index / (TICK_COUNT - 1);
+  const outer = toDialPoint(fraction, DIAL_RADIUS);
+  const inner = toDialPoint(fraction, DIAL_RADIUS - TICK_LENGTH);
+  return { x1: outer.x, y1: outer.y, x2: inner.x, y2: inner.y };
 }
 
 interface DialProps {
@@ -38,11 +30,11 @@ export function Dial({ fraction, color, children }: DialProps) {
   return (
     <View style={styles.dial}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Svg width={SIZE} height={SIZE}>
+        <Svg width={DIAL_SIZE} height={DIAL_SIZE}>
           {TICK_INDEXES.map((index) => (
             <Line
               key={index}
-              {...getTickLine(index, index === currentIndex ? 1.75 * TICK_LENGTH : TICK_LENGTH)}
+              {...getTickLine(index)}
               stroke={index <= currentIndex ? colors[color] : addOpacity(colors.outline, 0.5)}
               strokeWidth={4}
               strokeLinecap="round"
@@ -61,8 +53,8 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    width: SIZE,
-    height: SIZE,
+    width: DIAL_SIZE,
+    height: DIAL_SIZE,
     marginBottom: -28,
   },
 });
