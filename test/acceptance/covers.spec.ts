@@ -30,7 +30,7 @@ test('check 5: Group Favourite succeeds for three RTS covers, at estimated posit
   ];
   const system = await startSystem({ devices });
   const page = await system.openApp({ path: '/devices' });
-  await tapButton(page, 'Group Favourite');
+  await tapButton(page, /^Group Favourite/);
 
   await page.getByRole('checkbox', { name: 'Select all' }).click();
   await tapButton(page, 'Send Favourite to 3 devices');

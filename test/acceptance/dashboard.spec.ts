@@ -30,6 +30,17 @@ test('the power bar follows the meters', async ({ startSystem }) => {
   );
 });
 
+test('the power card says how much of the load the sun covers', async ({ startSystem }) => {
+  const system = await startSystem(SOLAR_HOME);
+  const powerCard = getPowerCard(await system.openApp());
+  await expect(powerCard).toContainText('All from solar, with 2,000 W to spare');
+
+  system.equipment.setAmbientPower({ solarW: 300 });
+  await system.clock.advanceBy(10 * SECOND_MS);
+
+  await expect(powerCard).toContainText('25% from solar');
+});
+
 test('the power details stay open on the next launch', async ({ startSystem }) => {
   const system = await startSystem(SOLAR_HOME);
   const page = await system.openApp();

@@ -25,6 +25,8 @@ export const dashboard = defineLocale({
       deviceSum: 'The sum of your metered devices, as the home has no meter of its own.',
       summary:
         '{{gridImport}} from the grid, {{solarUsed}} of solar used, {{gridExport}} to the grid',
+      surplus: 'All from solar, with {{power}} to spare',
+      solarShare: '{{percent}} from solar',
       solar: 'Solar',
       grid: 'Grid',
       home: 'Home',
@@ -39,7 +41,7 @@ export const dashboard = defineLocale({
     title: 'Accueil',
     switchHome: 'Changer de logement',
     hubOfflineSince:
-      'Hors ligne depuis {{time}}. Vérifiez son alimentation et sa connexion à Internet.',
+      'Hors ligne depuis le {{time}}. Vérifiez son alimentation et sa connexion à Internet.',
     firstSteps: {
       title: 'Premiers pas',
       hide: 'Masquer',
@@ -60,6 +62,8 @@ export const dashboard = defineLocale({
       deviceSum: 'Somme de vos appareils mesurés, car le logement n’a pas de compteur général.',
       summary:
         '{{gridImport}} tirés du réseau, {{solarUsed}} de solaire consommé, {{gridExport}} injectés',
+      surplus: 'Tout en solaire, avec {{power}} de surplus',
+      solarShare: '{{percent}} de solaire',
       solar: 'Solaire',
       grid: 'Réseau',
       home: 'Logement',

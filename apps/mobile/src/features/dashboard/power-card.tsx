@@ -48,6 +48,21 @@ function StaleBadge({ measuredAt }: { measuredAt: string }) {
   return <Badge tone="warning" icon={Clock} label={t('dashboard.power.measured', { age })} />;
 }
 
+function SolarSummary({ solarUsedW, importW, exportW }: PowerFlows) {
+  const { t } = useTranslation();
+  const { formatPercent, formatPower } = useFormat();
+  if (solarUsedW === 0) return null;
+
+  const solarShare = formatPercent((100 * solarUsedW) / (solarUsedW + importW));
+  return (
+    <Text variant="label" tabular>
+      {exportW > 0
+        ? t('dashboard.power.surplus', { power: formatPower(exportW) })
+        : t('dashboard.power.solarShare', { percent: solarShare })}
+    </Text>
+  );
+}
+
 function MissingReport() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
@@ -79,6 +94,7 @@ function Report({ power }: { power: LivePower }) {
           <Headline loadW={power.loadW} />
           <Icon icon={showsDetails ? ChevronUp : ChevronDown} color="secondary" />
         </Row>
+        {flows && <SolarSummary {...flows} />}
         <StaleBadge measuredAt={power.measuredAt} />
         <PowerBar {...(flows ?? NO_FLOWS)} />
       </Touchable>

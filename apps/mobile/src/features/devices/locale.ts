@@ -103,8 +103,9 @@ export const devices = defineLocale({
     detail: {
       title: 'Device',
       setup: 'Setup',
+      about: 'About',
       protocol: 'Connection',
-      signal: 'Link quality',
+      signal: 'Signal',
       model: 'Model',
       unreachableTitle: 'Device unreachable',
       unreachableAdvice: 'Check its power or its battery.',
@@ -139,6 +140,7 @@ export const devices = defineLocale({
     },
     group: {
       title: 'Group Favourite',
+      summary: 'Move several shutters at once',
       message: 'Send several RTS shutters and blinds to their favourite position at once.',
       all: 'Select all',
       allButWindows: 'Select all but the windows',
@@ -257,8 +259,9 @@ export const devices = defineLocale({
     detail: {
       title: 'Appareil',
       setup: 'Configuration',
+      about: 'À propos',
       protocol: 'Connexion',
-      signal: 'Qualité de liaison',
+      signal: 'Réception',
       model: 'Modèle',
       unreachableTitle: 'Appareil injoignable',
       unreachableAdvice: 'Vérifiez son alimentation ou sa pile.',
@@ -293,6 +296,7 @@ export const devices = defineLocale({
     },
     group: {
       title: 'Favori groupé',
+      summary: 'Plusieurs volets à la fois',
       message: 'Envoyez d’un coup plusieurs volets et stores RTS à leur position favorite.',
       all: 'Tout sélectionner',
       allButWindows: 'Tout sélectionner sauf les fenêtres',

@@ -69,6 +69,7 @@ export function ListHeader({ devices, zones, filter, onFilterChange }: ListHeade
           <ListRow
             icon={Bookmark}
             title={t('devices.group.title')}
+            subtitle={t('devices.group.summary')}
             onPress={() => navigation.navigate('GroupFavourite')}
           />
         </List>

@@ -17,7 +17,7 @@ import Store from 'lucide-react-native/icons/store';
 import Sun from 'lucide-react-native/icons/sun';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import UtilityPole from 'lucide-react-native/icons/utility-pole';
-import { IconDisc, type FillName } from '../../../ui/index.ts';
+import { Icon, IconDisc, type FillName } from '../../../ui/index.ts';
 
 export const COVER_ICONS: Record<CoverType, LucideIcon> = {
   shutter: Rows4,
@@ -72,4 +72,11 @@ export function getActiveTint({ kind, state, reachable }: Device): FillName | un
 
 export function DeviceIcon({ device, size }: { device: Device; size?: number }) {
   return <IconDisc icon={getDeviceIcon(device)} tint={getActiveTint(device)} size={size} />;
+}
+
+/** For a row or a tile without a toggle: there, only an icon that can be tapped sits in a disc. */
+export function BareDeviceIcon({ device }: { device: Device }) {
+  return (
+    <Icon icon={getDeviceIcon(device)} color={getActiveTint(device) ?? 'secondary'} size={22} />
+  );
 }
