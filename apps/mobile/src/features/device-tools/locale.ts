@@ -18,7 +18,7 @@ export const deviceTools = defineLocale({
       },
       interview: {
         title: 'Re-interview a device',
-        subtitle: 'For one that lacks some of its functions',
+        subtitle: 'If some of its functions are missing',
         task: 're-interviewing',
       },
       discovery: {

@@ -39,9 +39,11 @@ function ProtocolRows({ protocol, gateways }: { protocol: Protocol; gateways: Ga
 
   if (pairingGateways.length === 0) {
     const gateway = gateways.find(({ protocols }) => protocols.includes(protocol));
-    const advice = gateway
-      ? t('pairing.pairElsewhere', { gateway: gateway.label })
-      : t(`pairing.protocols.${protocol}.noGateway`);
+    // A LAN meter is its own gateway, so there is nothing to pair with it.
+    const advice =
+      gateway && protocol !== 'lan'
+        ? t('pairing.pairElsewhere', { gateway: gateway.label })
+        : t(`pairing.protocols.${protocol}.noGateway`);
     return <ListRow leading={leading} title={title} subtitle={advice} />;
   }
   return pairingGateways.map((gateway) => (

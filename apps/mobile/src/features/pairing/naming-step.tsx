@@ -1,36 +1,36 @@
 import { deviceSettingsSchema, type Device } from '@home-energy/core/api/devices';
-import { useState } from 'react';
+import { isMetering } from '@home-energy/core/rules/devices';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../app/navigation.ts';
 import {
   Button,
-  Column,
   Form,
   Screen,
   showToast,
   SubmitButton,
-  Text,
   UnsavedChangesGuard,
 } from '../../ui/index.ts';
-import { DeviceIcon, joinPhrases } from '../devices/index.ts';
 import { JobNotice } from '../devices/jobs/job-notice.tsx';
 import type { JobController } from '../devices/jobs/use-job.ts';
-import { IdentityFields } from '../devices/settings/device-fields.tsx';
+import { MeterRoleField } from '../devices/settings/meter-role.tsx';
 import { useUpdateDevice } from '../devices/settings/use-update-device.ts';
-import { IdentifyButton } from './identify-button.tsx';
+import { RoomField } from '../rooms/room-field.tsx';
+import { FoundDeviceCard } from './found-device-card.tsx';
+import { NameField } from './name-field.tsx';
 
 const formSchema = deviceSettingsSchema.pick({ name: true, roomId: true, meterRole: true });
 
-/** The end of every pairing flow: one form for each device that it found. */
-export function NamingStep({
-  devices,
-  controller,
-}: {
+interface NamingStepProps {
   devices: Device[];
   controller: JobController;
-}) {
+  onFinish(): void;
+  /** Goes under the fields. */
+  children?: ReactNode;
+}
+
+/** The end of every pairing flow: one form for each device that it found. */
+export function NamingStep({ devices, controller, onFinish, children }: NamingStepProps) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const updateDevice = useUpdateDevice();
   const [index, setIndex] = useState(0);
   const device = devices[index];
@@ -39,16 +39,10 @@ export function NamingStep({
 
   function showNextStep() {
     if (!isLast) return setIndex(index + 1);
-    navigation.popTo('Tabs', { screen: 'Devices' });
+    onFinish();
     showToast(t('pairing.added', { count: devices.length }));
   }
 
-  const footer = (
-    <>
-      <SubmitButton label={t(isLast ? 'common.save' : 'pairing.saveAndNext')} />
-      <Button variant="plain" label={t('pairing.later')} onPress={showNextStep} />
-    </>
-  );
   return (
     <Form
       key={device.id}
@@ -57,23 +51,14 @@ export function NamingStep({
       onSubmit={(settings) => updateDevice(device.id, settings).then(showNextStep)}
     >
       <UnsavedChangesGuard />
-      <Screen footer={footer}>
+      <Screen footer={<SubmitButton label={t(isLast ? 'common.save' : 'pairing.saveAndNext')} />}>
         <JobNotice controller={controller} />
-        <Column gap="sm" align="center">
-          <DeviceIcon device={device} size={64} />
-          <Text variant="heading" role="heading" aria-level={2} align="center">
-            {t('pairing.nameTitle')}
-          </Text>
-          <Text variant="caption" color="secondary" align="center">
-            {joinPhrases([
-              device.traits.model,
-              devices.length > 1 &&
-                t('pairing.deviceNumber', { number: index + 1, total: devices.length }),
-            ])}
-          </Text>
-        </Column>
-        {devices.length > 1 && <IdentifyButton device={device} />}
-        <IdentityFields device={device} />
+        <FoundDeviceCard device={device} index={index} deviceCount={devices.length} />
+        <RoomField />
+        <NameField device={device} />
+        {isMetering(device) && <MeterRoleField />}
+        {children}
+        <Button variant="plain" label={t('pairing.later')} onPress={showNextStep} />
       </Screen>
     </Form>
   );

@@ -6,9 +6,10 @@ import type { Gateway } from '@home-energy/core/model/gateway';
 import { findPairingJob, isSearchJob, type PairingJobType } from '@home-energy/core/rules/gateways';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScreenProps } from '../../app/navigation.ts';
+import { useAppNavigation, type ScreenProps } from '../../app/navigation.ts';
 import { combineQueries, useHomeQuery } from '../../data/index.ts';
-import { Banner, QueryView, Screen } from '../../ui/index.ts';
+import { Banner, Checkbox, ConnectionBanner, QueryView, Screen } from '../../ui/index.ts';
+import { JobActivity } from '../devices/jobs/job-button.tsx';
 import { useJob } from '../devices/jobs/use-job.ts';
 import { DiscoveryFlow } from './discovery-flow.tsx';
 import { NamingStep } from './naming-step.tsx';
@@ -23,27 +24,60 @@ interface PairingProps {
 }
 
 function Pairing({ gateway, type, devices, isListLoading }: PairingProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const controller = useJob({ gatewayId: gateway.id, type });
   const { job, isRunning } = controller;
   const [initialIds] = useState(() => new Set(devices.map(({ id }) => id)));
   const [devicesToName, setDevicesToName] = useState<Device[]>();
+  const [pairsAnother, setPairsAnother] = useState(false);
 
   // Leaving the screen must not leave the network open to any device nearby.
   const cancelOwnJob = useEffectEvent(() => isRunning && controller.cancelJob());
   useEffect(() => () => void cancelOwnJob(), []);
 
   const foundKeys = new Set(job && listFoundAddresses(job).map(toAddressKey));
-  const listedFinds = devices.filter((device) => foundKeys.has(toAddressKey(device)));
+  const reportedDevices = devices.filter((device) => foundKeys.has(toAddressKey(device)));
   const isSetUp = ({ id, roomId }: Device) =>
     isSearchJob(type) && initialIds.has(id) && roomId !== null;
-  const foundDevices = listedFinds.filter((device) => !isSetUp(device));
-  const isComplete =
-    Boolean(job) && !isRunning && !isListLoading && listedFinds.length === foundKeys.size;
+  const foundDevices = reportedDevices.filter((device) => !isSetUp(device));
+  const hasSucceeded = !isRunning && job?.result?.status === 'succeeded';
+  // A job's result can arrive before the device list that holds what it found.
+  const isListOutdated = reportedDevices.length < foundKeys.size;
+  const isComplete = Boolean(job) && !isRunning && !isListLoading && !isListOutdated;
 
-  if (devicesToName) return <NamingStep devices={devicesToName} controller={controller} />;
+  function finishNaming() {
+    if (!pairsAnother) return navigation.popTo('Tabs', { screen: 'Devices' });
+    controller.clearJob();
+    setDevicesToName(undefined);
+  }
+
+  if (devicesToName) {
+    return (
+      <NamingStep devices={devicesToName} controller={controller} onFinish={finishNaming}>
+        {/* The other flows find any number of devices in one job. */}
+        {type === 'rts-pairing' && (
+          <Checkbox
+            label={t('pairing.rts.pairAnother')}
+            value={pairsAnother}
+            onChange={setPairsAnother}
+          />
+        )}
+      </NamingStep>
+    );
+  }
   if (isComplete && foundDevices.length > 0) setDevicesToName(foundDevices);
 
-  const hasFoundNothing = isComplete && job?.result?.status === 'succeeded';
+  if (hasSucceeded && isListOutdated) {
+    return (
+      <Screen>
+        <ConnectionBanner />
+        <JobActivity label={t('pairing.adding')} />
+      </Screen>
+    );
+  }
+
+  const hasFoundNothing = isComplete && hasSucceeded;
   const flowProps = { gateway, controller, foundDevices, hasFoundNothing };
   if (type === 'zigbee-pairing') return <ZigbeeFlow {...flowProps} />;
   if (type === 'rts-pairing') return <RtsFlow {...flowProps} />;

@@ -17,7 +17,7 @@ import {
 } from '../../ui/index.ts';
 import { JobActivity } from '../devices/jobs/job-button.tsx';
 import { JobNotice } from '../devices/jobs/job-notice.tsx';
-import { useCoverTypeOptions } from '../devices/settings/device-fields.tsx';
+import { useCoverTypeOptions } from '../devices/settings/cover-fields.tsx';
 import { EMPTY_TRAVEL_TIMES, TravelTimeFields } from '../devices/settings/travel-times.tsx';
 import type { FlowProps } from './flow-props.ts';
 import { JogDrawing, RemoteDrawing } from './rts-drawings.tsx';
@@ -66,7 +66,7 @@ function TravelTimesStep({ controller: { answerJob, cancelJob }, foundDevices }:
     >
       <Screen footer={footer}>
         <QuestionText question="travel-times" />
-        <TravelTimeFields />
+        <TravelTimeFields deviceId={foundDevices[0]?.id} />
       </Screen>
     </Form>
   );

@@ -45,11 +45,11 @@ function Countdown({ endsAtMs = Infinity }: { endsAtMs: number | undefined }) {
 function OpenNetwork({ controller: { job, cancelJob }, foundDevices }: FlowProps) {
   const { t } = useTranslation();
   const { endsAtMs, interviewCount = 0 } = job?.result === null ? job.progress : {};
-  const hasFinds = foundDevices.length > 0;
+  const hasFoundDevices = foundDevices.length > 0;
   const closeButton = (
     <Button
-      variant={hasFinds ? 'primary' : 'secondary'}
-      label={t(hasFinds ? 'common.continue' : 'common.cancel')}
+      variant={hasFoundDevices ? 'primary' : 'secondary'}
+      label={t(hasFoundDevices ? 'common.continue' : 'common.cancel')}
       onPress={cancelJob}
     />
   );
@@ -70,7 +70,7 @@ function OpenNetwork({ controller: { job, cancelJob }, foundDevices }: FlowProps
           {t('pairing.zigbee.step3')}
         </Text>
       </Card>
-      {hasFinds && (
+      {hasFoundDevices && (
         <List>
           {foundDevices.map((device) => (
             <ListRow

@@ -3,7 +3,17 @@ import { defineLocale } from '../../locales/define-locale.ts';
 export const rooms = defineLocale({
   en: {
     title: 'Rooms and zones',
+    room: 'Room',
     rooms: 'Rooms',
+    newRoom: 'New room',
+    noRoomsHint: 'The owner has not created any rooms yet.',
+    suggestions: {
+      livingRoom: 'Living room',
+      kitchen: 'Kitchen',
+      bedroom: 'Bedroom',
+      bathroom: 'Bathroom',
+      office: 'Office',
+    },
     zones: 'Zones',
     name: 'Name',
     zone: 'Zone',
@@ -29,7 +39,17 @@ export const rooms = defineLocale({
   },
   fr: {
     title: 'Pièces et zones',
+    room: 'Pièce',
     rooms: 'Pièces',
+    newRoom: 'Nouvelle pièce',
+    noRoomsHint: 'Le propriétaire n’a pas encore créé de pièce.',
+    suggestions: {
+      livingRoom: 'Salon',
+      kitchen: 'Cuisine',
+      bedroom: 'Chambre',
+      bathroom: 'Salle de bains',
+      office: 'Bureau',
+    },
     zones: 'Zones',
     name: 'Nom',
     zone: 'Zone',

@@ -81,11 +81,7 @@ export function RoomsSection({ rooms, zones, devices }: RoomsSectionProps) {
             onPress={isReordering ? undefined : () => setSheet({ room })}
           />
         ))}
-        <AddRow
-          title={t('rooms.addRoom')}
-
-          onPress={() => setSheet({})}
-        />
+        <AddRow title={t('rooms.addRoom')} onPress={() => setSheet({})} />
       </List>
       {sheet && (
         <RoomSheet

@@ -20,11 +20,7 @@ export function ZonesSection({ rooms, zones }: { rooms: Room[]; zones: Zone[] })
             onPress={() => setSheet({ zone })}
           />
         ))}
-        <AddRow
-          title={t('rooms.addZone')}
-
-          onPress={() => setSheet({})}
-        />
+        <AddRow title={t('rooms.addZone')} onPress={() => setSheet({})} />
       </List>
       {sheet && <ZoneSheet zone={sheet.zone} onClose={() => setSheet(undefined)} />}
     </Section>

@@ -8,7 +8,7 @@ import { SchedulingLink } from '../../scheduling/device-link.tsx';
 import { isControllable } from '../parts/command-editor.tsx';
 import { DeleteSheet } from '../settings/delete-sheet.tsx';
 import { ControlCard } from './control-card.tsx';
-import { DeviceFacts } from './device-facts.tsx';
+import { AboutSection, LiveFacts } from './device-facts.tsx';
 import { MissingDevice } from './missing-device.tsx';
 import { SetupSection } from './setup-section.tsx';
 import { useDeviceQuery } from './use-device.ts';
@@ -42,10 +42,11 @@ export function DeviceDetailScreen({ route }: ScreenProps<'DeviceDetail'>) {
         <>
           <CacheNotice query={query} />
           <ControlCard device={device} />
+          <LiveFacts device={device} />
           <SchedulingLink device={device} />
-          <DeviceFacts device={device} />
           {isControllable(device) && <RecentActivity deviceId={device.id} />}
           {canManage && <SetupSection device={device} onDelete={() => setDeviceToDelete(device)} />}
+          <AboutSection device={device} />
         </>
       ) : (
         <MissingDevice query={query} />

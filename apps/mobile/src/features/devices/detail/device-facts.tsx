@@ -2,9 +2,9 @@ import { listDevices, type Device } from '@home-energy/core/api/devices';
 import { listRoomsAndZones } from '@home-energy/core/api/rooms';
 import { useTranslation } from 'react-i18next';
 import { useConnection, useHomeQuery, useLivePower } from '../../../data/index.ts';
-import { List, ListRow, useFormat } from '../../../ui/index.ts';
+import { List, ListRow, Section, useFormat } from '../../../ui/index.ts';
 import { describeState, joinPhrases } from '../parts/describe-state.ts';
-import { describeLinkQuality } from '../parts/link-quality.ts';
+import { rateLinkQuality } from '../parts/link-quality.ts';
 
 function Fact({ title, value }: { title: string; value: string | false | undefined }) {
   return value ? <ListRow title={title} value={value} /> : null;
@@ -23,35 +23,48 @@ function DoorContactFact({ contactId }: { contactId: string }) {
   );
 }
 
-export function DeviceFacts({ device }: { device: Device }) {
+/** What changes by itself, and is not already in the device's control. */
+export function LiveFacts({ device }: { device: Device }) {
   const { t } = useTranslation();
   const { formatPercent, formatPower } = useFormat();
-  const { kind, state, linkQuality } = device;
+  const { kind, state, doorContactId } = device;
   const { canControl } = useConnection();
-  const room = useHomeQuery(listRoomsAndZones).data?.rooms.find(({ id }) => id === device.roomId);
-  const powerW = useLivePower((power) => power.powerWByDeviceId[device.id]);
-  // A meter's power and a sensor's battery are already among its readings.
-  const showsPower = kind !== 'meter' && canControl && powerW !== undefined;
+  const powerW = useLivePower((power) =>
+    kind !== 'meter' && canControl ? power.powerWByDeviceId[device.id] : undefined,
+  );
   const batteryPct = kind === 'sensor' ? undefined : state.batteryPct;
+  if (powerW === undefined && batteryPct === undefined && doorContactId === null) return null;
 
   return (
     <List>
-      <Fact title={t('devices.readings.power')} value={showsPower && formatPower(powerW)} />
+      <Fact
+        title={t('devices.readings.power')}
+        value={powerW !== undefined && formatPower(powerW)}
+      />
       <Fact
         title={t('devices.readings.battery')}
         value={batteryPct !== undefined && formatPercent(batteryPct)}
       />
-      <Fact title={t('deviceSettings.room')} value={room?.name ?? t('devices.noRoom')} />
-      {device.doorContactId !== null && <DoorContactFact contactId={device.doorContactId} />}
-      <Fact
-        title={t('devices.detail.protocol')}
-        value={t(`devices.protocols.${device.protocol}`)}
-      />
-      <Fact
-        title={t('devices.detail.signal')}
-        value={linkQuality !== null && describeLinkQuality(linkQuality, t)}
-      />
-      <Fact title={t('devices.detail.model')} value={device.traits.model} />
+      {doorContactId !== null && <DoorContactFact contactId={doorContactId} />}
     </List>
+  );
+}
+
+export function AboutSection({ device }: { device: Device }) {
+  const { t } = useTranslation();
+  const { roomId, protocol, linkQuality, traits } = device;
+  const room = useHomeQuery(listRoomsAndZones).data?.rooms.find(({ id }) => id === roomId);
+  return (
+    <Section title={t('devices.detail.about')}>
+      <List>
+        <Fact title={t('rooms.room')} value={room?.name ?? t('devices.noRoom')} />
+        <Fact title={t('devices.detail.protocol')} value={t(`devices.protocols.${protocol}`)} />
+        <Fact
+          title={t('devices.detail.signal')}
+          value={linkQuality !== null && t(`devices.linkRatings.${rateLinkQuality(linkQuality)}`)}
+        />
+        <Fact title={t('devices.detail.model')} value={traits.model} />
+      </List>
+    </Section>
   );
 }

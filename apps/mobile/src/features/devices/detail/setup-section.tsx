@@ -80,7 +80,11 @@ export function SetupSection({ device, onDelete }: { device: Device; onDelete():
           />
         )}
         {gateway && supportsDeviceJob(gateway, device, 'interview') && (
-          <ListRow {...getRowProps('interview')} icon={RefreshCw} />
+          <ListRow
+            {...getRowProps('interview')}
+            icon={RefreshCw}
+            subtitle={t('deviceTools.tools.interview.subtitle')}
+          />
         )}
         <ListRow
           destructive

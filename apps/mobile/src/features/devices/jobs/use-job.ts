@@ -24,6 +24,8 @@ export interface JobController {
   answerJob(answer: JobAnswer): void;
   /** Cancels whichever job the gateway is running. */
   cancelJob(): void;
+  /** Stops following a job that has ended. */
+  clearJob(): void;
 }
 
 /** Starts and follows the jobs of one type on one gateway. */
@@ -63,5 +65,6 @@ export function useJob({ gatewayId, type, deviceId, onSuccess }: JobOptions): Jo
     cancelJob() {
       if (runningJob) cancelMutation.mutate({ params: { jobId: runningJob.id } });
     },
+    clearJob: () => setJobId(undefined),
   };
 }

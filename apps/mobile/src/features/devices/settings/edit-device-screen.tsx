@@ -1,4 +1,5 @@
 import { deviceSettingsSchema } from '@home-energy/core/api/devices';
+import { isMetering } from '@home-energy/core/rules/devices';
 import { useTranslation } from 'react-i18next';
 import { useGoBack, type ScreenProps } from '../../../app/navigation.ts';
 import {
@@ -7,11 +8,14 @@ import {
   Screen,
   SubmitButton,
   SwitchField,
+  TextField,
   UnsavedChangesGuard,
 } from '../../../ui/index.ts';
+import { RoomField } from '../../rooms/room-field.tsx';
 import { MissingDevice } from '../detail/missing-device.tsx';
 import { useDeviceQuery } from '../detail/use-device.ts';
-import { CoverFields, IdentityFields } from './device-fields.tsx';
+import { CoverFields } from './cover-fields.tsx';
+import { MeterRoleField } from './meter-role.tsx';
 import { useUpdateDevice } from './use-update-device.ts';
 
 const formSchema = deviceSettingsSchema.omit({ favouritePosition: true });
@@ -38,7 +42,9 @@ export function EditDeviceScreen({ route: { params } }: ScreenProps<'EditDevice'
     >
       <UnsavedChangesGuard />
       <Screen footer={<SubmitButton />}>
-        <IdentityFields device={device} />
+        <TextField name="name" label={t('deviceSettings.name')} />
+        <RoomField />
+        {isMetering(device) && <MeterRoleField />}
         {device.kind === 'cover' && <CoverFields device={device} />}
         {device.kind === 'switch' && (
           <List>

@@ -4,9 +4,6 @@ export const deviceSettings = defineLocale({
   en: {
     title: 'Edit device',
     name: 'Name',
-    room: 'Room',
-    newRoom: 'New room',
-    noRoomsHint: 'The owner has not created any rooms yet.',
     notSet: 'Not set',
     keepOn: 'Keep on',
     keepOnHint:
@@ -36,6 +33,7 @@ export const deviceSettings = defineLocale({
       message: 'Time a full opening and a full closing. The position is estimated from these.',
       open: 'Time to open',
       close: 'Time to close',
+      copy: 'Copy from one of the same size',
       running: 'Saving…',
     },
     interview: {
@@ -76,9 +74,6 @@ export const deviceSettings = defineLocale({
   fr: {
     title: 'Modifier l’appareil',
     name: 'Nom',
-    room: 'Pièce',
-    newRoom: 'Nouvelle pièce',
-    noRoomsHint: 'Le propriétaire n’a pas encore créé de pièce.',
     notSet: 'À définir',
     keepOn: 'Garder allumé',
     keepOnHint:
@@ -109,6 +104,7 @@ export const deviceSettings = defineLocale({
         'Chronométrez une ouverture et une fermeture complètes. Elles servent à estimer la position.',
       open: 'Durée d’ouverture',
       close: 'Durée de fermeture',
+      copy: 'Copier ceux d’un moteur identique',
       running: 'Enregistrement…',
     },
     interview: {

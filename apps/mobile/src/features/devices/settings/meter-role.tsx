@@ -1,6 +1,6 @@
 import { METER_ROLES, type MeterRole } from '@home-energy/core/model/device';
 import { useTranslation } from 'react-i18next';
-import { OptionSheet, showErrorToast, type Option } from '../../../ui/index.ts';
+import { OptionSheet, SelectField, showErrorToast, type Option } from '../../../ui/index.ts';
 import type { DeviceSheetProps } from './sheet-props.ts';
 import { useUpdateDevice } from './use-update-device.ts';
 
@@ -11,6 +11,14 @@ export function useMeterRoleOptions(): Option<MeterRole | 'none'>[] {
     label: t(`devices.meterRoles.${role}`),
     description: t(`devices.meterRoleHints.${role}`),
   }));
+}
+
+export function MeterRoleField() {
+  const { t } = useTranslation();
+  const options = useMeterRoleOptions();
+  return (
+    <SelectField name="meterRole" label={t('deviceSettings.meterRole.title')} options={options} />
+  );
 }
 
 export function MeterRoleSheet({ device, onClose }: DeviceSheetProps) {

@@ -1,8 +1,10 @@
-import type { Device } from '@home-energy/core/api/devices';
+import { listDevices, type Device } from '@home-energy/core/api/devices';
 import { travelTimesSchema, type TravelTimes } from '@home-energy/core/model/device';
 import { mirrorTravelTimes } from '@home-energy/core/rules/gateways';
+import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
-import { Form, NumberField, Sheet, Text } from '../../../ui/index.ts';
+import { useHomeQuery } from '../../../data/index.ts';
+import { Form, NumberField, Select, Sheet, Text } from '../../../ui/index.ts';
 import { JobButton } from '../jobs/job-button.tsx';
 import { JobNotice } from '../jobs/job-notice.tsx';
 import { useJob } from '../jobs/use-job.ts';
@@ -18,12 +20,43 @@ export function getTravelTimes({
   return travelTimes && reversed ? mirrorTravelTimes(travelTimes) : travelTimes;
 }
 
-export function TravelTimeFields() {
+/** Covers of one size take the same time, so only the first of them has to be timed. */
+function CopyTravelTimes({ deviceId }: { deviceId?: string }) {
+  const { t } = useTranslation();
+  const { setValues } = useFormikContext<TravelTimes>();
+  const devices = useHomeQuery(listDevices, {}, { ignoresReports: true }).data ?? [];
+  const options = devices.flatMap((device) => {
+    const travelTimes = getTravelTimes(device);
+    if (!travelTimes || device.id === deviceId) return [];
+    const description = t('deviceSettings.travelTimes.summary', travelTimes);
+    return { value: device.id, label: device.name, description, travelTimes };
+  });
+  if (options.length === 0) return null;
+
+  function copyTravelTimes(sourceId: string) {
+    const source = options.find(({ value }) => value === sourceId);
+    if (source) void setValues(source.travelTimes);
+  }
+
+  return (
+    <Select
+      label={t('deviceSettings.travelTimes.title')}
+      placeholder={t('deviceSettings.travelTimes.copy')}
+      options={options}
+      value={undefined}
+      onChange={copyTravelTimes}
+    />
+  );
+}
+
+/** `deviceId` is undefined for a motor that the server does not list yet. */
+export function TravelTimeFields({ deviceId }: { deviceId?: string }) {
   const { t } = useTranslation();
   return (
     <>
       <NumberField name="openSeconds" label={t('deviceSettings.travelTimes.open')} unit="s" />
       <NumberField name="closeSeconds" label={t('deviceSettings.travelTimes.close')} unit="s" />
+      <CopyTravelTimes deviceId={deviceId} />
     </>
   );
 }
@@ -42,7 +75,7 @@ export function TravelTimesSheet({ device, onClose }: DeviceSheetProps) {
       {({ submitForm }) => (
         <Sheet title={t('deviceSettings.travelTimes.title')} onClose={onClose}>
           <Text color="secondary">{t('deviceSettings.travelTimes.message')}</Text>
-          <TravelTimeFields />
+          <TravelTimeFields deviceId={device.id} />
           <JobNotice controller={controller} />
           <JobButton
             controller={controller}
