@@ -41,7 +41,8 @@ test('check 2: a serial and a claim code add an owned home with zero values', as
     page.getByRole('group', { name: 'Live power' }).getByText('0 W', { exact: true }),
   ).toBeVisible();
   await expect(getButton(page, /^Today/).getByText('0 kWh', { exact: true })).toHaveCount(2);
-  await getButton(page, 'Switch home').click();
+  await getButton(page, 'Settings').click();
+  await getButton(page, /^Your homes/).click();
   await expect(getButton(page, /^Alex’s home/)).toContainText('Owner');
 });
 

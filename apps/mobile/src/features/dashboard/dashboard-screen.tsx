@@ -1,8 +1,9 @@
+import { listHomes } from '@home-energy/core/api/homes';
 import House from 'lucide-react-native/icons/house';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../app/navigation.ts';
-import { useHome, usePermission } from '../../data/index.ts';
+import { useApiQuery, useHome, usePermission } from '../../data/index.ts';
 import { IconButton, List, Screen } from '../../ui/index.ts';
 import { AwayBanner } from '../calendar/away/away-banner.tsx';
 import { AwayRow } from '../calendar/away/away-row.tsx';
@@ -21,13 +22,16 @@ import { PowerCard } from './power-card.tsx';
 function HeaderActions() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const homes = useApiQuery(listHomes).data ?? [];
   return (
     <>
-      <IconButton
-        icon={House}
-        label={t('dashboard.switchHome')}
-        onPress={() => navigation.navigate('HomePicker')}
-      />
+      {homes.length > 1 && (
+        <IconButton
+          icon={House}
+          label={t('dashboard.switchHome')}
+          onPress={() => navigation.navigate('HomePicker')}
+        />
+      )}
       <NoticesBell />
       <IconButton
         icon={Settings}

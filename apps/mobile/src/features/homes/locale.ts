@@ -3,6 +3,7 @@ import { defineLocale } from '../../locales/define-locale.ts';
 export const homes = defineLocale({
   en: {
     title: 'Your homes',
+    summary: 'Switch home, or add one',
     empty: 'No home yet. Add your hub.',
     emptyHint:
       'You need the serial and the claim code printed on it. To join someone else’s home, ask its owner to invite {{email}}.',
@@ -35,6 +36,7 @@ export const homes = defineLocale({
   },
   fr: {
     title: 'Vos logements',
+    summary: 'Changer de logement, ou en ajouter un',
     empty: 'Aucun logement. Ajoutez votre box.',
     emptyHint:
       'Il vous faut le numéro de série et le code d’association imprimés dessus. Pour rejoindre un logement, demandez à son propriétaire d’inviter {{email}}.',

@@ -7,10 +7,9 @@ import { useHome, useHomeMutation, useServices, useUser } from '../../data/index
 import {
   Banner,
   Button,
-  Column,
+  FieldPair,
   FormSheet,
   NumberField,
-  Row,
   SubmitButton,
   Text,
 } from '../../ui/index.ts';
@@ -64,6 +63,7 @@ export function LocationSheet({ onClose }: { onClose(): void }) {
       title={t('homes.location.title')}
       schema={coordinatesSchema}
       initialValues={coordinates ?? NO_COORDINATES}
+      footer={<SubmitButton />}
       onSubmit={(values) => updateMutation.mutateAsync({ body: { coordinates: values } })}
       onClose={onClose}
     >
@@ -79,18 +79,13 @@ export function LocationSheet({ onClose }: { onClose(): void }) {
               onPress={() => void setValues(cityCoordinates)}
             />
           )}
-          <Row align="flex-start">
-            <Column flex>
-              <NumberField name="latitude" label={t('homes.location.latitude')} unit="°" signed />
-            </Column>
-            <Column flex>
-              <NumberField name="longitude" label={t('homes.location.longitude')} unit="°" signed />
-            </Column>
-          </Row>
+          <FieldPair>
+            <NumberField name="latitude" label={t('homes.location.latitude')} unit="°" signed />
+            <NumberField name="longitude" label={t('homes.location.longitude')} unit="°" signed />
+          </FieldPair>
           <Text variant="caption" color="secondary">
             {t('homes.location.hint')}
           </Text>
-          <SubmitButton />
         </>
       )}
     </FormSheet>

@@ -27,6 +27,7 @@ export const ownership = defineLocale({
       intro:
         'Once the new owner accepts, they manage the home and you become a member. Nothing is erased.',
       recipient: 'New owner',
+      selling: 'I am selling or leaving this home',
       noMember: 'No member yet',
       noMemberHint: 'The new owner must first join this home as a member.',
     },
@@ -87,6 +88,7 @@ export const ownership = defineLocale({
       intro:
         'Dès que le nouveau propriétaire accepte, il gère le logement et vous en devenez membre. Rien n’est effacé.',
       recipient: 'Nouveau propriétaire',
+      selling: 'Je vends ou je quitte ce logement',
       noMember: 'Aucun membre',
       noMemberHint:
         'Le nouveau propriétaire doit d’abord rejoindre ce logement en tant que membre.',

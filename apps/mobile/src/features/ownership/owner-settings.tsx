@@ -4,11 +4,11 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Router from 'lucide-react-native/icons/router';
 import Trash from 'lucide-react-native/icons/trash';
 import Truck from 'lucide-react-native/icons/truck';
-import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../app/navigation.ts';
 import { useHomeQuery } from '../../data/index.ts';
 import { Badge, List, ListRow } from '../../ui/index.ts';
+import { PeopleLink } from '../settings/settings-links.tsx';
 
 /** The rows of the home's settings that only its owner sees. */
 export function OwnerSettings() {
@@ -19,12 +19,7 @@ export function OwnerSettings() {
   return (
     <>
       <List>
-        <ListRow
-          icon={Users}
-          title={t('people.title')}
-          subtitle={t('people.summary')}
-          onPress={() => navigation.navigate('People')}
-        />
+        <PeopleLink />
         <ListRow
           icon={KeyRound}
           title={t('ownership.transfer.title')}

@@ -2,9 +2,10 @@ import { startTransfer } from '@home-energy/core/api/ownership';
 import { listPeople, type Member } from '@home-energy/core/api/people';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../app/navigation.ts';
+import { useAppNavigation, type ScreenProps } from '../../app/navigation.ts';
 import { useHomeMutation, useHomeQuery } from '../../data/index.ts';
 import {
+  Button,
   EmptyState,
   Field,
   Form,
@@ -50,7 +51,7 @@ function RecipientField({ candidates }: { candidates: Member[] }) {
   );
 }
 
-export function TransferScreen() {
+export function TransferScreen({ navigation }: ScreenProps<'Transfer'>) {
   const { t } = useTranslation();
   const peopleQuery = useHomeQuery(listPeople);
   const transferMutation = useHomeMutation(startTransfer);
@@ -70,6 +71,12 @@ export function TransferScreen() {
           <QueryView query={peopleQuery}>
             {() => <RecipientField candidates={candidates} />}
           </QueryView>
+          {/* A transfer would give a buyer the household's history, which moving out erases. */}
+          <Button
+            variant="plain"
+            label={t('ownership.transfer.selling')}
+            onPress={() => navigation.replace('MoveOut')}
+          />
         </Screen>
       </Form>
     </PendingTransferGate>

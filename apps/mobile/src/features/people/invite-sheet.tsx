@@ -23,6 +23,7 @@ export function InviteSheet({ role, onClose }: { role: AssignableRole; onClose()
       title={t('people.newInvitation')}
       schema={createInvitation.body}
       initialValues={{ email: '', role, energyAccess: DEFAULT_ENERGY_ACCESS[role] }}
+      footer={<SubmitButton label={t('people.sendInvitation')} />}
       onSubmit={sendInvitation}
       onClose={onClose}
     >
@@ -36,7 +37,6 @@ export function InviteSheet({ role, onClose }: { role: AssignableRole; onClose()
             autoFocus
           />
           <AccessFields email={values.email} />
-          <SubmitButton label={t('people.sendInvitation')} />
         </>
       )}
     </FormSheet>

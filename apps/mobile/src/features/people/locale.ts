@@ -3,7 +3,7 @@ import { defineLocale } from '../../locales/define-locale.ts';
 export const people = defineLocale({
   en: {
     title: 'People',
-    summary: 'Users, invitations and the installer',
+    summary: 'Your household and your installer',
     sections: { member: 'Household', installer: 'Installer' },
     roleHints: {
       member: 'A member controls devices and launches scenarios.',
@@ -37,7 +37,7 @@ export const people = defineLocale({
   },
   fr: {
     title: 'Personnes',
-    summary: 'Utilisateurs, invitations et installateur',
+    summary: 'Votre foyer et votre installateur',
     sections: { member: 'Foyer', installer: 'Installateur' },
     roleHints: {
       member: 'Un membre pilote les appareils et lance les scénarios.',

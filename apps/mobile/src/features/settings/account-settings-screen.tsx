@@ -1,4 +1,3 @@
-import Bell from 'lucide-react-native/icons/bell';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
@@ -9,6 +8,7 @@ import { useUser } from '../../data/index.ts';
 import { Badge, List, ListRow, Screen } from '../../ui/index.ts';
 import { SignOutRows } from '../accounts/sign-out-rows.tsx';
 import { PrivacySection } from '../privacy/privacy-section.tsx';
+import { NotificationsLink } from './settings-links.tsx';
 
 export function AccountSettingsScreen({ navigation }: ScreenProps<'AccountSettings'>) {
   const { t } = useTranslation();
@@ -34,11 +34,7 @@ export function AccountSettingsScreen({ navigation }: ScreenProps<'AccountSettin
           title={t('accounts.changePassword.title')}
           onPress={() => navigation.navigate('ChangePassword')}
         />
-        <ListRow
-          icon={Bell}
-          title={t('notices.settings.title')}
-          onPress={() => navigation.navigate('NotificationSettings')}
-        />
+        <NotificationsLink />
       </List>
       <PrivacySection />
       <List>

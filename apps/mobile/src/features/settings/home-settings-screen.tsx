@@ -1,4 +1,3 @@
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import House from 'lucide-react-native/icons/house';
 import Router from 'lucide-react-native/icons/router';
@@ -12,6 +11,7 @@ import { LocationSheet } from '../homes/location-sheet.tsx';
 import { OwnerSettings } from '../ownership/owner-settings.tsx';
 import { ResetBanner } from '../ownership/reset-banner.tsx';
 import { LeaveHomeRow } from '../people/leave-home-row.tsx';
+import { RoomsLink } from './settings-links.tsx';
 
 function LocationRow() {
   const { t } = useTranslation();
@@ -47,11 +47,7 @@ function EditableSettings() {
         onPress={() => navigation.navigate('HomeDetails')}
       />
       <LocationRow />
-      <ListRow
-        icon={LayoutGrid}
-        title={t('rooms.title')}
-        onPress={() => navigation.navigate('Rooms')}
-      />
+      <RoomsLink />
     </List>
   );
 }
