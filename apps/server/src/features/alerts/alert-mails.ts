@@ -3,6 +3,7 @@ import type { Database } from '../../db/database.ts';
 import type { Mail } from '../../ports/mailer.ts';
 import { createMailQueue } from '../../runtime/mail-queue.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
+import { selectMembers } from '../people/queries.ts';
 
 type Incident = { type: 'hub-offline' } | { type: 'keep-on-off'; deviceName: string };
 type MailText = Omit<Mail, 'to'>;
@@ -43,13 +44,10 @@ export function createAlertMails(runtime: Runtime) {
     runtime,
     'alert',
     async (incident) => {
-      const owner = await db
-        .selectFrom('memberships')
-        .innerJoin('users', 'users.id', 'memberships.userId')
+      const owner = await selectMembers(db, incident.homeId)
         .innerJoin('homes', 'homes.id', 'memberships.homeId')
-        .select(['users.email', 'users.language', 'homes.name as homeName'])
-        .where('memberships.homeId', '=', incident.homeId)
-        .where('memberships.role', '=', 'owner')
+        .select(['language', 'homes.name as homeName'])
+        .where('role', '=', 'owner')
         .executeTakeFirst();
       if (!owner) return null;
 

@@ -23,15 +23,11 @@ import { runAfterCommit, runTransaction } from '../../db/transaction.ts';
 import { ApiError, requireFound } from '../../http/api-error.ts';
 import { createEvent } from '../../runtime/event.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
-import type { Devices } from '../devices/devices.ts';
 import { toDevice } from '../devices/queries.ts';
-import type { Homes } from '../homes/homes.ts';
-import { lockHome, requireCapacity } from '../homes/queries.ts';
+import { deleteHomeRow, lockHome, requireCapacity } from '../homes/queries.ts';
 import type { HomeRow } from '../homes/tables.ts';
-import type { Live } from '../live/live.ts';
 import { listRelocatedDueTimes, updateDueTimes } from '../runs/due-times.ts';
-import type { Runs } from '../runs/runs.ts';
-import type { Scenarios } from '../scenarios/scenarios.ts';
+import type { RuleDependencies } from '../scenarios/rule-dependencies.ts';
 import {
   loadDeviceRows,
   requireNoFieldErrors,
@@ -39,14 +35,6 @@ import {
 } from '../scenarios/validation.ts';
 import { findAutomationDueAt, selectAutomations, toAutomation } from './queries.ts';
 import { listAutomationErrors } from './validation.ts';
-
-interface Dependencies {
-  homes: Homes;
-  devices: Devices;
-  runs: Runs;
-  scenarios: Scenarios;
-  live: Live;
-}
 
 const reportInvalidField = translateConstraints({
   automations_name_unique: { path: 'name', code: 'name-taken' },
@@ -94,7 +82,7 @@ async function getAutomationRow(db: Database, homeId: string, id: string) {
 /** Stores automations. `triggers.ts` runs them. */
 export function createAutomations(
   runtime: Runtime,
-  { homes, devices, runs, scenarios, live }: Dependencies,
+  { homes, devices, runs, scenarios, live }: RuleDependencies,
 ) {
   const { db, clock } = runtime;
   const changed = createEvent<{ homeId: string }>(runtime, 'automations changed');
@@ -106,8 +94,12 @@ export function createAutomations(
 
   function createAutomation(homeId: string, draft: AutomationDraft): Promise<Automation> {
     return runTransaction(db, async (transaction) => {
-      const home = await lockHome(transaction, homeId);
-      await requireCapacity(transaction, homeId, 'automations', MAX_AUTOMATIONS_PER_HOME);
+      const home = await requireCapacity(
+        transaction,
+        homeId,
+        'automations',
+        MAX_AUTOMATIONS_PER_HOME,
+      );
       const row = await transaction
         .insertInto('automations')
         .values(await buildValidatedRow(transaction, home, draft, clock.nowMs()))
@@ -174,8 +166,7 @@ export function createAutomations(
   function deleteAutomation(homeId: string, id: string): Promise<void> {
     return runTransaction(db, async (transaction) => {
       await lockHome(transaction, homeId);
-      const deletion = transaction.deleteFrom('automations').where((eb) => eb.and({ homeId, id }));
-      requireFound(await deletion.returning('id').executeTakeFirst(), 'automationId');
+      await deleteHomeRow(transaction, 'automations', { homeId, id }, 'automationId');
       await runs.cancelRunsOf(transaction, homeId, id);
       announceChange(transaction, homeId);
     });

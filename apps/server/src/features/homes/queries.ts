@@ -7,7 +7,7 @@ import type { HomeRow } from './tables.ts';
 export const MAX_HOMES_PER_USER = 500;
 
 export type HomeTableName = {
-  [Name in keyof Tables]: Tables[Name] extends { homeId: string } ? Name : never;
+  [Name in keyof Tables]: 'homeId' extends keyof Tables[Name] ? Name : never;
 }[keyof Tables];
 
 /** Rows in the shape of the API's `Home`. */
@@ -37,14 +37,26 @@ export async function requireCapacity(
   homeId: string,
   table: HomeTableName,
   limit: number,
-): Promise<void> {
-  await lockHome(transaction, homeId);
+): Promise<HomeRow> {
+  const home = await lockHome(transaction, homeId);
   const { rowCount } = await transaction
     .selectFrom(table)
     .select((eb) => eb.fn.countAll<number>().as('rowCount'))
     .where('homeId', '=', homeId)
     .executeTakeFirstOrThrow();
   requireBelowLimit(rowCount, limit, table);
+  return home;
+}
+
+/** Throws `not-found` for `parameterName` unless the home has the row. */
+export async function deleteHomeRow(
+  db: Database,
+  table: HomeTableName,
+  key: { homeId: string; id: string },
+  parameterName: string,
+): Promise<void> {
+  const deletion = db.deleteFrom(table).where((eb) => eb.and(key));
+  requireFound(await deletion.returning('homeId').executeTakeFirst(), parameterName);
 }
 
 /** Throws `limit-reached` unless the user can belong to one more home. */
@@ -59,14 +71,4 @@ export async function requireMembershipCapacity(db: Database, userId: string): P
   throw new ApiError('limit-reached', `A user can belong to at most ${MAX_HOMES_PER_USER} homes`, {
     details: { limit: MAX_HOMES_PER_USER },
   });
-}
-
-export function listActiveMemberships(db: Database, homeId: string) {
-  return db
-    .selectFrom('memberships')
-    .select(['userId', 'role', 'energyAccess'])
-    .where('homeId', '=', homeId)
-    .where('state', '=', 'active')
-    .$narrowType<{ userId: string }>()
-    .execute();
 }

@@ -1,9 +1,5 @@
 import type { Database } from '../../db/database.ts';
-import type { Tables } from '../../db/tables.ts';
-
-type ErasableTable = {
-  [Name in keyof Tables]: 'homeId' extends keyof Tables[Name] ? Name : never;
-}[keyof Tables];
+import type { HomeTableName } from '../homes/queries.ts';
 
 /** Small tables whose rows can still cause something. A reset erases them as it begins. */
 export const RULE_TABLES = [
@@ -15,7 +11,7 @@ export const RULE_TABLES = [
   'comparedTariffs',
   'transfers',
   'tasks',
-] as const satisfies ErasableTable[];
+] as const satisfies HomeTableName[];
 
 /** Tables that can hold years of rows. A reset erases them in the background. */
 export const HISTORY_TABLES = [
@@ -28,7 +24,7 @@ export const HISTORY_TABLES = [
   'notices',
   // Last, because acks of all homes share a statement, which waits for any row that we lock.
   'commands',
-] as const satisfies ErasableTable[];
+] as const satisfies HomeTableName[];
 
 /** A reset keeps these, and moving out erases them. */
 export const TARIFF_TABLES = [
@@ -36,8 +32,8 @@ export const TARIFF_TABLES = [
   'dayColours',
   'priceDays',
   'supplyLimits',
-] as const satisfies ErasableTable[];
+] as const satisfies HomeTableName[];
 
-export async function eraseTables(db: Database, homeId: string, tables: readonly ErasableTable[]) {
+export async function eraseTables(db: Database, homeId: string, tables: readonly HomeTableName[]) {
   for (const table of tables) await db.deleteFrom(table).where('homeId', '=', homeId).execute();
 }

@@ -4,7 +4,7 @@ import type { Database } from '../../db/database.ts';
 import type { AlertSender } from '../../ports/alert-sender.ts';
 import { schedulePruning } from '../../runtime/pruning.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
-import { listActiveMemberships } from '../homes/queries.ts';
+import { listMembers } from '../people/queries.ts';
 
 const NOTICE_RETENTION_MS = 90 * DAY_MS;
 
@@ -16,8 +16,8 @@ export function createNotices(runtime: Runtime, { alertSender }: { alertSender: 
 
     /** Alerts everyone in the home who may know of this type of notice. */
     async alertHome(transaction: Database, homeId: string, content: HomeNotice): Promise<void> {
-      const memberships = await listActiveMemberships(transaction, homeId);
-      for (const { userId } of memberships.filter((access) => canReadNotice(content, access))) {
+      const members = await listMembers(transaction, homeId);
+      for (const { userId } of members.filter((member) => canReadNotice(content, member))) {
         await alertSender.send(transaction, userId, { homeId, content });
       }
     },

@@ -63,7 +63,7 @@ export function createOffers(
   }
 
   async function announceOffer(transaction: Database, home: HomeRow, offer: Offer) {
-    const owner = await getUser(transaction, (await getOwner(transaction, home.id)).userId);
+    const owner = await getOwner(transaction, home.id);
     const recipient = await findUserByEmail(transaction, offer.email);
     const mail = {
       kind: offer.kind,

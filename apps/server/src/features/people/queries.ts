@@ -50,8 +50,11 @@ export function findMember(db: Database, { homeId, userId }: MemberKey) {
   return selectMembers(db, homeId).where('userId', '=', userId).executeTakeFirst();
 }
 
-export function getOwner(db: Database, homeId: string): Promise<Member> {
-  return selectMembers(db, homeId).where('role', '=', 'owner').executeTakeFirstOrThrow();
+export function getOwner(db: Database, homeId: string) {
+  return selectMembers(db, homeId)
+    .select('language')
+    .where('role', '=', 'owner')
+    .executeTakeFirstOrThrow();
 }
 
 export async function insertMember(db: Database, member: MemberKey & HomeAccess, nowMs: number) {

@@ -5,7 +5,7 @@ import { translateConstraints } from '../../db/constraints.ts';
 import type { Database } from '../../db/database.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { ApiError, requireFound } from '../../http/api-error.ts';
-import { lockHome, requireCapacity } from '../homes/queries.ts';
+import { deleteHomeRow, lockHome, requireCapacity } from '../homes/queries.ts';
 
 const reportInvalidField = translateConstraints({
   rooms_name_unique: { path: 'name', code: 'name-taken' },
@@ -86,6 +86,5 @@ export function reorderRooms(db: Database, homeId: string, roomIds: string[]): P
 }
 
 export async function deleteRoom(db: Database, homeId: string, id: string): Promise<void> {
-  const deletion = db.deleteFrom('rooms').where((eb) => eb.and({ homeId, id }));
-  requireFound(await deletion.returning('id').executeTakeFirst(), 'roomId');
+  await deleteHomeRow(db, 'rooms', { homeId, id }, 'roomId');
 }

@@ -4,7 +4,7 @@ import { translateConstraints } from '../../db/constraints.ts';
 import type { Database } from '../../db/database.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { requireFound } from '../../http/api-error.ts';
-import { requireCapacity } from '../homes/queries.ts';
+import { deleteHomeRow, requireCapacity } from '../homes/queries.ts';
 
 const reportInvalidField = translateConstraints({
   zones_name_unique: { path: 'name', code: 'name-taken' },
@@ -43,6 +43,5 @@ export async function updateZone(db: Database, homeId: string, { id, name }: Zon
 }
 
 export async function deleteZone(db: Database, homeId: string, id: string): Promise<void> {
-  const deletion = db.deleteFrom('zones').where((eb) => eb.and({ homeId, id }));
-  requireFound(await deletion.returning('id').executeTakeFirst(), 'zoneId');
+  await deleteHomeRow(db, 'zones', { homeId, id }, 'zoneId');
 }

@@ -12,13 +12,9 @@ import type { Database } from '../../db/database.ts';
 import { runAfterCommit, runTransaction } from '../../db/transaction.ts';
 import { ApiError, requireFound } from '../../http/api-error.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
-import type { Devices } from '../devices/devices.ts';
-import type { Homes } from '../homes/homes.ts';
-import { lockHome, requireCapacity } from '../homes/queries.ts';
-import type { Live } from '../live/live.ts';
+import { deleteHomeRow, lockHome, requireCapacity } from '../homes/queries.ts';
 import { listRelocatedDueTimes } from '../runs/due-times.ts';
-import type { Runs } from '../runs/runs.ts';
-import type { Scenarios } from '../scenarios/scenarios.ts';
+import type { RuleDependencies } from '../scenarios/rule-dependencies.ts';
 import { loadDeviceRows } from '../scenarios/validation.ts';
 import {
   listRoutineRows,
@@ -30,14 +26,6 @@ import {
 } from './queries.ts';
 import { createRoutineSchedule, findRoutineDueAt } from './routine-schedule.ts';
 import type { RoutineRow } from './tables.ts';
-
-interface Dependencies {
-  homes: Homes;
-  devices: Devices;
-  runs: Runs;
-  scenarios: Scenarios;
-  live: Live;
-}
 
 const reportInvalidField = translateConstraints({
   routines_scenario: { path: 'scenarioId', code: 'unknown-scenario' },
@@ -59,7 +47,7 @@ async function buildValidatedRow(transaction: Database, homeId: string, draft: R
 
 export function createRoutines(
   runtime: Runtime,
-  { homes, devices, runs, scenarios, live }: Dependencies,
+  { homes, devices, runs, scenarios, live }: RuleDependencies,
 ) {
   const { db, clock } = runtime;
   const schedule = createRoutineSchedule(runtime, runs);
@@ -76,8 +64,7 @@ export function createRoutines(
 
   function createRoutine(homeId: string, draft: RoutineDraft): Promise<Routine> {
     return runTransaction(db, async (transaction) => {
-      const home = await lockHome(transaction, homeId);
-      await requireCapacity(transaction, homeId, 'routines', MAX_ROUTINES_PER_HOME);
+      const home = await requireCapacity(transaction, homeId, 'routines', MAX_ROUTINES_PER_HOME);
       const row = await transaction
         .insertInto('routines')
         .values(await buildValidatedRow(transaction, homeId, draft))
@@ -108,8 +95,7 @@ export function createRoutines(
   function deleteRoutine(database: Database, homeId: string, id: string): Promise<void> {
     return runTransaction(database, async (transaction) => {
       await lockHome(transaction, homeId);
-      const deletion = transaction.deleteFrom('routines').where((eb) => eb.and({ homeId, id }));
-      requireFound(await deletion.returning('id').executeTakeFirst(), 'routineId');
+      await deleteHomeRow(transaction, 'routines', { homeId, id }, 'routineId');
       await runs.cancelRunsOf(transaction, homeId, id);
     });
   }

@@ -12,7 +12,7 @@ import { runAfterCommit, runTransaction } from '../../db/transaction.ts';
 import { ApiError, requireFound } from '../../http/api-error.ts';
 import { createEvent, createTransactionHook } from '../../runtime/event.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
-import { lockHome, requireCapacity } from '../homes/queries.ts';
+import { deleteHomeRow, lockHome, requireCapacity } from '../homes/queries.ts';
 import { getHubStatus } from '../hubs/queries.ts';
 import { selectRuns } from '../runs/queries.ts';
 import { toRun } from '../runs/run-rows.ts';
@@ -84,8 +84,7 @@ export function createScenarios(runtime: Runtime, { runs }: { runs: Runs }) {
     return runTransaction(db, async (transaction) => {
       await lockHome(transaction, homeId);
       await deleteHook.run(transaction, { homeId, id });
-      const deletion = transaction.deleteFrom('scenarios').where((eb) => eb.and({ homeId, id }));
-      requireFound(await deletion.returning('id').executeTakeFirst(), 'scenarioId');
+      await deleteHomeRow(transaction, 'scenarios', { homeId, id }, 'scenarioId');
       await runs.cancelRunsOf(transaction, homeId, id);
     });
   }
