@@ -29,18 +29,26 @@ export function createAccessControl({ db, executePrepared }: Runtime, accessToke
     return caller;
   }
 
+  function selectSession({ sessionId }: Caller) {
+    return db.selectFrom('sessions').select('id').where('id', '=', sessionId);
+  }
+
+  async function requireSession(caller: Caller): Promise<void> {
+    const session = await selectSession(caller).executeTakeFirst();
+    if (!session) throw new ApiError('unauthenticated', 'The session has ended');
+  }
+
   /** Throws if the session has ended. Returns the home if the caller is an active member of it. */
-  async function findHomeOfCaller(caller: Caller, homeId?: string): Promise<Home | undefined> {
-    const session = db.selectFrom('sessions').select('id').where('id', '=', caller.sessionId);
-    if (homeId) {
-      const query = selectHomesOfUser(db, caller.userId)
-        .where('homes.id', '=', homeId)
-        .where((eb) => eb.exists(session));
-      const [home] = await executePrepared(query.compile());
-      if (home) return home;
-    }
-    if (await session.executeTakeFirst()) return undefined;
-    throw new ApiError('unauthenticated', 'The session has ended');
+  async function findHomeOfCaller(
+    caller: Caller,
+    homeId: string | null,
+  ): Promise<Home | undefined> {
+    const query = selectHomesOfUser(db, caller.userId)
+      .where('homes.id', '=', homeId)
+      .where((eb) => eb.exists(selectSession(caller)));
+    const [home] = await executePrepared(query.compile());
+    if (!home) await requireSession(caller);
+    return home;
   }
 
   async function authorizeRequest(
@@ -50,11 +58,11 @@ export function createAccessControl({ db, executePrepared }: Runtime, accessToke
     if (access === 'public') return {};
     const caller = await identifyCaller(request);
     if (access === 'signed-in') {
-      await findHomeOfCaller(caller);
+      await requireSession(caller);
       return { caller };
     }
 
-    const homeId = homeParamsSchema.safeParse(request.params).data?.homeId;
+    const homeId = homeParamsSchema.safeParse(request.params).data?.homeId ?? null;
     const home = requireFound(await findHomeOfCaller(caller, homeId), 'homeId');
     if (!hasPermission(home, access)) {
       throw new ApiError('forbidden', `Role "${home.role}" lacks permission "${access}"`);

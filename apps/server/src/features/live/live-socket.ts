@@ -67,14 +67,14 @@ export function serveLiveSocket(
     if (hasPermission(home, 'energy.view')) homeSubscriptions.push(watchPower(home.id));
   }
 
-  async function applyCurrentAccess(caller: Caller, homeId: string | undefined) {
+  async function applyCurrentAccess(caller: Caller, homeId: string | null) {
     unsubscribeAll(homeSubscriptions);
     const home = await access.findHomeOfCaller(caller, homeId);
     sendMessage({ type: 'subscribed', homeId: home?.id ?? null, serverTimeMs: clock.nowMs() });
     if (home) subscribeToHome(home);
   }
 
-  async function subscribe(accessToken: string, homeId: string | undefined) {
+  async function subscribeCaller(accessToken: string, homeId: string | null) {
     const caller = await access.verifyToken(accessToken);
     if (!caller) throw new ApiError('unauthenticated', 'accessToken is invalid');
     cancelSubscribeTimeout();
@@ -100,7 +100,7 @@ export function serveLiveSocket(
     rateLimit: new TokenBucket(clock, MAX_APP_MESSAGES_PER_MINUTE),
     onMessage(request) {
       if (request.type === 'ping') sendMessage({ type: 'pong', serverTimeMs: clock.nowMs() });
-      else queueOperation(() => subscribe(request.accessToken, request.homeId ?? undefined));
+      else queueOperation(() => subscribeCaller(request.accessToken, request.homeId));
     },
     onInvalidMessage: () => socket.close(LIVE_CLOSE_CODES.invalidMessage),
     onRateLimited: () => socket.close(LIVE_CLOSE_CODES.rateLimited),

@@ -1,3 +1,4 @@
+import { hasPermission } from '@home-energy/core/rules/permissions';
 import type { Database } from '../../db/database.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { ApiError, requireFound } from '../../http/api-error.ts';
@@ -20,8 +21,10 @@ export function runAsOwner<Result>(
 ): Promise<Result> {
   return runTransaction(db, async (transaction) => {
     const home = await lockHome(transaction, owner.homeId);
-    const { role } = requireFound(await findMember(transaction, owner), 'homeId');
-    if (role !== 'owner') throw new ApiError('forbidden', 'The caller is no longer the owner');
+    const member = requireFound(await findMember(transaction, owner), 'homeId');
+    if (!hasPermission(member, 'home.administer')) {
+      throw new ApiError('forbidden', 'The caller is no longer the owner');
+    }
     if (home.status === 'resetting') throw new ApiError('home-resetting', 'A reset is in progress');
     return work(transaction, home);
   });
