@@ -10,8 +10,8 @@ import { thermostatModeSchema } from './schedule.ts';
 export const MAX_LATENESS_MS = 5 * MINUTE_MS;
 
 /** Why a step was withheld for safety. */
-export const HOLD_REASONS = ['keep-on', 'door-open', 'door-unknown', 'rts-idle'] as const;
-export type HoldReason = (typeof HOLD_REASONS)[number];
+export const INTERLOCK_REASONS = ['keep-on', 'door-open', 'door-unknown', 'rts-idle'] as const;
+export type InterlockReason = (typeof INTERLOCK_REASONS)[number];
 
 export const STEP_REASONS = [
   // Of a waiting step
@@ -21,7 +21,7 @@ export const STEP_REASONS = [
   'timeout',
   'device-deleted',
   // Of a skipped step
-  ...HOLD_REASONS,
+  ...INTERLOCK_REASONS,
   'missed',
   'cancelled',
   /** An "off" that was sent when its run was cancelled, because its "on" had gone out. */

@@ -23,6 +23,23 @@ export function isMetering({ kind, traits }: Omit<DeviceType, 'protocol'>): bool
   return kind === 'meter' || traits.metering === true;
 }
 
+export function isSwitchOff({ command, value }: DeviceCommand): boolean {
+  return command === 'off' || (command === 'set-level' && value === 0);
+}
+
+export function isSwitchOn({ command, value }: DeviceCommand): boolean {
+  return command === 'on' || (command === 'set-level' && value > 0);
+}
+
+export function isCoverCommand({ command }: DeviceCommand): boolean {
+  return KINDS_BY_COMMAND[command].includes('cover');
+}
+
+/** A sleeping valve will take its pending setpoint, so rules treat that one as set. */
+export function getTargetSetpointC({ pendingSetpoint, setpoint }: DeviceState): number | undefined {
+  return pendingSetpoint ?? setpoint;
+}
+
 /** What a reversed cover's report means to the household. */
 export function mirrorCoverState(state: DeviceState): DeviceState {
   const mirrored = { ...state };

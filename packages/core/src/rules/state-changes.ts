@@ -2,8 +2,7 @@ import { SECOND_MS } from '../durations.ts';
 import type { DeviceCommand } from '../model/command.ts';
 import type { DeviceState } from '../model/device.ts';
 import { getMaxEffectDurationMs } from './automations/causes.ts';
-import { isSwitchOff, isSwitchOn } from './automations/holds.ts';
-import { getTargetPosition } from './devices.ts';
+import { getTargetPosition, isSwitchOff, isSwitchOn } from './devices.ts';
 
 /** The hub dates its own commands, and its clock can be slightly ahead of the server's. */
 const CLOCK_TOLERANCE_MS = SECOND_MS;

@@ -152,3 +152,5 @@ export function createAutomationLauncher(
 
   return { launchOnChange, launchOnSchedule };
 }
+
+export type AutomationLauncher = ReturnType<typeof createAutomationLauncher>;

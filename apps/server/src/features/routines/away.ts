@@ -1,6 +1,7 @@
 import type { Device } from '@home-energy/core/api/devices';
 import type { AwayPeriod } from '@home-energy/core/model/schedule';
 import { skipIfWindowOpen } from '@home-energy/core/rules/automations/open-windows';
+import { getTargetSetpointC } from '@home-energy/core/rules/devices';
 import { getAwayInstants, isCalendarPaused } from '@home-energy/core/rules/schedules/away';
 import { createModeStep, findCurrentMode } from '@home-energy/core/rules/schedules/modes';
 import type { Database } from '../../db/database.ts';
@@ -26,7 +27,7 @@ function findSetpointC(thermostatId: string, calendar: StoredCalendar, nowMs: nu
 }
 
 function serializeSetpoints(thermostats: Device[]): string {
-  const entries = thermostats.map(({ id, state }) => [id, state.pendingSetpoint ?? state.setpoint]);
+  const entries = thermostats.map(({ id, state }) => [id, getTargetSetpointC(state)]);
   return JSON.stringify(Object.fromEntries(entries));
 }
 

@@ -1,6 +1,7 @@
 import type { HomeNotice } from '@home-energy/core/api/notices';
 import type { RunStatus } from '@home-energy/core/model/run';
-import { isCoverCommand, MAX_COVER_TRAVEL_MS } from '@home-energy/core/rules/automations/causes';
+import { MAX_COVER_TRAVEL_MS } from '@home-energy/core/rules/automations/causes';
+import { isCoverCommand } from '@home-energy/core/rules/devices';
 import type { Database } from '../../db/database.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import type { Runtime } from '../../runtime/runtime.ts';

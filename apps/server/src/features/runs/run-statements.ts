@@ -1,6 +1,6 @@
 import type { CommandOutcome } from '@home-energy/core/api/commands';
 import { RUN_RESULTS, type RunResult } from '@home-energy/core/model/run';
-import type { GuardedDevice } from '@home-energy/core/rules/automations/holds';
+import type { GuardedDevice } from '@home-energy/core/rules/automations/interlocks';
 import { mirrorCoverState } from '@home-energy/core/rules/devices';
 import type { Runtime } from '../../runtime/runtime.ts';
 import type { RunRow } from './tables.ts';

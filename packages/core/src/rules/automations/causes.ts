@@ -1,17 +1,14 @@
 import { MINUTE_MS } from '../../durations.ts';
 import type { StateField } from '../../model/automation.ts';
-import { COMMAND_TIMEOUT_MS, KINDS_BY_COMMAND, type DeviceCommand } from '../../model/command.ts';
+import { COMMAND_TIMEOUT_MS, type DeviceCommand } from '../../model/command.ts';
 import type { DeviceState } from '../../model/device.ts';
+import { isCoverCommand } from '../devices.ts';
 
 export const MAX_COVER_TRAVEL_MS = 3 * MINUTE_MS;
 export const MAX_VALVE_SLEEP_MS = 15 * MINUTE_MS;
 
 /** A change of any other field, such as a temperature, is never put down to a command. */
 export const COMMANDED_FIELDS: readonly StateField[] = ['on', 'level', 'position', 'setpoint'];
-
-export function isCoverCommand({ command }: DeviceCommand): boolean {
-  return KINDS_BY_COMMAND[command].includes('cover');
-}
 
 /** How long after a command the reports of its device can still be its effect. */
 export function getMaxEffectDurationMs(command: DeviceCommand): number {

@@ -1,4 +1,5 @@
 import type { Action } from '../../model/action.ts';
+import { getTargetSetpointC } from '../devices.ts';
 import { observeDevice, type HomeReadings } from './readings.ts';
 import type { Step } from './steps.ts';
 import type { AutomationClauses } from './trigger-types.ts';
@@ -26,8 +27,7 @@ function awaitsClosing({ trigger, conditions }: CalendarAutomation, readings: Ho
 /** Skips a mode that would raise the heating, if an automation sets it once a window closes. */
 export function skipIfWindowOpen(step: Step, context: WindowContext): Step {
   const { deviceId, command, value } = step.action;
-  const state = context.devicesById.get(deviceId)?.state;
-  const setpointC = state?.pendingSetpoint ?? state?.setpoint;
+  const setpointC = getTargetSetpointC(context.devicesById.get(deviceId)?.state ?? {});
   if (command !== 'set-setpoint' || setpointC === undefined || value <= setpointC) return step;
 
   const isWindowOpen = context.automations

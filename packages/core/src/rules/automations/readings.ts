@@ -10,6 +10,7 @@ import {
   type StateField,
 } from '../../model/automation.ts';
 import type { DeviceKind, DeviceState } from '../../model/device.ts';
+import { getTargetSetpointC } from '../devices.ts';
 
 /** What the hub last reported. A missing device or a null `power` is unknown. */
 export interface HomeReadings {
@@ -57,9 +58,8 @@ function compareToThreshold(
   return margin === 0 || excess < -margin ? 'clear' : 'margin';
 }
 
-// A sleeping valve will take its pending setpoint, so rules treat that one as set.
 function readField(state: DeviceState, field: StateField) {
-  return field === 'setpoint' ? (state.pendingSetpoint ?? state.setpoint) : state[field];
+  return field === 'setpoint' ? getTargetSetpointC(state) : state[field];
 }
 
 export function observeDevice(

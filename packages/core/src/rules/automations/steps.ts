@@ -1,9 +1,9 @@
 import { SECOND_MS } from '../../durations.ts';
 import type { Action } from '../../model/action.ts';
 import { MAX_LATENESS_MS, type RunStatus, type RunStep } from '../../model/run.ts';
-import { supportsCommand } from '../devices.ts';
+import { isSwitchOff, isSwitchOn, supportsCommand } from '../devices.ts';
 import { toTimestamp } from '../time.ts';
-import { findHoldReason, isSwitchOff, isSwitchOn, type GuardedDevice } from './holds.ts';
+import { findInterlockReason, type GuardedDevice } from './interlocks.ts';
 
 export interface Step extends RunStep {
   /** Of a thermostat mode, which is set however late, as long as its slot lasts. */
@@ -66,8 +66,8 @@ function advanceStep(
   }
   if (!isHubOnline) return { ...step, reason: 'hub-offline' };
 
-  const holdReason = findHoldReason(step.action, device, devicesById);
-  if (holdReason) return { ...step, status: 'skipped', reason: holdReason };
+  const interlockReason = findInterlockReason(step.action, device, devicesById);
+  if (interlockReason) return { ...step, status: 'skipped', reason: interlockReason };
   return { ...step, status: 'sent', sentAt: toTimestamp(nowMs) };
 }
 

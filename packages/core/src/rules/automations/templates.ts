@@ -3,6 +3,7 @@ import type { Device } from '../../api/devices.ts';
 import type { Action } from '../../model/action.ts';
 import type { DeviceCommand } from '../../model/command.ts';
 import type { ModeSetpoints } from '../../model/schedule.ts';
+import { getTargetSetpointC } from '../devices.ts';
 import { createSetpointAction } from '../schedules/modes.ts';
 
 /** Long enough to outlast a passing cloud, or a kettle. */
@@ -89,7 +90,7 @@ function getRestoringCommand({ kind, state, traits }: Device): DeviceCommand | n
 
 /** "Use current states": the action that brings a device back to its state, if that is known. */
 export function createCurrentStateAction(device: Device): Action | null {
-  const setpointC = device.state.pendingSetpoint ?? device.state.setpoint;
+  const setpointC = getTargetSetpointC(device.state);
   if (setpointC !== undefined) return createSetpointAction(device, setpointC);
   const command = getRestoringCommand(device);
   return command && { ...command, deviceId: device.id, delaySec: 0 };

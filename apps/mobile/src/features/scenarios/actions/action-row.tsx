@@ -1,7 +1,7 @@
 import { listDevices, type Device } from '@home-energy/core/api/devices';
 import { SECOND_MS } from '@home-energy/core/durations';
 import type { Action } from '@home-energy/core/model/action';
-import { findHoldReason } from '@home-energy/core/rules/automations/holds';
+import { findInterlockReason } from '@home-energy/core/rules/automations/interlocks';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -14,7 +14,7 @@ import { describeCommand, getDeviceIcon, joinPhrases } from '../../devices/index
 
 /** Names the safeguard that could withhold `action`. With every state unknown, each one applies. */
 function describeSafeguard(action: Action, device: Device, { t, getDeviceName }: PhraseContext) {
-  const reason = findHoldReason(action, { ...device, state: {} }, new Map());
+  const reason = findInterlockReason(action, { ...device, state: {} }, new Map());
   if (reason === 'keep-on' || reason === 'rts-idle')
     return t(`scenarios.actions.safeguards.${reason}`);
   return (

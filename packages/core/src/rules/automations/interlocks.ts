@@ -1,6 +1,7 @@
 import type { Device } from '../../api/devices.ts';
 import type { DeviceCommand } from '../../model/command.ts';
-import type { HoldReason } from '../../model/run.ts';
+import type { InterlockReason } from '../../model/run.ts';
+import { isSwitchOff } from '../devices.ts';
 
 export type GuardedDevice = Pick<
   Device,
@@ -14,14 +15,6 @@ export type GuardedDevice = Pick<
   | 'favouritePosition'
 >;
 
-export function isSwitchOff({ command, value }: DeviceCommand): boolean {
-  return command === 'off' || (command === 'set-level' && value === 0);
-}
-
-export function isSwitchOn({ command, value }: DeviceCommand): boolean {
-  return command === 'on' || (command === 'set-level' && value > 0);
-}
-
 function canLowerCover({ command, value }: DeviceCommand, cover: GuardedDevice): boolean {
   // A cover whose position is unknown or only estimated may be fully open.
   const position = cover.state.estimated ? 100 : (cover.state.position ?? 100);
@@ -31,11 +24,11 @@ function canLowerCover({ command, value }: DeviceCommand, cover: GuardedDevice):
 }
 
 /** Why nothing automatic may send `command` to `device` now, or null if it is safe. */
-export function findHoldReason(
+export function findInterlockReason(
   command: DeviceCommand,
   device: GuardedDevice,
   devicesById: ReadonlyMap<string, GuardedDevice>,
-): HoldReason | null {
+): InterlockReason | null {
   if (device.keepOn && isSwitchOff(command)) return 'keep-on';
   // Stop sends an idle RTS motor to its favourite position.
   const isIdleRtsCover = device.protocol === 'rts' && !device.state.motion;

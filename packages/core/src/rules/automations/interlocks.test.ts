@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { findHoldReason } from './holds.ts';
+import { findInterlockReason } from './interlocks.ts';
 
 describe('a keep-on switch', () => {
   it.each([
@@ -8,7 +8,7 @@ describe('a keep-on switch', () => {
   ])('answers %s with the hold %s', (command, expected) => {
     const freezer = { protocol: 'zigbee', state: { on: true }, keepOn: true };
 
-    expect(findHoldReason({ command }, freezer, new Map())).toBe(expected);
+    expect(findInterlockReason({ command }, freezer, new Map())).toBe(expected);
   });
 });
 
@@ -25,7 +25,7 @@ describe('a cover with a door contact', () => {
   ])('closes only if the door is known to be closed: %s', (_label, contact, expected) => {
     const devicesById = new Map([['door', contact]]);
 
-    expect(findHoldReason({ command: 'close' }, shutter, devicesById)).toBe(expected);
+    expect(findInterlockReason({ command: 'close' }, shutter, devicesById)).toBe(expected);
   });
 
   it.each([
@@ -43,7 +43,7 @@ describe('a cover with a door contact', () => {
   ])('with the door open answers %j on %j with the hold %s', (command, overrides, expected) => {
     const devicesById = new Map([['door', openDoor]]);
 
-    expect(findHoldReason(command, { ...shutter, ...overrides }, devicesById)).toBe(expected);
+    expect(findInterlockReason(command, { ...shutter, ...overrides }, devicesById)).toBe(expected);
   });
 });
 
@@ -52,7 +52,7 @@ describe('an RTS cover', () => {
     [{}, 'rts-idle'],
     [{ motion: 'closing' }, null],
   ])('in the state %j answers Stop with the hold %s', (state, expected) => {
-    expect(findHoldReason({ command: 'stop' }, { protocol: 'rts', state }, new Map())).toBe(
+    expect(findInterlockReason({ command: 'stop' }, { protocol: 'rts', state }, new Map())).toBe(
       expected,
     );
   });
