@@ -13,7 +13,7 @@ import {
 import { createFaultProxy, FAULTS, type FaultProxy } from './fault-proxy.ts';
 import { LOOPBACK_HOST } from './loopback.ts';
 
-export interface DriverContract<Settings> {
+interface DriverContract<Settings> {
   gatewayType: GatewayType<Settings>;
   /** Starts a stand-in for the current test. The settings name ports from `forwardPort`. */
   startGateway(forwardPort: FaultProxy['forwardPort']): Promise<{

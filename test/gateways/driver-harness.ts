@@ -13,7 +13,7 @@ import { pino } from 'pino';
 import { expect, onTestFinished } from 'vitest';
 import { createTestClock, type TestClock } from '../support/test-clock.ts';
 
-export interface HarnessOptions {
+interface HarnessOptions {
   clock?: TestClock;
   /** Pass an earlier harness's storage to simulate a restart of the hub. */
   storage?: DriverStorage;

@@ -3,7 +3,7 @@ import { listenOnLoopback, LOOPBACK_HOST } from './loopback.ts';
 
 /** `down` drops connections, `silent` discards the gateway's bytes and `corrupt` inverts them. */
 export const FAULTS = ['down', 'silent', 'corrupt'] as const;
-export type Fault = (typeof FAULTS)[number];
+type Fault = (typeof FAULTS)[number];
 export type FaultProxy = ReturnType<typeof createFaultProxy>;
 
 /** A TCP proxy between a driver and its stand-in, which injects faults into any transport. */

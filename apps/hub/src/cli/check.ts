@@ -8,7 +8,7 @@ import { readAuthority, type GatewaySettings, type HubSettings } from '../settin
 
 const GATEWAY_TIMEOUT_MS = 30 * SECOND_MS;
 
-export interface CheckResult {
+interface CheckResult {
   subject: string;
   isOk: boolean;
   /** What was found, or what to fix. */

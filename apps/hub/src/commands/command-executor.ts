@@ -14,7 +14,7 @@ interface CommandExecutorDependencies {
   log: Logger;
 }
 
-export interface ExecutionOptions extends Omit<CommandContext, 'signal'> {
+interface ExecutionOptions extends Omit<CommandContext, 'signal'> {
   expiresAtMs: number;
 }
 

@@ -16,7 +16,7 @@ export const energyPeriodSchema = z.object({
   inWh: z.number(),
   outWh: z.number().nullable(),
 });
-export type EnergyPeriod = z.infer<typeof energyPeriodSchema>;
+type EnergyPeriod = z.infer<typeof energyPeriodSchema>;
 
 export type Energy = Pick<EnergyPeriod, 'inWh' | 'outWh'>;
 export type ClosedPeriod = Omit<Measurement, keyof DeviceAddress>;

@@ -22,7 +22,7 @@ const checkpointSchema = z.object({
 });
 type Checkpoint = z.infer<typeof checkpointSchema>;
 
-export interface MeasurementBatch {
+interface MeasurementBatch {
   epoch: number;
   batchId: number;
   measurements: Measurement[];

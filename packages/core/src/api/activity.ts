@@ -14,7 +14,7 @@ const entryShape = {
 };
 
 /** The commands of a run appear as its steps, not as entries of their own. */
-export const activityEntrySchema = z.discriminatedUnion('type', [
+const activityEntrySchema = z.discriminatedUnion('type', [
   z.object({ ...entryShape, type: z.literal('command'), command: commandLogEntrySchema }),
   z.object({ ...entryShape, type: z.literal('run'), run: runSchema }),
 ]);
@@ -23,7 +23,7 @@ export type ActivityEntry = z.infer<typeof activityEntrySchema>;
 /** The epoch milliseconds and the sequence number of the last entry of a page. */
 const cursorSchema = z.string().regex(/^\d{1,13}-\d{1,15}$/);
 
-export const activityQuerySchema = z.object({
+const activityQuerySchema = z.object({
   /** Only the commands to this device, and the runs with a step for it. */
   deviceId: idSchema.optional(),
   /** Only the runs of this automation or routine, or of this scenario whatever started it. */
@@ -33,7 +33,7 @@ export const activityQuerySchema = z.object({
 });
 export type ActivityQuery = z.infer<typeof activityQuerySchema>;
 
-export const activityPageSchema = z.object({
+const activityPageSchema = z.object({
   entries: z.array(activityEntrySchema),
   nextCursor: z.string().nullable(),
 });

@@ -46,7 +46,7 @@ export const routineDraftSchema = z
   });
 export type RoutineDraft = z.infer<typeof routineDraftSchema>;
 
-export const routineSchema = z.object({
+const routineSchema = z.object({
   ...routineDraftSchema.shape,
   id: idSchema,
   /** Null while enabled, and when a person disabled it. */
@@ -56,7 +56,7 @@ export const routineSchema = z.object({
 });
 export type Routine = z.infer<typeof routineSchema>;
 
-export const calendarSchema = z.object({
+const calendarSchema = z.object({
   routines: z.array(routineSchema),
   modeSetpoints: modeSetpointsSchema,
   /** The current or coming period. */

@@ -51,7 +51,7 @@ export const homeSchema = z.object({
 });
 export type Home = z.infer<typeof homeSchema>;
 
-export const hubStatusSchema = z.object({
+const hubStatusSchema = z.object({
   /** Null while the hub is connected. */
   offlineSince: timestampSchema.nullable(),
   gateways: z.array(gatewaySchema),

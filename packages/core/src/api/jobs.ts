@@ -14,7 +14,7 @@ const gatewayTarget = z.object({ gatewayId: gatewayTextSchema });
 const deviceTarget = z.object({ deviceId: idSchema });
 
 /** A `JobRequest` as the household sees it: with a device's id, and before `reversed` applies. */
-export const jobDraftSchema = z.discriminatedUnion('type', [
+const jobDraftSchema = z.discriminatedUnion('type', [
   gatewayTarget.extend({ type: z.enum(['zigbee-pairing', 'network-map']) }),
   gatewayTarget.extend({
     type: z.enum(['discovery', 'rescan']),
@@ -31,7 +31,7 @@ export const jobDraftSchema = z.discriminatedUnion('type', [
 export type JobDraft = z.infer<typeof jobDraftSchema>;
 export type DeviceJobDraft = Extract<JobDraft, { deviceId: string }>;
 
-export const jobSchema = z.object({
+const jobSchema = z.object({
   id: idSchema,
   gatewayId: z.string(),
   draft: jobDraftSchema,

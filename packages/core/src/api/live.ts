@@ -30,7 +30,7 @@ export const liveRequestSchema = z.discriminatedUnion('type', [
 export type LiveRequest = z.infer<typeof liveRequestSchema>;
 
 /** A null figure is unknown. */
-export const livePowerSchema = z.object({
+const livePowerSchema = z.object({
   measuredAt: timestampSchema,
   loadW: z.number().nullable(),
   /** The home has no meter of its own, so `loadW` is the sum of its appliances. */

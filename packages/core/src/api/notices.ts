@@ -32,7 +32,7 @@ const offerNoticeSchema = z.discriminatedUnion('type', [
 export type OfferNotice = z.infer<typeof offerNoticeSchema>;
 
 /** Facts rather than sentences, so that each reader gets them in their own language. */
-export const noticeContentSchema = z.discriminatedUnion('type', [
+const noticeContentSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('hub-offline'), since: timestampSchema }),
   z.object({ type: z.literal('hub-online') }),
   z.object({ type: z.literal('keep-on-off'), ...deviceShape }),

@@ -8,7 +8,7 @@ import { acceptedOfferSchema, receivedOfferSchema } from './people.ts';
 export const transferKindSchema = z.enum(['swap', 'move-out']);
 export type TransferKind = z.infer<typeof transferKindSchema>;
 
-export const transferSchema = z.object({
+const transferSchema = z.object({
   id: idSchema,
   kind: transferKindSchema,
   /** Of the future owner. */
@@ -17,7 +17,7 @@ export const transferSchema = z.object({
 });
 export type Transfer = z.infer<typeof transferSchema>;
 
-export const receivedTransferSchema = receivedOfferSchema.extend({ kind: transferKindSchema });
+const receivedTransferSchema = receivedOfferSchema.extend({ kind: transferKindSchema });
 export type ReceivedTransfer = z.infer<typeof receivedTransferSchema>;
 
 export const getPendingTransfer = defineEndpoint({

@@ -52,7 +52,7 @@ export const receivedOfferSchema = z.object({
 });
 export type ReceivedOffer = z.infer<typeof receivedOfferSchema>;
 
-export const receivedInvitationSchema = receivedOfferSchema.extend(memberAccessSchema.shape);
+const receivedInvitationSchema = receivedOfferSchema.extend(memberAccessSchema.shape);
 export type ReceivedInvitation = z.infer<typeof receivedInvitationSchema>;
 
 export const acceptedOfferSchema = z.object({ homeId: idSchema });

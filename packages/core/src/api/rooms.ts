@@ -7,10 +7,10 @@ import { defineEndpoint } from './endpoint.ts';
 export const MAX_ROOMS_PER_HOME = 200;
 export const MAX_ZONES_PER_HOME = 50;
 
-export const zoneSchema = z.object({ id: idSchema, name: z.string() });
+const zoneSchema = z.object({ id: idSchema, name: z.string() });
 export type Zone = z.infer<typeof zoneSchema>;
 
-export const roomSchema = z.object({
+const roomSchema = z.object({
   id: idSchema,
   name: z.string(),
   zoneId: idSchema.nullable(),

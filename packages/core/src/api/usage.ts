@@ -4,7 +4,7 @@ import { idSchema, localTimeSchema, weekdaySchema } from '../model/fields.ts';
 import { defineEndpoint } from './endpoint.ts';
 
 /** The rules that use a device or a scenario, and whether deleting it would disable each. */
-export const usageSchema = z.object({
+const usageSchema = z.object({
   scenarios: z.array(z.object({ id: idSchema, name: z.string() })),
   automations: z.array(z.object({ id: idSchema, name: z.string(), willBeDisabled: z.boolean() })),
   routines: z.array(

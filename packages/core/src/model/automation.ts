@@ -20,7 +20,7 @@ export const NUMERIC_STATE_FIELDS = [
   'batteryPct',
 ] as const;
 
-export const statePredicateSchema = z.discriminatedUnion('field', [
+const statePredicateSchema = z.discriminatedUnion('field', [
   z.object({ field: z.enum(BOOLEAN_STATE_FIELDS), equals: z.boolean() }),
   z.object({
     field: z.enum(NUMERIC_STATE_FIELDS),

@@ -65,7 +65,7 @@ export const jobProgressSchema = z
   .partial();
 export type JobProgress = z.infer<typeof jobProgressSchema>;
 
-export const networkNodeSchema = z.object({
+const networkNodeSchema = z.object({
   unitAddress: gatewayTextSchema,
   name: gatewayTextSchema,
   role: z.enum(['coordinator', 'router', 'end-device']),
@@ -76,7 +76,7 @@ export const networkNodeSchema = z.object({
 });
 export type NetworkNode = z.infer<typeof networkNodeSchema>;
 
-export const JOB_FAILURE_REASONS = [
+const JOB_FAILURE_REASONS = [
   'gateway-unreachable',
   'gateway-busy',
   'gateway-full',

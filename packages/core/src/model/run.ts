@@ -10,10 +10,10 @@ import { thermostatModeSchema } from './schedule.ts';
 export const MAX_LATENESS_MS = 5 * MINUTE_MS;
 
 /** Why a step was withheld for safety. */
-export const INTERLOCK_REASONS = ['keep-on', 'door-open', 'door-unknown', 'rts-idle'] as const;
+const INTERLOCK_REASONS = ['keep-on', 'door-open', 'door-unknown', 'rts-idle'] as const;
 export type InterlockReason = (typeof INTERLOCK_REASONS)[number];
 
-export const STEP_REASONS = [
+const STEP_REASONS = [
   // Of a waiting step
   'hub-offline',
   // Of a failed step
@@ -33,7 +33,7 @@ export const STEP_REASONS = [
 ] as const;
 export type StepReason = (typeof STEP_REASONS)[number];
 
-export const runStepSchema = z.object({
+const runStepSchema = z.object({
   action: actionSchema,
   status: z.enum(['waiting', 'sent', 'ok', 'failed', 'skipped']),
   reason: z.enum(STEP_REASONS).nullable(),
@@ -68,10 +68,10 @@ export type RunSource = z.infer<typeof runSourceSchema>;
 export const RUN_RESULTS = ['ok', 'partial', 'failed'] as const;
 export type RunResult = (typeof RUN_RESULTS)[number];
 
-export const RUN_STATUSES = ['running', ...RUN_RESULTS, 'cancelled', 'skipped'] as const;
+const RUN_STATUSES = ['running', ...RUN_RESULTS, 'cancelled', 'skipped'] as const;
 export type RunStatus = (typeof RUN_STATUSES)[number];
 
-export const SKIP_REASONS = [
+const SKIP_REASONS = [
   'condition-not-met',
   'already-running',
   /** The automation's own command caused the change. */

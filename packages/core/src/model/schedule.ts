@@ -51,7 +51,7 @@ export const dateRangeSchema = z
   .refine(({ from, to }) => from <= to, { path: ['to'], ...withErrorCode('end-before-start') });
 export type DateRange = z.infer<typeof dateRangeSchema>;
 
-export const NO_RUN_REASONS = [
+const NO_RUN_REASONS = [
   'disabled',
   'no-coordinates',
   'polar-day',

@@ -7,8 +7,6 @@ const ADDRESS_STEP = 256;
 
 const storageSchema = z.object({ usedAddresses: z.array(z.int()) });
 
-export type AddressPool = ReturnType<typeof createAddressPool>;
-
 /**
  * The firmware offers a deleted shade's radio address again, although its motor still knows it.
  * That motor would then move with the new cover or, if paired again, be unpaired by PROG.

@@ -27,8 +27,6 @@ interface ShadeCalls {
   deleteShade: Record<string, never>;
 }
 
-export type EspsomfyApi = ReturnType<typeof createEspsomfyApi>;
-
 export function createEspsomfyApi({ host, port }: EspsomfySettings, scope: ConnectionScope) {
   const sendRequest = createHttpClient(scope, { host, port, maxReplyBytes: MAX_REPLY_BYTES });
 

@@ -11,8 +11,6 @@ const PING_INTERVAL_MS = 20 * SECOND_MS;
 /** The firmware answers nothing while it transmits, and a long press takes several seconds. */
 const REPLY_TIMEOUT_MS = 10 * SECOND_MS;
 
-export type EventSocket = Awaited<ReturnType<typeof openEventSocket>>;
-
 /** Opens the websocket, whose loss closes `scope`. */
 export async function openEventSocket(
   { host, socketPort: port }: EspsomfySettings,

@@ -22,7 +22,7 @@ export const storedCoverSchema = z.object({
   position: z.number().min(0).max(100).nullable(),
   travelTimes: travelTimesSchema.optional(),
 });
-export type StoredCover = z.infer<typeof storedCoverSchema>;
+type StoredCover = z.infer<typeof storedCoverSchema>;
 
 interface Dependencies {
   clock: Clock;

@@ -16,13 +16,13 @@ export interface Travel {
   endPosition: number | null;
 }
 
-export interface TravelInputs {
+interface TravelInputs {
   nowMs: number;
   travelTimes?: TravelTimes;
   favouritePosition?: number;
 }
 
-export type TravelPlan =
+type TravelPlan =
   | { type: 'press'; button: RtsButton; stopPosition?: number }
   | { type: 'at-target' }
   | { type: 'refuse'; reason: FailureReason };

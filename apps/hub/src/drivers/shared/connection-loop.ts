@@ -21,7 +21,7 @@ const COMMAND_REASONS: Partial<Record<JobFailureReason, FailureReason>> = {
 
 type SessionTask<Session, Result> = (session: Session) => Result | Promise<Result>;
 
-export interface ConnectionLoop<Session> {
+interface ConnectionLoop<Session> {
   start(): void;
   stop(): Promise<void>;
   /** Runs `task` on the current session, and turns an outage or an error into a failed result. */

@@ -26,7 +26,7 @@ export interface HttpRequest {
   signal?: AbortSignal;
 }
 
-export interface HttpReply {
+interface HttpReply {
   path: string;
   status: number;
   headers: http.IncomingHttpHeaders;

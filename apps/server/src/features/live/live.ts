@@ -4,7 +4,7 @@ import type { Database } from '../../db/database.ts';
 import { runAfterCommit } from '../../db/transaction.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
 
-export type UserBusMessage = UserMessage | { type: 'recheck-access' };
+type UserBusMessage = UserMessage | { type: 'recheck-access' };
 
 /** Reaches the apps' sockets, in whichever process they are. Publish only what is committed. */
 export function createLive({ bus }: Runtime) {

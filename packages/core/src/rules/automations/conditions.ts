@@ -8,7 +8,7 @@ import { isInTimeWindow, toLocalDateTime } from '../time.ts';
 import type { HomeReadings } from './readings.ts';
 import { observeReadings } from './trigger-types.ts';
 
-export interface ConditionContext extends HomeLocation, CalendarContext, HomeReadings {
+interface ConditionContext extends HomeLocation, CalendarContext, HomeReadings {
   nowMs: number;
   /** Null if the home has no tariff, or the band is unknown. */
   tariffBand: TariffBand | null;

@@ -12,7 +12,7 @@ export interface Step extends RunStep {
   delivery?: { requestId: string; connectionNumber: number; relayedAtMs: number };
 }
 
-export interface StepContext {
+interface StepContext {
   nowMs: number;
   isHubOnline: boolean;
   /** A device that is missing has been deleted. */

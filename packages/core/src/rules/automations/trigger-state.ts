@@ -14,7 +14,7 @@ export interface TriggerState {
 /** `catch-up` means that the change happened during an outage, at an unknown time. */
 export type Firing = 'live' | 'catch-up';
 
-export interface TriggerTransition {
+interface TriggerTransition {
   state: TriggerState;
   firing: Firing | null;
 }

@@ -13,7 +13,7 @@ const LOOKBACK_MS = 8 * DAY_MS;
 /** For a thermostat with no further slot. */
 const MAX_SLOT_MS = 366 * DAY_MS;
 
-export interface ModeCalendar extends CalendarContext {
+interface ModeCalendar extends CalendarContext {
   routines: readonly RoutineDraft[];
 }
 

@@ -3,7 +3,7 @@ import type { Coordinates } from '../../api/homes.ts';
 import { MINUTE_MS } from '../../durations.ts';
 import type { SunEvent } from '../../model/schedule.ts';
 
-export interface SolarDay {
+interface SolarDay {
   /** Null for an event that does not occur that day. */
   eventsMs: Record<SunEvent, number | null>;
   isPolarNight: boolean;
