@@ -11,7 +11,7 @@ const createMeasurement = (inWh: number) => ({ ...PLUG, startMs: 0, endMs: 1, in
 function openStore(maxSegmentCount?: number) {
   const directory = createTemporaryDirectory();
   const store = createMeasurementStore(directory, pino({ enabled: false }), maxSegmentCount);
-  store.open();
+  store.loadMeters();
   store.startEpoch(1);
   return { store, directory };
 }
@@ -19,15 +19,15 @@ function openStore(maxSegmentCount?: number) {
 it('drops the oldest measurements when it is full', () => {
   const { store } = openStore(3);
 
-  for (const inWh of [1, 2, 3, 4, 5]) store.commit([], [createMeasurement(inWh)]);
+  for (const inWh of [1, 2, 3, 4, 5]) store.commitMeasurements([], [createMeasurement(inWh)]);
 
   expect(store.readOldestBatch().measurements).toEqual([3, 4, 5].map(createMeasurement));
 });
 
 it('keeps each batch within the limit of one message', () => {
   const { store } = openStore();
-  store.commit([], Array(4500).fill(createMeasurement(1)));
-  store.commit([], Array(100).fill(createMeasurement(1)));
+  store.commitMeasurements([], Array(4500).fill(createMeasurement(1)));
+  store.commitMeasurements([], Array(100).fill(createMeasurement(1)));
 
   const batchSizes = [];
   for (let batch = store.readOldestBatch(); batch; batch = store.readOldestBatch()) {
@@ -40,7 +40,7 @@ it('keeps each batch within the limit of one message', () => {
 
 it('loses only the measurements of a damaged segment', () => {
   const { store, directory } = openStore();
-  for (const inWh of [1, 2, 3]) store.commit([], [createMeasurement(inWh)]);
+  for (const inWh of [1, 2, 3]) store.commitMeasurements([], [createMeasurement(inWh)]);
 
   writeFileSync(join(directory, 'measurements/2.json'), '{"vers');
 

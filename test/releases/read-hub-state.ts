@@ -16,7 +16,7 @@ export function readHubState(stateDirectory: string, requestId: string) {
   );
   journal.loadEntries();
   return {
-    meters: store.open(),
+    meters: store.loadMeters(),
     batch: store.readOldestBatch(),
     request: journal.findEntry(requestId),
     planFile: readPlanFile(join(stateDirectory, 'plan.json'), log),

@@ -43,7 +43,7 @@ function createBacklog(stateDirectory: string) {
 
   function refill() {
     const store = createMeasurementStore(stateDirectory, pino());
-    store.open();
+    store.loadMeters();
     if (store.getEpoch() === undefined) store.startEpoch(EPOCH_AFTER_FIRST_CLAIM);
     while (countUnconfirmedDays() < BACKLOG_DAY_COUNT) {
       store.commit([], Array.from({ length: QUARTER_HOURS_PER_DAY }, buildQuarterHour).flat());

@@ -41,7 +41,7 @@ export function createJobRunner({ gateways, send, clock, log }: JobRunnerDepende
       },
     });
     runningJobsById.set(jobId, { job, gatewayId });
-    void job.run(handler, request);
+    void job.runHandler(handler, request);
   }
 
   return {
@@ -50,12 +50,12 @@ export function createJobRunner({ gateways, send, clock, log }: JobRunnerDepende
       runningJobsById.get(jobId)?.job.answerQuestion(answer);
     },
     cancelJob(jobId: string) {
-      runningJobsById.get(jobId)?.job.abort({ status: 'cancelled' });
+      runningJobsById.get(jobId)?.job.abortJob({ status: 'cancelled' });
     },
     /** With the link down nobody can watch or cancel a job, and pairing must not stay open. */
     interruptJobs() {
       for (const { job } of runningJobsById.values()) {
-        job.abort({ status: 'failed', reason: 'interrupted' });
+        job.abortJob({ status: 'failed', reason: 'interrupted' });
       }
     },
   };

@@ -34,15 +34,15 @@ export function createJob({ clock, log, onProgress, onResult }: JobDependencies)
   let isFinished = false;
   let cancelTimeout: CancelTimer | undefined;
 
-  function finish(result: JobResult) {
+  function finishJob(result: JobResult) {
     if (isFinished) return;
     isFinished = true;
     cancelTimeout?.();
     onResult(result);
   }
 
-  function abort(result: JobResult) {
-    finish(result);
+  function abortJob(result: JobResult) {
+    finishJob(result);
     controller.abort();
   }
 
@@ -61,19 +61,19 @@ export function createJob({ clock, log, onProgress, onResult }: JobDependencies)
     return eventArguments[0] as Extract<JobAnswer, { question: Question }>;
   }
 
-  async function run(handler: JobHandler, request: JobRequest) {
+  async function runHandler(handler: JobHandler, request: JobRequest) {
     cancelTimeout = clock.setTimer(JOB_TIMEOUT_MS, () => {
-      abort({ status: 'failed', reason: 'timeout' });
+      abortJob({ status: 'failed', reason: 'timeout' });
     });
     try {
-      finish(jobResultSchema.parse(await handler(request, { signal, reportProgress, askUser })));
+      finishJob(jobResultSchema.parse(await handler(request, { signal, reportProgress, askUser })));
     } catch (error) {
       if (!signal.aborted) log.error({ err: error }, 'The driver failed on a job');
-      finish({ status: 'failed', reason: 'gateway-error' });
+      finishJob({ status: 'failed', reason: 'gateway-error' });
     }
   }
 
   const answerQuestion = (answer: JobAnswer) => void answers.emit(answer.question, answer);
 
-  return { run, abort, answerQuestion };
+  return { runHandler, abortJob, answerQuestion };
 }

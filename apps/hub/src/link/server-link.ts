@@ -45,7 +45,7 @@ export function createServerLink({ request, openConnection, clock, log }: Server
   let failureCount = 0;
   let cancelReconnect: CancelTimer | undefined;
 
-  function connect() {
+  function openSession() {
     const connection = openConnection(request, {
       onOpen() {
         if (session === activeSession) sendHello(session);
@@ -119,7 +119,7 @@ export function createServerLink({ request, openConnection, clock, log }: Server
       delayMs = getBackoffDelayMs(RECONNECT_BACKOFF, failureCount);
       log.warn({ closeCode, reason, delayMs }, 'No connection to the server');
     }
-    cancelReconnect = clock.setTimer(delayMs, connect);
+    cancelReconnect = clock.setTimer(delayMs, openSession);
   }
 
   const send: SendMessage = (message) => {
@@ -131,5 +131,5 @@ export function createServerLink({ request, openConnection, clock, log }: Server
     closeSession();
   }
 
-  return { events, send, start: connect, stop };
+  return { events, send, start: openSession, stop };
 }

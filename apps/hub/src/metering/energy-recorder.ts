@@ -55,7 +55,7 @@ export function createEnergyRecorder({ store, clock, log, onCommit }: EnergyReco
       if (nowMs - meter.period.endMs > METER_RETENTION_MS) metersByKey.delete(key);
     }
     try {
-      store.commit([...metersByKey.values()], uncommitted);
+      store.commitMeasurements([...metersByKey.values()], uncommitted);
       uncommitted = [];
     } catch (error) {
       log.error({ err: error }, 'Could not write measurements');
@@ -88,7 +88,7 @@ export function createEnergyRecorder({ store, clock, log, onCommit }: EnergyReco
 
   return {
     loadMeters() {
-      for (const meter of store.open()) metersByKey.set(toAddressKey(meter.device), meter);
+      for (const meter of store.loadMeters()) metersByKey.set(toAddressKey(meter.device), meter);
     },
     /** A new epoch drops every baseline and measurement, which belong to the home as it was. */
     setEpoch(epoch: number, isClaimed: boolean) {

@@ -58,7 +58,7 @@ export function createMeasurementStore(
   }
 
   /** Returns the meters as they were last committed. */
-  function open(): Meter[] {
+  function loadMeters(): Meter[] {
     mkdirSync(segmentDirectory, { recursive: true, mode: 0o700 });
     checkpoint = readStateFile(checkpointPath, checkpointSchema, log);
     segmentIds = readdirSync(segmentDirectory)
@@ -76,8 +76,8 @@ export function createMeasurementStore(
     deleteSegments(() => true);
   }
 
-  function commit(meters: Meter[], measurements: Measurement[]) {
-    if (!checkpoint) throw new Error('commit() was called before startEpoch()');
+  function commitMeasurements(meters: Meter[], measurements: Measurement[]) {
+    if (!checkpoint) throw new Error('commitMeasurements() was called before startEpoch()');
     const lastEvictedId = segmentIds.at(-maxSegmentCount);
     if (lastEvictedId !== undefined && measurements.length > 0) {
       log.warn({ maxSegmentCount }, 'The buffer is full: dropped its oldest measurements');
@@ -109,9 +109,9 @@ export function createMeasurementStore(
   }
 
   return {
-    open,
+    loadMeters,
     startEpoch,
-    commit,
+    commitMeasurements,
     readOldestBatch,
     deleteBatch: (batchId: number) => deleteSegments((segmentId) => segmentId <= batchId),
     getEpoch: () => checkpoint?.epoch,

@@ -43,7 +43,7 @@ export function createConnectionLoop<Session>(
   let failureCount = 0;
   let isStopped = false;
 
-  async function connect() {
+  async function openGatewayConnection() {
     const scope = createConnectionScope(clock);
     currentScope = scope;
     scope.onClose(() => handleClose(scope.signal.reason));
@@ -68,7 +68,7 @@ export function createConnectionLoop<Session>(
     failureCount += 1;
     const retryDelayMs = getBackoffDelayMs(RECONNECT_BACKOFF, failureCount);
     log.warn({ cause: getErrorMessage(cause), retryDelayMs }, 'Gateway offline');
-    cancelReconnect = clock.setTimer(retryDelayMs, connect);
+    cancelReconnect = clock.setTimer(retryDelayMs, openGatewayConnection);
   }
 
   function logFailure(error: unknown): JobFailureReason {
@@ -77,7 +77,7 @@ export function createConnectionLoop<Session>(
   }
 
   return {
-    start: () => void connect(),
+    start: () => void openGatewayConnection(),
     async stop() {
       isStopped = true;
       cancelReconnect?.();
