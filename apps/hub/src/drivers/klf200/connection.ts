@@ -1,8 +1,8 @@
 import { SECOND_MS } from '@home-energy/core/durations';
+import pLimit from 'p-limit';
 import type { ConnectionScope } from '../shared/connection-scope.ts';
 import { GatewayError } from '../shared/gateway-error.ts';
 import { createMessageStream, type MessageStream } from '../shared/message-stream.ts';
-import { createMutex } from '../shared/mutex.ts';
 import { createFrameDecoder, encodeFrame, type Frame } from './frames.ts';
 import { NOTIFICATIONS, REQUESTS } from './protocol.ts';
 import { PASSWORD_FIELD_BYTES, type Klf200Settings } from './settings.ts';
@@ -39,7 +39,7 @@ export async function openConnection(
   const frames = createMessageStream<Frame>(scope);
   const decodeFrames = createFrameDecoder();
   // An error does not name its request, so only one may be unconfirmed.
-  const runExclusive = createMutex();
+  const runExclusive = pLimit(1);
   socket.on(
     'data',
     scope.guardListener((chunk: Buffer) => decodeFrames(chunk).forEach(frames.emit)),

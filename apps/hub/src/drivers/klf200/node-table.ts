@@ -1,7 +1,7 @@
 import type { DeviceAddress } from '@home-energy/core/model/device';
+import pLimit from 'p-limit';
 import type { DriverListener } from '../driver.ts';
 import { toDeviceReport } from '../shared/device-report.ts';
-import { createMutex } from '../shared/mutex.ts';
 import type { Connection } from './connection.ts';
 import { mapNode, mapNodes } from './node-mapping.ts';
 import { readNodes, readNodeStatus, type KlfNode, type NodeStatus } from './nodes.ts';
@@ -11,7 +11,7 @@ export type NodeTable = ReturnType<typeof createNodeTable>;
 
 /** A copy of the gateway's node table, which reports each change to the hub. */
 export function createNodeTable(connection: Connection, listener: DriverListener) {
-  const runExclusive = createMutex();
+  const runExclusive = pLimit(1);
   let nodes: KlfNode[] = [];
 
   function updateStatus(nodeId: number, status: NodeStatus) {

@@ -1,7 +1,7 @@
 import type { CancelTimer } from '@home-energy/core/clock';
 import { SECOND_MS } from '@home-energy/core/durations';
 import type { FailureReason } from '@home-energy/core/model/command';
-import type { RunExclusive } from '../shared/mutex.ts';
+import type { LimitFunction } from 'p-limit';
 import type { ConnectionScope } from '../shared/connection-scope.ts';
 import type { OverkizApi, Refusal } from './api.ts';
 import type { Action, ExecutionTracker } from './execution-tracker.ts';
@@ -25,7 +25,7 @@ interface Dependencies {
   api: OverkizApi;
   tracker: ExecutionTracker;
   scope: ConnectionScope;
-  runExclusive: RunExclusive;
+  runExclusive: LimitFunction;
 }
 
 type QueuedAction = Action & { queuedAtMs: number };

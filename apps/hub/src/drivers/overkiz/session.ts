@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '@home-energy/core/durations';
+import pLimit from 'p-limit';
 import type { ConnectionScope } from '../shared/connection-scope.ts';
-import { createMutex } from '../shared/mutex.ts';
 import { createActionQueue } from './action-queue.ts';
 import { createOverkizApi } from './api.ts';
 import { createExecutionTracker, type Action } from './execution-tracker.ts';
@@ -26,7 +26,7 @@ export async function openSession(
   const api = await createOverkizApi(settings, scope);
   const tracker = createExecutionTracker(scope.clock);
   // One exchange at a time, so that no event names an execution before its id is known.
-  const runExclusive = createMutex();
+  const runExclusive = pLimit(1);
   const { enqueueAction } = createActionQueue({ api, tracker, scope, runExclusive });
   // Registering before reading the setup leaves no moment in which a change is missed.
   let listenerId = await api.registerListener();
