@@ -12,13 +12,14 @@ import {
 
 const LYON = { latitude: 45.76, longitude: 4.84 };
 const TROMSO = { latitude: 69.65, longitude: 18.96 };
+const LAMP = { name: 'Lamp', model: 'switch' };
 
 async function startLampSystem(options) {
-  const devices = [
-    { name: 'Lamp', model: 'switch' },
-    { name: 'Grid', model: 'grid-meter' },
-  ];
-  const system = await startRuleSystem({ devices, home: { coordinates: LYON }, ...options });
+  const system = await startRuleSystem({
+    devices: [LAMP],
+    home: { coordinates: LYON },
+    ...options,
+  });
   const actions = [system.buildAction('Lamp', 'on')];
   return { ...system, addLampAutomation: (draft) => system.addAutomation({ actions, ...draft }) };
 }
@@ -54,12 +55,12 @@ describe('a time trigger', () => {
   });
 
   test('runs once on a day whose time a change of time zone repeats', async () => {
-    const { call, addLampAutomation, clock, restartServer, listRuns } = await startLampSystem();
+    const { call, addLampAutomation, clock, listRuns } = await startLampSystem();
     await addLampAutomation({ trigger });
     await clock.advanceBy(5 * MINUTE_MS);
 
     await call(updateHome, { body: { timezone: 'Europe/London' } });
-    await restartServer(() => clock.jumpTo('2027-01-12T12:06Z'));
+    await clock.advanceBy(61 * MINUTE_MS);
 
     expect(await listRuns()).toHaveLength(1);
   });
@@ -80,7 +81,9 @@ describe('a time trigger', () => {
   });
 
   test('checks a power condition in the server that has the hub', async () => {
-    const { server, addLampAutomation, restartServer, clock, listRuns } = await startLampSystem();
+    const { server, addLampAutomation, restartServer, clock, listRuns } = await startLampSystem({
+      devices: [LAMP, { name: 'Grid', model: 'grid-meter' }],
+    });
     await addLampAutomation({
       trigger,
       conditions: [{ type: 'power', comparison: 'below', thresholdW: 500 }],

@@ -5,7 +5,7 @@ import { createRoom } from '@home-energy/core/api/rooms';
 import { launchScenario, listScenarios } from '@home-energy/core/api/scenarios';
 import { MINUTE_MS } from '@home-energy/core/durations';
 import { sql } from 'kysely';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { createHour } from '../../../../../test/support/energy-fixtures.ts';
 import {
   createHousehold,
@@ -22,11 +22,8 @@ import { createTestHome } from '../../../../../test/support/test-home.ts';
 import { startTestServer } from '../../../../../test/support/test-server.ts';
 import { RESET_LEASE_MS } from './resets.ts';
 
-async function startServer() {
-  const server = await startTestServer();
-  onTestFinished(server.stop);
-  return server;
-}
+const server = await startTestServer();
+afterAll(server.stop);
 
 async function readConsumedWh(user, params) {
   const query = { unit: 'day', date: '2027-01-12' };
@@ -34,7 +31,9 @@ async function readConsumedWh(user, params) {
 }
 
 /** Leases each reset's task as it is stored, as if a process had claimed it and then crashed. */
-async function simulateCrashDuringResets(server) {
+async function startServerThatCrashesDuringResets() {
+  const crashingServer = await startTestServer();
+  onTestFinished(crashingServer.stop);
   await sql
     .raw(
       `CREATE FUNCTION lease_task() RETURNS trigger LANGUAGE plpgsql AS $$
@@ -42,12 +41,13 @@ async function simulateCrashDuringResets(server) {
       CREATE TRIGGER lease_reset BEFORE INSERT ON tasks
         FOR EACH ROW WHEN (NEW.kind = 'finish-reset') EXECUTE FUNCTION lease_task()`,
     )
-    .execute(server.getDb());
+    .execute(crashingServer.getDb());
+  return crashingServer;
 }
 
 describe('the confirmation', () => {
   test("refuses anything but the home's name", async () => {
-    const { homeId, params, owner, member } = await createHousehold(await startServer());
+    const { homeId, params, owner, member } = await createHousehold(server);
 
     await expect(
       owner.call(resetHome, { params, body: { homeName: 'Rose' } }),
@@ -58,7 +58,6 @@ describe('the confirmation', () => {
   });
 
   test('ignores letter case, outer spaces and the style of apostrophe', async () => {
-    const server = await startServer();
     const { homeId, params, owner } = await createTestHome(server, { name: "L'Étable" });
 
     await owner.call(resetHome, { params, body: { homeName: ' l’étable '.normalize('NFD') } });
@@ -68,7 +67,6 @@ describe('the confirmation', () => {
 });
 
 test('a reset is mailed to the owner and to those that it removes', async () => {
-  const server = await startServer();
   const { params, owner, member, confirmation } = await createHousehold(server);
   await owner.call(resetHome, { params, body: confirmation });
 
@@ -81,9 +79,7 @@ test('a reset is mailed to the owner and to those that it removes', async () => 
 });
 
 test("a reset ends the members' live subscriptions", async () => {
-  const { homeId, params, owner, member, confirmation } = await createHousehold(
-    await startServer(),
-  );
+  const { homeId, params, owner, member, confirmation } = await createHousehold(server);
   const socket = await member.openLiveSocket(homeId);
   await owner.call(resetHome, { params, body: confirmation });
 
@@ -92,12 +88,11 @@ test("a reset ends the members' live subscriptions", async () => {
 
 describe('a reset that a crash interrupts', () => {
   async function startInterruptedReset() {
-    const server = await startServer();
-    const home = await createPopulatedHome(server);
-    await simulateCrashDuringResets(server);
+    const crashingServer = await startServerThatCrashesDuringResets();
+    const home = await createPopulatedHome(crashingServer);
     await home.owner.call(resetHome, { params: home.params, body: home.confirmation });
-    await server.restart();
-    return { ...home, server };
+    await crashingServer.restart();
+    return { ...home, clock: crashingServer.clock };
   }
 
   test('refuses writes meanwhile', async () => {
@@ -108,18 +103,18 @@ describe('a reset that a crash interrupts', () => {
   });
 
   test('resumes, and ends in the status active', async () => {
-    const { server, homeId, params, owner } = await startInterruptedReset();
+    const { clock, homeId, params, owner } = await startInterruptedReset();
     expect(await readConsumedWh(owner, params)).toBe(HEATER_WH);
 
-    await server.clock.advanceBy(RESET_LEASE_MS);
+    await clock.advanceBy(RESET_LEASE_MS);
     expect(await readConsumedWh(owner, params)).toBe(0);
     expect(await findHomeOf(owner, homeId)).toMatchObject({ status: 'active' });
   });
 
   test("shows a buyer nothing of the seller's history", async () => {
-    const server = await startServer();
-    const { homeId, params, buyer, moveOut } = await createPopulatedHome(server);
-    await simulateCrashDuringResets(server);
+    const { homeId, params, buyer, moveOut } = await createPopulatedHome(
+      await startServerThatCrashesDuringResets(),
+    );
     await buyer.call(acceptTransfer, { params: { transferId: moveOut.id } });
 
     expect(await findHomeOf(buyer, homeId)).toMatchObject({ status: 'resetting' });
@@ -129,7 +124,6 @@ describe('a reset that a crash interrupts', () => {
 });
 
 test('readings that arrive during a reset do not outlive it', async () => {
-  const server = await startServer();
   for (let round = 0; round < RACE_ROUND_COUNT; round++) {
     const { params, owner, hub, sendMeasurements } = await createMeteredHome(server, {
       Grid: 'grid',
@@ -151,8 +145,8 @@ test('readings that arrive during a reset do not outlive it', async () => {
 });
 
 describe('with the hub program', () => {
-  async function startHeaterSystem() {
-    const system = await startRuleSystem({ devices: [{ name: 'Heater', model: 'water-heater' }] });
+  async function startHeaterSystem(model = 'switch') {
+    const system = await startRuleSystem({ devices: [{ name: 'Heater', model }] });
     const { buildAction, owner, params, hub } = system;
     return {
       ...system,
@@ -199,7 +193,7 @@ describe('with the hub program', () => {
   });
 
   test('readings that the hub had buffered do not come back, and new ones are stored', async () => {
-    const system = await startHeaterSystem();
+    const system = await startHeaterSystem('water-heater');
     const { owner, params, clock } = system;
     await system.setDeviceState('Heater', { on: true });
 

@@ -3,7 +3,7 @@ import { deleteAccount, deleteHome, resetHome } from '@home-energy/core/api/life
 import { acceptTransfer } from '@home-energy/core/api/ownership';
 import { acceptInvitation, createInvitation, leaveHome } from '@home-energy/core/api/people';
 import { sql } from 'kysely';
-import { expect, onTestFinished, test } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 import { createPopulatedHome } from '../../../../../test/support/populated-home.ts';
 import { createTestHome } from '../../../../../test/support/test-home.ts';
 import { startTestServer } from '../../../../../test/support/test-server.ts';
@@ -56,45 +56,46 @@ const NEW_TABLE_INSTRUCTION =
   'A new table needs: (1) a rule in TABLE_RULES, in this file; (2) if it holds data of a home, a ' +
   'row in test/support/populated-home.ts; (3) if a reset erases it, a line in lifecycle/erasure.ts';
 
-async function listTables(db): Promise<string[]> {
+const server = await startTestServer();
+afterAll(server.stop);
+const db = server.getDb();
+await createPopulatedHome(server);
+
+async function listTables(): Promise<string[]> {
   const { rows } = await sql`SELECT tablename FROM pg_tables WHERE schemaname = 'public'`.execute(
     db,
   );
   return rows.map(({ tablename }) => tablename).sort();
 }
 
-async function countRows(db, table: string, containedText = ''): Promise<number> {
+async function countRows(table: string, containedText = ''): Promise<number> {
   const { rows } = await sql`
     SELECT count(*) FROM ${sql.table(table)} entry
     WHERE strpos(entry::text, ${containedText}) > 0`.execute(db);
   return rows[0].count;
 }
 
-async function countRowsByHomeTable(db): Promise<Record<string, number>> {
-  const entries = HOME_TABLES.map(async (table) => [table, await countRows(db, table)]);
+async function countRowsByHomeTable(): Promise<Record<string, number>> {
+  const entries = HOME_TABLES.map(async (table) => [table, await countRows(table)]);
   return Object.fromEntries(await Promise.all(entries));
 }
 
-async function listTablesContaining(db, text: string): Promise<string[]> {
-  const tables = await listTables(db);
-  const rowCounts = await Promise.all(tables.map((table) => countRows(db, table, text)));
+async function listTablesContaining(text: string): Promise<string[]> {
+  const tables = await listTables();
+  const rowCounts = await Promise.all(tables.map((table) => countRows(table, text)));
   return tables.filter((_table, index) => rowCounts[index] > 0);
 }
 
-/** Two full homes. `countHomeRows` subtracts the other's rows, so any damage to it shows too. */
-async function startWithTwoHomes() {
-  const server = await startTestServer();
-  onTestFinished(server.stop);
-  const db = server.getDb();
-  await createPopulatedHome(server);
-  const otherHomeCounts = await countRowsByHomeTable(db);
+/** `countHomeRows` subtracts the rows of the earlier homes, so any damage to them shows too. */
+async function addFullHome() {
+  const otherHomeCounts = await countRowsByHomeTable();
   const home = await createPopulatedHome(server);
   // Otherwise the owed "off" goes out again, and adds to the command log.
   await home.hub.close();
 
   async function countHomeRows() {
     await server.waitUntilIdle();
-    const counts = await countRowsByHomeTable(db);
+    const counts = await countRowsByHomeTable();
     return Object.fromEntries(
       HOME_TABLES.map((table) => [table, counts[table] - otherHomeCounts[table]]),
     );
@@ -104,7 +105,7 @@ async function startWithTwoHomes() {
     const params = { ...home.params, deviceId: home.deviceIds.Heater };
     return home.owner.call(deleteDevice, { params });
   }
-  return { ...home, server, db, deleteHeater, countHomeRows, initialCounts: await countHomeRows() };
+  return { ...home, deleteHeater, countHomeRows, initialCounts: await countHomeRows() };
 }
 
 function buildZeroCounts(tables: string[]) {
@@ -112,18 +113,18 @@ function buildZeroCounts(tables: string[]) {
 }
 
 test('every table has a rule, and a row on which to test it', async () => {
-  const { db, initialCounts, homeId } = await startWithTwoHomes();
+  const { initialCounts, homeId } = await addFullHome();
 
-  expect(await listTables(db), NEW_TABLE_INSTRUCTION).toEqual(
+  expect(await listTables(), NEW_TABLE_INSTRUCTION).toEqual(
     Object.values(TABLE_RULES).flat().sort(),
   );
   const emptyTables = HOME_TABLES.filter((table) => initialCounts[table] === 0);
   expect(emptyTables, NEW_TABLE_INSTRUCTION).toEqual([]);
-  expect(HOME_TABLES).toEqual(expect.arrayContaining(await listTablesContaining(db, homeId)));
+  expect(HOME_TABLES).toEqual(expect.arrayContaining(await listTablesContaining(homeId)));
 });
 
 test('a reset leaves the equipment, the tariff and the owner', async () => {
-  const { owner, params, confirmation, initialCounts, countHomeRows } = await startWithTwoHomes();
+  const { owner, params, confirmation, initialCounts, countHomeRows } = await addFullHome();
 
   await owner.call(resetHome, { params, body: confirmation });
 
@@ -132,7 +133,7 @@ test('a reset leaves the equipment, the tariff and the owner', async () => {
 });
 
 test('moving out leaves the equipment and the buyer', async () => {
-  const { buyer, moveOut, initialCounts, countHomeRows } = await startWithTwoHomes();
+  const { buyer, moveOut, initialCounts, countHomeRows } = await addFullHome();
 
   await buyer.call(acceptTransfer, { params: { transferId: moveOut.id } });
 
@@ -141,30 +142,29 @@ test('moving out leaves the equipment and the buyer', async () => {
 });
 
 test('deleting a home leaves nothing of it', async () => {
-  const { db, owner, homeId, params, confirmation, deleteHeater, countHomeRows } =
-    await startWithTwoHomes();
+  const { owner, homeId, params, confirmation, deleteHeater, countHomeRows } = await addFullHome();
   await deleteHeater();
 
   await owner.call(deleteHome, { params, body: confirmation });
 
   expect(await countHomeRows()).toEqual(buildZeroCounts(HOME_TABLES));
-  expect(await listTablesContaining(db, homeId)).toEqual([]);
+  expect(await listTablesContaining(homeId)).toEqual([]);
 });
 
 test("deleting a sole owner's account leaves nothing of the user or the home", async () => {
-  const { db, owner, member, params, deleteHeater, countHomeRows } = await startWithTwoHomes();
+  const { owner, member, params, deleteHeater, countHomeRows } = await addFullHome();
   await deleteHeater();
   await member.call(leaveHome, { params });
 
   await owner.call(deleteAccount, { body: { currentPassword: TEST_PASSWORD } });
 
   expect(await countHomeRows()).toEqual(buildZeroCounts(HOME_TABLES));
-  expect(await listTablesContaining(db, owner.id)).toEqual([]);
-  expect(await listTablesContaining(db, owner.email)).toEqual([]);
+  expect(await listTablesContaining(owner.id)).toEqual([]);
+  expect(await listTablesContaining(owner.email)).toEqual([]);
 });
 
 test("deleting a member's account takes only their membership from the home", async () => {
-  const { member, initialCounts, countHomeRows } = await startWithTwoHomes();
+  const { member, initialCounts, countHomeRows } = await addFullHome();
 
   await member.call(deleteAccount, { body: { currentPassword: TEST_PASSWORD } });
 
@@ -173,7 +173,7 @@ test("deleting a member's account takes only their membership from the home", as
 });
 
 test("no row holds a deleted member's id, address or name", async () => {
-  const { server, db, member } = await startWithTwoHomes();
+  const { member } = await addFullHome();
   async function inviteToNewHome() {
     const { owner, params } = await createTestHome(server);
     return owner.call(createInvitation, { params, body: { email: member.email, role: 'member' } });
@@ -185,6 +185,6 @@ test("no row holds a deleted member's id, address or name", async () => {
 
   await server.waitUntilIdle();
   for (const text of [member.id, member.email, `"${member.displayName}"`]) {
-    expect(await listTablesContaining(db, text), text).toEqual([]);
+    expect(await listTablesContaining(text), text).toEqual([]);
   }
 });

@@ -7,7 +7,9 @@ import {
   listReceivedInvitations,
   MAX_PEOPLE_PER_HOME,
 } from '@home-energy/core/api/people';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { DAY_MS, SECOND_MS } from '@home-energy/core/durations';
+import { toTimestamp } from '@home-energy/core/rules/time';
+import { afterAll, describe, expect, test } from 'vitest';
 import {
   findHomeOf,
   listMailsTo,
@@ -23,9 +25,10 @@ import appConfig from '../../../../mobile/app.json' with { type: 'json' };
 import { updateUser } from '../accounts/users.ts';
 import { OFFER_RATE_LIMIT } from './offers.ts';
 
-async function startHome() {
-  const server = await startTestServer();
-  onTestFinished(server.stop);
+const server = await startTestServer();
+afterAll(server.stop);
+
+async function createHomeWithGuest() {
   const home = await createTestHome(server, { name: 'Rose Cottage' });
   const { owner, params } = home;
 
@@ -36,12 +39,12 @@ async function startHome() {
     return { params: { ...params, invitationId: id } };
   }
   const guest = await createTestUser(server, { displayName: 'Sam' });
-  return { ...home, server, guest, inviteUser };
+  return { ...home, guest, inviteUser };
 }
 
 describe('an open invitation', () => {
   test('grants nothing', async () => {
-    const { homeId, guest, inviteUser } = await startHome();
+    const { homeId, guest, inviteUser } = await createHomeWithGuest();
     await inviteUser(guest);
 
     expect(await listRoles(homeId, [guest])).toEqual([null]);
@@ -49,7 +52,7 @@ describe('an open invitation', () => {
   });
 
   test('alerts a recipient who is not a member of the home', async () => {
-    const { guest, inviteUser } = await startHome();
+    const { guest, inviteUser } = await createHomeWithGuest();
     const socket = await guest.openLiveSocket(null);
     await inviteUser(guest);
 
@@ -62,7 +65,7 @@ describe('an open invitation', () => {
   });
 
   test("is mailed in the recipient's language, with links for a browser and a phone", async () => {
-    const { server, inviteUser } = await startHome();
+    const { inviteUser } = await createHomeWithGuest();
     const recipient = await createTestUser(server, { language: 'fr' });
     await inviteUser(recipient);
 
@@ -75,7 +78,7 @@ describe('an open invitation', () => {
   });
 
   test('waits for an address that has no account yet, in any letter case', async () => {
-    const { server, inviteUser } = await startHome();
+    const { inviteUser } = await createHomeWithGuest();
     await inviteUser({ email: ' New@Example.com ' });
 
     const newUser = await createTestUser(server, { email: 'new@example.com' });
@@ -86,7 +89,7 @@ describe('an open invitation', () => {
   });
 
   test('is hidden from an account whose address is unconfirmed', async () => {
-    const { server, inviteUser } = await startHome();
+    const { inviteUser } = await createHomeWithGuest();
     const user = await createTestUser(server, { emailConfirmed: false });
     const invitation = await inviteUser(user);
 
@@ -96,7 +99,7 @@ describe('an open invitation', () => {
   });
 
   test('cannot be accepted by another user', async () => {
-    const { server, guest, inviteUser } = await startHome();
+    const { guest, inviteUser } = await createHomeWithGuest();
     const invitation = await inviteUser(guest);
 
     const uninvitedUser = await createTestUser(server);
@@ -106,7 +109,7 @@ describe('an open invitation', () => {
   });
 
   test("cannot be cancelled by another home's owner", async () => {
-    const { server, guest, inviteUser } = await startHome();
+    const { guest, inviteUser } = await createHomeWithGuest();
     const { invitationId } = (await inviteUser(guest)).params;
 
     const { owner, homeId } = await createTestHome(server);
@@ -115,7 +118,7 @@ describe('an open invitation', () => {
   });
 
   test('is replaced by a second one to the same address', async () => {
-    const { guest, inviteUser } = await startHome();
+    const { guest, inviteUser } = await createHomeWithGuest();
     await inviteUser(guest);
     await inviteUser(guest, { role: 'installer' });
 
@@ -124,12 +127,12 @@ describe('an open invitation', () => {
   });
 
   test('expires after 7 days', async () => {
-    const { server, guest, inviteUser } = await startHome();
+    const { guest, inviteUser } = await createHomeWithGuest();
     const invitation = await inviteUser(guest);
 
-    await server.clock.jumpTo('2027-01-19T10:59:59Z');
+    await server.clock.jumpTo(toTimestamp(server.clock.nowMs() + 7 * DAY_MS - SECOND_MS));
     expect(await guest.call(listReceivedInvitations)).toHaveLength(1);
-    await server.clock.jumpTo('2027-01-19T11:00:00Z');
+    await server.clock.advanceBy(SECOND_MS);
     await expect(guest.call(acceptInvitation, invitation)).rejects.toMatchObject({ status: 404 });
   });
 });
@@ -141,14 +144,14 @@ describe('answering', () => {
     [{ role: 'installer' }, false],
     [{ role: 'installer', energyAccess: true }, true],
   ])('accepting %j gives the role, with energy access %s', async (terms, energyAccess) => {
-    const { homeId, guest, inviteUser } = await startHome();
+    const { homeId, guest, inviteUser } = await createHomeWithGuest();
     await guest.call(acceptInvitation, await inviteUser(guest, terms));
 
     expect(await findHomeOf(guest, homeId)).toMatchObject({ role: terms.role, energyAccess });
   });
 
   test("accepting an invitation to one's own home changes no role", async () => {
-    const { server, homeId, owner, inviteUser } = await startHome();
+    const { homeId, owner, inviteUser } = await createHomeWithGuest();
     const correctedAddress = { email: 'corrected@example.com' };
     const invitation = await inviteUser(correctedAddress);
     await updateUser(server.getDb(), owner.id, correctedAddress);
@@ -158,7 +161,7 @@ describe('answering', () => {
   });
 
   test('declining ends the invitation and tells the owner', async () => {
-    const { owner, params, guest, inviteUser } = await startHome();
+    const { owner, params, guest, inviteUser } = await createHomeWithGuest();
     await guest.call(declineInvitation, await inviteUser(guest));
 
     expect(await owner.call(listPeople, { params })).toMatchObject({
@@ -171,7 +174,7 @@ describe('answering', () => {
   });
 
   test('cancelling withdraws the invitation and its notice', async () => {
-    const { owner, guest, inviteUser } = await startHome();
+    const { owner, guest, inviteUser } = await createHomeWithGuest();
     await owner.call(cancelInvitation, await inviteUser(guest));
 
     expect(await guest.call(listReceivedInvitations)).toEqual([]);
@@ -179,7 +182,7 @@ describe('answering', () => {
   });
 
   test('of a concurrent acceptance and cancellation, exactly one takes effect', async () => {
-    const { server, homeId, owner, inviteUser } = await startHome();
+    const { homeId, owner, inviteUser } = await createHomeWithGuest();
     for (let round = 0; round < RACE_ROUND_COUNT; round++) {
       const guest = await createTestUser(server);
       const invitation = await inviteUser(guest);
@@ -199,7 +202,7 @@ describe('answering', () => {
 
 describe('inviting', () => {
   test('an installer revokes the previous one at once', async () => {
-    const { server, homeId, guest, inviteUser } = await startHome();
+    const { homeId, guest, inviteUser } = await createHomeWithGuest();
     const previousInstaller = await addTestMember(server, homeId, 'installer');
     await inviteUser(guest, { role: 'installer' });
 
@@ -207,7 +210,7 @@ describe('inviting', () => {
   });
 
   test('two installers concurrently lets only one of them join', async () => {
-    const { server, homeId, inviteUser } = await startHome();
+    const { homeId, inviteUser } = await createHomeWithGuest();
     for (let round = 0; round < RACE_ROUND_COUNT; round++) {
       const users = [await createTestUser(server), await createTestUser(server)];
 
@@ -224,14 +227,14 @@ describe('inviting', () => {
   });
 
   test('someone who is already in the home is refused', async () => {
-    const { owner, inviteUser } = await startHome();
+    const { owner, inviteUser } = await createHomeWithGuest();
     await expect(inviteUser(owner)).rejects.toMatchObject({
       fields: [{ path: 'email', code: 'already-member' }],
     });
   });
 
   test('is refused once the home is full', async () => {
-    const { guest, inviteUser } = await startHome();
+    const { guest, inviteUser } = await createHomeWithGuest();
     for (let count = 1; count < MAX_PEOPLE_PER_HOME; count++) {
       await inviteUser({ email: `guest-${count}@example.com` });
     }
@@ -239,7 +242,7 @@ describe('inviting', () => {
   });
 
   test('is rate-limited', async () => {
-    const { guest, inviteUser } = await startHome();
+    const { guest, inviteUser } = await createHomeWithGuest();
     for (let count = 0; count < OFFER_RATE_LIMIT.maxAttempts; count++) await inviteUser(guest);
     await expect(inviteUser(guest)).rejects.toMatchObject({ code: 'rate-limited' });
   });
