@@ -11,16 +11,11 @@ import type { TimeRange } from '@home-energy/core/rules/time';
 import type { Database } from '../../db/database.ts';
 import { findMeasuredRange, readMeterSeries } from './measurement-queries.ts';
 import { readMeters, type HomeMeters } from './meters.ts';
-import {
-  deleteAllReadings,
-  deleteDeviceDays,
-  deleteHomeDays,
-  writeDerivedDays,
-} from './reading-queries.ts';
+import { deleteDays, deleteDeviceDays, writeDerivedDays } from './reading-queries.ts';
 
 // Together these keep each step to a few milliseconds, between which other requests are served.
 const MAX_DAYS_PER_STEP = 60;
-const MAX_METER_DAYS_PER_STEP = 240;
+const MAX_METER_DAYS_PER_STEP = 60;
 
 export interface EnergyHome {
   id: string;
@@ -74,7 +69,7 @@ export async function replaceRange(
   range: TimeRange,
   options?: DerivationOptions,
 ): Promise<void> {
-  await deleteHomeDays(transaction, home.id, toDateRange(range, home.timezone));
+  await deleteDays(transaction, 'homeReadingDays', home.id, toDateRange(range, home.timezone));
   await deriveRange(transaction, home, range, options);
 }
 
@@ -86,10 +81,4 @@ export async function applyRoleChange(transaction: Database, home: EnergyHome, d
   const range = { startMs: meterRange.startMs, endMs: homeRange.endMs };
   await deleteDeviceDays(transaction, home.id, deviceId);
   await replaceRange(transaction, home, range, { hasChanged: (id) => id === deviceId });
-}
-
-export async function applyTimezoneChange(transaction: Database, home: EnergyHome) {
-  const range = await findMeasuredRange(transaction, { homeId: home.id });
-  await deleteAllReadings(transaction, home.id);
-  if (range) await deriveRange(transaction, home, range, { hasChanged: () => true });
 }

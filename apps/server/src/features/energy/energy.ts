@@ -6,7 +6,8 @@ import type { Homes } from '../homes/homes.ts';
 import { lockHome } from '../homes/queries.ts';
 import type { Live } from '../live/live.ts';
 import { handleHubBatches } from './batch-queue.ts';
-import { applyRoleChange, applyTimezoneChange } from './derivation.ts';
+import { applyRoleChange } from './derivation.ts';
+import { createTimezoneChangeHandler } from './timezone-change.ts';
 
 interface EnergyDependencies {
   hubLink: HubLink;
@@ -21,6 +22,7 @@ export function createEnergy(
   { hubLink, live, homes, devices }: EnergyDependencies,
 ) {
   const measured = createEvent<{ homeId: string }>(runtime, 'measurements stored');
+  const applyTimezoneChange = createTimezoneChangeHandler(runtime, live);
 
   handleHubBatches(runtime, hubLink, (homeId) => {
     live.publishChange(homeId, ['energy']);
@@ -33,7 +35,7 @@ export function createEnergy(
   });
 
   homes.onUpdate(async (transaction, { previous, current }) => {
-    if (previous.timezone !== current.timezone) await applyTimezoneChange(transaction, current);
+    if (previous.timezone !== current.timezone) await applyTimezoneChange(transaction, current.id);
   });
 
   return {

@@ -1,5 +1,5 @@
 import { deleteDevice, updateDevice } from '@home-energy/core/api/devices';
-import { listHomes, updateHome } from '@home-energy/core/api/homes';
+import { listHomes } from '@home-energy/core/api/homes';
 import { MINUTE_MS } from '@home-energy/core/durations';
 import { afterAll, expect, test } from 'vitest';
 import { createHour, createSpan } from '../../../../../test/support/energy-fixtures.ts';
@@ -138,16 +138,6 @@ test('removing a role removes the readings that came from it', async () => {
   await setRole('Plug', null);
 
   expect(await readReport('day', DAY)).toMatchObject({ history: null, breakdown: { devices: [] } });
-});
-
-test('a new time zone moves hours to their new day', async () => {
-  const { sendMeasurements, readTotals, owner, params } = await createHome();
-  await sendMeasurements({ House: [createHour(`${DAY} 01:00`, 500)] });
-
-  await owner.call(updateHome, { params, body: { timezone: 'America/Martinique' } });
-
-  expect((await readTotals('2027-01-10')).consumedWh).toBe(500);
-  expect((await readTotals(DAY)).consumedWh).toBe(0);
 });
 
 test('a deleted device keeps its history', async () => {

@@ -28,7 +28,8 @@ export async function writeDerivedDays(db: Database, homeId: string, days: Deriv
       INSERT INTO home_reading_days (home_id, date, start_ms, readings)
       SELECT ${homeId}, * FROM json_to_recordset(${JSON.stringify(homeRows)})
         AS day (date date, "startMs" bigint, readings json)
-      ON CONFLICT (home_id, date) DO UPDATE SET readings = excluded.readings
+      ON CONFLICT (home_id, date)
+        DO UPDATE SET start_ms = excluded.start_ms, readings = excluded.readings
     )
     INSERT INTO device_reading_days (home_id, date, device_id, consumed_wh, hourly_wh)
     SELECT ${homeId}, * FROM json_to_recordset(${JSON.stringify(deviceRows)})
@@ -38,9 +39,14 @@ export async function writeDerivedDays(db: Database, homeId: string, days: Deriv
   `.execute(db);
 }
 
-export async function deleteHomeDays(db: Database, homeId: string, dates: DateRange) {
+export async function deleteDays(
+  db: Database,
+  table: 'homeReadingDays' | 'deviceReadingDays',
+  homeId: string,
+  dates: DateRange,
+) {
   await db
-    .deleteFrom('homeReadingDays')
+    .deleteFrom(table)
     .where('homeId', '=', homeId)
     .where('date', '>=', dates.startDate)
     .where('date', '<', dates.endDate)
@@ -52,11 +58,6 @@ export async function deleteDeviceDays(db: Database, homeId: string, deviceId: s
     .deleteFrom('deviceReadingDays')
     .where((eb) => eb.and({ homeId, deviceId }))
     .execute();
-}
-
-export async function deleteAllReadings(db: Database, homeId: string) {
-  await db.deleteFrom('homeReadingDays').where('homeId', '=', homeId).execute();
-  await db.deleteFrom('deviceReadingDays').where('homeId', '=', homeId).execute();
 }
 
 /** The days within `dates` that have readings, oldest first. */
