@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idSchema, localDateSchema, timestampSchema } from '../model/fields.ts';
+import { dateSpanSchema, idSchema, localDateSchema, timestampSchema } from '../model/fields.ts';
 import { COMPARISON_KINDS } from '../rules/energy/comparison.ts';
 import { PERIOD_UNITS } from '../rules/energy/periods.ts';
 import { READING_BASES } from '../rules/energy/readings.ts';
@@ -82,7 +82,7 @@ export type EnergyBreakdown = z.infer<typeof breakdownSchema>;
 const energyReportSchema = z.object({
   period: z.object({ unit: z.enum(PERIOD_UNITS), startDate: localDateSchema }),
   /** The first and last days with readings, in any period. Null before the first reading. */
-  history: z.object({ firstDate: localDateSchema, lastDate: localDateSchema }).nullable(),
+  history: dateSpanSchema.nullable(),
   /** The period has not ended yet. */
   isRunning: z.boolean(),
   /** The hours of the period that have ended. */
@@ -100,7 +100,7 @@ export type EnergyReport = z.infer<typeof energyReportSchema>;
 
 const correctedWhSchema = z.int().min(0).max(MAX_CORRECTED_WH);
 
-export const correctionSchema = z.object({
+const correctionSchema = z.object({
   /** The start of a local hour that has ended. */
   ts: timestampSchema,
   consumedWh: correctedWhSchema,

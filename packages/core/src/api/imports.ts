@@ -27,7 +27,7 @@ export const importSummarySchema = z.object({
 });
 export type ImportSummary = z.infer<typeof importSummarySchema>;
 
-export const fileDescriptionSchema = importSummarySchema.extend({
+const fileDescriptionSchema = importSummarySchema.extend({
   /** The file does not say what it measures, so the user should confirm `quantity`. */
   asksQuantity: z.boolean(),
   /** Set if the dates would also be valid in the other order. */
@@ -40,7 +40,7 @@ export const fileDescriptionSchema = importSummarySchema.extend({
 });
 export type FileDescription = z.infer<typeof fileDescriptionSchema>;
 
-export const importPreviewSchema = fileDescriptionSchema.extend({
+const importPreviewSchema = fileDescriptionSchema.extend({
   id: idSchema,
   /** Hours that the hub measured, which keep its figures. */
   hubHourCount: z.int(),
@@ -56,7 +56,7 @@ const uploadResultSchema = z.discriminatedUnion('kind', [
 ]);
 export type UploadResult = z.infer<typeof uploadResultSchema>;
 
-export const meterImportSchema = z.object({
+const meterImportSchema = z.object({
   id: idSchema,
   /** Only a `stored` import has any readings. A `failed` one can be confirmed again. */
   status: z.enum(['storing', 'stored', 'failed']),

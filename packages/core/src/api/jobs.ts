@@ -18,7 +18,7 @@ const jobDraftSchema = z.discriminatedUnion('type', [
   gatewayTarget.extend({ type: z.enum(['zigbee-pairing', 'network-map']) }),
   gatewayTarget.extend({
     type: z.enum(['discovery', 'rescan']),
-    /** Also revives the devices that were deleted without being unpaired. */
+    /** Also restores the devices that were deleted without being unpaired. */
     includesDeleted: z.boolean().optional(),
   }),
   gatewayTarget.extend({ type: z.literal('key-sharing'), direction: z.enum(['give', 'take']) }),

@@ -32,7 +32,7 @@ const blockSchema = z.discriminatedUnion('type', [
 ]);
 export type Block = z.infer<typeof blockSchema>;
 
-export const newsItemSchema = z.object({
+const newsItemSchema = z.object({
   id: idSchema,
   title: z.string(),
   body: z.array(blockSchema),

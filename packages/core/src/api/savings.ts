@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idSchema, localDateSchema, localTimeSchema } from '../model/fields.ts';
+import { dateSpanSchema, idSchema, localDateSchema, localTimeSchema } from '../model/fields.ts';
 import { nameSchema } from '../model/names.ts';
 import { tariffSchema } from '../rules/tariff/tariff.ts';
 import { defineEndpoint } from './endpoint.ts';
@@ -7,8 +7,6 @@ import { defineEndpoint } from './endpoint.ts';
 export const MAX_COMPARED_TARIFFS = 8;
 /** As long as the command log is kept, from which the runs of a load without a meter are read. */
 export const SAVINGS_DAYS = 90;
-
-const dateSpanSchema = z.object({ firstDate: localDateSchema, lastDate: localDateSchema });
 
 /** Over the fully measured days of the last `SAVINGS_DAYS` on which a load was scheduled. */
 const schedulingSavingsSchema = z.object({

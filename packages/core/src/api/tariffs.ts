@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { fileBytesSchema, idSchema, localDateSchema } from '../model/fields.ts';
+import { dateSpanSchema, fileBytesSchema, idSchema } from '../model/fields.ts';
 import { DAY_COLOURS, TARIFF_BANDS, tariffSchema } from '../rules/tariff/tariff.ts';
 import { defineEndpoint } from './endpoint.ts';
 import { energyDateSchema } from './energy.ts';
@@ -17,16 +17,10 @@ export type TariffVersionDraft = z.infer<typeof tariffVersionDraftSchema>;
 export const tariffVersionSchema = tariffVersionDraftSchema.extend({ id: idSchema });
 export type TariffVersion = z.infer<typeof tariffVersionSchema>;
 
-const coverageSchema = z.object({
-  firstDate: localDateSchema,
-  lastDate: localDateSchema,
-});
-export type Coverage = z.infer<typeof coverageSchema>;
-
 /** The dates that uploaded files cover. */
 const priceFilesSchema = z.object({
-  colours: coverageSchema.nullable(),
-  prices: coverageSchema.nullable(),
+  colours: dateSpanSchema.nullable(),
+  prices: dateSpanSchema.nullable(),
 });
 export type PriceFiles = z.infer<typeof priceFilesSchema>;
 

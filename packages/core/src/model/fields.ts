@@ -10,6 +10,9 @@ export type Language = z.infer<typeof languageSchema>;
 export const idSchema = z.uuid().toLowerCase();
 export const timestampSchema = z.iso.datetime();
 export const localDateSchema = z.iso.date();
+/** Both dates are included. */
+export const dateSpanSchema = z.object({ firstDate: localDateSchema, lastDate: localDateSchema });
+export type DateSpan = z.infer<typeof dateSpanSchema>;
 export const localTimeSchema = z.iso.time({ precision: z.TimePrecision.Minute });
 export const weekdaySchema = z.int().min(1).max(7);
 

@@ -2,7 +2,7 @@ import type { LivePower } from '../api/live.ts';
 import type { MeterRole } from '../model/device.ts';
 import { computeSum } from '../numbers.ts';
 
-export interface MeterPower {
+interface MeterPower {
   deviceId: string;
   role: MeterRole | null;
   /** Null while the meter is silent. */

@@ -1,6 +1,7 @@
 import type { Home } from '@home-energy/core/api/homes';
+import type { DateSpan } from '@home-energy/core/model/fields';
 import { splitDates } from '@home-energy/core/rules/energy/periods';
-import { addDays, type LocalDate } from '@home-energy/core/rules/time';
+import { addDays } from '@home-energy/core/rules/time';
 import { sql } from 'kysely';
 import Papa from 'papaparse';
 import type { Database } from '../../db/database.ts';
@@ -66,7 +67,7 @@ export async function buildActivityCsv(db: Database, request: ExportRequest): Pr
 async function buildDeviceCsv(
   db: Database,
   { home, locale }: ExportRequest,
-  { firstDate, lastDate }: { firstDate: LocalDate; lastDate: LocalDate },
+  { firstDate, lastDate }: DateSpan,
 ): Promise<string> {
   const { language, separator, translateKey } = locale;
   const header = [

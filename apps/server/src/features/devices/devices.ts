@@ -12,7 +12,7 @@ import { createEvent, createTransactionHook, runOnMessageLoss } from '../../runt
 import type { Runtime } from '../../runtime/runtime.ts';
 import { lockHome } from '../homes/queries.ts';
 import type { Live } from '../live/live.ts';
-import { restoreDeletedRows } from './device-revival.ts';
+import { restoreDeletedRows } from './deleted-devices.ts';
 import { validateSettings } from './device-settings.ts';
 import { createDeviceStatus } from './device-status.ts';
 import { findDevice, toDevice } from './queries.ts';
@@ -84,7 +84,7 @@ export function createDevices(
   }
 
   /** Only pairing may call this. */
-  async function reviveDevices(transaction: Database, homeId: string, addresses: DeviceAddress[]) {
+  async function restoreDevices(transaction: Database, homeId: string, addresses: DeviceAddress[]) {
     if (addresses.length === 0) return;
     await restoreDeletedRows(transaction, homeId, addresses);
     runAfterCommit(transaction, () => announceListChange(homeId));
@@ -95,7 +95,7 @@ export function createDevices(
     updateDevice,
     starDevice,
     deleteDevice,
-    reviveDevices,
+    restoreDevices,
     onUpdate: updateHook.subscribe,
     onDelete: deleteHook.subscribe,
     /** Fires in the process that owns the home, after a device was added, edited or deleted. */

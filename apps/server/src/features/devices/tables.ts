@@ -40,7 +40,7 @@ export interface DeviceTables {
     favouritePosition: number | null;
     doorContactId: string | null;
     deletedAt: string | null;
-    /** It left its gateway's list. For a deleted device, this holds until it is revived. */
+    /** It left its gateway's list. For a deleted device, this holds until it is restored. */
     wasUnpaired: Generated<boolean>;
   };
 }

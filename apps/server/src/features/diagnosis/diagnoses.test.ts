@@ -11,17 +11,8 @@ import {
 } from '../../../../../test/support/energy-fixtures.ts';
 import { buildDailyFile, importFile } from '../../../../../test/support/meter-files.ts';
 import { createMeteredHome } from '../../../../../test/support/metered-home.ts';
+import { DIAGNOSIS_ANSWERS } from '../../../../../test/support/populated-home.ts';
 import { startTestServer, type TestServer } from '../../../../../test/support/test-server.ts';
-
-const ANSWERS = {
-  areaM2: 100,
-  yearBuilt: 1970,
-  heating: 'electric-heaters',
-  hasProgrammableThermostat: false,
-  hotWater: 'electric-tank',
-  insulation: [],
-  glazing: 'double',
-};
 
 let server: TestServer;
 beforeAll(async () => {
@@ -36,7 +27,7 @@ async function createHome(file?: string[]) {
   return {
     ...home,
     runDiagnosis: (answers = {}) =>
-      owner.call(runDiagnosis, { params, body: { ...ANSWERS, ...answers } }),
+      owner.call(runDiagnosis, { params, body: { ...DIAGNOSIS_ANSWERS, ...answers } }),
     readOverview: () => owner.call(getDiagnoses, { params }),
   };
 }

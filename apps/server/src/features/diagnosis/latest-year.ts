@@ -8,14 +8,14 @@ import {
 import type { DateRange } from '@home-energy/core/rules/energy/periods';
 import type { EnergyDay } from '@home-energy/core/rules/energy/readings';
 import { computeBill } from '@home-energy/core/rules/tariff/bill';
-import { createSingleTariffPricing, findVersion } from '@home-energy/core/rules/tariff/pricing';
+import { findVersion } from '@home-energy/core/rules/tariff/pricing';
 import type { LocalDate } from '@home-energy/core/rules/time';
 import type { Database } from '../../db/database.ts';
 import { findHistoryDates, readEnergyDays } from '../energy/reading-queries.ts';
-import { loadPublishedPrices } from '../tariffs/load-pricing.ts';
+import { loadTariffPricing } from '../tariffs/load-pricing.ts';
 import { listVersions } from '../tariffs/versions.ts';
 
-export interface LatestYear {
+interface LatestYear {
   dates: DateRange;
   days: EnergyDay[];
   measured: MeasuredYear;
@@ -60,16 +60,13 @@ export async function loadMeanPrice(
   const tariff = findVersion(await listVersions(db, home.id), today)?.tariff;
   if (!tariff) return null;
 
-  const published = await loadPublishedPrices(db, home, tariff, [dates]);
+  const pricing = await loadTariffPricing(db, home, tariff, dates);
   // Without export, `unpricedWh` counts only consumption.
   const consumptionDays = days.map(({ date, readings }) => ({
     date,
     readings: readings.map((reading) => ({ ...reading, exportedWh: 0 })),
   }));
-  const bill = computeBill(
-    consumptionDays,
-    createSingleTariffPricing(tariff, home.timezone, published),
-  );
+  const bill = computeBill(consumptionDays, pricing);
   const pricedWh = measured.consumedWh - bill.unpricedWh;
   return pricedWh < 1
     ? null

@@ -9,6 +9,7 @@ import {
 } from '@home-energy/core/rules/energy/periods';
 import type { TimeRange } from '@home-energy/core/rules/time';
 import type { Database } from '../../db/database.ts';
+import type { ZonedHome } from '../homes/tables.ts';
 import { findMeasuredRange, readMeterSeries } from './measurement-queries.ts';
 import { readMeters, type HomeMeters } from './meters.ts';
 import { deleteDays, deleteDeviceDays, writeDerivedDays } from './reading-queries.ts';
@@ -16,11 +17,6 @@ import { deleteDays, deleteDeviceDays, writeDerivedDays } from './reading-querie
 // Together these keep each step to a few milliseconds, between which other requests are served.
 const MAX_DAYS_PER_STEP = 60;
 const MAX_METER_DAYS_PER_STEP = 60;
-
-export interface EnergyHome {
-  id: string;
-  timezone: string;
-}
 
 interface DerivationOptions {
   /** An appliance for which this is false is read only for days without a home meter. */
@@ -37,7 +33,7 @@ function splitIntoSteps(dates: DateRange, meterCount: number): DateRange[] {
 /** Derives and stores the local days that overlap `range`. The caller holds the home's lock. */
 export async function deriveRange(
   transaction: Database,
-  home: EnergyHome,
+  home: ZonedHome,
   range: TimeRange,
   { hasChanged = () => false, meters }: DerivationOptions = {},
 ): Promise<void> {
@@ -65,7 +61,7 @@ export async function deriveRange(
 /** Like `deriveRange`, after a change that can leave a day without readings. */
 export async function replaceRange(
   transaction: Database,
-  home: EnergyHome,
+  home: ZonedHome,
   range: TimeRange,
   options?: DerivationOptions,
 ): Promise<void> {
@@ -73,7 +69,7 @@ export async function replaceRange(
   await deriveRange(transaction, home, range, options);
 }
 
-export async function applyRoleChange(transaction: Database, home: EnergyHome, deviceId: string) {
+export async function applyRoleChange(transaction: Database, home: ZonedHome, deviceId: string) {
   const meterRange = await findMeasuredRange(transaction, { homeId: home.id, meterId: deviceId });
   const homeRange = await findMeasuredRange(transaction, { homeId: home.id });
   if (!meterRange || !homeRange) return;

@@ -16,7 +16,7 @@ interface EnergyDependencies {
   devices: Devices;
 }
 
-/** Stores what hubs measure, and keeps the readings in step with roles and time zones. */
+/** Stores what hubs measure, and keeps the readings consistent with roles and time zones. */
 export function createEnergy(
   runtime: Runtime,
   { hubLink, live, homes, devices }: EnergyDependencies,

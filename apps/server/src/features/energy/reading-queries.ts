@@ -1,9 +1,9 @@
 import type { DerivedDay } from '@home-energy/core/rules/energy/derive';
 import type { DateRange } from '@home-energy/core/rules/energy/periods';
 import type { EnergyDay } from '@home-energy/core/rules/energy/readings';
-import type { LocalDate } from '@home-energy/core/rules/time';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
+import { findDateSpan } from '../../db/date-span.ts';
 import { packReading, roundWh, unpackDay } from './packing.ts';
 
 /** Replaces the home's and the appliances' rows in one statement, since every upload ends here. */
@@ -90,14 +90,6 @@ export function readDeviceDays(db: Database, homeId: string, deviceId: string, d
 }
 
 /** The first and last days with readings, or null before the first reading. */
-export async function findHistoryDates(db: Database, homeId: string) {
-  const { firstDate, lastDate } = await db
-    .selectFrom('homeReadingDays')
-    .select((eb) => [
-      eb.fn.min<LocalDate | null>('date').as('firstDate'),
-      eb.fn.max('date').as('lastDate'),
-    ])
-    .where('homeId', '=', homeId)
-    .executeTakeFirstOrThrow();
-  return firstDate === null ? null : { firstDate, lastDate };
+export function findHistoryDates(db: Database, homeId: string) {
+  return findDateSpan(db, 'homeReadingDays', homeId);
 }

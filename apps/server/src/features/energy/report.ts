@@ -21,8 +21,8 @@ import {
 import { getBilledDates } from '@home-energy/core/rules/tariff/bill';
 import { toLocalDateTime } from '@home-energy/core/rules/time';
 import type { Runtime } from '../../runtime/runtime.ts';
+import type { ZonedHome } from '../homes/tables.ts';
 import { loadVersionPricing } from '../tariffs/load-pricing.ts';
-import type { EnergyHome } from './derivation.ts';
 import { readReportInputs, sumDevices } from './report-query.ts';
 
 /** The current hour's reading holds only the quarter-hours that have ended. */
@@ -47,7 +47,7 @@ function toComparison(period: ComparedPeriod, summary: PeriodSummary): EnergyCom
   };
 }
 
-async function summarizeHome(runtime: Runtime, home: EnergyHome, period: Period) {
+async function summarizeHome(runtime: Runtime, home: ZonedHome, period: Period) {
   const { db, clock } = runtime;
   const { timezone } = home;
   const comparedPeriods = listComparedPeriods(period);
@@ -80,7 +80,7 @@ async function summarizeHome(runtime: Runtime, home: EnergyHome, period: Period)
 /** Everything that the Energy tab shows for one period. */
 export async function buildEnergyReport(
   runtime: Runtime,
-  home: EnergyHome,
+  home: ZonedHome,
   period: Period,
 ): Promise<EnergyReport> {
   const [summary, devices] = await Promise.all([

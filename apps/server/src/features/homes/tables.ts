@@ -31,3 +31,4 @@ export interface HomeTables {
 }
 
 export type HomeRow = Selectable<HomeTables['homes']>;
+export type ZonedHome = Pick<HomeRow, 'id' | 'timezone'>;

@@ -11,7 +11,7 @@ import type { Presence } from './presence.ts';
 import type { OnlineHub } from './queries.ts';
 
 /** The lowest epoch and connection number that are still current for a hub. */
-export interface HubFence {
+interface HubFence {
   epoch: number;
   connectionNumber: number;
 }

@@ -11,7 +11,7 @@ import { createConnectionRegistry } from './connection-registry.ts';
 import { HubSession, publishHubFence } from './hub-session.ts';
 import { createPresence } from './presence.ts';
 
-/** Twice what a sound hub can send. The count is by serial, so reconnecting does not reset it. */
+/** Twice what a correct hub can send. The count is by serial, so reconnecting does not reset it. */
 export const MAX_HUB_MESSAGES_PER_MINUTE = 15_000;
 export const MAX_HUB_CONNECTIONS_PER_MINUTE = 30;
 

@@ -1,6 +1,7 @@
 import type { Home } from '@home-energy/core/api/homes';
+import type { DateSpan } from '@home-energy/core/model/fields';
 import { splitDates } from '@home-energy/core/rules/energy/periods';
-import { addDays, type LocalDate } from '@home-energy/core/rules/time';
+import { addDays } from '@home-energy/core/rules/time';
 import type { Database } from '../../db/database.ts';
 import { findHistoryDates, readEnergyDays } from '../energy/reading-queries.ts';
 import { formatCsvHeader, formatCsvRows, type CsvFormat } from '../meter-files/export-csv.ts';
@@ -8,12 +9,7 @@ import { formatCsvHeader, formatCsvRows, type CsvFormat } from '../meter-files/e
 /** Keeps each step to a few milliseconds, between which other requests are served. */
 const DAYS_PER_STEP = 14;
 
-interface ExportRequest extends CsvFormat {
-  firstDate: LocalDate;
-  lastDate: LocalDate;
-}
-
-export async function exportReadings(db: Database, home: Home, request: ExportRequest) {
+export async function exportReadings(db: Database, home: Home, request: DateSpan & CsvFormat) {
   const file = { rowCount: 0, csv: formatCsvHeader(request) };
   const history = await findHistoryDates(db, home.id);
   if (!history) return file;

@@ -12,7 +12,7 @@ import { readMeters } from '../energy/meters.ts';
 const STEP_MS = 120 * DAY_MS;
 
 /** Grid and whole-load meters both decide consumption, so they overlap each other. */
-function measureSameEnergy(role: MeterRole, otherRole: MeterRole): boolean {
+function canOverlap(role: MeterRole, otherRole: MeterRole): boolean {
   return (role === 'solar') === (otherRole === 'solar');
 }
 
@@ -27,7 +27,7 @@ function listSharedHoursMs(stored: TimeRange, imported: readonly TimeRange[]): n
 }
 
 function listOverlappingHoursMs(stored: MeterSeries, imported: readonly ImportedSeries[]) {
-  const comparableSeries = imported.filter(({ role }) => measureSameEnergy(role, stored.role));
+  const comparableSeries = imported.filter(({ role }) => canOverlap(role, stored.role));
   const ranges = joinRanges(comparableSeries.flatMap(({ measurements }) => measurements));
   return stored.measurements.flatMap((measurement) => listSharedHoursMs(measurement, ranges));
 }

@@ -6,7 +6,7 @@ import type { Database } from '../../db/database.ts';
 import { runAfterCommit, runTransaction } from '../../db/transaction.ts';
 import type { HubConnection, HubLink } from '../../ports/hub-link.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
-import { omitDismissedDevices } from '../devices/device-revival.ts';
+import { omitDismissedDevices } from '../devices/deleted-devices.ts';
 import type { Devices } from '../devices/devices.ts';
 import { findDevice, listDevices } from '../devices/queries.ts';
 import { lockHome } from '../homes/queries.ts';
@@ -22,7 +22,7 @@ export interface JobDependencies {
 
 type JobReport = { progress: JobProgress } | { result: JobResult };
 
-/** Each report repeats the earlier finds, which must not revive a device deleted in between. */
+/** Each report repeats the earlier finds, which must not restore a device deleted in between. */
 function listNewAddresses(previous: JobRow, current: JobRow): DeviceAddress[] {
   const previousKeys = new Set(listFoundAddresses(previous).map(toAddressKey));
   return listFoundAddresses(current).filter((address) => !previousKeys.has(toAddressKey(address)));
@@ -74,7 +74,7 @@ export function handleJobReports({ db }: Runtime, { hubLink, live, devices }: Jo
         await buildJobDeletion(transaction, current).where('id', '!=', jobId).execute();
       }
       if (isPairingJob(draft.type)) {
-        await devices.reviveDevices(transaction, homeId, listNewAddresses(previous, current));
+        await devices.restoreDevices(transaction, homeId, listNewAddresses(previous, current));
       } else if ('deviceId' in draft && result?.status === 'succeeded') {
         await applySuccess(transaction, homeId, draft);
       }

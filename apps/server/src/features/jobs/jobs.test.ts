@@ -217,7 +217,7 @@ describe('running', () => {
 });
 
 describe('pairing again', () => {
-  test('revives a deleted device with its id and settings as soon as it is found', async () => {
+  test('restores a deleted device with its id and settings as soon as it is found', async () => {
     const home = await createHome();
     const freezer = await home.updateDevice('Plug', { name: 'Freezer', keepOn: true });
     await home.deleteDevice('Plug');
@@ -227,7 +227,7 @@ describe('pairing again', () => {
     expect(await home.readDevices()).toContainEqual(freezer);
   });
 
-  test('numbers a revived name that another device has taken', async () => {
+  test('numbers a restored name that another device has taken', async () => {
     const home = await createHome();
     await home.deleteDevice('Plug');
     await home.updateDevice('Left relay', { name: 'plug' });
@@ -246,7 +246,7 @@ describe('pairing again', () => {
     expect(await home.readDevices()).toEqual(expectedDevices);
   });
 
-  test('does not revive a device that was deleted after the job found it', async () => {
+  test('does not restore a device that was deleted after the job found it', async () => {
     const home = await createHome();
     const job = await home.startJob(PAIRING);
     await home.reportProgress(job, { found: [PLUG_ADDRESS] });
@@ -257,7 +257,7 @@ describe('pairing again', () => {
     expect(await home.readDeviceNames()).not.toContain('Plug');
   });
 
-  test('does not revive a device that a job other than pairing names', async () => {
+  test('does not restore a device that a job other than pairing names', async () => {
     const home = await createHome();
     await home.deleteDevice('Right relay');
     const found = [{ protocol: 'zigbee', address: 'Right relay' }];
@@ -285,7 +285,7 @@ describe('a search that finds a deleted device', () => {
     expect(await home.readJobs()).toMatchObject([{ result: { found: [] } }]);
   });
 
-  test('revives it on request', async () => {
+  test('restores it on request', async () => {
     const home = await createHome();
     await home.deleteDevice('Plug');
 
@@ -295,7 +295,7 @@ describe('a search that finds a deleted device', () => {
   });
 
   test.each([
-    ['revives it if it had left its gateway', true],
+    ['restores it if it had left its gateway', true],
     ['does not take an outage of its gateway for unpairing', false],
   ])('%s', async (_behaviour, online) => {
     const home = await createHome();

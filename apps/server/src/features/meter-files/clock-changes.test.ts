@@ -5,10 +5,10 @@ import { parseFile, readWhByStart } from '../../../../../test/support/meter-file
 interface Reading {
   start: DateTime;
   end: DateTime;
-  wh: number;
+  energyWh: number;
 }
 
-const toKwh = (wh: number) => String(wh / 1000).replace('.', ',');
+const toKwh = (energyWh: number) => String(energyWh / 1000).replace('.', ',');
 const getHourNumber = (start: DateTime) => start.diff(start.startOf('day'), 'hours').hours + 1;
 
 /** Each writer follows its provider's conventions, independently of the reader. */
@@ -18,17 +18,18 @@ const WRITERS = [
     timezone: 'Europe/Paris',
     stepMinutes: 30,
     header: 'Identifiant PRM;Type de donnees\n42;Courbe de charge\nHorodate;Valeur',
-    formatRow: ({ end, wh }: Reading) => `${end.toISO()};${wh * 2}`,
+    formatRow: ({ end, energyWh }: Reading) => `${end.toISO()};${energyWh * 2}`,
   },
   {
     name: 'Enedis workbook curve',
     timezone: 'Europe/Paris',
     stepMinutes: 30,
     header: 'Début;Fin;Valeur (en kW)',
-    formatRow: ({ start, end, wh }: Reading) =>
-      [...[start, end].map((time) => time.toFormat('dd/MM/yyyy HH:mm:ss')), toKwh(wh * 2)].join(
-        ';',
-      ),
+    formatRow: ({ start, end, energyWh }: Reading) =>
+      [
+        ...[start, end].map((time) => time.toFormat('dd/MM/yyyy HH:mm:ss')),
+        toKwh(energyWh * 2),
+      ].join(';'),
   },
   {
     name: 'EDF, with every row doubled',
@@ -36,8 +37,8 @@ const WRITERS = [
     stepMinutes: 30,
     isNewestFirst: true,
     header: 'Date et heure de relève par le distributeur;Puissance atteinte (W);Nature',
-    formatRow: ({ start, end, wh }: Reading) => {
-      const row = `${end.toFormat('HH:mm:ss')};${wh * 2};Réelle`;
+    formatRow: ({ start, end, energyWh }: Reading) => {
+      const row = `${end.toFormat('HH:mm:ss')};${energyWh * 2};Réelle`;
       const heading = end.day === start.day ? '' : `\n${start.toFormat('dd/MM/yyyy')};;\n`;
       return `${heading}${row}\n${row}`;
     },
@@ -48,8 +49,8 @@ const WRITERS = [
     stepMinutes: 30,
     isNewestFirst: true,
     header: 'Read Value,Read Type,Read Date and End Time',
-    formatRow: ({ end, wh }: Reading) =>
-      `${wh / 500},Active Import Interval (kW),${end.toFormat('dd-MM-yyyy HH:mm')}`,
+    formatRow: ({ end, energyWh }: Reading) =>
+      `${energyWh / 500},Active Import Interval (kW),${end.toFormat('dd-MM-yyyy HH:mm')}`,
   },
   {
     name: 'Fluvius',
@@ -57,32 +58,33 @@ const WRITERS = [
     stepMinutes: 15,
     isInClockOrder: true,
     header: 'Van datum;Van tijdstip;Tot datum;Tot tijdstip;Register;Volume;Eenheid',
-    formatRow: ({ start, end, wh }: Reading) =>
+    formatRow: ({ start, end, energyWh }: Reading) =>
       [start, end].map((time) => time.toFormat('dd-MM-yyyy;HH:mm:ss;')).join('') +
-      `Afname ${start.hour < 7 ? 'Nacht' : 'Dag'};${toKwh(wh)};kWh`,
+      `Afname ${start.hour < 7 ? 'Nacht' : 'Dag'};${toKwh(energyWh)};kWh`,
   },
   {
     name: 'e-distribución',
     timezone: 'Atlantic/Canary',
     stepMinutes: 60,
     header: 'CUPS;Fecha;Hora;AE_kWh;REAL/ESTIMADO',
-    formatRow: ({ start, wh }: Reading) =>
-      `ES42;${start.toFormat('dd/MM/yyyy')};${getHourNumber(start)};${toKwh(wh)};R`,
+    formatRow: ({ start, energyWh }: Reading) =>
+      `ES42;${start.toFormat('dd/MM/yyyy')};${getHourNumber(start)};${toKwh(energyWh)};R`,
   },
   {
     name: 'Datadis',
     timezone: 'Europe/Madrid',
     stepMinutes: 60,
     header: 'fecha;hora;consumo_kWh',
-    formatRow: ({ start, wh }: Reading) =>
-      `${start.toFormat('yyyy/MM/dd')};${start.hour + 1}:00;${toKwh(wh)}`,
+    formatRow: ({ start, energyWh }: Reading) =>
+      `${start.toFormat('yyyy/MM/dd')};${start.hour + 1}:00;${toKwh(energyWh)}`,
   },
   {
     name: 'Enphase',
     timezone: 'Europe/Amsterdam',
     stepMinutes: 60,
     header: 'Date/Time,Energy Produced (Wh),Imported from Grid (Wh)',
-    formatRow: ({ start, wh }: Reading) => `${start.toFormat('MM/dd/yyyy HH:mm')},0,${wh}`,
+    formatRow: ({ start, energyWh }: Reading) =>
+      `${start.toFormat('MM/dd/yyyy HH:mm')},0,${energyWh}`,
   },
 ];
 
@@ -102,7 +104,7 @@ describe.each(WRITERS)('$name', (writer) => {
     const readings = Array.from({ length: hourCount * rowsPerHour }, (_, index) => ({
       start: firstStart.plus({ minutes: index * writer.stepMinutes }),
       end: firstStart.plus({ minutes: (index + 1) * writer.stepMinutes }),
-      wh: 100 + Math.floor(index / rowsPerHour),
+      energyWh: 100 + Math.floor(index / rowsPerHour),
     }));
     const formatClock = ({ start }: Reading) => start.toFormat('yyyyMMddHHmm');
     if (writer.isInClockOrder)
@@ -117,7 +119,7 @@ describe.each(WRITERS)('$name', (writer) => {
       Array.from({ length: hourCount }, (_, hours) => ({
         startMs: firstStart.plus({ hours }).toMillis(),
         endMs: firstStart.plus({ hours: hours + 1 }).toMillis(),
-        wh: (100 + hours) * rowsPerHour,
+        energyWh: (100 + hours) * rowsPerHour,
       })),
     );
   });

@@ -24,10 +24,10 @@ function exportSeries(series: Series, format = { language: 'en', separator: ',' 
 }
 
 function toHours(whByHour: (number | null)[]) {
-  return whByHour.flatMap((wh, index) =>
-    wh === null
+  return whByHour.flatMap((energyWh, index) =>
+    energyWh === null
       ? []
-      : { startMs: START_MS + index * HOUR_MS, endMs: START_MS + (index + 1) * HOUR_MS, wh },
+      : { startMs: START_MS + index * HOUR_MS, endMs: START_MS + (index + 1) * HOUR_MS, energyWh },
   );
 }
 
@@ -72,8 +72,8 @@ it('imports a file that 0.1.0 exported', async () => {
 });
 
 it('imports any hours of any meters back unchanged', async () => {
-  const wh = fc.oneof(fc.constant(null), fc.constant(0), fc.nat(5000));
-  const hours = fc.array(wh, { maxLength: HOUR_COUNT }).map(toHours);
+  const energyWh = fc.oneof(fc.constant(null), fc.constant(0), fc.nat(5000));
+  const hours = fc.array(energyWh, { maxLength: HOUR_COUNT }).map(toHours);
   const series = fc
     .record({ imported: hours, exported: hours, produced: hours, consumed: hours })
     .filter((each) => Object.values(each).flat().length > 0);
@@ -85,7 +85,9 @@ it('imports any hours of any meters back unchanged', async () => {
   await fc.assert(fc.asyncProperty(series, format, expectRoundTrip));
 });
 
-const toDay = (wh: number) => [{ startMs: START_MS, endMs: START_MS + HOUR_COUNT * HOUR_MS, wh }];
+const toDay = (energyWh: number) => [
+  { startMs: START_MS, endMs: START_MS + HOUR_COUNT * HOUR_MS, energyWh },
+];
 const HOURS = toHours(Array.from({ length: HOUR_COUNT }, (_, index) => index * 10));
 
 it.each([

@@ -26,8 +26,8 @@ function toWh(value: number, unit: ValueUnit, { startMs, endMs }: TimeRange): nu
   return value * SCALE_BY_UNIT[unit] * (isPower ? (endMs - startMs) / HOUR_MS : 1);
 }
 
-function isPlausible(wh: number, { startMs, endMs }: TimeRange): boolean {
-  return wh >= MIN_ENERGY_WH && wh <= (MAX_MEAN_POWER_W * (endMs - startMs)) / HOUR_MS;
+function isPlausible(energyWh: number, { startMs, endMs }: TimeRange): boolean {
+  return energyWh >= MIN_ENERGY_WH && energyWh <= (MAX_MEAN_POWER_W * (endMs - startMs)) / HOUR_MS;
 }
 
 function listCounterIntervals({ samples, valueColumn }: SampledColumn): Interval[] {
@@ -41,7 +41,7 @@ function listCounterIntervals({ samples, valueColumn }: SampledColumn): Interval
       maxPowerW: MAX_SUPPLY_POWER_W,
     });
     if (previousState && riseWh !== null) {
-      intervals.push({ startMs: previousState.seenAtMs, endMs: instantMs, wh: riseWh });
+      intervals.push({ startMs: previousState.seenAtMs, endMs: instantMs, energyWh: riseWh });
     }
     previousState = state;
   }
@@ -87,12 +87,12 @@ export function listIntervals(
       const position = locateCell(table, row.rowIndex, (layout.end ?? layout.timestamp).date);
       throw new MeterFileError('file-invalid-time', position);
     }
-    const wh = toWh(value, valueColumn.unit, range);
-    if (!isPlausible(valueColumn.isNet ? Math.abs(wh) : wh, range)) {
+    const energyWh = toWh(value, valueColumn.unit, range);
+    if (!isPlausible(valueColumn.isNet ? Math.abs(energyWh) : energyWh, range)) {
       const position = locateCell(table, row.rowIndex, valueColumn.column);
       throw new MeterFileError('file-implausible-value', position);
     }
-    intervals.push({ startMs: range.startMs, endMs: range.endMs, wh });
+    intervals.push({ startMs: range.startMs, endMs: range.endMs, energyWh });
   }
   return intervals;
 }

@@ -18,7 +18,7 @@ it.each([
 ])('refuses the row $row with $code and its position', async ({ row, code, column }) => {
   await expect(parseFile([HEADER, FIRST_ROW, row, LAST_ROW])).rejects.toMatchObject({
     code,
-    position: { line: 3, column },
+    body: { details: { line: 3, column } },
     message: expect.not.stringContaining('Ada'),
   });
 });

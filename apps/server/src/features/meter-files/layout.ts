@@ -10,7 +10,7 @@ export interface TimestampColumns<Column> {
   time?: Column;
 }
 
-export interface RowCondition<Column> {
+interface RowCondition<Column> {
   column: Column;
   text: string;
   /** The cell only has to contain `text`. */

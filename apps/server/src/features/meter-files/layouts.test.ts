@@ -140,7 +140,7 @@ describe('Shelly', () => {
 
     const { series } = await parseFile(lines, { quantity: 'produced' });
 
-    expect(series).toEqual({ produced: [expect.objectContaining({ wh: 500 })] });
+    expect(series).toEqual({ produced: [expect.objectContaining({ energyWh: 500 })] });
   });
 
   it('adds up the phases in an archive', async () => {

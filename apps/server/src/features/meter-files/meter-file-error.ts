@@ -2,7 +2,7 @@ import type { ErrorCode } from '@home-energy/core/api/errors';
 import { MAX_METER_FILE_MB } from '@home-energy/core/model/meter-file';
 import { ApiError } from '../../http/api-error.ts';
 
-export type MeterFileErrorCode = keyof typeof MESSAGES;
+type MeterFileErrorCode = keyof typeof MESSAGES;
 
 /** Counted from 1. Errors never quote a cell, which could hold a name or a meter number. */
 export type CellPosition = { line: number; column: number };
@@ -26,12 +26,9 @@ const MESSAGES = {
 } satisfies Partial<Record<ErrorCode, string>>;
 
 export class MeterFileError extends ApiError {
-  readonly position: CellPosition | undefined;
-
   constructor(code: MeterFileErrorCode, position?: CellPosition) {
     const location = position ? ` (line ${position.line}, column ${position.column})` : '';
     super(code, MESSAGES[code] + location, { details: position });
     this.name = 'MeterFileError';
-    this.position = position;
   }
 }

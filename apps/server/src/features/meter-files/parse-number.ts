@@ -2,11 +2,11 @@ import type { ValueUnit } from '@home-energy/core/model/meter-file';
 import type { Cell } from './table.ts';
 
 /** Null is a gap. */
-export type NumberParser = (cell: Cell) => number | null | 'invalid' | 'ambiguous';
+type NumberParser = (cell: Cell) => number | null | 'invalid' | 'ambiguous';
 
 type Mark = '.' | ',';
 
-export const GAP = /^(|-+|#?n\/?a|nan|null)$/i;
+export const MISSING_VALUE = /^(|-+|#?n\/?a|nan|null)$/i;
 /** U+FFFD is what a no-break space in a Latin-1 file decodes to. */
 const GROUPING_SPACES = /(?<=\d)[\s'’\uFFFD](?=\d{3})/g;
 /** `1,234` and `1.234` read differently from one country to the next. */
@@ -61,7 +61,7 @@ export function createNumberParser(unit: ValueUnit, listCells: () => Cell[]): Nu
   return (cell) => {
     if (typeof cell === 'number') return cell;
     const text = normalizeNumberText(cell, unit);
-    if (GAP.test(text)) return null;
+    if (MISSING_VALUE.test(text)) return null;
     if (AMBIGUOUS_NUMBER.test(text)) return parseAmbiguousNumber(text);
 
     const decimalMark = findDecimalMark(text);

@@ -10,7 +10,7 @@ import { startsWithNumber } from './parse-number.ts';
 import { isDateCell, parseTimeOfDay } from './parse-time.ts';
 import { getCell, MAX_PREAMBLE_ROWS, type Cell, type Table } from './table.ts';
 
-export interface DetectedPlainTable {
+interface DetectedPlainTable {
   table: Table;
   headerRowIndex: number;
   description: PlainTable;

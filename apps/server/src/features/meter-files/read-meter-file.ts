@@ -28,7 +28,7 @@ export interface MeterFile {
   series: Series;
 }
 
-export type ReadResult =
+type ReadResult =
   | { kind: 'readings'; file: MeterFile }
   /** The file has no known layout. Read it again with the `mapping` that the user confirms. */
   | { kind: 'plain-table'; table: PlainTable };

@@ -33,7 +33,7 @@ interface Flow {
 
 function splitNetFlow(intervals: Interval[]): Flow[] {
   const keepDirection = (sign: number) =>
-    intervals.map((interval) => ({ ...interval, wh: Math.max(0, sign * interval.wh) }));
+    intervals.map((interval) => ({ ...interval, energyWh: Math.max(0, sign * interval.energyWh) }));
   return [
     { quantity: 'imported', intervals: keepDirection(1) },
     { quantity: 'exported', intervals: keepDirection(-1) },
@@ -54,7 +54,7 @@ function buildSeries(matched: MatchedTable, rows: DatedRow[], options: ReadOptio
   const flows = readSamples(matched, rows, timezone).flatMap((column) => {
     const intervals = listIntervals(matched, column, timezone);
     const { quantity, isNet } = column.valueColumn;
-    const hasBothDirections = isNet && intervals.some((interval) => interval.wh < 0);
+    const hasBothDirections = isNet && intervals.some((interval) => interval.energyWh < 0);
     return hasBothDirections ? splitNetFlow(intervals) : { quantity, intervals };
   });
 

@@ -2,60 +2,17 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { SECOND_MS } from '@home-energy/core/durations';
 import { MAX_METER_FILE_BYTES } from '@home-energy/core/model/meter-file';
 import { toTimestamp } from '@home-energy/core/rules/time';
-import { unzipSync, type UnzipFileInfo } from 'fflate';
 import { Duration } from 'luxon';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/universal';
 import { MeterFileError } from './meter-file-error.ts';
 import { SPREADSHEET_EPOCH_MS } from './parse-time.ts';
 import { MAX_CELLS, MAX_PREAMBLE_ROWS, type Cell, type Table } from './table.ts';
+import { isZipArchive, unpackTableFiles } from './unpack-files.ts';
 
 const MAX_ROWS = 3_000_000;
-const MAX_ARCHIVE_ENTRIES = 1000;
 /** No date, number or column name is longer, and the cut bounds the cost of matching a cell. */
 const MAX_CELL_LENGTH = 200;
-const TABLE_FILE_NAME = /^(?!__MACOSX\/).*\.(csv|tsv|txt|xlsx)$/i;
-
-function isZipArchive(bytes: Uint8Array): boolean {
-  return bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2] === 0x03 && bytes[3] === 0x04;
-}
-
-/** Reads the central directory without unpacking anything. */
-function listEntries(archive: Uint8Array): UnzipFileInfo[] {
-  const entries: UnzipFileInfo[] = [];
-  unzipSync(archive, {
-    filter: (entry) => {
-      if (entries.push(entry) > MAX_ARCHIVE_ENTRIES) throw new MeterFileError('file-too-large');
-      return false;
-    },
-  });
-  return entries;
-}
-
-function assertUnpackedSize(files: Uint8Array[]): void {
-  const byteCount = files
-    .flatMap((file) =>
-      isZipArchive(file)
-        ? listEntries(file).map((entry) => Math.max(entry.size, entry.originalSize))
-        : file.length,
-    )
-    .reduce((sum, size) => sum + size, 0);
-  if (byteCount > MAX_METER_FILE_BYTES) throw new MeterFileError('file-too-large');
-}
-
-/** The CSV files and workbooks in an archive, or else the file itself. */
-function unpackTableFiles(file: Uint8Array): Uint8Array[] {
-  assertUnpackedSize([file]);
-  if (!isZipArchive(file)) return [file];
-  const isWorkbook = listEntries(file).some((entry) => entry.name === 'xl/workbook.xml');
-  if (isWorkbook) return [file];
-
-  const files = Object.values(
-    unzipSync(file, { filter: ({ name }) => TABLE_FILE_NAME.test(name) }),
-  );
-  assertUnpackedSize(files);
-  return files;
-}
 
 function normalizeCellText(text: string): string {
   const trimmed = text.trim().slice(0, MAX_CELL_LENGTH);

@@ -22,7 +22,7 @@ function listPeriods({ series, resolution }: MeterFile, timezone: string) {
       const startMs = getLocalHourStartMs(interval.startMs, timezone);
       const hourCount = Math.ceil(durationMs / HOUR_MS);
       const period = periodsByStartMs.get(startMs) ?? { hourCount, energy: {} };
-      period.energy[`${quantity}Wh`] = (period.energy[`${quantity}Wh`] ?? 0) + interval.wh;
+      period.energy[`${quantity}Wh`] = (period.energy[`${quantity}Wh`] ?? 0) + interval.energyWh;
       periodsByStartMs.set(startMs, period);
     }
   }

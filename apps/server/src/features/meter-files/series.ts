@@ -10,7 +10,7 @@ import { getLocalHourStartMs, type TimeRange } from '@home-energy/core/rules/tim
 import { MeterFileError } from './meter-file-error.ts';
 
 export interface Interval extends TimeRange {
-  wh: number;
+  energyWh: number;
 }
 
 /** Per quantity, oldest first: the covered part of each local hour, and spans whose hours are unknown. */
@@ -38,7 +38,7 @@ export function getResolution(series: Series): Resolution {
 }
 
 export function sumWh(intervals: Interval[]): number {
-  return computeSum(intervals.map((interval) => interval.wh));
+  return computeSum(intervals.map((interval) => interval.energyWh));
 }
 
 export function compareRanges(left: TimeRange, right: TimeRange): number {
@@ -61,18 +61,18 @@ export function sumByHour(intervals: Interval[], timezone: string): Interval[] {
     const endMs = Math.min(interval.endMs, (hourStartMs ?? Infinity) + HOUR_MS);
     // Small integers are much faster map keys than strings or milliseconds.
     const key = hourStartMs === undefined ? `${startMs} ${endMs}` : hourStartMs / MINUTE_MS;
-    const sum = sumsByKey.get(key) ?? { startMs, endMs, wh: 0 };
+    const sum = sumsByKey.get(key) ?? { startMs, endMs, energyWh: 0 };
     sum.startMs = Math.min(sum.startMs, startMs);
     sum.endMs = Math.max(sum.endMs, endMs);
-    sum.wh += interval.wh;
+    sum.energyWh += interval.energyWh;
     sumsByKey.set(key, sum);
   }
   return [...sumsByKey.values()].sort(compareRanges);
 }
 
 /** Rounds in two steps, so that a sum of 207.49999999999997 for 207.5 gives 208. */
-export function roundToWh({ startMs, endMs, wh }: Interval): Interval {
-  return { startMs, endMs, wh: Math.max(0, Math.round(Math.round(wh * 1e4) / 1e4)) };
+export function roundToWh({ startMs, endMs, energyWh }: Interval): Interval {
+  return { startMs, endMs, energyWh: Math.max(0, Math.round(Math.round(energyWh * 1e4) / 1e4)) };
 }
 
 /** Adds to `preferred` the intervals of `fallback` that overlap none of its own. */
@@ -85,7 +85,7 @@ export function fillGaps(preferred: Interval[], fallback: Interval[]): Interval[
     const next = preferred[index];
     if (next && compareRanges(next, interval) === 0) {
       sameRangeCount += 1;
-      if (Math.abs(next.wh - interval.wh) >= 1) conflictCount += 1;
+      if (Math.abs(next.energyWh - interval.energyWh) >= 1) conflictCount += 1;
     }
     return !next || next.startMs >= interval.endMs;
   });
@@ -102,7 +102,7 @@ export function trimToPresent(series: Series, nowMs: number, timezone: string): 
   for (const quantity of QUANTITIES) {
     const intervals = series[quantity];
     if (!intervals) continue;
-    if (intervals.some(({ startMs, wh }) => startMs >= limitMs && wh > 0)) {
+    if (intervals.some(({ startMs, energyWh }) => startMs >= limitMs && energyWh > 0)) {
       throw new MeterFileError('file-future-readings');
     }
     trimmedSeries[quantity] = intervals

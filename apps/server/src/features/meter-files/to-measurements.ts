@@ -4,8 +4,18 @@ import { compareRanges, type Interval, type Series } from './series.ts';
 
 function pairDirections(inward: Interval[] = [], outward: Interval[] = []): MeterMeasurement[] {
   const directions: MeterMeasurement[] = [
-    ...inward.map(({ startMs, endMs, wh }) => ({ startMs, endMs, inWh: wh, outWh: null })),
-    ...outward.map(({ startMs, endMs, wh }) => ({ startMs, endMs, inWh: null, outWh: wh })),
+    ...inward.map(({ startMs, endMs, energyWh }) => ({
+      startMs,
+      endMs,
+      inWh: energyWh,
+      outWh: null,
+    })),
+    ...outward.map(({ startMs, endMs, energyWh }) => ({
+      startMs,
+      endMs,
+      inWh: null,
+      outWh: energyWh,
+    })),
   ];
   const measurements: MeterMeasurement[] = [];
   for (const measurement of directions.sort(compareRanges)) {

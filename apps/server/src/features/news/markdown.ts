@@ -3,7 +3,7 @@ import { decodeHTMLStrict } from 'entities';
 import { lexer, type MarkedToken, type Token, type Tokens } from 'marked';
 import { ArticleError } from './article-error.ts';
 
-export type LoadImage = (image: { path: string; alt: string }) => NewsImage;
+type LoadImage = (image: { path: string; alt: string }) => NewsImage;
 
 type SpanStyle = Omit<Span, 'text'>;
 

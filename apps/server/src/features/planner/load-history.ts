@@ -7,14 +7,14 @@ import {
 } from '@home-energy/core/rules/planner/usage-profile';
 import { addDays, toLocalDateTime, toTimestamp } from '@home-energy/core/rules/time';
 import type { Database } from '../../db/database.ts';
-import type { EnergyHome } from '../energy/derivation.ts';
 import { readDeviceDays } from '../energy/reading-queries.ts';
+import type { ZonedHome } from '../homes/tables.ts';
 import type { StoredLoad } from './queries.ts';
 
 /** The device's use over the weeks before today. Null if too little of it was measured. */
 export async function readUsageProfile(
   db: Database,
-  home: EnergyHome,
+  home: ZonedHome,
   deviceId: string,
   nowMs: number,
 ) {
@@ -23,7 +23,7 @@ export async function readUsageProfile(
   return buildUsageProfile(await readDeviceDays(db, home.id, deviceId, dates));
 }
 
-async function readRuns(db: Database, home: EnergyHome, deviceId: string, dates: DateRange) {
+async function readRuns(db: Database, home: ZonedHome, deviceId: string, dates: DateRange) {
   const { startMs, endMs } = toTimeRange(dates, home.timezone);
   const rows = await db
     .selectFrom('commands')
@@ -41,7 +41,7 @@ async function readRuns(db: Database, home: EnergyHome, deviceId: string, dates:
 /** A load's past, from its own meter or else from the command log. */
 export async function readLoadRecord(
   db: Database,
-  home: EnergyHome,
+  home: ZonedHome,
   load: StoredLoad,
   dates: DateRange,
 ): Promise<LoadRecord> {

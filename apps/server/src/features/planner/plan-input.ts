@@ -3,8 +3,8 @@ import { toDateRange } from '@home-energy/core/rules/energy/periods';
 import { buildBaseHistory, getHistoryRange } from '@home-energy/core/rules/planner/base-load';
 import { isSwitchedByHub, type HomePlanInput } from '@home-energy/core/rules/planner/plan-home';
 import type { Database } from '../../db/database.ts';
-import type { EnergyHome } from '../energy/derivation.ts';
 import { readEnergyDays } from '../energy/reading-queries.ts';
+import type { ZonedHome } from '../homes/tables.ts';
 import { loadPricing } from '../tariffs/load-pricing.ts';
 import { readLoadRecord } from './load-history.ts';
 import { listHomeMeters, type StoredLoad } from './queries.ts';
@@ -22,7 +22,7 @@ function findHomeSettings(db: Database, homeId: string) {
     .executeTakeFirst();
 }
 
-async function readBaseHistory(db: Database, home: EnergyHome, loads: StoredLoad[], nowMs: number) {
+async function readBaseHistory(db: Database, home: ZonedHome, loads: StoredLoad[], nowMs: number) {
   const range = getHistoryRange(nowMs, home.timezone);
   const dates = toDateRange(range, home.timezone);
   const days = await readEnergyDays(db, home.id, dates);

@@ -1,7 +1,7 @@
 import type { Supervisor } from '../../runtime/supervisor.ts';
 
 /** Someone is waiting for an `interactive` plan, so it overtakes the `background` ones. */
-export type PlanPriority = 'interactive' | 'background';
+type PlanPriority = 'interactive' | 'background';
 
 /**
  * Plans one home at a time. When every home falls due at once, as at the top of the hour, a command

@@ -66,7 +66,7 @@ export function createPlanner(runtime: Runtime, dependencies: Dependencies) {
 
   const getSwitchingLimit = createTokenBuckets(clock, MAX_UNCONFIRMED_SWITCHINGS);
   hubLink.handleMessage('switchings', 'concurrent', async (connection, { switchings }) => {
-    // Keeps a faulty hub from filling the log. A sound one repeats whatever is unconfirmed.
+    // Keeps a faulty hub from filling the log. A correct one repeats whatever is unconfirmed.
     if (!getSwitchingLimit(connection.serial).tryConsume(switchings.length)) return;
     await storeSwitchings(db, connection, switchings, clock.nowMs());
     const requestIds = switchings.map(({ requestId }) => requestId);

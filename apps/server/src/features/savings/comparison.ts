@@ -5,12 +5,12 @@ import { sumReadings } from '@home-energy/core/rules/energy/totals';
 import type { PricedHome, ScheduledLoad } from '@home-energy/core/rules/savings/baseline';
 import { rescheduleDay } from '@home-energy/core/rules/savings/reschedule-day';
 import { computeBill, sumBills } from '@home-energy/core/rules/tariff/bill';
-import { createSingleTariffPricing, findVersion } from '@home-energy/core/rules/tariff/pricing';
+import { findVersion } from '@home-energy/core/rules/tariff/pricing';
 import { toLocalDateTime } from '@home-energy/core/rules/time';
 import type { Runtime } from '../../runtime/runtime.ts';
-import type { EnergyHome } from '../energy/derivation.ts';
 import { readEnergyDays } from '../energy/reading-queries.ts';
-import { loadPublishedPrices } from '../tariffs/load-pricing.ts';
+import type { ZonedHome } from '../homes/tables.ts';
+import { loadTariffPricing } from '../tariffs/load-pricing.ts';
 import { listVersions } from '../tariffs/versions.ts';
 import { listComparedTariffs } from './compared-tariffs.ts';
 import { mapYielding } from './map-yielding.ts';
@@ -38,7 +38,7 @@ function compareResults(first: TariffResult, second: TariffResult): number {
 /** Prices the twelve months before today at the current tariff and at each compared one. */
 export async function compareTariffs(
   { db, clock }: Runtime,
-  home: EnergyHome,
+  home: ZonedHome,
 ): Promise<TariffComparison> {
   const { timezone } = home;
   const today = toLocalDateTime(clock.nowMs(), timezone).date;
@@ -64,8 +64,7 @@ export async function compareTariffs(
   const results: TariffResult[] = [];
   for (const { id, name, tariff } of entries) {
     const { currency } = tariff;
-    const published = await loadPublishedPrices(db, home, tariff, [dates]);
-    const pricing = createSingleTariffPricing(tariff, timezone, published);
+    const pricing = await loadTariffPricing(db, home, tariff, dates);
     const { unpricedWh, ...totals } = await priceDays(days, loads, { pricing, timezone });
     results.push({ id, name, currency, ...totals, exclusion: findExclusion(currency, unpricedWh) });
   }

@@ -3,8 +3,8 @@ import type { ScheduledLoad } from '@home-energy/core/rules/savings/baseline';
 import { addDays, toLocalDateTime } from '@home-energy/core/rules/time';
 import type { Updateable } from 'kysely';
 import type { Database } from '../../db/database.ts';
-import type { EnergyHome } from '../energy/derivation.ts';
 import { readEnergyDays } from '../energy/reading-queries.ts';
+import type { ZonedHome } from '../homes/tables.ts';
 import { readLoadRecord } from '../planner/load-history.ts';
 import { listLoads, type StoredLoad } from '../planner/queries.ts';
 import { loadPricing } from '../tariffs/load-pricing.ts';
@@ -13,7 +13,7 @@ import type { SavingsTables } from './tables.ts';
 /** The readings and prices of today and of the `dayCount` days before it. */
 export async function readRecentDays(
   db: Database,
-  home: EnergyHome,
+  home: ZonedHome,
   dayCount: number,
   nowMs: number,
 ) {
@@ -28,7 +28,7 @@ export async function readRecentDays(
 
 export type LoadWithRecord = StoredLoad & ScheduledLoad;
 
-export async function listLoadsWithRecords(db: Database, home: EnergyHome, dates: DateRange) {
+export async function listLoadsWithRecords(db: Database, home: ZonedHome, dates: DateRange) {
   const loads: LoadWithRecord[] = [];
   for (const load of await listLoads(db, home.id)) {
     const firstDate = addDays(toLocalDateTime(Date.parse(load.createdAt), home.timezone).date, 1);

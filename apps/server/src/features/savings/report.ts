@@ -6,8 +6,8 @@ import { computeAlwaysOnCost, findAlwaysOnLoad } from '@home-energy/core/rules/s
 import { computeDaySavings, type PricedHome } from '@home-energy/core/rules/savings/baseline';
 import { forecastBill } from '@home-energy/core/rules/savings/bill-forecast';
 import type { Runtime } from '../../runtime/runtime.ts';
-import type { EnergyHome } from '../energy/derivation.ts';
 import { findHistoryDates } from '../energy/reading-queries.ts';
+import type { ZonedHome } from '../homes/tables.ts';
 import { mapYielding } from './map-yielding.ts';
 import {
   findAlertSettings,
@@ -56,7 +56,7 @@ async function estimateCostPerYear(days: readonly EnergyDay[], powerW: number, h
 
 export async function buildSavingsReport(
   { db, clock }: Runtime,
-  home: EnergyHome,
+  home: ZonedHome,
 ): Promise<Savings> {
   const { today, dates, days, pricing } = await readRecentDays(
     db,

@@ -2,6 +2,7 @@ import { localDateSchema } from '@home-energy/core/model/fields';
 import type { PriceSlot } from '@home-energy/core/rules/tariff/rates';
 import { DAY_COLOURS, priceSchema, type DayColour } from '@home-energy/core/rules/tariff/tariff';
 import { toTimestamp, type LocalDate, type TimeRange } from '@home-energy/core/rules/time';
+import { sortByStart } from '@home-energy/core/rules/time-ranges';
 import * as z from 'zod';
 import { fetchFeed } from '../../runtime/fetch-feed.ts';
 import type { PriceFeedSettings } from '../../runtime/runtime.ts';
@@ -78,8 +79,7 @@ export async function fetchAgileSlots(
     for (const { valid_from: startMs, valid_to: endMs, value_inc_vat: pence } of page.results) {
       slotsByStartMs.set(startMs, { startMs, endMs, price: pence / PENCE_PER_POUND });
     }
-    if (page.next === null)
-      return [...slotsByStartMs.values()].sort((a, b) => a.startMs - b.startMs);
+    if (page.next === null) return sortByStart(slotsByStartMs.values());
   }
   throw new Error(`${tariffUrl} has more than ${MAX_AGILE_PAGES} pages`);
 }

@@ -12,18 +12,16 @@ import type { Tariff } from '@home-energy/core/rules/tariff/tariff';
 import { addDays, toLocalDateTime } from '@home-energy/core/rules/time';
 import { overlayRanges } from '@home-energy/core/rules/time-ranges';
 import type { Database } from '../../db/database.ts';
-import type { HomeRow } from '../homes/tables.ts';
+import type { ZonedHome } from '../homes/tables.ts';
 import { readColours } from './day-colours.ts';
 import type { PriceDirection } from './feed-client.ts';
 import { readSlots } from './price-slots.ts';
 import { listVersions } from './versions.ts';
 
-type PricedHome = Pick<HomeRow, 'id' | 'timezone'>;
-
 /** The colours or prices that `tariff` needs on these dates, a home's files over its feed. */
-export async function loadPublishedPrices(
+async function loadPublishedPrices(
   db: Database,
-  home: PricedHome,
+  home: ZonedHome,
   tariff: Tariff,
   dateRanges: readonly DateRange[],
 ): Promise<PublishedPrices> {
@@ -52,7 +50,7 @@ export async function loadPublishedPrices(
 /** The pricing of `versions`, valid within `dateRanges` only. Null without a version. */
 export async function loadVersionPricing(
   db: Database,
-  home: PricedHome,
+  home: ZonedHome,
   versions: readonly DatedTariff[],
   dateRanges: readonly DateRange[],
 ): Promise<Pricing | null> {
@@ -71,14 +69,25 @@ export async function loadVersionPricing(
 }
 
 /** The home's pricing, valid within `dates` only. Null if the home has no tariff. */
-export async function loadPricing(db: Database, home: PricedHome, dates: DateRange) {
+export async function loadPricing(db: Database, home: ZonedHome, dates: DateRange) {
   return loadVersionPricing(db, home, await listVersions(db, home.id), [dates]);
+}
+
+/** The pricing of `tariff` as if it had always been in force, valid within `dates` only. */
+export async function loadTariffPricing(
+  db: Database,
+  home: ZonedHome,
+  tariff: Tariff,
+  dates: DateRange,
+): Promise<Pricing> {
+  const published = await loadPublishedPrices(db, home, tariff, [dates]);
+  return createSingleTariffPricing(tariff, home.timezone, published);
 }
 
 /** The price, band and day colours at `nowMs`. Null if the home has no tariff. */
 export async function loadCurrentRate(
   db: Database,
-  home: PricedHome,
+  home: ZonedHome,
   nowMs: number,
 ): Promise<CurrentRate | null> {
   const today = toLocalDateTime(nowMs, home.timezone).date;

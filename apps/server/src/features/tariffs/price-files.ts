@@ -1,12 +1,13 @@
-import type { Coverage, PriceFiles } from '@home-energy/core/api/tariffs';
+import type { PriceFiles } from '@home-energy/core/api/tariffs';
 import { getMaxPlausiblePrice } from '@home-energy/core/rules/tariff/plausibility';
 import type { PriceSlot, PublishedPrices } from '@home-energy/core/rules/tariff/rates';
-import { toLocalDateTime, type LocalDate } from '@home-energy/core/rules/time';
+import { toLocalDateTime } from '@home-energy/core/rules/time';
 import type { Database } from '../../db/database.ts';
+import { findDateSpan } from '../../db/date-span.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { lockHome } from '../homes/queries.ts';
-import type { HomeRow } from '../homes/tables.ts';
+import type { ZonedHome } from '../homes/tables.ts';
 import { writeColours } from './day-colours.ts';
 import { findUploadedRange, writeSlots } from './price-slots.ts';
 import { listVersions } from './versions.ts';
@@ -42,26 +43,11 @@ export function deletePriceFiles(db: Database, homeId: string): Promise<void> {
   });
 }
 
-async function findColourCoverage(db: Database, homeId: string): Promise<Coverage | null> {
-  const { firstDate, lastDate } = await db
-    .selectFrom('dayColours')
-    .select((eb) => [
-      eb.fn.min<LocalDate | null>('date').as('firstDate'),
-      eb.fn.max('date').as('lastDate'),
-    ])
-    .where('homeId', '=', homeId)
-    .executeTakeFirstOrThrow();
-  return firstDate === null ? null : { firstDate, lastDate };
-}
-
-export async function describePriceFiles(
-  db: Database,
-  home: Pick<HomeRow, 'id' | 'timezone'>,
-): Promise<PriceFiles> {
+export async function describePriceFiles(db: Database, home: ZonedHome): Promise<PriceFiles> {
   const range = await findUploadedRange(db, home.id);
   const toDate = (instantMs: number) => toLocalDateTime(instantMs, home.timezone).date;
   return {
-    colours: await findColourCoverage(db, home.id),
+    colours: await findDateSpan(db, 'dayColours', home.id),
     prices: range && { firstDate: toDate(range.startMs), lastDate: toDate(range.endMs - 1) },
   };
 }

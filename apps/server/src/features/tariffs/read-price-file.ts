@@ -5,7 +5,7 @@ import type { LocalDate } from '@home-energy/core/rules/time';
 import { ApiError } from '../../http/api-error.ts';
 import { readDatedRows, type DatedRow } from '../meter-files/dated-rows.ts';
 import { MeterFileError } from '../meter-files/meter-file-error.ts';
-import { GAP } from '../meter-files/parse-number.ts';
+import { MISSING_VALUE } from '../meter-files/parse-number.ts';
 import { readTables } from '../meter-files/read-tables.ts';
 import { resolveInstants, type TimedRow } from '../meter-files/resolve-instants.ts';
 import { inferStepsMs } from '../meter-files/steps.ts';
@@ -34,7 +34,8 @@ function readColours(table: Table, rows: DatedRow[], columnIndex: number) {
   for (const { rowIndex, timestamp } of rows) {
     const position = locateCell(table, rowIndex, columnIndex);
     const text = String(getCell(table, rowIndex, columnIndex));
-    const colour = GAP.test(text) || text === '?' ? null : COLOURS_BY_NAME.get(normalizeName(text));
+    const colour =
+      MISSING_VALUE.test(text) || text === '?' ? null : COLOURS_BY_NAME.get(normalizeName(text));
     if (colour === null) continue;
     if (colour === undefined) {
       throw new ApiError('price-file-colour', 'The cell is not blue, white or red', {
@@ -52,7 +53,7 @@ function readColours(table: Table, rows: DatedRow[], columnIndex: number) {
 /** A price has no thousands separator, so a comma is a decimal mark. Null is a gap. */
 function readPrice(table: Table, rowIndex: number, column: PriceColumn): number | null {
   const text = String(getCell(table, rowIndex, column.index)).replace(/[\p{Sc}\s]/gu, '');
-  if (GAP.test(text)) return null;
+  if (MISSING_VALUE.test(text)) return null;
   const price = Number(text.replace(',', '.').replace('−', '-'));
   if (priceSchema.safeParse(price).success) return price / column.divisor;
   throw new MeterFileError('file-invalid-number', locateCell(table, rowIndex, column.index));

@@ -18,7 +18,7 @@ export function createTariffs(runtime: Runtime, { live }: { live: Live }) {
       pricesChanged.emit({ homeId });
       return result;
     },
-    /** Fires in the process that stored a version, a file or a feed's news. */
+    /** Fires in the process that stored a version, a file or a feed's new prices. */
     onPricesChanged: pricesChanged.subscribe,
   };
 }

@@ -8,7 +8,7 @@ import {
 } from './answers.ts';
 
 export const COST_BANDS = ['low', 'medium', 'high'] as const;
-export type CostBand = (typeof COST_BANDS)[number];
+type CostBand = (typeof COST_BANDS)[number];
 
 const COST_BANDS_BY_WORK = {
   thermostat: 'low',
@@ -25,7 +25,7 @@ export const WORKS = Object.keys(COST_BANDS_BY_WORK) as Work[];
 
 /** All the home's electricity, or the fuel that heats it. */
 export const SAVING_BASES = ['electricity', 'heating-fuel'] as const;
-export type SavingBasis = (typeof SAVING_BASES)[number];
+type SavingBasis = (typeof SAVING_BASES)[number];
 
 export interface Recommendation {
   work: Work;

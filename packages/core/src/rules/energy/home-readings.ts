@@ -54,14 +54,14 @@ function computeRunFlows(cells: HomeCells, { startIndex, endIndex }: HourRun): E
 
 /** Production goes with a spread export, since how much of it an hour used is then unknown. */
 function omitSpreadCells(cells: HomeCells): HomeCells {
-  const omit = (hours: HourCells) => hours.map((cell) => (cell?.isSpread ? undefined : cell));
+  const omitSpread = (hours: HourCells) => hours.map((cell) => (cell?.isSpread ? undefined : cell));
   return {
-    imported: omit(cells.imported),
-    exported: omit(cells.exported),
-    produced: omit(cells.produced).map((cell, index) =>
+    imported: omitSpread(cells.imported),
+    exported: omitSpread(cells.exported),
+    produced: omitSpread(cells.produced).map((cell, index) =>
       cells.exported[index]?.isSpread ? undefined : cell,
     ),
-    load: omit(cells.load),
+    load: omitSpread(cells.load),
     loadBasis: cells.loadBasis,
   };
 }

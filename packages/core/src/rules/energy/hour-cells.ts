@@ -3,7 +3,7 @@ import type { TimeRange } from '../time.ts';
 import type { MeterMeasurement } from './readings.ts';
 
 /** One quantity, such as import, in one hour. */
-export interface HourCell {
+interface HourCell {
   energyWh: number;
   coveredMs: number;
   /** `energyWh` includes an even share of a longer measurement, so only its sums are meaningful. */

@@ -1,4 +1,4 @@
-import type { LivePower as HomePower } from '../../api/live.ts';
+import type { LivePower } from '../../api/live.ts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../durations.ts';
 import { getRunPowerW } from '../../model/flexible-load.ts';
 import { computeSum } from '../../numbers.ts';
@@ -8,7 +8,7 @@ import { getLocalHourStartMs, type TimeRange } from '../time.ts';
 import { FORECAST_HISTORY_DAYS } from './forecast.ts';
 import { isMeteredHour, listLoadEnergiesWh, type LoadRecord } from './load-energy.ts';
 import type { HomeLoad } from './plan-home.ts';
-import type { HourlyHistory, LivePower } from './types.ts';
+import type { BasePower, HourlyHistory } from './types.ts';
 
 /** The time constant of the live mean. A kettle hardly moves it, and an oven does. */
 const SMOOTHING_MS = 5 * MINUTE_MS;
@@ -66,7 +66,7 @@ export function getFlexibleDraw(loads: readonly HomeLoad[]): FlexibleDraw {
 }
 
 /** Live power without the flexible loads. Undefined if the whole home is not being measured. */
-export function toBasePower(power: HomePower, draw: FlexibleDraw): LivePower | undefined {
+export function toBasePower(power: LivePower, draw: FlexibleDraw): BasePower | undefined {
   if (power.gridW === null || power.isDeviceSum) return undefined;
   const meteredW = computeSum(draw.meteredDeviceIds.map((id) => power.powerWByDeviceId[id] ?? 0));
   const flexibleW = meteredW + Math.min(draw.estimatedW, power.loadW ?? Infinity);
@@ -75,9 +75,9 @@ export function toBasePower(power: HomePower, draw: FlexibleDraw): LivePower | u
 }
 
 export interface SmoothedPower {
-  mean: LivePower;
+  mean: BasePower;
   /** Holds from `sampledAtMs` until the next sample. */
-  sample: LivePower;
+  sample: BasePower;
   sampledAtMs: number;
 }
 
@@ -92,7 +92,7 @@ export function getMeanPower({ mean, sample, sampledAtMs }: SmoothedPower, nowMs
 
 export function addPowerSample(
   previous: SmoothedPower | undefined,
-  sample: LivePower,
+  sample: BasePower,
   nowMs: number,
 ): SmoothedPower {
   return { mean: previous ? getMeanPower(previous, nowMs) : sample, sample, sampledAtMs: nowMs };

@@ -15,7 +15,6 @@ export const switchReasonSchema = z.enum([
   'supply-limit',
   'resting',
 ]);
-export type SwitchReason = z.infer<typeof switchReasonSchema>;
 
 const decisionSchema = z.object({ isOn: z.boolean(), reason: switchReasonSchema });
 export type Decision = z.infer<typeof decisionSchema>;

@@ -34,7 +34,7 @@ export interface SwitchCommand extends Decision {
   load: LoadSettings;
 }
 
-export interface ControllerStep {
+interface ControllerStep {
   state: ControllerState;
   /** One per relay that is not as it should be, repeated at each step until it is. */
   commands: SwitchCommand[];

@@ -14,7 +14,7 @@ export const hourBalanceSchema = z.object({
   /** The grid power at `updatedAtMs`, which holds until the next update. */
   gridW: z.number(),
 });
-export type HourBalance = z.infer<typeof hourBalanceSchema>;
+type HourBalance = z.infer<typeof hourBalanceSchema>;
 
 /** `originMs` is the start of any netting hour. */
 export function updateHourBalance(

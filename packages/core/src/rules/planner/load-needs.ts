@@ -12,9 +12,9 @@ import { getOverlapMs, sortByStart } from '../time-ranges.ts';
 import type { TimeRange } from '../time.ts';
 import type { Override } from './overrides.ts';
 import { hasCycleStarted, toEnergyWh } from './quantities.ts';
-import { listUpcomingWindows } from './replanning.ts';
 import { getCountedRunMs } from './task-progress.ts';
 import type { LoadNeed } from './types.ts';
+import { listUpcomingWindows } from './upcoming-windows.ts';
 
 /** Spare time in the window that reheats a tank before the return from Away. */
 const REHEAT_MARGIN_MS = HOUR_MS;

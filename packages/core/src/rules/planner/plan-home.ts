@@ -14,7 +14,7 @@ import type { Override } from './overrides.ts';
 import { planLoads } from './plan-loads.ts';
 import { buildPriceSeries } from './price-series.ts';
 import { buildLoadTimeline, listTimelineSlots, type Timeline } from './timeline.ts';
-import type { HourlyHistory, LivePower, LoadNeed, Plan, PlanRequest } from './types.ts';
+import type { BasePower, HourlyHistory, LoadNeed, Plan, PlanRequest } from './types.ts';
 
 /** Prices change on the half-hour. With hourly netting, a slot must be the hour that is netted. */
 const SLOT_MS_BY_NETTING = { instant: 30 * MINUTE_MS, hourly: HOUR_MS };
@@ -32,7 +32,7 @@ export interface HomePlanInput {
   /** Null without a tariff, in which case only a surplus is cheaper than other energy. */
   pricing: Pricing | null;
   history: HourlyHistory;
-  live: LivePower | undefined;
+  live: BasePower | undefined;
   meters: HomeMeter[];
   supplyLimitW: number | null;
 }

@@ -1,7 +1,7 @@
 import type { ApplianceType, LoadDefinition, UsageProfile } from '../../model/flexible-load.ts';
 
 /** Everything but the wiring, which only the owner can state. */
-export type LoadPreset = Omit<LoadDefinition, 'hasContactor' | 'ratingW' | 'isRatingConfirmed'>;
+type LoadPreset = Omit<LoadDefinition, 'hasContactor' | 'ratingW' | 'isRatingConfirmed'>;
 
 const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
 

@@ -7,14 +7,14 @@ const MIN_SHORTFALL_MS = 10 * MINUTE_MS;
 
 /** The run time counted for the task that ends at `deadlineMs`. */
 export const progressSchema = z.object({ deadlineMs: instantMsSchema, runMs: z.int().min(0) });
-export type Progress = z.infer<typeof progressSchema>;
+type Progress = z.infer<typeof progressSchema>;
 
 /** The run time that the task that ends at `deadlineMs` lacks. */
 export const shortfallSchema = z.object({
   deadlineMs: instantMsSchema,
   missingRunMs: z.int().positive(),
 });
-export type Shortfall = z.infer<typeof shortfallSchema>;
+type Shortfall = z.infer<typeof shortfallSchema>;
 
 export function getCountedRunMs(progress: Progress | null, deadlineMs: number): number {
   return progress?.deadlineMs === deadlineMs ? progress.runMs : 0;

@@ -18,7 +18,7 @@ export interface HourlyHistory {
   producedWh: readonly (number | null)[];
 }
 
-export interface LivePower {
+export interface BasePower {
   /** Consumption without the flexible loads. */
   baseW: number;
   producedW: number;
@@ -51,7 +51,7 @@ export interface PlanRequest {
   /** Only the `FORECAST_HISTORY_DAYS` days before `nowMs` are read. */
   history: HourlyHistory;
   /** Replaces the forecast in the first slot, so pass a mean over several minutes. */
-  live?: LivePower;
+  live?: BasePower;
   /** Defaults to `instant`. */
   netting?: NettingMode;
   supplyLimitW?: number;

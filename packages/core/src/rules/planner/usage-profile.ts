@@ -15,7 +15,9 @@ interface DeviceHours {
 
 /** The hour in which the use rises most over the hour before. */
 function findUsualStartHour(energyWhByHour: readonly number[]): number {
-  const risesWh = energyWhByHour.map((wh, hour) => wh - (energyWhByHour.at(hour - 1) ?? 0));
+  const risesWh = energyWhByHour.map(
+    (energyWh, hour) => energyWh - (energyWhByHour.at(hour - 1) ?? 0),
+  );
   return risesWh.indexOf(Math.max(...risesWh));
 }
 

@@ -47,7 +47,7 @@ export function createBaselinePlacer(load: ScheduledLoad, timezone: string): Pla
   };
 }
 
-export interface DaySavings {
+interface DaySavings {
   date: LocalDate;
   /** In the order of the loads. Negative for a loss. */
   amounts: number[];

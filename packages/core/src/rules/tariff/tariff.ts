@@ -63,7 +63,6 @@ const priceWindowSchema = z.object({
   months: z.array(z.int().min(1).max(12)).min(1, withErrorCode('required')).max(12).optional(),
   pricePerKwh: priceSchema,
 });
-export type PriceWindow = z.infer<typeof priceWindowSchema>;
 
 /** The first window that matches sets the price, and `pricePerKwh` applies outside them all. */
 const windowsTariffSchema = z.object({
@@ -106,4 +105,3 @@ export const tariffSchema = z.discriminatedUnion('kind', [
   dynamicTariffSchema,
 ]);
 export type Tariff = z.infer<typeof tariffSchema>;
-export type TariffKind = Tariff['kind'];
