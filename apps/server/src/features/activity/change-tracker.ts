@@ -17,21 +17,25 @@ export interface StateChange {
   endMs: number;
 }
 
+/** Some covers report that they move long before they report a new position. */
+type TrackedChange = Omit<StateChange, 'command'> & { command: DeviceCommand | null };
+
 /** Merges the reports of one movement, such as a cover's travel or a turn of a dial. */
 export function createChangeTracker() {
-  const changes = new Set<StateChange>();
-  const openChangesByDeviceId = new Map<string, StateChange>();
+  const changes = new Set<TrackedChange>();
+  const openChangesByDeviceId = new Map<string, TrackedChange>();
 
   /** Returns when the change that the report belongs to will have ended, if there is one. */
   function addReport(report: StatusReport, connection: HubConnection, nowMs: number) {
     const { previous, current, source } = report;
     const deviceId = current.id;
-    const command = findEquivalentCommand(previous.state, current.state);
-    // An ack shows a command's effect. A list or a returning device shows a change of any age.
-    const isLive = source === 'state' && previous.reachable;
-    if (!isLive || previous.state.on !== current.state.on) openChangesByDeviceId.delete(deviceId);
-    if (!isLive) return undefined;
+    // A list or a returning device shows a change of any age.
+    const followsGap = source === 'list' || !previous.reachable;
+    const endsOpenChange = followsGap || source === 'ack' || previous.state.on !== current.state.on;
+    if (endsOpenChange) openChangesByDeviceId.delete(deviceId);
+    if (followsGap) return undefined;
 
+    const command = source === 'ack' ? null : findEquivalentCommand(previous.state, current.state);
     const endMs = nowMs + (current.state.motion ? MAX_COVER_TRAVEL_MS : SETTLE_DELAY_MS);
     const openChange = openChangesByDeviceId.get(deviceId);
     if (openChange) {
@@ -39,7 +43,7 @@ export function createChangeTracker() {
       openChange.command = command ?? openChange.command;
       return openChange.endMs;
     }
-    if (!command) return undefined;
+    if (!command && !current.state.motion) return undefined;
     const change = { connection, deviceId, command, startMs: nowMs, endMs };
     changes.add(change);
     openChangesByDeviceId.set(deviceId, change);
@@ -58,7 +62,7 @@ export function createChangeTracker() {
       }
       if (isOpen) openChangesByDeviceId.delete(change.deviceId);
       changes.delete(change);
-      endedChanges.push(change);
+      if (change.command) endedChanges.push({ ...change, command: change.command });
     }
     return { endedChanges, nextEndMs };
   }

@@ -1,11 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import { listActivity } from '@home-energy/core/api/activity';
+import { sendCommand as sendCommandEndpoint } from '@home-energy/core/api/commands';
 import { resetHome } from '@home-energy/core/api/lifecycle';
 import { runLoadNow, saveFlexibleLoad } from '@home-energy/core/api/planner';
 import { cancelRun } from '@home-energy/core/api/scenarios';
 import { MINUTE_MS, SECOND_MS } from '@home-energy/core/durations';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { buildDefinition } from '../../../../../test/support/load-fixtures.ts';
 import { startRuleSystem } from '../../../../../test/support/rule-system.ts';
+import { createConnectedHome } from '../../../../../test/support/test-home.ts';
+import { startTestServer } from '../../../../../test/support/test-server.ts';
 import { SETTLE_DELAY_MS } from './change-tracker.ts';
 import { MAX_LOGGED_CHANGES_PER_HOUR } from './external-changes.ts';
 
@@ -115,6 +119,26 @@ describe('no external change is logged', () => {
     await clock.advanceBy(10 * SECOND_MS);
 
     expect(await listEntries()).toEqual(['user close']);
+  });
+
+  test('for a commanded travel that ends short and reports its position only then', async () => {
+    const server = await startTestServer();
+    onTestFinished(server.stop);
+    const { owner, params, hub, deviceIds } = await createConnectedHome(server, [
+      { name: 'Shutter', kind: 'cover', state: { position: 100 } },
+    ]);
+    const requestId = randomUUID();
+    const body = { deviceId: deviceIds.Shutter, command: 'close', requestId };
+    await owner.call(sendCommandEndpoint, { params, body });
+    const state = { position: 100, motion: 'closing' };
+    await hub.sendAndFlush({ type: 'ack', requestId, status: 'acked', state });
+    await server.clock.advanceBy(15 * SECOND_MS);
+
+    const report = { protocol: 'zigbee', address: 'Shutter', reachable: true };
+    await hub.sendAndFlush({ ...report, type: 'state', state: { position: 30 } });
+    await server.clock.advanceBy(SETTLE_DELAY_MS);
+
+    expect((await owner.call(listActivity, { params })).entries).toMatchObject([{ id: requestId }]);
   });
 
   test('for a load that the hub switches', async () => {
