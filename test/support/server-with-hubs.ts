@@ -23,11 +23,7 @@ export async function startServerWithHubs(options: ServerWithHubsOptions) {
   const clock: TestClock = {
     ...baseClock,
     // Otherwise an advance would reach a command's deadline while its ack is still in flight.
-    setTimer: (delayMs, callback) =>
-      baseClock.setTimer(delayMs, async () => {
-        await callback();
-        if (hubs.length > 0) await flushHubLinks();
-      }),
+    setTimer: (delayMs, callback) => baseClock.setTimer(delayMs, () => runAndFlush(callback)),
   };
   const server = await startTestServer({ ...options.server, clock });
   let messageCount = 0;
@@ -36,11 +32,26 @@ export async function startServerWithHubs(options: ServerWithHubsOptions) {
     if (type !== 'heartbeat') messageCount += 1;
   }
 
+  const pingServer = () => Promise.all(hubs.map((hub) => hub.pingServer()));
+
+  async function receiveServerMessages() {
+    await server.getApp().runtime.supervisor.waitUntilIdle();
+    await pingServer();
+  }
+
   async function flushHubLinks() {
     const initialMessageCount = messageCount;
-    await Promise.all(hubs.map((hub) => hub.pingServer()));
-    await server.getApp().runtime.supervisor.waitUntilIdle();
-    await Promise.all(hubs.map((hub) => hub.pingServer()));
+    await pingServer();
+    await receiveServerMessages();
+    if (messageCount > initialMessageCount) await flushHubLinks();
+  }
+
+  /** Most timers send nothing, which one round trip is enough to show. */
+  async function runAndFlush(callback: () => unknown) {
+    const initialMessageCount = messageCount;
+    await callback();
+    if (hubs.length === 0) return;
+    await receiveServerMessages();
     if (messageCount > initialMessageCount) await flushHubLinks();
   }
 
