@@ -4,7 +4,7 @@ import * as z from 'zod';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser'];
 
-// The address bar's popups cost a second of CPU for each browser context. Chromium keeps only the
+// The address bar's popups and a spare renderer cost CPU for each context. Chromium keeps only the
 // last --disable-features, so this also repeats the part of Playwright's list that matters here.
 const DISABLED_FEATURES = [
   'WebUIOmniboxPopup',
@@ -15,6 +15,7 @@ const DISABLED_FEATURES = [
   'OptimizationHints',
   'PaintHolding',
   'PreconnectToSearch',
+  'SpareRendererForSitePerProcess',
 ];
 
 /** Playwright's options for `CHROMIUM_PATH`, else Chromium on the `PATH`, else Google Chrome. */
