@@ -46,7 +46,7 @@ function StepLine({ step, title, startedAt }: StepLineProps) {
   return (
     <Row accessible role="listitem" align="flex-start" gap="sm">
       <Icon icon={icon} color={color} size={17} />
-      <Row flex wrap gap="sm" justify="space-between" style={{ rowGap: 0 }}>
+      <Column flex gap="none">
         <Text variant="label">{title}</Text>
         <Text variant="caption" color="secondary" tabular>
           {joinPhrases([
@@ -55,7 +55,7 @@ function StepLine({ step, title, startedAt }: StepLineProps) {
             step.reason !== null && describeStepReason(step.reason, t),
           ])}
         </Text>
-      </Row>
+      </Column>
     </Row>
   );
 }
