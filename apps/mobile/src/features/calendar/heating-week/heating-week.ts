@@ -1,4 +1,5 @@
 import { routineDraftSchema, type RoutineDraft } from '@home-energy/core/api/calendar';
+import { withErrorCode } from '@home-energy/core/api/errors';
 import { localTimeSchema } from '@home-energy/core/model/fields';
 import { ALL_WEEKDAYS, WEEKEND_DAYS, WORKDAYS } from '@home-energy/core/model/schedule';
 import * as z from 'zod';
@@ -10,7 +11,7 @@ const commonAnswersSchema = z.object({
   bedTime: localTimeSchema,
 });
 
-export const heatingWeekSchema = z.discriminatedUnion('isEmptyOnWorkdays', [
+const answersSchema = z.discriminatedUnion('isEmptyOnWorkdays', [
   commonAnswersSchema.extend({ isEmptyOnWorkdays: z.literal(false) }),
   commonAnswersSchema.extend({
     isEmptyOnWorkdays: z.literal(true),
@@ -18,7 +19,24 @@ export const heatingWeekSchema = z.discriminatedUnion('isEmptyOnWorkdays', [
     returnTime: localTimeSchema,
   }),
 ]);
-export type HeatingWeek = z.infer<typeof heatingWeekSchema>;
+export type HeatingWeek = z.infer<typeof answersSchema>;
+
+function listComfortTimes(week: HeatingWeek): string[] {
+  const returnTimes = week.isEmptyOnWorkdays ? [week.returnTime] : [];
+  return [week.workdayWakeTime, week.weekendWakeTime, ...returnTimes];
+}
+
+/** Refuses an eco routine in the same minute as a comfort one. */
+export const heatingWeekSchema = answersSchema
+  .refine((week) => !listComfortTimes(week).includes(week.bedTime), {
+    path: ['bedTime'],
+    ...withErrorCode('end-before-start'),
+  })
+  .refine(
+    (week) =>
+      !week.isEmptyOnWorkdays || ![week.workdayWakeTime, week.returnTime].includes(week.leaveTime),
+    { path: ['leaveTime'], ...withErrorCode('end-before-start') },
+  );
 
 /** The night's routine is first, so that a partly saved week never stays in comfort for good. */
 export function createHeatingDrafts(week: HeatingWeek): RoutineDraft[] {
