@@ -64,7 +64,7 @@ export const activity = defineLocale({
       cancelled: 'The run was cancelled.',
       'sent-early': 'The run was cancelled, so this went out early to leave nothing on.',
       'changed-while-offline': 'After an outage, only switch-offs and temperatures catch up.',
-      'window-open': 'A window is open. The heating resumes when it closes.',
+      'window-open': 'A window was open, so the heating stayed low.',
     },
     skipReasons: {
       'condition-not-met': 'It runs only if {{condition}}.',
@@ -76,7 +76,7 @@ export const activity = defineLocale({
       missed: 'An outage or a change of time zone made it too late.',
       exception: 'This date is an exception.',
       away: 'Routines pause while you are away.',
-      'window-open': 'A window is open. The heating resumes when it closes.',
+      'window-open': 'A window was open, so the heating stayed low.',
     },
   },
   fr: {
@@ -144,7 +144,7 @@ export const activity = defineLocale({
         'L’exécution a été annulée : l’ordre est parti en avance pour ne rien laisser allumé.',
       'changed-while-offline':
         'Après une coupure, seuls les arrêts et les températures sont rattrapés.',
-      'window-open': 'Une fenêtre est ouverte. Le chauffage reprendra à sa fermeture.',
+      'window-open': 'Une fenêtre était ouverte : le chauffage est resté baissé.',
     },
     skipReasons: {
       'condition-not-met': 'Il ne s’exécute que si {{condition}}.',
@@ -156,7 +156,7 @@ export const activity = defineLocale({
       missed: 'Une coupure ou un changement de fuseau horaire l’a trop retardé.',
       exception: 'Cette date est une exception.',
       away: 'Les routines sont en pause pendant votre absence.',
-      'window-open': 'Une fenêtre est ouverte. Le chauffage reprendra à sa fermeture.',
+      'window-open': 'Une fenêtre était ouverte : le chauffage est resté baissé.',
     },
   },
 });
