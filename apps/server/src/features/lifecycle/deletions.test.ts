@@ -4,6 +4,7 @@ import { deleteDevice } from '@home-energy/core/api/devices';
 import { deleteAccount, deleteHome } from '@home-energy/core/api/lifecycle';
 import { LIVE_CLOSE_CODES } from '@home-energy/core/api/live';
 import { createInvitation, leaveHome } from '@home-energy/core/api/people';
+import { COMMAND_TIMEOUT_MS } from '@home-energy/core/model/command';
 import { afterAll, describe, expect, test } from 'vitest';
 import { createHousehold, listMailsTo, listRoles } from '../../../../../test/support/household.ts';
 import { createPopulatedHome } from '../../../../../test/support/populated-home.ts';
@@ -66,6 +67,18 @@ describe('deleting a home in which a scenario has switched something on', () => 
     await interruptHubLink(() => expect(requestDeletion()).rejects.toMatchObject(REFUSAL));
 
     expect(listReceived('Heater')).toEqual(['12:00 on', '12:00 off']);
+  });
+
+  test('is refused when the "off" times out', async () => {
+    const { requestDeletion, server, hub, clock } = await startHeating();
+    hub.setDropsAcks(true);
+    const offCommands = server.getDb().selectFrom('commands').where('command', '=', 'off');
+
+    const result = requestDeletion().catch((error) => error);
+    await expect.poll(() => offCommands.select('status').execute()).toEqual([{ status: 'sent' }]);
+    await clock.advanceBy(COMMAND_TIMEOUT_MS);
+
+    expect(await result).toMatchObject(REFUSAL);
   });
 
   test("with its owner's account is refused while the device is unreachable", async () => {
