@@ -21,6 +21,14 @@ import { listSavedReleases } from './saved-releases.ts';
 const newServer = await startTestServer();
 afterAll(newServer.stop);
 
+/** By release and path, how a response has changed on purpose since. */
+const RESPONSE_UPDATES = {
+  '0.1.0': {
+    // The standing charge also counts the days without readings.
+    '/homes/:homeId/energy': (report) => ({ ...report, bill: { ...report.bill, dayCount: 12 } }),
+  },
+};
+
 function findEndpoint(path: string) {
   return newServer
     .getApp()
@@ -36,63 +44,67 @@ async function describeSchema(server: TestServer) {
   return rows;
 }
 
-describe.each(listSavedReleases())('what release $version stored', ({ getPath, expected }) => {
-  async function startServerOnSavedDatabase() {
-    const name = `home_energy_test_${randomBytes(6).toString('hex')}`;
-    const databaseUrl = await ensureDatabase(name);
-    onTestFinished(() => dropDatabase(name));
-    const pool = new pg.Pool({ connectionString: databaseUrl });
-    await pool.query(readFileSync(getPath('database.sql'), 'utf8')).finally(() => pool.end());
+describe.each(listSavedReleases())(
+  'what release $version stored',
+  ({ version, getPath, expected }) => {
+    async function startServerOnSavedDatabase() {
+      const name = `home_energy_test_${randomBytes(6).toString('hex')}`;
+      const databaseUrl = await ensureDatabase(name);
+      onTestFinished(() => dropDatabase(name));
+      const pool = new pg.Pool({ connectionString: databaseUrl });
+      await pool.query(readFileSync(getPath('database.sql'), 'utf8')).finally(() => pool.end());
 
-    const server = await startTestServer({
-      clock: createTestClock(expected.savedAt),
-      settings: { databaseUrl },
-    });
-    onTestFinished(server.stop);
-    return server;
-  }
-
-  test('the database migrates to the schema of a new one', async () => {
-    const server = await startServerOnSavedDatabase();
-    expect(await describeSchema(server)).toEqual(await describeSchema(newServer));
-  });
-
-  test('the database gives its owner the same answers', async () => {
-    const server = await startServerOnSavedDatabase();
-    const { accessToken } = await server.call(signIn, {
-      body: { email: expected.email, password: TEST_PASSWORD },
-    });
-    const call = createApiClient(server.url, () => accessToken);
-
-    for (const { path, input, data } of expected.responses) {
-      expect(await call(findEndpoint(path), input), path).toMatchObject(data);
+      const server = await startTestServer({
+        clock: createTestClock(expected.savedAt),
+        settings: { databaseUrl },
+      });
+      onTestFinished(server.stop);
+      return server;
     }
-  });
 
-  test("the phone cache holds every response, valid under today's schemas", async () => {
-    const sqlite = await openSqliteDatabase(readFileSync(getPath('phone-cache.sqlite')));
-    const cache = createOfflineCache(createSqlCacheStore(sqlite), console.error);
-
-    for (const { path, input, data } of expected.responses) {
-      const endpoint = findEndpoint(path);
-      const snapshot = await cache.read(expected.userId, toReadRequest(endpoint, input));
-      expect(endpoint.response.parse(snapshot?.data), path).toMatchObject(data);
-    }
-  });
-
-  test('the hub state holds its meters, measurements, requests and plan', () => {
-    const stateDirectory = createTemporaryDirectory();
-    cpSync(getPath('hub'), stateDirectory, { recursive: true });
-    expect(readHubState(stateDirectory, expected.requestId)).toMatchObject(expected.hubState);
-  });
-
-  test('the hub state holds what each driver stored', () => {
-    const stateDirectory = createTemporaryDirectory();
-    cpSync(getPath('hub'), stateDirectory, { recursive: true });
-    expect(readGatewayState(stateDirectory)).toMatchObject({
-      nextRemoteAddress: 4967,
-      netCounters: { inCounterWh: 100, outCounterWh: 0 },
-      cover: { position: 100, travelTimes: { openSeconds: 25, closeSeconds: 20 } },
+    test('the database migrates to the schema of a new one', async () => {
+      const server = await startServerOnSavedDatabase();
+      expect(await describeSchema(server)).toEqual(await describeSchema(newServer));
     });
-  });
-});
+
+    test('the database gives its owner the same answers', async () => {
+      const server = await startServerOnSavedDatabase();
+      const { accessToken } = await server.call(signIn, {
+        body: { email: expected.email, password: TEST_PASSWORD },
+      });
+      const call = createApiClient(server.url, () => accessToken);
+
+      for (const { path, input, data } of expected.responses) {
+        const expectedData = RESPONSE_UPDATES[version]?.[path]?.(data) ?? data;
+        expect(await call(findEndpoint(path), input), path).toMatchObject(expectedData);
+      }
+    });
+
+    test("the phone cache holds every response, valid under today's schemas", async () => {
+      const sqlite = await openSqliteDatabase(readFileSync(getPath('phone-cache.sqlite')));
+      const cache = createOfflineCache(createSqlCacheStore(sqlite), console.error);
+
+      for (const { path, input, data } of expected.responses) {
+        const endpoint = findEndpoint(path);
+        const snapshot = await cache.read(expected.userId, toReadRequest(endpoint, input));
+        expect(endpoint.response.parse(snapshot?.data), path).toMatchObject(data);
+      }
+    });
+
+    test('the hub state holds its meters, measurements, requests and plan', () => {
+      const stateDirectory = createTemporaryDirectory();
+      cpSync(getPath('hub'), stateDirectory, { recursive: true });
+      expect(readHubState(stateDirectory, expected.requestId)).toMatchObject(expected.hubState);
+    });
+
+    test('the hub state holds what each driver stored', () => {
+      const stateDirectory = createTemporaryDirectory();
+      cpSync(getPath('hub'), stateDirectory, { recursive: true });
+      expect(readGatewayState(stateDirectory)).toMatchObject({
+        nextRemoteAddress: 4967,
+        netCounters: { inCounterWh: 100, outCounterWh: 0 },
+        cover: { position: 100, travelTimes: { openSeconds: 25, closeSeconds: 20 } },
+      });
+    });
+  },
+);
