@@ -56,7 +56,7 @@ export function createFeatures(runtime: Runtime, createAlertSender: AlertSenderF
   watchEquipment(runtime, { hubLink, devices, notices });
 
   const tariffs = createTariffs(runtime, { live });
-  const energy = createEnergy(runtime, { hubLink, live, homes, devices });
+  const energy = createEnergy(runtime, { hubs, live, homes, devices });
   const imports = createImports(runtime, { live });
 
   const runs = createRuns(runtime, { commands, devices, notices, live });

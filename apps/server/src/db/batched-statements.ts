@@ -28,7 +28,7 @@ function createBatchedStatement<Input, Row>(pool: pg.Pool, statement: Statement)
 
   async function executeBatch(calls: Call<Input, Row>[]) {
     try {
-      const values = [JSON.stringify(calls.map(({ input }, index) => ({ index, ...input })))];
+      const values = [JSON.stringify(calls.map(({ input }, index) => ({ ...input, index })))];
       const { rows } = await pool.query<Row & { index: number }>({ ...statement, values });
       const rowsByIndex = new Map(rows.map((row) => [row.index, row]));
       calls.forEach((call, index) => call.resolve(rowsByIndex.get(index)));

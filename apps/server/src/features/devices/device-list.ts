@@ -8,6 +8,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import type { HubConnection } from '../../ports/hub-link.ts';
+import { REPORTED_COLUMNS, type ListStatements, type StoredDevice } from './list-statements.ts';
 import type { DeviceRow } from './tables.ts';
 
 interface StoredChange {
@@ -17,26 +18,6 @@ interface StoredChange {
 }
 
 type ReportedDevice = HubDevice & Pick<DeviceRow, 'wasUnpaired'>;
-
-const REPORTED_COLUMNS = [
-  'gatewayId',
-  'kind',
-  'traits',
-  'state',
-  'reachable',
-  'wasUnpaired',
-] as const;
-/** Only what a comparison needs, because every hub's list is compared after a restart. */
-const STORED_COLUMNS = [
-  ...REPORTED_COLUMNS,
-  'protocol',
-  'address',
-  'name',
-  'nameKey',
-  'deletedAt',
-] as const;
-
-type StoredDevice = Pick<DeviceRow, (typeof STORED_COLUMNS)[number]>;
 
 /** A device that is missing from the list is unreachable. One with no state yet keeps its last. */
 function mergeWithStoredDevices(
@@ -53,7 +34,7 @@ function mergeWithStoredDevices(
     const key = toAddressKey(device);
     const row = rowsByKey.get(key);
     const state = Object.keys(device.state).length > 0 ? device.state : (row?.state ?? {});
-    const wasUnpaired = row?.deletedAt ? row.wasUnpaired : false;
+    const wasUnpaired = row?.isDeleted ? row.wasUnpaired : false;
     devicesByKey.set(key, { ...device, state, wasUnpaired });
   }
   return [...devicesByKey.values()].slice(0, MAX_DEVICES_PER_HOME);
@@ -108,32 +89,19 @@ function upsertRows(transaction: Database, rows: ReturnType<typeof buildRow>[]) 
     .execute();
 }
 
-/** Returns false if the connection has been replaced. */
-async function markHubSynchronized(
-  db: Database,
-  { serial, connectionNumber, epoch }: HubConnection,
-  { gateways }: HubMessageOf<'devices'>,
-): Promise<boolean> {
-  const { numUpdatedRows } = await db
-    .updateTable('hubs')
-    .set({ gateways: JSON.stringify(gateways), isSynchronized: true })
-    .where((eb) => eb.and({ serial, connectionNumber, epoch }))
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows > 0n;
-}
-
 /** Stores the hub's list of gateways and devices, and returns the devices that it changed. */
 export async function storeDeviceList(
   db: Database,
+  { loadDevices, markHubSynchronized }: ListStatements,
   connection: HubConnection,
   message: HubMessageOf<'devices'>,
   now: string,
 ): Promise<StoredChange[]> {
   const { homeId } = connection;
-  const query = db.selectFrom('devices').select(STORED_COLUMNS).where('homeId', '=', homeId);
-  const storedRows = await query.execute();
+  const synchronization = { ...connection, gateways: message.gateways };
+  const storedRows = (await loadDevices({ homeId }))?.devices ?? [];
   const rowsByKey = new Map(storedRows.map((row) => [toAddressKey(row), row]));
-  const nameKeys = new Set(storedRows.filter((row) => !row.deletedAt).map((row) => row.nameKey));
+  const nameKeys = new Set(storedRows.filter((row) => !row.isDeleted).map((row) => row.nameKey));
 
   const changedRows: ReturnType<typeof buildRow>[] = [];
   for (const device of mergeWithStoredDevices(message, rowsByKey)) {
@@ -144,13 +112,13 @@ export async function storeDeviceList(
     changedRows.push(buildRow(device, name, homeId, now));
   }
   if (changedRows.length === 0) {
-    await markHubSynchronized(db, connection, message);
+    await markHubSynchronized(db, synchronization);
     return [];
   }
 
   const currentRows = await runTransaction(db, async (transaction) => {
-    const isCurrent = await markHubSynchronized(transaction, connection, message);
-    return isCurrent ? upsertRows(transaction, changedRows) : [];
+    const updatedHub = await markHubSynchronized(transaction, synchronization);
+    return updatedHub ? upsertRows(transaction, changedRows) : [];
   });
   return currentRows.map((current) => ({
     previous: rowsByKey.get(toAddressKey(current)),

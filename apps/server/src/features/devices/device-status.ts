@@ -6,6 +6,7 @@ import { createEvent } from '../../runtime/event.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
 import type { Live } from '../live/live.ts';
 import { storeDeviceList } from './device-list.ts';
+import { defineListStatements } from './list-statements.ts';
 import { toDeviceStatus } from './queries.ts';
 
 /** What the hub said about a device, which may or may not differ from before. */
@@ -28,6 +29,7 @@ interface Dependencies {
 export function createDeviceStatus(runtime: Runtime, dependencies: Dependencies) {
   const { db, clock } = runtime;
   const { hubLink, live, announceListChange } = dependencies;
+  const statements = defineListStatements(runtime);
   const statusReported = createEvent<StatusReport>(runtime, 'device status reported');
   const statePreviewed = createEvent<{ homeId: string; report: DeviceReport }>(
     runtime,
@@ -38,7 +40,8 @@ export function createDeviceStatus(runtime: Runtime, dependencies: Dependencies)
 
   hubLink.handleMessage('devices', 'exclusive', async (connection, message) => {
     const { homeId } = connection;
-    const changes = await storeDeviceList(db, connection, message, toTimestamp(clock.nowMs()));
+    const now = toTimestamp(clock.nowMs());
+    const changes = await storeDeviceList(db, statements, connection, message, now);
     live.publishChange(homeId, changes.length > 0 ? ['hub', 'devices'] : ['hub']);
     if (changes.length > 0) announceListChange(homeId);
 

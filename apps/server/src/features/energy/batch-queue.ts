@@ -1,17 +1,15 @@
-import { waitForDelay } from '@home-energy/core/clock';
 import type { HubMessageOf } from '@home-energy/core/hub-protocol/from-hub';
 import pLimit from 'p-limit';
-import type { HubConnection, HubLink } from '../../ports/hub-link.ts';
+import type { HubConnection } from '../../ports/hub-link.ts';
 import { createKeyedQueue } from '../../runtime/keyed-queue.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
 import { createTokenBuckets } from '../../runtime/token-bucket.ts';
-import { createSurgeDetector } from '../hubs/connection-surge.ts';
+import type { Hubs } from '../hubs/hubs.ts';
 import { countSpanDays, storeHubBatch } from './hub-measurements.ts';
 
 const MAX_SPAN_DAYS_PER_MINUTE = 1000;
+/** In a surge of connections that is 20 a second, and 10,000 hubs send 11 on average. */
 const MAX_CONCURRENT_BATCHES = 2;
-/** Still lets through more than the 11 batches a second that 10,000 hubs send on average. */
-const SURGE_BATCH_DELAY_MS = 100;
 
 /**
  * Paces the storing of the hubs' measurements. Every hub uploads in the same minute, and batches
@@ -19,21 +17,19 @@ const SURGE_BATCH_DELAY_MS = 100;
  */
 export function handleHubBatches(
   runtime: Runtime,
-  hubLink: HubLink,
+  { link: hubLink, waitForSurgeTick }: Hubs,
   onStored: (homeId: string) => void,
 ): void {
   const { clock, supervisor } = runtime;
   const getSpanLimit = createTokenBuckets(clock, MAX_SPAN_DAYS_PER_MINUTE);
   const enqueueForHome = createKeyedQueue();
   const limitConcurrency = pLimit(MAX_CONCURRENT_BATCHES);
-  const connections = createSurgeDetector(clock);
   let isStopping = false;
   supervisor.onStop(() => (isStopping = true));
-  hubLink.onConnected(connections.recordConnection);
 
   /** A batch that is skipped stays unconfirmed, so the hub sends it again. */
   async function handleBatch(connection: HubConnection, message: HubMessageOf<'measurements'>) {
-    if (connections.isSurging()) await waitForDelay(clock, SURGE_BATCH_DELAY_MS);
+    await waitForSurgeTick();
     if (isStopping || hubLink.findConnection(connection.homeId) !== connection) return;
     const spanDayCount = countSpanDays(message.measurements, clock.nowMs());
     if (spanDayCount > 0 && !getSpanLimit(connection.serial).tryOverdraw(spanDayCount)) return;

@@ -8,6 +8,7 @@ import type { Runtime } from '../../runtime/runtime.ts';
 import { createTokenBuckets } from '../../runtime/token-bucket.ts';
 import type { Live } from '../live/live.ts';
 import { createConnectionRegistry } from './connection-registry.ts';
+import { createSurgeThrottle } from './connection-surge.ts';
 import { HubSession, publishHubFence } from './hub-session.ts';
 import { createPresence } from './presence.ts';
 
@@ -21,6 +22,7 @@ export function createHubs(runtime: Runtime, { live }: { live: Live }) {
   const sessions = new Set<HubSession>();
   const getMessageLimit = createTokenBuckets(runtime.clock, MAX_HUB_MESSAGES_PER_MINUTE);
   const getConnectionLimit = createTokenBuckets(runtime.clock, MAX_HUB_CONNECTIONS_PER_MINUTE);
+  const { recordConnection, waitForSurgeTick } = createSurgeThrottle(runtime.clock);
   const sessionDependencies = { presence, registry, getMessageLimit, onClosed: removeSession };
 
   async function removeSession(session: HubSession, offlineSinceMs: number) {
@@ -54,12 +56,14 @@ export function createHubs(runtime: Runtime, { live }: { live: Live }) {
 
   return {
     link: registry.link,
+    waitForSurgeTick,
     /** This process, as `hubs.instance_id` names it. */
     instanceId: runtime.instanceLock.instanceId,
 
     acceptSocket(serial: string, socket: WebSocket): void {
       if (!getConnectionLimit(serial).tryConsume())
         return socket.close(HUB_CLOSE_CODES.rateLimited);
+      recordConnection();
       sessions.add(new HubSession(runtime, sessionDependencies, serial, socket));
     },
 

@@ -1,11 +1,12 @@
+import { toTimestamp } from '@home-energy/core/rules/time';
 import { listLiveInstanceIds } from '../../db/instance-lock.ts';
 import { createDueWorker } from '../../runtime/due-worker.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
 import type { Live } from '../live/live.ts';
 import {
   buildOfflineUpdate,
+  defineOnlineUpdate,
   listHubsOfInstance,
-  markHubOnline,
   markHubsOfDeadInstancesOffline,
   type OnlineHub,
 } from './queries.ts';
@@ -15,6 +16,7 @@ type ConnectionKey = Pick<OnlineHub, 'serial' | 'connectionNumber'>;
 /** Keeps `hubs.offline_since` true, also when a server process or the database goes away. */
 export function createPresence(runtime: Runtime, live: Live) {
   const { db, bus, clock, supervisor, instanceLock: lock } = runtime;
+  const updateToOnline = defineOnlineUpdate(runtime);
   /** Disconnections that the database has not taken yet, with the time of each. */
   const unsavedDisconnections = new Map<ConnectionKey, number>();
   let knownInstanceIds: number[] = [];
@@ -23,9 +25,11 @@ export function createPresence(runtime: Runtime, live: Live) {
     for (const { homeId } of hubs) if (homeId) live.publishChange(homeId, ['hub']);
   }
 
-  function markOnline(serial: string, uptimeMs: number): Promise<OnlineHub> {
-    const startedAtMs = clock.nowMs() - uptimeMs;
-    return markHubOnline(db, serial, { instanceId: lock.instanceId, startedAtMs });
+  async function markOnline(serial: string, uptimeMs: number): Promise<OnlineHub> {
+    const startedAt = toTimestamp(clock.nowMs() - uptimeMs);
+    const hub = await updateToOnline(db, { serial, instanceId: lock.instanceId, startedAt });
+    if (!hub) throw new Error(`No hub has the serial ${serial}`);
+    return hub;
   }
 
   async function markOffline(hub: ConnectionKey, offlineSinceMs: number) {

@@ -4,9 +4,11 @@ import { sql } from 'kysely';
 import type { BatchedStatements } from '../../db/batched-statements.ts';
 import type { Database } from '../../db/database.ts';
 import { isInstanceDead } from '../../db/instance-lock.ts';
+import type { Runtime } from '../../runtime/runtime.ts';
 import { hashSecret } from '../../runtime/secrets.ts';
+import { defineHubUpdate, IS_UNLOCKED_INPUT_HUB } from './hub-update.ts';
 
-const homeIdOfHub = sql<string | null>`(SELECT id FROM homes WHERE hub_serial = hubs.serial)`;
+const HOME_ID_OF_HUB = /* sql */ `(SELECT id FROM homes WHERE hub_serial = hubs.serial)`;
 
 const CHECK_SECRETS = /* sql */ `
 SELECT index FROM json_to_recordset($1) AS login (index integer, serial text, "secretHash" text)
@@ -30,26 +32,27 @@ export function getHubStatus(db: Database, homeId: string): Promise<HubStatus> {
     .executeTakeFirstOrThrow();
 }
 
-export function markHubOnline(
-  db: Database,
-  serial: string,
-  { instanceId, startedAtMs }: { instanceId: number; startedAtMs: number },
-) {
-  return db
-    .updateTable('hubs')
-    .set((eb) => ({
-      connectionNumber: eb('connectionNumber', '+', 1),
-      instanceId,
-      startedAt: toTimestamp(startedAtMs),
-      offlineSince: null,
-      isSynchronized: false,
-    }))
-    .where('serial', '=', serial)
-    .returning(['serial', 'epoch', 'connectionNumber', homeIdOfHub.as('homeId')])
-    .executeTakeFirstOrThrow();
+export interface OnlineHub {
+  serial: string;
+  epoch: number;
+  connectionNumber: number;
+  /** Null for an unclaimed hub. */
+  homeId: string | null;
 }
 
-export type OnlineHub = Awaited<ReturnType<typeof markHubOnline>>;
+const MARK_HUBS_ONLINE = /* sql */ `
+UPDATE hubs SET connection_number = connection_number + 1, instance_id = "instanceId",
+  started_at = "startedAt", offline_since = NULL, is_synchronized = false
+FROM json_to_recordset($1) AS input (index integer, serial text, "instanceId" integer, "startedAt" timestamptz)
+WHERE ${IS_UNLOCKED_INPUT_HUB}
+RETURNING index, hubs.serial, epoch, connection_number AS "connectionNumber", ${HOME_ID_OF_HUB} AS "homeId"`;
+
+export function defineOnlineUpdate(runtime: Runtime) {
+  return defineHubUpdate<{ serial: string; instanceId: number; startedAt: string }, OnlineHub>(
+    runtime,
+    { name: 'mark-hubs-online', text: MARK_HUBS_ONLINE },
+  );
+}
 
 /** Add a `where` that names the hubs. */
 export function buildOfflineUpdate(db: Database, offlineSinceMs: number) {
@@ -57,7 +60,7 @@ export function buildOfflineUpdate(db: Database, offlineSinceMs: number) {
     .updateTable('hubs')
     .set({ instanceId: null, offlineSince: toTimestamp(offlineSinceMs) })
     .where('instanceId', 'is not', null)
-    .returning(homeIdOfHub.as('homeId'));
+    .returning(sql.raw<string | null>(HOME_ID_OF_HUB).as('homeId'));
 }
 
 export function markHubsOfDeadInstancesOffline(db: Database, nowMs: number) {

@@ -16,6 +16,8 @@ export function registerHubSocket(http: FastifyInstance, runtime: Runtime, hubs:
   const isSecretValid = defineSecretCheck(runtime.batchedStatements);
 
   async function authenticateHub(request: FastifyRequest) {
+    // Node accepts one socket per turn of the event loop. In groups, hubs share batched statements.
+    await hubs.waitForSurgeTick();
     const { serial, secret } = readCredentials(request);
     if (!(await isSecretValid(serial, secret))) {
       throw new ApiError('unauthenticated', 'The serial or the secret is wrong');
