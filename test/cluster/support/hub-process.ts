@@ -46,7 +46,10 @@ function createBacklog(stateDirectory: string) {
     store.loadMeters();
     if (store.getEpoch() === undefined) store.startEpoch(EPOCH_AFTER_FIRST_CLAIM);
     while (countUnconfirmedDays() < BACKLOG_DAY_COUNT) {
-      store.commit([], Array.from({ length: QUARTER_HOURS_PER_DAY }, buildQuarterHour).flat());
+      store.commitMeasurements(
+        [],
+        Array.from({ length: QUARTER_HOURS_PER_DAY }, buildQuarterHour).flat(),
+      );
     }
   }
 
