@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@home-energy/core/durations';
 import type { Page } from '@playwright/test';
 import { createHour } from '../support/energy-fixtures.ts';
 import { publishTestArticle } from '../support/news.ts';
-import { getButton, getHeading, submitForm } from './support/controls.ts';
+import { getButton, getHeading, getVisibleText, submitForm } from './support/controls.ts';
 import { getCard, startMeteredSystem } from './support/energy.ts';
 import { expect, test } from './support/fixtures.ts';
 
@@ -69,7 +69,7 @@ test('a reload without a network shows the last reported state and its age', asy
   await system.clock.advanceBy(5.5 * MINUTE_MS);
 
   await expect(getLamp(page)).toBeChecked();
-  await expect(page.getByText('Offline · updated 5 min ago')).toBeVisible();
+  await expect(getVisibleText(page, 'Offline · updated 5 min ago')).toBeVisible();
 });
 
 test("a reload without a network shows today's energy", async ({ startSystem }) => {

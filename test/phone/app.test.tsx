@@ -22,7 +22,7 @@ beforeAll(async () => {
 afterEach(closeApp);
 afterAll(() => system.stop());
 
-async function pressButton(name: string) {
+async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name }));
 }
 
@@ -186,8 +186,10 @@ test("a screen reader's swipe selects a bar of the chart", async () => {
   expect(chart).toHaveAccessibilityValue({ text: /^00:00 – 01:00/ });
 });
 
-test('the Automate tab shows its calendar', async () => {
+test('a day of the calendar opens on its routines', async () => {
   await launchApp(system, { path: 'automate?section=calendar' });
+
+  await pressButton(/, Today, /);
 
   expect(await screen.findByText('Good morning')).toBeOnTheScreen();
 });

@@ -14,6 +14,11 @@ export function getHeading(scope: Page | Locator, name: string): Locator {
   return scope.getByRole('heading', { name, exact: true });
 }
 
+/** For text that a hidden tab also holds. */
+export function getVisibleText(page: Page, text: string | RegExp): Locator {
+  return page.getByText(text).filter({ visible: true });
+}
+
 /** Fills text fields, then presses the button named `buttonName`. */
 export async function submitForm(
   scope: Page | Locator,
