@@ -41,12 +41,20 @@ it.each([
   ['set-level 40', 'set-level 39', 2, true],
   ['close', 'set-position 50', 1, true],
   ['close', 'set-position 2', 40, true],
+  ['close', 'set-position 30', 40, true],
+  ['close', 'set-position 80', 40, false],
+  ['set-position 40', 'close', 40, false],
   ['close', 'open', 40, false],
   ['stop', 'open', 40, false],
   ['set-setpoint 20', 'set-setpoint 20', 600, true],
   ['set-setpoint 20', 'set-setpoint 21', 600, false],
 ])('"%s" explains "%s" %i s later: %s', (command, change, delaySec, expected) => {
   const sent = { command: parseCommand(command), sentAtMs: 0, expiresAtMs: COMMAND_TIMEOUT_MS };
+  const reportedChange = {
+    command: parseCommand(change),
+    startState: { position: 60 },
+    startMs: delaySec * SECOND_MS,
+  };
 
-  expect(canExplainChange(sent, parseCommand(change), delaySec * SECOND_MS)).toBe(expected);
+  expect(canExplainChange(sent, reportedChange)).toBe(expected);
 });

@@ -14,6 +14,16 @@ export interface SentCommand {
   expiresAtMs: number;
 }
 
+/** One movement, merged from a device's reports. */
+export interface ReportedChange {
+  /** What would have led to the same state. */
+  command: DeviceCommand;
+  /** The state before the first report. */
+  startState: DeviceState;
+  /** When the first report arrived. */
+  startMs: number;
+}
+
 function hasChanged<Value>(
   previous: Value | null | undefined,
   current: Value | null | undefined,
@@ -40,23 +50,28 @@ export function findEquivalentCommand(
   return null;
 }
 
-function hasSameTarget(first: DeviceCommand, second: DeviceCommand): boolean {
-  if (first.command === 'set-setpoint') return first.value === second.value;
-  const [firstPosition, secondPosition] = [first, second].map(getTargetPosition);
-  if (firstPosition === undefined || secondPosition === undefined) return false;
-  return Math.abs(firstPosition - secondPosition) <= POSITION_TOLERANCE_PCT;
+/** Whether `change` ends at the target of `command` or, for a cover, on the way there. */
+function approachesTarget(command: DeviceCommand, change: ReportedChange): boolean {
+  if (command.command === 'set-setpoint') return command.value === change.command.value;
+  const targetPosition = getTargetPosition(command);
+  const endPosition = getTargetPosition(change.command);
+  if (targetPosition === undefined || endPosition === undefined) return false;
+
+  const startPosition = change.startState.position ?? endPosition;
+  const remainingPct = targetPosition - endPosition;
+  const isOnTheWay = Math.sign(endPosition - startPosition) === Math.sign(remainingPct);
+  return isOnTheWay || Math.abs(remainingPct) <= POSITION_TOLERANCE_PCT;
 }
 
-/** Whether a command can have caused `change`, whose first report arrived at `startMs`. */
 export function canExplainChange(
   { command, sentAtMs, expiresAtMs }: SentCommand,
-  change: DeviceCommand,
-  startMs: number,
+  change: ReportedChange,
 ): boolean {
+  const { startMs } = change;
   const effectEndMs = expiresAtMs + getMaxEffectDurationMs(command);
   if (startMs < sentAtMs - CLOCK_TOLERANCE_MS || startMs > effectEndMs) return false;
-  if (isSwitchOn(command)) return isSwitchOn(change);
-  if (isSwitchOff(command)) return change.command !== 'on';
+  if (isSwitchOn(command)) return isSwitchOn(change.command);
+  if (isSwitchOff(command)) return change.command.command !== 'on';
   // A prompt reaction can miss its target: a cover meets an obstacle, or a thermostat rounds.
-  return startMs <= expiresAtMs || hasSameTarget(command, change);
+  return startMs <= expiresAtMs || approachesTarget(command, change);
 }

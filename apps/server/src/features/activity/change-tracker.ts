@@ -1,19 +1,16 @@
 import { SECOND_MS } from '@home-energy/core/durations';
 import type { DeviceCommand } from '@home-energy/core/model/command';
 import { MAX_COVER_TRAVEL_MS } from '@home-energy/core/rules/automations/causes';
-import { findEquivalentCommand } from '@home-energy/core/rules/state-changes';
+import { findEquivalentCommand, type ReportedChange } from '@home-energy/core/rules/state-changes';
 import type { HubConnection } from '../../ports/hub-link.ts';
 import type { StatusReport } from '../devices/device-status.ts';
 
 /** A change has ended once its device has reported no further step for this long. */
 export const SETTLE_DELAY_MS = 5 * SECOND_MS;
 
-export interface StateChange {
+export interface StateChange extends ReportedChange {
   connection: HubConnection;
   deviceId: string;
-  /** What would have led to the same state. */
-  command: DeviceCommand;
-  startMs: number;
   endMs: number;
 }
 
@@ -44,7 +41,14 @@ export function createChangeTracker() {
       return openChange.endMs;
     }
     if (!command && !current.state.motion) return undefined;
-    const change = { connection, deviceId, command, startMs: nowMs, endMs };
+    const change = {
+      connection,
+      deviceId,
+      command,
+      startState: previous.state,
+      startMs: nowMs,
+      endMs,
+    };
     changes.add(change);
     openChangesByDeviceId.set(deviceId, change);
     return endMs;

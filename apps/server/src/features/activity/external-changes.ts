@@ -1,8 +1,4 @@
-import { appendToGroup } from '@home-energy/core/append-to-group';
 import { HOUR_MS, SECOND_MS } from '@home-energy/core/durations';
-import type { DeviceCommand } from '@home-energy/core/model/command';
-import { MAX_VALVE_SLEEP_MS } from '@home-energy/core/rules/automations/causes';
-import { canExplainChange, type SentCommand } from '@home-energy/core/rules/state-changes';
 import { toTimestamp } from '@home-energy/core/rules/time';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
@@ -10,10 +6,10 @@ import type { HubLink } from '../../ports/hub-link.ts';
 import { createDueWorker } from '../../runtime/due-worker.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
 import { createSlidingWindow } from '../../runtime/sliding-window.ts';
-import { isCommanded } from '../commands/queries.ts';
 import type { Devices } from '../devices/devices.ts';
 import type { Live } from '../live/live.ts';
 import { createChangeTracker, type StateChange } from './change-tracker.ts';
+import { listUnexplainedChanges } from './unexplained-changes.ts';
 
 /** For each device, so that a faulty relay cannot fill the log. */
 export const MAX_LOGGED_CHANGES_PER_HOUR = 30;
@@ -22,31 +18,6 @@ interface Dependencies {
   hubLink: HubLink;
   devices: Devices;
   live: Live;
-}
-
-async function listUnexplainedChanges(db: Database, changes: StateChange[]) {
-  const [oldestChange] = changes;
-  if (!oldestChange) return [];
-  const rows = await db
-    .selectFrom('commands')
-    .select(['deviceId', 'command', 'value', 'ts', 'dueAt'])
-    .where('homeId', '=', sql<string>`ANY (${changes.map(({ connection }) => connection.homeId)})`)
-    .where('ts', '>=', toTimestamp(oldestChange.startMs - MAX_VALVE_SLEEP_MS))
-    .where('deviceId', '=', sql<string>`ANY (${changes.map(({ deviceId }) => deviceId)})`)
-    .where(isCommanded)
-    .execute();
-  const commandsByDeviceId = new Map<string, SentCommand[]>();
-  for (const { deviceId, ts, dueAt, ...command } of rows) {
-    appendToGroup(commandsByDeviceId, deviceId, {
-      command: command as DeviceCommand,
-      sentAtMs: Date.parse(ts),
-      expiresAtMs: Date.parse(dueAt),
-    });
-  }
-  return changes.filter(
-    ({ deviceId, command, startMs }) =>
-      !commandsByDeviceId.get(deviceId)?.some((sent) => canExplainChange(sent, command, startMs)),
-  );
 }
 
 /** Drops the changes of an earlier epoch, which a reset has erased. */
