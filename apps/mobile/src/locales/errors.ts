@@ -41,7 +41,7 @@ export const errors = defineLocale<Record<ApiErrorCode, string>>({
     'owns-shared-home':
       'You own “{{homeName}}”, which has other members. Transfer it to one of them first.',
     'switch-off-pending':
-      '“{{deviceName}}” is still on and does not answer. Reconnect it and try again, or switch it off by hand and delete it from your devices.',
+      '“{{deviceName}}” in “{{homeName}}” may still be on, and cannot be reached. Reconnect it or the hub, or else switch it off by hand and delete it under Devices. Then try again.',
     'unsupported-command': 'This device cannot do that.',
     'unsupported-setting': 'This setting does not apply to this device.',
     'request-id-reused': 'This command could not be sent. Try again.',
@@ -132,7 +132,7 @@ export const errors = defineLocale<Record<ApiErrorCode, string>>({
     'owns-shared-home':
       'Vous êtes propriétaire de « {{homeName}} », qui compte d’autres membres. Transférez-le d’abord à l’un d’eux.',
     'switch-off-pending':
-      'L’appareil « {{deviceName}} » est encore allumé et ne répond pas. Reconnectez-le et réessayez, ou éteignez-le à la main et supprimez-le de vos appareils.',
+      'L’appareil « {{deviceName}} » du logement « {{homeName}} » est injoignable et peut-être encore allumé. Rétablissez sa connexion ou celle de la box, ou bien éteignez-le à la main et supprimez-le dans Appareils. Réessayez ensuite.',
     'unsupported-command': 'Cet appareil ne sait pas faire cela.',
     'unsupported-setting': 'Ce réglage ne s’applique pas à cet appareil.',
     'request-id-reused': 'Cet ordre n’a pas pu être envoyé. Réessayez.',

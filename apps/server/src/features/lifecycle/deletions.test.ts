@@ -51,7 +51,10 @@ describe('deleting a home in which a scenario has switched something on', () => 
     return { ...system, requestDeletion };
   }
 
-  const REFUSAL = { code: 'switch-off-pending', details: { deviceName: 'Heater' } };
+  const REFUSAL = {
+    code: 'switch-off-pending',
+    details: { deviceName: 'Heater', homeName: 'Home' },
+  };
 
   test('first switches it off', async () => {
     const { requestDeletion, listReceived } = await startHeating();
@@ -86,6 +89,16 @@ describe('deleting a home in which a scenario has switched something on', () => 
     await setUnplugged('Heater', true);
 
     await expect(deleteAccountOf(owner)).rejects.toMatchObject(REFUSAL);
+  });
+
+  test("with its owner's account succeeds without the hub once the device is deleted", async () => {
+    const { call, hub, owner, deviceIds } = await startHeating();
+    hub.cutLink();
+    await call(deleteDevice, { params: { deviceId: deviceIds.Heater } });
+
+    await deleteAccountOf(owner);
+
+    await expect(owner.call(getProfile)).rejects.toMatchObject({ status: 401 });
   });
 
   test('succeeds without the hub once the device is deleted', async () => {

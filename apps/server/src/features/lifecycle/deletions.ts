@@ -10,7 +10,7 @@ import type { Hubs } from '../hubs/hubs.ts';
 import type { Live } from '../live/live.ts';
 import type { Members } from '../people/members.ts';
 import { runAsOwner } from '../people/owner-transaction.ts';
-import { listMembers, type MemberKey } from '../people/queries.ts';
+import { listMembers } from '../people/queries.ts';
 import type { Runs } from '../runs/runs.ts';
 import { eraseTables, HISTORY_TABLES } from './erasure.ts';
 import { requireSwitchOffsDelivered } from './final-switch-offs.ts';
@@ -76,15 +76,15 @@ export function createDeletions(runtime: Runtime, dependencies: Dependencies) {
     await transaction.deleteFrom('homes').where('id', '=', home.id).execute();
   }
 
-  async function deleteHome(owner: MemberKey) {
-    await requireSwitchOffsDelivered(runtime, dependencies, owner.homeId);
-    await runAsOwner(db, owner, deleteLockedHome);
+  async function deleteHome(userId: string, home: Pick<HomeRow, 'id' | 'name'>) {
+    await requireSwitchOffsDelivered(runtime, dependencies, home);
+    await runAsOwner(db, { homeId: home.id, userId }, deleteLockedHome);
   }
 
   async function deleteAccount(userId: string, currentPassword: string) {
     const user = await accounts.credentials.requirePassword(userId, currentPassword);
     for (const home of await listHomesOwnedAlone(db, userId)) {
-      await requireSwitchOffsDelivered(runtime, dependencies, home.id);
+      await requireSwitchOffsDelivered(runtime, dependencies, home);
     }
 
     await runTransaction(db, async (transaction) => {

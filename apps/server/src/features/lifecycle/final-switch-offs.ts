@@ -3,6 +3,7 @@ import type { Database } from '../../db/database.ts';
 import { runTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { Runtime } from '../../runtime/runtime.ts';
+import type { HomeRow } from '../homes/tables.ts';
 import type { Live } from '../live/live.ts';
 import { findPendingDelivery } from '../runs/owed-command-status.ts';
 import type { Runs } from '../runs/runs.ts';
@@ -20,7 +21,9 @@ async function waitForAnswers({ db, clock }: Runtime, live: Live, homeId: string
 
   await new Promise<void>((resolve, reject) => {
     function checkAttempts() {
-      unansweredAttempts.executeTakeFirst().then((attempt) => attempt ?? resolve(), reject);
+      unansweredAttempts.execute().then((attempts) => {
+        if (attempts.length === 0) resolve();
+      }, reject);
     }
     releaseCallbacks.push(
       clock.setTimer(COMMAND_TIMEOUT_MS, resolve),
@@ -39,7 +42,7 @@ async function waitForAnswers({ db, clock }: Runtime, live: Live, homeId: string
 export async function requireSwitchOffsDelivered(
   runtime: Runtime,
   { live, runs }: { live: Live; runs: Runs },
-  homeId: string,
+  { id: homeId, name: homeName }: Pick<HomeRow, 'id' | 'name'>,
 ): Promise<void> {
   const { db, clock } = runtime;
   await runTransaction(db, (transaction) => runs.cancelRunsOfHome(transaction, homeId));
@@ -50,7 +53,7 @@ export async function requireSwitchOffsDelivered(
     const delivery = await findPendingDelivery(db, owed, clock.nowMs());
     if (!delivery) continue;
     throw new ApiError('switch-off-pending', `Device ${owed.deviceId} has not acked its "off"`, {
-      details: { deviceName: delivery.device.name },
+      details: { deviceName: delivery.device.name, homeName },
     });
   }
 }

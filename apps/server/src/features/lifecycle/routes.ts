@@ -30,7 +30,7 @@ export function registerLifecycleRoutes(router: Router, dependencies: Dependenci
 
   router.handle(api.deleteHome, (context) => {
     requireHomeName(context.home, context.body.homeName);
-    return deletions.deleteHome(toMemberKey(context));
+    return deletions.deleteHome(context.caller.userId, context.home);
   });
 
   router.handle(api.deleteAccount, async ({ caller, body, reply }) => {
