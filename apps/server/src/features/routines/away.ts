@@ -1,6 +1,10 @@
 import type { Device } from '@home-energy/core/api/devices';
 import type { AwayPeriod } from '@home-energy/core/model/schedule';
-import { skipIfWindowOpen } from '@home-energy/core/rules/automations/open-windows';
+import {
+  findActionOnClosing,
+  skipIfWindowOpen,
+  type WindowContext,
+} from '@home-energy/core/rules/automations/open-windows';
 import { getTargetSetpointC } from '@home-energy/core/rules/devices';
 import { getAwayInstants, isCalendarPaused } from '@home-energy/core/rules/schedules/away';
 import { createModeStep, findCurrentMode } from '@home-energy/core/rules/schedules/modes';
@@ -26,8 +30,12 @@ function findSetpointC(thermostatId: string, calendar: StoredCalendar, nowMs: nu
   return mode ? calendar.modeSetpoints[mode] : calendar.setpointsBeforeAway?.[thermostatId];
 }
 
-function serializeSetpoints(thermostats: Device[]): string {
-  const entries = thermostats.map(({ id, state }) => [id, getTargetSetpointC(state)]);
+/** A thermostat that an open window has lowered counts with the setpoint that closing restores. */
+function serializeSetpoints(thermostats: Device[], windowContext: WindowContext): string {
+  const entries = thermostats.map(({ id, state }) => [
+    id,
+    findActionOnClosing(id, windowContext)?.value ?? getTargetSetpointC(state),
+  ]);
   return JSON.stringify(Object.fromEntries(entries));
 }
 
@@ -55,11 +63,12 @@ export function createAway(
     const startMs = clock.nowMs();
     const devices = await listDevices(transaction, homeId);
     const thermostats = devices.filter(({ kind }) => kind === 'thermostat');
-    const setpointsBeforeAway = phase === 'start' ? serializeSetpoints(thermostats) : null;
+    const windowContext = await loadWindowContext(transaction, [homeId]);
+    const setpointsBeforeAway =
+      phase === 'start' ? serializeSetpoints(thermostats, windowContext) : null;
     await updateCalendar(transaction, homeId, { setpointsBeforeAway });
     await runs.cancelModes(transaction, homeId);
 
-    const windowContext = await loadWindowContext(transaction, [homeId]);
     const steps = thermostats.flatMap((thermostat) => {
       const setpointC = findSetpointC(thermostat.id, calendar, startMs);
       if (setpointC === undefined) return [];
