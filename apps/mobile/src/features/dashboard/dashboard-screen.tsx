@@ -1,9 +1,11 @@
+import { listDevices } from '@home-energy/core/api/devices';
 import { listHomes } from '@home-energy/core/api/homes';
+import { isMetering } from '@home-energy/core/rules/devices';
 import House from 'lucide-react-native/icons/house';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../app/navigation.ts';
-import { useApiQuery, useHome, usePermission } from '../../data/index.ts';
+import { useApiQuery, useHome, useHomeQuery, usePermission } from '../../data/index.ts';
 import { IconButton, List, Screen } from '../../ui/index.ts';
 import { AwayBanner } from '../calendar/away/away-banner.tsx';
 import { AwayRow } from '../calendar/away/away-row.tsx';
@@ -48,6 +50,15 @@ export function DashboardScreen() {
   const canAdminister = usePermission('home.administer');
   const canEditRules = usePermission('rules.edit');
   const canViewRules = usePermission('scenarios.launch');
+  const devices = useHomeQuery(listDevices, {}, { ignoresReports: true }).data;
+  const lacksMeter = devices !== undefined && !devices.some(isMetering);
+  const energyCards = canViewEnergy && (
+    <>
+      <PowerCard lacksMeter={lacksMeter} />
+      <TodayCard />
+    </>
+  );
+
   return (
     <Screen refreshable title={home.name} headerActions={<HeaderActions />}>
       <OfflineBanner />
@@ -55,11 +66,12 @@ export function DashboardScreen() {
       <ResetBanner />
       <OfferCards />
       {canAdminister && <FirstSteps />}
-      {canViewEnergy && <PowerCard />}
-      {canViewEnergy && <TodayCard />}
+      {!lacksMeter && energyCards}
       <MeterRolePrompt />
       <StarredDevices />
       {canViewRules && <StarredScenarios />}
+      {/* Without a meter they show only zeros, so the controls come first. */}
+      {lacksMeter && energyCards}
       <CarbonCard />
       {canEditRules && (
         <List>

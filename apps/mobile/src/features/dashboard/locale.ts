@@ -20,6 +20,7 @@ export const dashboard = defineLocale({
     power: {
       title: 'Live power',
       waiting: 'Waiting for the first reading',
+      noMeter: 'Add a meter, or a plug that measures, to see what your home uses.',
       unavailable: 'No live reading while offline',
       measured: 'Measured {{age}}',
       deviceSum: 'The sum of your metered devices, as the home has no meter of its own.',
@@ -57,6 +58,7 @@ export const dashboard = defineLocale({
     power: {
       title: 'Puissance en direct',
       waiting: 'En attente du premier relevé',
+      noMeter: 'Ajoutez un compteur, ou une prise qui mesure, pour voir ce que vous consommez.',
       unavailable: 'Pas de mesure en direct hors ligne',
       measured: 'Mesurée {{age}}',
       deviceSum: 'Somme de vos appareils mesurés, car le logement n’a pas de compteur général.',

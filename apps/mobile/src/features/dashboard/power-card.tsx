@@ -24,6 +24,10 @@ import { computePowerFlows, type PowerFlows } from './power-flows.ts';
 const MAX_FRESH_AGE_MS = MINUTE_MS;
 const NO_FLOWS: PowerFlows = { solarUsedW: 0, importW: 0, exportW: 0 };
 
+interface PowerCardProps {
+  lacksMeter: boolean;
+}
+
 function Headline({ loadW }: { loadW: number | null }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
@@ -63,9 +67,10 @@ function SolarSummary({ solarUsedW, importW, exportW }: PowerFlows) {
   );
 }
 
-function MissingReport() {
+function MissingReport({ lacksMeter }: PowerCardProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const meteredHomeKey = isOnline ? 'dashboard.power.waiting' : 'dashboard.power.unavailable';
   return (
     <>
       <Row>
@@ -73,7 +78,7 @@ function MissingReport() {
       </Row>
       <PowerBar {...NO_FLOWS} />
       <Text variant="caption" color="secondary">
-        {t(isOnline ? 'dashboard.power.waiting' : 'dashboard.power.unavailable')}
+        {t(lacksMeter ? 'dashboard.power.noMeter' : meteredHomeKey)}
       </Text>
     </>
   );
@@ -108,12 +113,12 @@ function Report({ power }: { power: LivePower }) {
   );
 }
 
-export function PowerCard() {
+export function PowerCard(props: PowerCardProps) {
   const { t } = useTranslation();
   const power = useLivePower((report) => report);
   return (
     <Card role="group" aria-label={t('dashboard.power.title')}>
-      {power ? <Report power={power} /> : <MissingReport />}
+      {power ? <Report power={power} /> : <MissingReport {...props} />}
     </Card>
   );
 }

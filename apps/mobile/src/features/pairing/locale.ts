@@ -197,7 +197,7 @@ export const pairing = defineLocale({
           'La box vient d’envoyer son propre signal. Un second va-et-vient indique que le moteur l’a accepté.',
       },
       'travel-times': {
-        title: 'Combien de temps met-il ?',
+        title: 'Mesurez sa course',
         message:
           'Chronométrez une ouverture et une fermeture complètes à la télécommande. Elles servent à estimer sa position.',
       },

@@ -104,7 +104,7 @@ export const deviceSettings = defineLocale({
         'Chronométrez une ouverture et une fermeture complètes. Elles servent à estimer la position.',
       open: 'Durée d’ouverture',
       close: 'Durée de fermeture',
-      copy: 'Copier ceux d’un moteur identique',
+      copy: 'Copier d’un modèle de même taille',
       running: 'Enregistrement…',
     },
     interview: {
