@@ -208,3 +208,11 @@ test('signing out everywhere ends every session', async ({ startSystem }) => {
   await expect(getButton(page, 'Sign in')).toBeVisible();
   await expect(getButton(otherPage, 'Sign in')).toBeVisible();
 });
+
+test('the return key moves from the email to the password', async ({ startSystem }) => {
+  const page = await (await startSystem()).openApp({ user: null });
+
+  await getField(page, 'Email').press('Enter');
+
+  await expect(getField(page, 'Password')).toBeFocused();
+});

@@ -19,17 +19,12 @@ export function TextField(props: TextFieldProps) {
   const { name, hint, submitsForm, nextFieldRef, ...inputProps } = props;
   const { value, setValue, error } = useFormField<string | undefined>(name);
   const { submitForm, isSubmitting } = useFormikContext();
+  const hasNextField = nextFieldRef !== undefined;
+  const lastFieldKeyHint = submitsForm ? 'go' : 'done';
 
-  function getReturnKeyProps(): Partial<InputProps> {
-    if (nextFieldRef) {
-      const onSubmitEditing = () => nextFieldRef.current?.focus();
-      return { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing };
-    }
-    if (!submitsForm) return { enterKeyHint: 'done' };
-    return {
-      enterKeyHint: 'go',
-      onSubmitEditing: isSubmitting ? undefined : () => void submitForm(),
-    };
+  function handleReturnKey() {
+    if (submitsForm && !isSubmitting) void submitForm();
+    nextFieldRef?.current?.focus();
   }
 
   return (
@@ -38,7 +33,9 @@ export function TextField(props: TextFieldProps) {
         value={value ?? ''}
         onChangeText={setValue}
         invalid={error !== undefined}
-        {...getReturnKeyProps()}
+        enterKeyHint={hasNextField ? 'next' : lastFieldKeyHint}
+        submitBehavior={hasNextField ? 'submit' : undefined}
+        onSubmitEditing={handleReturnKey}
         {...inputProps}
       />
     </Field>
