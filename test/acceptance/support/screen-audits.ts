@@ -1,16 +1,17 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import axeCore from 'axe-core';
 
 const MIN_TARGET_SIZE = 48;
 const TARGET_ROLES = ['button', 'checkbox', 'radio', 'slider', 'switch', 'tab', 'textbox'] as const;
 
 /** Runs every rule, unless `ruleIds` names some. */
 export async function listAxeViolations(page: Page, ruleIds?: string[]): Promise<string[]> {
-  // The legacy mode analyses in the page itself, where the default opens another page each time.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'], runOnly: ruleIds })
-    .analyze();
+  // Injected once for each page load, because that costs more than a run.
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(axeCore.source);
+  const violations = await page.evaluate(
+    async (runOnly) => (await window.axe.run({ resultTypes: ['violations'], runOnly })).violations,
+    ruleIds,
+  );
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
   );

@@ -44,6 +44,31 @@ export function createPathOpener(page: Page, ids: Record<string, string> = {}) {
   };
 }
 
+const getModals = (page: Page) => page.locator('[aria-modal]');
+
+/** A modal gets its role, and starts to handle keys, once it has faded in. */
+async function waitForTopModal(page: Page) {
+  const modals = getModals(page);
+  if ((await modals.count()) > 0) await expect(modals.last()).toHaveRole('dialog');
+}
+
+/** Taps the topmost button named `buttonName`, and waits for the modal or error that follows. */
+export async function openState(page: Page, buttonName: string) {
+  await page.getByRole('button', { name: buttonName }).last().click();
+  await getModals(page).or(page.getByRole('alert')).first().waitFor();
+  await waitForPaint(page);
+  await waitForTopModal(page);
+}
+
+export async function closeModals(page: Page) {
+  const modals = getModals(page);
+  for (let modalCount = await modals.count(); modalCount > 0; modalCount--) {
+    await waitForTopModal(page);
+    await page.keyboard.press('Escape');
+    await expect(modals).toHaveCount(modalCount - 1);
+  }
+}
+
 export function waitForPaint(page: Page) {
   return page.evaluate(async () => {
     await new Promise(requestAnimationFrame);
