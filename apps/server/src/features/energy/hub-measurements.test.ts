@@ -89,6 +89,17 @@ test('appliances count for the days before a home meter, but not for a day that 
   expect(await readTotals(DAY)).toMatchObject({ hourCount: 0, consumedWh: 0 });
 });
 
+test('a day that a home meter missed within its first batch is a gap', async () => {
+  const { sendMeasurements, readTotals } = await createHome();
+
+  await sendMeasurements({
+    House: [createHour('2027-01-09 10:00', 3000)],
+    Plug: [createHour(HOUR, 400)],
+  });
+
+  expect((await readTotals()).consumedWh).toBe(0);
+});
+
 test('a rise across a long outage still counts after a later batch', async () => {
   const { sendMeasurements, readReport } = await createHome();
 

@@ -11,7 +11,7 @@ import type { Runtime } from '../../runtime/runtime.ts';
 import { lockHome } from '../homes/queries.ts';
 import { deriveRange } from './derivation.ts';
 import { mergeMeasurements, type MeterBatch } from './merge-measurements.ts';
-import { readMeters, type HomeMeters } from './meters.ts';
+import { hasUnmeasuredHomeMeter, readMeters, type HomeMeters } from './meters.ts';
 
 const MAX_SPAN_MS = 400 * DAY_MS;
 
@@ -58,7 +58,7 @@ export function storeHubBatch(
     if (epoch !== (await readEpoch(transaction, serial))) return false;
 
     const valid = measurements.filter((measurement) => hasValidTimes(measurement, clock.nowMs()));
-    const meters = await readMeters(transaction, homeId);
+    let meters = await readMeters(transaction, homeId);
     const batches = groupByDevice(valid, meters);
     const kept = batches.flatMap((batch) => batch.measurements);
     // Refusing the batch would make the hub send it forever, and hold up the valid ones behind it.
@@ -66,6 +66,8 @@ export function storeHubBatch(
     if (ignoredCount > 0) log.warn({ homeId, ignoredCount }, 'Ignored hub measurements');
 
     await mergeMeasurements(transaction, homeId, 'hub', batches);
+    // This batch may have started that meter's service range.
+    if (hasUnmeasuredHomeMeter(meters)) meters = await readMeters(transaction, homeId);
     const deviceIds = new Set(batches.map((batch) => batch.meterId));
     const hasChanged = (deviceId: string) => deviceIds.has(deviceId);
     for (const range of joinRanges(kept, DAY_MS)) {

@@ -42,3 +42,8 @@ export async function readMeters(db: Database, homeId: string): Promise<HomeMete
   }
   return meters;
 }
+
+export function hasUnmeasuredHomeMeter({ roles, serviceRanges }: HomeMeters): boolean {
+  const homeRoles = [...roles.values()].filter((role) => role === 'grid' || role === 'load');
+  return serviceRanges.length < homeRoles.length;
+}
