@@ -141,14 +141,14 @@ describe("a French user's download, with a device that is named like an icon", (
   test('translates the labels and values of the settings, but no name', () => {
     expect(parseYaml(files['Home/logement.txt'])).toMatchObject({
       Appareils: [{ Nom: 'sun', Type: 'interrupteur', Joignable: 'oui' }],
-      Scénarios: [{ Actions: [{ Appareil: 'sun', Commande: 'marche' }, { 'Délai (s)': 3600 }] }],
+      Scénarios: [{ Actions: [{ Appareil: 'sun', Ordre: 'marche' }, { 'Délai (s)': 3600 }] }],
     });
   });
 
   test('has the activity in French', () => {
     const entry = parseCsv(files['Home/activite.csv']).at(-1);
 
-    expect(entry).toMatchObject({ Appareil: 'sun', Commande: 'marche', Résultat: 'envoyé' });
+    expect(entry).toMatchObject({ Appareil: 'sun', Ordre: 'marche', Résultat: 'envoyé' });
   });
 
   test.each(['energie.csv', 'energie-par-appareil.csv'])('has %s in French', (fileName) => {

@@ -21,7 +21,7 @@ export const FRENCH_KEYS: Record<string, string> = {
   cause: 'Cause',
   closeSeconds: 'Fermeture (s)',
   comfort: 'Confort',
-  command: 'Commande',
+  command: 'Ordre',
   comparedTariffs: 'Tarifs comparés',
   comparison: 'Comparaison',
   conditions: 'Conditions',

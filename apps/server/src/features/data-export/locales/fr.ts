@@ -9,7 +9,7 @@ compte.txt                Votre profil, vos connexions et vos alertes
 Chaque logement a son dossier, avec ce que votre rôle vous permet de voir :
 
 logement.txt              Pièces, appareils, personnes, scénarios, automatismes, agenda, tarifs, diagnostics
-activite.csv              Les commandes des 90 derniers jours
+activite.csv              Les ordres des 90 derniers jours
 energie.csv               La consommation et la production, heure par heure. L’application peut le réimporter.
 energie-par-appareil.csv  La consommation de chaque appareil, jour par jour
 
