@@ -117,7 +117,7 @@ test('the role of a meter', async ({ startSystem }) => {
   const system = await startSystem({ devices: [{ name: 'Clamp', model: 'clamp-meter' }] });
   const page = await system.openApp();
   const rolePrompt = page.getByText('What does “Clamp” measure?');
-  await expect(rolePrompt).toBeVisible();
+  await expect(rolePrompt.filter({ visible: true })).toHaveCount(1);
   await page.getByRole('tab', { name: 'Devices' }).click();
   await getDeviceRow(page, 'Clamp').click();
 

@@ -21,7 +21,11 @@ export function createStore(dependencies: QueryDependencies) {
   return configureStore({
     reducer: rootReducer,
     middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ thunk: { extraArgument: dependencies } }).concat(queryApi.middleware),
+      getDefaultMiddleware({
+        thunk: { extraArgument: dependencies },
+        // Immer freezes the state, so walking every cached response would only slow development.
+        immutableCheck: false,
+      }).concat(queryApi.middleware),
   });
 }
 
