@@ -6,12 +6,14 @@ import { resetHome } from '@home-energy/core/api/lifecycle';
 import { runLoadNow, saveFlexibleLoad } from '@home-energy/core/api/planner';
 import { cancelRun } from '@home-energy/core/api/scenarios';
 import { MINUTE_MS, SECOND_MS } from '@home-energy/core/durations';
+import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { buildDefinition } from '../../../../../test/support/load-fixtures.ts';
 import { startRuleSystem } from '../../../../../test/support/rule-system.ts';
 import { buildHubDevice, TEST_GATEWAY } from '../../../../../test/support/scripted-hub.ts';
 import { createConnectedHome } from '../../../../../test/support/test-home.ts';
 import { startTestServer } from '../../../../../test/support/test-server.ts';
+import { waitUntil } from '../../../../../test/support/wait-until.ts';
 import { SETTLE_DELAY_MS } from './change-tracker.ts';
 import { MAX_LOGGED_CHANGES_PER_HOUR } from './external-changes.ts';
 
@@ -63,6 +65,13 @@ async function startScriptedShutter() {
       return entries.map(({ command }) => command.cause.type);
     },
   };
+}
+
+async function isInsertBlocked(db): Promise<boolean> {
+  const { rows } = await sql`
+    SELECT FROM pg_stat_activity WHERE datname = current_database()
+      AND wait_event_type = 'Lock' AND query LIKE '%INSERT INTO commands%'`.execute(db);
+  return rows.length > 0;
 }
 
 describe('a change made at the device', () => {
@@ -128,6 +137,28 @@ describe('a change made at the device', () => {
     await call(resetHome, { body: { homeName: 'Home' } });
 
     expect(await listEntries()).toEqual([]);
+  });
+
+  test('is logged although another home of the same pass is being deleted', async () => {
+    const server = await startTestServer();
+    onTestFinished(server.stop);
+    const lamp = { name: 'Lamp', state: { on: false } };
+    const keptHome = await createConnectedHome(server, [lamp]);
+    const deletedHome = await createConnectedHome(server, [lamp]);
+    for (const { hub } of [keptHome, deletedHome]) {
+      const report = { protocol: 'zigbee', address: 'Lamp', reachable: true };
+      await hub.sendAndFlush({ ...report, type: 'state', state: { on: true } });
+    }
+    const deletion = await server.getDb().startTransaction().execute();
+    await deletion.deleteFrom('homes').where('id', '=', deletedHome.homeId).execute();
+
+    const pass = server.clock.advanceBy(SETTLE_DELAY_MS);
+    await waitUntil(() => isInsertBlocked(server.getDb()));
+    await deletion.commit().execute();
+    await pass;
+
+    const { entries } = await keptHome.owner.call(listActivity, { params: keptHome.params });
+    expect(entries).toMatchObject([{ command: { cause: { type: 'external' } } }]);
   });
 
   test('does not replace an owed "off"', async () => {

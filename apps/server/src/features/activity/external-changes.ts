@@ -20,7 +20,7 @@ interface Dependencies {
   live: Live;
 }
 
-/** Drops the changes of an earlier epoch, which a reset has erased. */
+/** Drops the changes of an earlier epoch, which a reset has erased, and those of a deleted home. */
 async function insertChanges(db: Database, changes: StateChange[]): Promise<void> {
   if (changes.length === 0) return;
   const rows = changes.map(({ connection, deviceId, command, startMs }) => {
@@ -35,7 +35,8 @@ async function insertChanges(db: Database, changes: StateChange[]): Promise<void
       "homeId" uuid, serial text, epoch integer, "deviceId" uuid, command text,
       value double precision, ts timestamptz
     )
-    WHERE epoch = (SELECT epoch FROM hubs WHERE serial = change.serial)`.execute(db);
+    WHERE epoch = (SELECT epoch FROM hubs WHERE serial = change.serial)
+      AND EXISTS (SELECT FROM homes WHERE id = "homeId" FOR KEY SHARE)`.execute(db);
 }
 
 /**
