@@ -67,6 +67,7 @@ async function runDevelopment(options: DevOptions) {
   const expo = startExpoServer({ target: phone ? 'phone' : 'browser', port: appPort, serverUrl });
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => expo.kill());
   if (!phone) {
+    console.log('Building the app, which can take a minute or two the first time…');
     prebuildWebBundle(appUrl).then(
       () => console.log(`The app is ready at ${appUrl}`),
       console.error,
