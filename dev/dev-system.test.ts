@@ -2,9 +2,11 @@ import { requestMagicLink, signIn } from '@home-energy/core/api/accounts';
 import { listDevices } from '@home-energy/core/api/devices';
 import { getEnergyReport } from '@home-energy/core/api/energy';
 import { claimHome, getHubStatus, listHomes } from '@home-energy/core/api/homes';
+import { listTariffVersions, updateTariffVersion } from '@home-energy/core/api/tariffs';
 import { createLiveAlertSender } from '@home-energy/server/adapters/live-alert-sender';
 import { pino } from 'pino';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { TEMPO_TARIFF } from '../test/support/energy-fixtures.ts';
 import { createTestClock } from '../test/support/test-clock.ts';
 import { createTestDatabase } from '../test/support/test-database.ts';
 import { createApiClient } from './api-client.ts';
@@ -89,6 +91,27 @@ it('loads a household file into a home of its own', async () => {
 
   expect(totals).toMatchObject({ hourCount: 2, consumedWh: 3000, producedWh: 1250 });
   expect(bill.cost).toBeCloseTo(1 * 0.2 + 2 * 0.15);
+});
+
+describe('the price feeds', () => {
+  const AGILE_TARIFF = { kind: 'dynamic', currency: 'EUR', agileRegion: 'C' };
+
+  it.each([
+    ['Tempo', { ...TEMPO_TARIFF, usesFeed: true }, 0.7],
+    ['Agile', AGILE_TARIFF, 0.22],
+  ])('give %s a current price', async (_name, tariff, expectedPrice) => {
+    const { call, params } = await openHome('Measured');
+    const [{ id: tariffId, validFrom }] = (await call(listTariffVersions, { params })).versions;
+
+    await call(updateTariffVersion, {
+      params: { ...params, tariffId },
+      body: { validFrom, tariff },
+    });
+
+    await expect
+      .poll(() => call(listTariffVersions, { params }))
+      .toMatchObject({ currentRate: { importPrice: expectedPrice } });
+  });
 });
 
 describe('the control page', () => {

@@ -11,6 +11,7 @@ import { openDevStore, type DevStore } from './dev-store.ts';
 import { startHouseholdHome, type Household } from './household/household-home.ts';
 import { startInstallation } from './installation.ts';
 import { startMailbox } from './mailbox.ts';
+import { startPriceFeeds } from './price-feeds.ts';
 import { bundleWorkerOnce } from './worker-bundles.ts';
 
 export const LOOPBACK_HOST = '127.0.0.1';
@@ -33,7 +34,7 @@ async function ensureSecret(store: DevStore): Promise<string> {
   return secret;
 }
 
-/** The real server with every stand-in: the mailbox, the fake hubs and their control page. */
+/** The real server with every stand-in: mailbox, price feeds, fake hubs and their control page. */
 export async function startDevSystem(options: DevSystemOptions) {
   const {
     databaseUrl,
@@ -45,6 +46,7 @@ export async function startDevSystem(options: DevSystemOptions) {
     ...appOptions
   } = options;
   const mailbox = await startMailbox();
+  const priceFeeds = await startPriceFeeds(LOOPBACK_HOST);
   const storeDb = createDatabase({ databaseUrl, maxConnections: 1 }, options.log);
   const store = await openDevStore(storeDb);
   const app = await createApp({
@@ -59,6 +61,7 @@ export async function startDevSystem(options: DevSystemOptions) {
       publicUrl: appUrl,
       webDirectory,
       pollIntervalMs: DEFAULT_POLL_INTERVAL_MS,
+      priceFeeds: priceFeeds.settings,
     },
   });
   const { port } = new URL(await app.start(serverAddress));
@@ -81,7 +84,7 @@ export async function startDevSystem(options: DevSystemOptions) {
       await controlServer.close();
       await Promise.all(installations.map((installation) => installation.stop()));
       await app.stop();
-      await Promise.all([mailbox.stop(), storeDb.destroy()]);
+      await Promise.all([mailbox.stop(), priceFeeds.stop(), storeDb.destroy()]);
     },
   };
 }
