@@ -16,6 +16,13 @@ async function openMonth(startSystem, tariff?) {
   return system.openApp({ path: '/energy?unit=month' });
 }
 
+async function openTariffAsMember(startSystem, tariff) {
+  const system = await startMeteredSystem(startSystem, {});
+  const body = { validFrom: '2020-01-01', tariff };
+  await system.owner.call(createTariffVersion, { params: system.params, body });
+  return system.openApp({ path: '/energy/tariff', user: await system.addMember('member') });
+}
+
 async function addFile(page, text: string) {
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, 'Add a file').click();
@@ -107,6 +114,35 @@ test('Tempo days are flagged as unknown until a file gives their colours', async
   await page.goBack();
 
   await expect(getCard(page, 'Cost')).toHaveText(/Total€15\.90$/);
+});
+
+test('a total that leaves energy out is labelled incomplete', async ({ startSystem }) => {
+  const page = await openMonth(startSystem, { ...TEMPO_TARIFF, standingChargePerDay: 0.6 });
+
+  await expect(getCard(page, 'Estimated bill')).toContainText('Incomplete total€1.80');
+});
+
+test("a member sees Tempo's six prices", async ({ startSystem }) => {
+  const page = await openTariffAsMember(startSystem, TEMPO_TARIFF);
+
+  await expect(getCard(page, 'Price per kWh').getByRole('group')).toHaveText([
+    'Blue day06:00 – 22:00€0.1622:00 – 06:00€0.13',
+    'White day06:00 – 22:00€0.1922:00 – 06:00€0.15',
+    'Red day06:00 – 22:00€0.7022:00 – 06:00€0.16',
+  ]);
+});
+
+test('a member sees the price of each time period', async ({ startSystem }) => {
+  const page = await openTariffAsMember(startSystem, {
+    kind: 'windows',
+    currency: 'EUR',
+    pricePerKwh: 0.2,
+    windows: [{ start: '00:00', end: '00:00', days: [6, 7], months: [1, 2], pricePerKwh: 0.1 }],
+  });
+
+  await expect(getCard(page, 'Price per kWh')).toHaveText(
+    'All daySat, Sun · Jan, Feb€0.10Price at all other times€0.20',
+  );
 });
 
 test('a refused file shows the line at fault', async ({ startSystem }) => {

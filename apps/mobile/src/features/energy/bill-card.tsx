@@ -35,6 +35,11 @@ function MissingTariff() {
   );
 }
 
+function getTotalLabelKey({ total, unpricedWh }: Bill) {
+  if (unpricedWh > 0) return 'energy.bill.partialTotal';
+  return total < 0 ? 'energy.bill.credit' : 'energy.bill.total';
+}
+
 function Receipt({
   report,
   bill,
@@ -75,9 +80,7 @@ function Receipt({
         ))}
         <Divider />
         <Row accessible justify="space-between">
-          <Text variant="strong">
-            {t(bill.total < 0 ? 'energy.bill.credit' : 'energy.bill.total')}
-          </Text>
+          <Text variant="strong">{t(getTotalLabelKey(bill))}</Text>
           <Figure value={formatMoney(bill.total, currency)} />
         </Row>
         {bill.unpricedWh > 0 && (

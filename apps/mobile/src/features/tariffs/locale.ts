@@ -13,6 +13,7 @@ export const tariffs = defineLocale({
     tomorrow: 'Tomorrow',
     bands: { peak: 'Peak', 'off-peak': 'Off-peak' },
     colours: { blue: 'Blue day', white: 'White day', red: 'Red day', unknown: 'Not announced' },
+    allDay: 'All day',
     versions: 'Your prices',
     versionsHint:
       'When your supplier changes its prices, add the new ones: earlier days keep theirs. To fix a typing mistake, open the prices concerned.',
@@ -117,6 +118,7 @@ export const tariffs = defineLocale({
     tomorrow: 'Demain',
     bands: { peak: 'Heures pleines', 'off-peak': 'Heures creuses' },
     colours: { blue: 'Jour bleu', white: 'Jour blanc', red: 'Jour rouge', unknown: 'Non annoncé' },
+    allDay: 'Toute la journée',
     versions: 'Vos prix',
     versionsHint:
       'Quand votre fournisseur change ses prix, ajoutez les nouveaux : les jours passés gardent les leurs. Pour une faute de frappe, ouvrez les prix concernés.',

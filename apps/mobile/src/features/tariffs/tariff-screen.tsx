@@ -16,6 +16,7 @@ import {
   Section,
   useFormat,
 } from '../../ui/index.ts';
+import { CurrentPricesSection } from './current-prices-section.tsx';
 import { CurrentRateCard } from './current-rate-card.tsx';
 import { PriceFilesSection } from './price-files-section.tsx';
 import { useSetTariffAction } from './use-set-tariff-action.ts';
@@ -105,6 +106,7 @@ export function TariffScreen() {
           ) : (
             <>
               {!hasRateEnded && <CurrentRateCard rate={currentRate} />}
+              <CurrentPricesSection versions={versions} />
               <VersionList versions={versions} />
               {canManage && versions.some(usesPublishedPrices) && (
                 <PriceFilesSection files={files} />

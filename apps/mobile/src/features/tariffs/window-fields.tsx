@@ -14,24 +14,21 @@ import {
   Row,
   Text,
   TimeField,
-  useFormat,
   useFormField,
   WeekdaysField,
 } from '../../ui/index.ts';
 import { NIGHT_WINDOW } from './presets.ts';
 import { PriceField } from './price-fields.tsx';
+import { useTariffText } from './use-tariff-text.ts';
 
 const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
 
 /** An absent value means all year. */
 function MonthsField({ name }: { name: string }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
+  const { formatMonth } = useTariffText();
   const { value: months = [], setValue } = useFormField<number[] | undefined>(name);
-  const options = MONTHS.map((month) => ({
-    value: month,
-    label: formatDate(`2000-${String(month).padStart(2, '0')}-01`, 'monthShort'),
-  }));
+  const options = MONTHS.map((month) => ({ value: month, label: formatMonth(month) }));
   return (
     <Field name={name} label={t('tariffs.windows.months')}>
       <MultiSelect
