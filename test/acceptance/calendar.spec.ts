@@ -55,6 +55,16 @@ test('the heating week turns its answers into routines', async ({ startRuleSyste
   ]);
 });
 
+test('a saved heating week says when it takes effect', async ({ startRuleSystem }) => {
+  const system = await startRuleSystem({ devices });
+  const page = await system.openApp({ path });
+
+  await getButton(page, /^Plan your heating week/).click();
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByText(/follows this plan from Tue,? 12 Jan, 22:30/)).toBeVisible();
+});
+
 test('retrying a partly saved heating week duplicates no routine', async ({ startRuleSystem }) => {
   const system = await startRuleSystem({ devices });
   const page = await system.openApp({ path });

@@ -44,6 +44,7 @@ export const calendar = defineLocale({
       isEmpty: 'Nobody is home on weekdays',
       leaveTime: 'Out from',
       returnTime: 'Back at',
+      saved: 'The heating follows this plan from {{time}}',
     },
     exceptions: {
       title: 'Exceptions',
@@ -126,6 +127,7 @@ export const calendar = defineLocale({
       isEmpty: 'Personne en journée, en semaine',
       leaveTime: 'Départ',
       returnTime: 'Retour',
+      saved: 'Le chauffage suivra ce programme dès {{time}}',
     },
     exceptions: {
       title: 'Exceptions',

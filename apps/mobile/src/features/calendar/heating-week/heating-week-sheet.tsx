@@ -7,9 +7,11 @@ import {
   FieldPair,
   FormSheet,
   MultiSelectField,
+  showToast,
   SubmitButton,
   Text,
   TimeField,
+  useFormat,
 } from '../../../ui/index.ts';
 import { useThermostatOptions } from '../use-thermostat-options.ts';
 import { createHeatingDrafts, heatingWeekSchema, type HeatingWeek } from './heating-week.ts';
@@ -25,6 +27,7 @@ const DEFAULT_ANSWERS = {
 
 export function HeatingWeekSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
+  const { formatDateTime } = useFormat();
   const thermostatOptions = useThermostatOptions();
   const createMutation = useHomeMutation(createRoutine);
   const deleteMutation = useHomeMutation(deleteRoutine);
@@ -37,10 +40,16 @@ export function HeatingWeekSheet({ onClose }: { onClose(): void }) {
       await deleteMutation.mutateAsync({ params: { routineId } });
       createdIds.delete(routineId);
     }
+    const nextRunTimestamps: string[] = [];
     for (const body of createHeatingDrafts(week)) {
       const routine = await createMutation.mutateAsync({ body });
       createdIds.add(routine.id);
+      if (routine.nextRun.at !== null) nextRunTimestamps.push(routine.nextRun.at);
     }
+    // The calendar draws a mode for the present, but no setpoint is sent before the first run.
+    const [firstRunAt] = nextRunTimestamps.sort();
+    if (firstRunAt)
+      showToast(t('calendar.heatingWeek.saved', { time: formatDateTime(firstRunAt) }));
   }
 
   return (
