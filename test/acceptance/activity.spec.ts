@@ -1,3 +1,4 @@
+import { SETTLE_DELAY_MS } from '@home-energy/server/features/activity/change-tracker';
 import { chooseOption, getButton, getHeading } from './support/controls.ts';
 import { expect } from './support/fixtures.ts';
 import { test } from './support/rules.ts';
@@ -48,6 +49,17 @@ test('a skipped run names the condition that did not hold', async ({ startRuleSy
   await expect(getButton(page, /^Welcome/)).toContainText(
     'Skipped · It runs only if it is between 22:00 and 06:00.',
   );
+});
+
+test('an external change shows its cause and no outcome', async ({ startRuleSystem }) => {
+  const system = await startRuleSystem({ devices });
+  await system.setDeviceState('Lamp', { on: true });
+  await system.clock.advanceBy(SETTLE_DELAY_MS);
+
+  const page = await system.openApp({ path: '/activity' });
+
+  await expect(page.getByText('Outside the app')).toBeVisible();
+  await expect(page.getByText('Done', { exact: true })).toBeHidden();
 });
 
 test("Device Detail shows only that device's step of a run", async ({ startRuleSystem }) => {

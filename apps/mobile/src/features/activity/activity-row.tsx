@@ -39,10 +39,13 @@ function CommandRow({ command, userName, timeText, deviceId }: CommandRowProps) 
       ])}
       subtitle={joinPhrases([timeText, cause, command.cause.sourceName])}
     >
-      <RunStatusLine
-        status={status}
-        detail={status === 'failed' ? describeCommandFailure(command, t) : undefined}
-      />
+      {/* An external change is an observation, so it has no outcome. */}
+      {command.cause.type !== 'external' && (
+        <RunStatusLine
+          status={status}
+          detail={status === 'failed' ? describeCommandFailure(command, t) : undefined}
+        />
+      )}
     </ListRow>
   );
 }
