@@ -1,5 +1,5 @@
 import { createTariffVersion } from '@home-energy/core/api/tariffs';
-import { createHours, OFF_PEAK_TARIFF } from '../support/energy-fixtures.ts';
+import { createHours, OFF_PEAK_TARIFF, TEMPO_TARIFF } from '../support/energy-fixtures.ts';
 import { buildDailyFile, importFile } from '../support/meter-files.ts';
 import { getButton, getField, getHeading, submitForm } from './support/controls.ts';
 import { fillDiagnosisForm, getClassTile } from './support/diagnosis-form.ts';
@@ -33,6 +33,20 @@ test('check 8: three months of readings give a provisional class with recommenda
   const works = page.getByRole('list', { name: 'Recommended works' }).getByRole('listitem');
   await expect(works).toHaveCount(7);
   await expect(works.first()).toContainText(/heat pump.*25% of your electricity.*High cost/);
+});
+
+test('a tariff is not requested once set, even if its prices are unknown', async ({
+  startSystem,
+}) => {
+  const { system, page } = await openDiagnosisOfFullYear(startSystem);
+  await fillDiagnosisForm(page);
+  await getButton(page, 'Run the diagnosis').click();
+  await expect(getButton(page, 'Set your tariff')).toBeVisible();
+
+  const body = { validFrom: '2027-01-01', tariff: TEMPO_TARIFF };
+  await system.owner.call(createTariffVersion, { params: system.params, body });
+
+  await expect(getButton(page, 'Set your tariff')).toBeHidden();
 });
 
 test('savings are shown in money at the tariff', async ({ startSystem }) => {

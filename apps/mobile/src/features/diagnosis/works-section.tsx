@@ -1,4 +1,5 @@
 import type { MeanPrice } from '@home-energy/core/api/diagnosis';
+import { listTariffVersions } from '@home-energy/core/api/tariffs';
 import type { Recommendation, Work } from '@home-energy/core/rules/diagnosis/works';
 import type { LucideIcon } from 'lucide-react-native';
 import BrickWall from 'lucide-react-native/icons/brick-wall';
@@ -10,6 +11,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useHomeQuery } from '../../data/index.ts';
 import {
   Badge,
   Banner,
@@ -82,6 +84,7 @@ interface WorksSectionProps {
 
 export function WorksSection({ recommendations, meanPrice }: WorksSectionProps) {
   const { t } = useTranslation();
+  const isTariffMissing = useHomeQuery(listTariffVersions).data?.versions.length === 0;
   if (recommendations.length === 0) {
     return (
       <Banner
@@ -104,7 +107,7 @@ export function WorksSection({ recommendations, meanPrice }: WorksSectionProps) 
           ))}
         </View>
       </List>
-      {!meanPrice && <MissingTariffBanner message={t('diagnosis.works.noTariff')} />}
+      {isTariffMissing && <MissingTariffBanner message={t('diagnosis.works.noTariff')} />}
     </Section>
   );
 }

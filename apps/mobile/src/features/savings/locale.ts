@@ -23,7 +23,7 @@ export const savings = defineLocale({
       total: 'Forecast',
       soFar: 'So far',
       method: 'If the rest of the month is like the last two weeks.',
-      pending: 'The forecast needs three full days of readings from the last two weeks.',
+      pending: 'The forecast needs three full days of readings and prices from the last two weeks.',
     },
     budget: {
       title: 'Budget alert',
@@ -89,7 +89,7 @@ export const savings = defineLocale({
       total: 'Prévision',
       soFar: 'À ce jour',
       method: 'Si la fin du mois ressemble aux deux dernières semaines.',
-      pending: 'Il faut trois jours entiers de relevés sur les deux dernières semaines.',
+      pending: 'Il faut trois jours entiers de relevés et de prix sur les deux dernières semaines.',
     },
     budget: {
       title: 'Alerte budget',
