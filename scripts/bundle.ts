@@ -51,6 +51,11 @@ export async function bundleServer(): Promise<string> {
 
 /** Returns the path of the hub, a single file that needs only Node. */
 export async function bundleHub(): Promise<string> {
-  await bundlePrograms({ hub: 'apps/hub/src/main.ts' }, 'apps/hub/dist');
+  // Node keeps a program's source in memory. Names stay as they are, for stack traces.
+  await bundlePrograms({ hub: 'apps/hub/src/main.ts' }, 'apps/hub/dist', {
+    minifyWhitespace: true,
+    minifySyntax: true,
+    lineLimit: 200,
+  });
   return join(ROOT_DIRECTORY, 'apps/hub/dist/hub.mjs');
 }

@@ -1,4 +1,3 @@
-import './cli/limit-heap-growth.ts';
 import { Argument, Command, Option } from 'commander';
 import { checkSettings } from './cli/check.ts';
 import { inspectFile, listInspectableTypes } from './cli/inspect.ts';

@@ -1,7 +1,7 @@
 import { appendFileSync, existsSync, readFileSync } from 'node:fs';
 import type { Clock } from '@home-energy/core/clock';
 import { MINUTE_MS } from '@home-energy/core/durations';
-import { MAX_LATENESS_MS } from '@home-energy/core/model/run';
+import { MAX_LATENESS_MS } from '@home-energy/core/model/command';
 import { parseJson } from '@home-energy/core/parse-json';
 import type { Logger } from 'pino';
 import * as z from 'zod';

@@ -1,9 +1,10 @@
 import * as z from 'zod';
 import { MINUTE_MS } from '../durations.ts';
-import { idSchema, timestampSchema, timezoneSchema } from '../model/fields.ts';
+import { idSchema, timestampSchema } from '../model/fields.ts';
 import { gatewaySchema } from '../model/gateway.ts';
 import { nameSchema } from '../model/names.ts';
 import { ROLES } from '../rules/permissions.ts';
+import { isValidTimezone } from '../rules/time.ts';
 import { defineEndpoint } from './endpoint.ts';
 import { withErrorCode } from './errors.ts';
 
@@ -16,6 +17,11 @@ export function normalizeHubCode(code: string): string {
 }
 
 const hubCodeSchema = z.string().trim().min(1, withErrorCode('required')).max(60);
+
+export const timezoneSchema = z
+  .string()
+  .max(64)
+  .refine(isValidTimezone, withErrorCode('invalid-timezone'));
 
 /** Rounded to about a kilometre, which is enough for sun times and names no house. */
 function createCoordinateSchema(maxDegrees: number) {

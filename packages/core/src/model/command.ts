@@ -1,9 +1,11 @@
 import * as z from 'zod';
-import { SECOND_MS } from '../durations.ts';
+import { MINUTE_MS, SECOND_MS } from '../durations.ts';
 import { clampToRange } from '../numbers.ts';
 import { percentSchema, type DeviceKind } from './device.ts';
 
 export const COMMAND_TIMEOUT_MS = 10 * SECOND_MS;
+/** After an outage, a run's command that is later than this is missed. */
+export const MAX_LATENESS_MS = 5 * MINUTE_MS;
 /** RTS motors lose frames that follow each other more closely. */
 export const RTS_COMMAND_SPACING_MS = 1500;
 export const SETPOINT_RANGE = { minC: 7, maxC: 30, stepC: 0.5 } as const;

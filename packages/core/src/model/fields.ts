@@ -1,6 +1,5 @@
 import * as z from 'zod';
 import { withErrorCode } from '../api/errors.ts';
-import { isValidTimezone } from '../rules/time.ts';
 
 export const LANGUAGES = ['en', 'fr'] as const;
 export const languageSchema = z.enum(LANGUAGES);
@@ -15,11 +14,6 @@ export const dateSpanSchema = z.object({ firstDate: localDateSchema, lastDate: l
 export type DateSpan = z.infer<typeof dateSpanSchema>;
 export const localTimeSchema = z.iso.time({ precision: z.TimePrecision.Minute });
 export const weekdaySchema = z.int().min(1).max(7);
-
-export const timezoneSchema = z
-  .string()
-  .max(64)
-  .refine(isValidTimezone, withErrorCode('invalid-timezone'));
 
 export const emailSchema = z
   .string()

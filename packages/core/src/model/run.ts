@@ -1,13 +1,9 @@
 import * as z from 'zod';
-import { MINUTE_MS } from '../durations.ts';
 import { actionSchema } from './action.ts';
 import { conditionSchema, triggerSchema } from './automation.ts';
 import { FAILURE_REASONS } from './command.ts';
 import { idSchema, localTimeSchema, timestampSchema } from './fields.ts';
 import { thermostatModeSchema } from './schedule.ts';
-
-/** After an outage, a step that is later than this is missed. */
-export const MAX_LATENESS_MS = 5 * MINUTE_MS;
 
 /** Why a step was withheld for safety. */
 const INTERLOCK_REASONS = ['keep-on', 'door-open', 'door-unknown', 'rts-idle'] as const;

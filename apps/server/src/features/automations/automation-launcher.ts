@@ -1,7 +1,8 @@
 import { MINUTE_MS } from '@home-energy/core/durations';
 import type { Action } from '@home-energy/core/model/action';
 import type { Condition } from '@home-energy/core/model/automation';
-import { MAX_LATENESS_MS, type SkipReason } from '@home-energy/core/model/run';
+import { MAX_LATENESS_MS } from '@home-energy/core/model/command';
+import type { SkipReason } from '@home-energy/core/model/run';
 import { listLoopMembers } from '@home-energy/core/rules/automations/causes';
 import { findUnmetCondition } from '@home-energy/core/rules/automations/conditions';
 import { skipIfWindowOpen } from '@home-energy/core/rules/automations/open-windows';

@@ -1,4 +1,4 @@
-import { MAX_LATENESS_MS } from '@home-energy/core/model/run';
+import { MAX_LATENESS_MS } from '@home-energy/core/model/command';
 import type { HomeReadings } from '@home-energy/core/rules/automations/readings';
 import { isStateCondition } from '@home-energy/core/rules/automations/trigger-types';
 import { toTimestamp } from '@home-energy/core/rules/time';

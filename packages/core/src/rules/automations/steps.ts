@@ -1,6 +1,7 @@
 import { SECOND_MS } from '../../durations.ts';
 import type { Action } from '../../model/action.ts';
-import { MAX_LATENESS_MS, type RunStatus, type RunStep } from '../../model/run.ts';
+import { MAX_LATENESS_MS } from '../../model/command.ts';
+import type { RunStatus, RunStep } from '../../model/run.ts';
 import { isSwitchOff, isSwitchOn, supportsCommand } from '../devices.ts';
 import { toTimestamp } from '../time.ts';
 import { findInterlockReason, type GuardedDevice } from './interlocks.ts';
