@@ -102,6 +102,15 @@ test('the carbon badge is hidden for a zone that the table lacks', async ({ star
   await expect(getCarbonCard(page)).toBeHidden();
 });
 
+test('an installer starts pairing from the dashboard', async ({ startSystem }) => {
+  const system = await startSystem();
+  const page = await system.openApp({ user: await system.addMember('installer') });
+
+  await getButton(page, 'Add device').click();
+
+  await expect(page).toHaveURL('/add-device');
+});
+
 test('an installer without energy access sees no live power', async ({ startSystem }) => {
   const system = await startSystem(SOLAR_HOME);
   const page = await system.openApp({ user: await system.addMember('installer') });

@@ -6,7 +6,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../app/navigation.ts';
 import { useApiQuery, useHome, useHomeQuery, usePermission } from '../../data/index.ts';
-import { IconButton, List, Screen } from '../../ui/index.ts';
+import { AddRow, IconButton, List, Screen } from '../../ui/index.ts';
 import { AwayBanner } from '../calendar/away/away-banner.tsx';
 import { AwayRow } from '../calendar/away/away-row.tsx';
 import { CarbonCard } from '../carbon/carbon-card.tsx';
@@ -44,10 +44,22 @@ function HeaderActions() {
   );
 }
 
+/** An installer has no first steps and may have no energy cards, so this is their entry point. */
+function AddDeviceShortcut() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <List>
+      <AddRow title={t('pairing.title')} onPress={() => navigation.navigate('AddDevice')} />
+    </List>
+  );
+}
+
 export function DashboardScreen() {
   const home = useHome();
   const canViewEnergy = usePermission('energy.view');
   const canAdminister = usePermission('home.administer');
+  const canManageDevices = usePermission('devices.manage');
   const canEditRules = usePermission('rules.edit');
   const canViewRules = usePermission('scenarios.launch');
   const devices = useHomeQuery(listDevices, {}, { ignoresReports: true }).data;
@@ -66,6 +78,7 @@ export function DashboardScreen() {
       <ResetBanner />
       <OfferCards />
       {canAdminister && <FirstSteps />}
+      {canManageDevices && !canAdminister && <AddDeviceShortcut />}
       {!lacksMeter && energyCards}
       <MeterRolePrompt />
       <StarredDevices />
