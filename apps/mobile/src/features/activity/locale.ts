@@ -99,7 +99,7 @@ export const activity = defineLocale({
     triggeredBy: 'Quand {{trigger}}',
     causes: {
       user: 'Par {{userName}}',
-      group: 'Favori groupé, par {{userName}}',
+      group: 'Positions favorites, par {{userName}}',
       scenario: 'Scénario',
       automation: 'Automatisme',
       routine: 'Routine de l’agenda',

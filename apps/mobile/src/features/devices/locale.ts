@@ -295,7 +295,7 @@ export const devices = defineLocale({
       noEnergyAccess: 'Le propriétaire peut vous donner accès aux relevés d’énergie.',
     },
     group: {
-      title: 'Favori groupé',
+      title: 'Positions favorites',
       summary: 'Plusieurs volets à la fois',
       message: 'Envoyez d’un coup plusieurs volets et stores RTS à leur position favorite.',
       all: 'Tout sélectionner',

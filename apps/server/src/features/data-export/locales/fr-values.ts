@@ -55,7 +55,7 @@ export const FRENCH_VALUES: Record<string, string> = {
   glazing: 'vitrage',
   grid: 'réseau',
   'grid-import': 'soutirage',
-  group: 'favori groupé',
+  group: 'positions favorites',
   'heat-pump': 'pompe à chaleur',
   'heating-fuel': 'combustible de chauffage',
   high: 'élevé',
