@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -8,8 +7,8 @@ export default defineConfig({
     setupFiles: ['test/support/vitest-setup.ts'],
     // Nothing is mocked, so a worker's files can share modules. Importing the server takes seconds.
     isolate: false,
-    // More workers would exceed PostgreSQL's default of 100 connections.
-    maxWorkers: Math.min(3, availableParallelism()),
+    // Also on two cores, since workers wait on I/O. More would exceed PostgreSQL's 100 connections.
+    maxWorkers: 3,
     // These only end a hung test. No test depends on how long something takes.
     testTimeout: 120_000,
     hookTimeout: 120_000,

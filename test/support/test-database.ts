@@ -36,5 +36,10 @@ function ensureTemplate() {
 export async function createTestDatabase() {
   await (templateCreation ??= ensureTemplate());
   const name = createDatabaseName();
-  return { url: await ensureDatabase(name, TEMPLATE_NAME), drop: () => dropDatabase(name) };
+  const url = await ensureDatabase(name, TEMPLATE_NAME);
+  // No test crashes PostgreSQL itself, so no commit needs to wait for the disk.
+  await runOnServer((client) =>
+    client.query(`ALTER DATABASE ${name} SET synchronous_commit = off`),
+  );
+  return { url, drop: () => dropDatabase(name) };
 }

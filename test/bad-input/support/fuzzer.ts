@@ -8,6 +8,7 @@ import { createRandom } from '../../support/random.ts';
 import { createTestClock } from '../../support/test-clock.ts';
 import { startTestServer } from '../../support/test-server.ts';
 import { generateValue, type GeneratorContext } from './generate-value.ts';
+import { listTables } from './tables.ts';
 import { createTargetHome, readIdsByColumn, toIdColumn } from './target-home.ts';
 
 export const INPUT_COUNT = Number(process.env.BAD_INPUT_COUNT ?? 40);
@@ -34,7 +35,7 @@ function generateRequest(document, { method, path }: Endpoint, context: Generato
 }
 
 async function readRowsMatching(db, pattern: string) {
-  const queries = (await db.introspection.getTables()).map(
+  const queries = (await listTables(db)).map(
     ({ name }) =>
       sql`SELECT entry::text FROM ${sql.table(name)} entry WHERE entry::text ~ ${pattern}`,
   );

@@ -6,6 +6,7 @@ import { createPopulatedHome } from '../../support/populated-home.ts';
 import { buildHubDevice, TEST_GATEWAY } from '../../support/scripted-hub.ts';
 import type { TestServer } from '../../support/test-server.ts';
 import { TEST_PASSWORD } from '../../support/test-user.ts';
+import { listTables } from './tables.ts';
 
 const DEVICE_LIST = {
   type: 'devices',
@@ -41,7 +42,7 @@ export function toIdColumn(fieldName: string): string {
 export async function readIdsByColumn(server: TestServer, homeId: string) {
   const db = server.getDb();
   const idsByColumn = { 'homes.id': [homeId] };
-  for (const { name: table, columns } of await db.introspection.getTables()) {
+  for (const { name: table, columns } of await listTables(db)) {
     if (!columns.some(({ name }) => name === 'home_id')) continue;
     for (const { name } of columns) {
       const column = `${table}.${name}`;
