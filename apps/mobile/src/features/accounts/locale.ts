@@ -118,7 +118,8 @@ export const accounts = defineLocale({
     confirmEmail: {
       title: 'Confirmer votre e-mail',
       sent: 'Nous avons envoyé un code à {{email}}.',
-      reason: 'Nous avons envoyé un code à {{email}}. Les invitations éventuelles apparaîtront une fois le code saisi.',
+      reason:
+        'Nous avons envoyé un code à {{email}}. Les invitations éventuelles apparaîtront une fois le code saisi.',
       enterCode: 'Saisir le code',
       submit: 'Confirmer',
       resend: 'Envoyer un nouveau code',
