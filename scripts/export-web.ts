@@ -48,7 +48,7 @@ async function writeServiceWorker(): Promise<void> {
   await generateSW({
     globDirectory: WEB_OUTPUT_DIRECTORY,
     // Scripts that load on demand are left out, so only what needs the server may do so.
-    globPatterns: ['index.html', 'favicon.ico', '_expo/**/{index,__}*.js'],
+    globPatterns: ['index.html', '_expo/**/{index,__}*.js'],
     maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
     // Otherwise the worker bypasses the HTTP cache, and a first visit downloads the app twice.
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,
